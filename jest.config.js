@@ -1,0 +1,47 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+/** Packages that publish untranspiled Flow, JSX or ES modules. */
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'nativewind',
+  'standard-navigation',
+];
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/setup/emptyModule.js',
+      '\\.(txt|pdf|html)$': '<rootDir>/test/setup/emptyModule.js',
+      ...moduleNameMapper,
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      moduleNameMapper,
+      setupFilesAfterEnv: ['<rootDir>/test/setup/propertyTests.ts'],
+    },
+    createPlatformProject('android'),
+    createPlatformProject('ios'),
+  ],
+};

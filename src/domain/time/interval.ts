@@ -1,0 +1,54 @@
+import type { Period } from '@/models/time';
+import { type EpochMin, toUtcIso } from './instant';
+
+/** The half-open range [fromMin, toMin). */
+export interface Interval {
+  fromMin: EpochMin;
+  toMin: EpochMin;
+}
+
+export interface IntervalPart extends Interval {
+  isInside: boolean;
+}
+
+export function toPeriod(interval: Interval): Period {
+  return { fromUtc: toUtcIso(interval.fromMin), toUtc: toUtcIso(interval.toMin) };
+}
+
+export function sumIntervalMinutes(intervals: readonly Interval[]): number {
+  return intervals.reduce((total, interval) => total + interval.toMin - interval.fromMin, 0);
+}
+
+/** Returns the non-empty parts of `intervals` that lie within `range`. */
+export function clipIntervals(intervals: readonly Interval[], range: Interval): Interval[] {
+  return intervals
+    .map((interval) => ({
+      fromMin: Math.max(interval.fromMin, range.fromMin),
+      toMin: Math.min(interval.toMin, range.toMin),
+    }))
+    .filter((interval) => interval.fromMin < interval.toMin);
+}
+
+/** Returns the union of `intervals`, sorted, with overlapping and adjacent ones joined. */
+export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  for (const { fromMin, toMin } of [...intervals].sort((a, b) => a.fromMin - b.fromMin)) {
+    const last = merged.at(-1);
+    if (last && fromMin <= last.toMin) last.toMin = Math.max(last.toMin, toMin);
+    else merged.push({ fromMin, toMin });
+  }
+  return merged;
+}
+
+/** Cuts `range` into consecutive parts inside and outside `intervals` (sorted and disjoint). */
+export function partitionInterval(range: Interval, intervals: readonly Interval[]): IntervalPart[] {
+  const parts: IntervalPart[] = [];
+  let cursorMin = range.fromMin;
+  for (const interval of clipIntervals(intervals, range)) {
+    parts.push({ fromMin: cursorMin, toMin: interval.fromMin, isInside: false });
+    parts.push({ ...interval, isInside: true });
+    cursorMin = interval.toMin;
+  }
+  parts.push({ fromMin: cursorMin, toMin: range.toMin, isInside: false });
+  return parts.filter((part) => part.fromMin < part.toMin);
+}

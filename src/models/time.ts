@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+/** An instant, as a UTC ISO string. */
+export const utcInstantSchema = z.iso.datetime();
+
+/** A time of day, as "HH:MM". */
+export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+/** An IANA zone name. Whether the device knows it is checked at calculation time. */
+export const timeZoneSchema = z.string().min(1);
+
+export const minutesSchema = z.int().nonnegative();
+
+export const periodSchema = z.object({ fromUtc: utcInstantSchema, toUtc: utcInstantSchema });
+export type Period = z.infer<typeof periodSchema>;
