@@ -1,0 +1,74 @@
+// Expo transpiles only this file. The hook lets it import other TypeScript modules.
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+import { COLORS } from './src/constants/colors';
+
+const APPLICATION_ID = 'br.app.calco';
+const LANGUAGE = 'pt-BR';
+
+/** Requested by the prebuild template or by a library, and used by no build of this app. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.VIBRATE',
+  'android.permission.WAKE_LOCK',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+/** The development build needs these to reach Metro and to draw its overlays. */
+const DEBUG_ONLY_PERMISSIONS = [
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.INTERNET',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
+const config: ExpoConfig = {
+  name: 'Calço',
+  slug: 'calco',
+  description: 'Jornada e tempo de voo',
+  version,
+  // The web platform serves only the browser preview in dev/.
+  platforms: ['android', 'ios', 'web'],
+  userInterfaceStyle: 'automatic',
+  primaryColor: COLORS.light.primary,
+  icon: './assets/icon.png',
+  android: {
+    package: APPLICATION_ID,
+    versionCode: 1,
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
+    adaptiveIcon: {
+      backgroundColor: COLORS.light.primary,
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+    },
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: LANGUAGE, CFBundleLocalizations: [LANGUAGE] },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 200,
+        backgroundColor: COLORS.light.appBar,
+        dark: { image: './assets/splash-icon.png', backgroundColor: COLORS.dark.appBar },
+      },
+    ],
+    [
+      './plugins/withAndroidAccentColor',
+      { light: COLORS.light.primary, dark: COLORS.dark.primary },
+    ],
+    ['./plugins/withAsyncStorageSize', { sizeMb: 64 }],
+    ['./plugins/withReleaseManifest', { removedPermissions: DEBUG_ONLY_PERMISSIONS }],
+  ],
+};
+
+export default config;
