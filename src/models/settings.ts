@@ -16,6 +16,10 @@ export const OPERATOR_DUTY_RANGE_MIN: NumberRange = { min: 240, max: 1440 };
 /** Lei 13.475, art. 35 §4. A shorter value needs an SGRF (§6). */
 export const STATUTORY_POST_FLIGHT_INTL_MIN = 45;
 
+export function isIntegerInRange(value: number, range: NumberRange): boolean {
+  return Number.isInteger(value) && value >= range.min && value <= range.max;
+}
+
 export function createIntegerSchema(range: NumberRange): z.ZodInt {
   return z.int().min(range.min).max(range.max);
 }
