@@ -6,6 +6,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Calço</title>
     <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/systemDialog.css" />
     <style>
       html,
       body,

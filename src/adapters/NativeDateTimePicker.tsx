@@ -1,0 +1,86 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
+import { DIALOG_STRINGS } from '@/constants/strings/dialogs';
+import { UTC_TIME_ZONE } from '@/constants/time';
+import { fromPickerDate, toPickerDate, type DateTimePickerProps } from '@/services/dateTimePicker';
+
+/** UIDatePicker's wheels are 320 points wide on every device. */
+const IOS_DIALOG_STYLE = { alignSelf: 'center', width: 320, marginHorizontal: 0 } as const;
+
+/**
+ * Uses the imperative API: the library's component reopens the dialog, and so resets the user's
+ * selection, whenever a callback prop changes identity.
+ */
+function AndroidPickerDialog({ mode, value, onPick, onDismiss }: DateTimePickerProps): null {
+  const [initialDate] = useState(() => toPickerDate(value));
+  const handlePick = useEffectEvent((date: Date) => onPick(fromPickerDate(date)));
+  const handleDismiss = useEffectEvent(() => onDismiss());
+
+  useEffect(() => {
+    // Closing the dialog in the cleanup also reports a dismissal, after the parent has moved on.
+    let isOpen = true;
+    const reportDismissal = (): void => {
+      if (isOpen) handleDismiss();
+    };
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialDate,
+      timeZoneName: UTC_TIME_ZONE,
+      is24Hour: true,
+      positiveButton: { label: DIALOG_STRINGS.ok },
+      negativeButton: { label: DIALOG_STRINGS.cancel },
+      onValueChange: (_event, date) => handlePick(date),
+      onDismiss: reportDismissal,
+      onError: reportDismissal,
+    });
+    return () => {
+      isOpen = false;
+      // A rejection means that the activity is gone, and its dialog with it.
+      DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+    };
+  }, [mode, initialDate]);
+
+  return null;
+}
+
+/** iOS's picker is an inline view that reports every wheel movement, so the dialog holds a draft. */
+function IosPickerDialog({
+  mode,
+  title,
+  value,
+  onPick,
+  onDismiss,
+}: DateTimePickerProps): ReactElement {
+  const theme = useTheme();
+  const [draftDate, setDraftDate] = useState(() => toPickerDate(value));
+
+  // An open keyboard would cover the dialog's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onDismiss} style={IOS_DIALOG_STYLE}>
+        <Dialog.Title>{title}</Dialog.Title>
+        <DateTimePicker
+          mode={mode}
+          display="spinner"
+          value={draftDate}
+          timeZoneName={UTC_TIME_ZONE}
+          // iOS has no is24Hour: the locale selects the 24-hour clock.
+          locale="pt-BR"
+          themeVariant={theme.dark ? 'dark' : 'light'}
+          accessibilityLabel={title}
+          onValueChange={(_event, date) => setDraftDate(date)}
+        />
+        <Dialog.Actions>
+          <Button onPress={onDismiss}>{DIALOG_STRINGS.cancel}</Button>
+          <Button onPress={() => onPick(fromPickerDate(draftDate))}>{DIALOG_STRINGS.ok}</Button>
+        </Dialog.Actions>
+      </Dialog>
+    </Portal>
+  );
+}
+
+export const NativeDateTimePicker = Platform.OS === 'ios' ? IosPickerDialog : AndroidPickerDialog;

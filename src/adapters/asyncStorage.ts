@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+
+/** Android writes a larger row, but cannot read it back through its 2 MiB CursorWindow. */
+const MAX_VALUE_BYTES = 2_000_000;
+
+/**
+ * `multiGet` removes duplicate keys in quadratic time, across all calls made in the same tick.
+ * Sequential batches of a fixed size keep the total linear.
+ */
+const READ_BATCH_SIZE = 250;
+
+async function getItems(keys: readonly string[]): Promise<(string | null)[]> {
+  const values: (string | null)[] = [];
+  for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
+    const entries = await AsyncStorage.multiGet(
+      keys.slice(startIndex, startIndex + READ_BATCH_SIZE),
+    );
+    values.push(...entries.map(([, value]) => value));
+  }
+  return values;
+}
+
+async function setItem(key: string, value: string): Promise<void> {
+  const byteCount = new TextEncoder().encode(value).length;
+  if (byteCount > MAX_VALUE_BYTES) {
+    throw new RangeError(
+      `value of "${key}" has ${byteCount} bytes; the maximum is ${MAX_VALUE_BYTES}`,
+    );
+  }
+  await AsyncStorage.setItem(key, value);
+}
+
+/** One unreadable row rejects a whole `getItems` call; `getItem` still reads the other rows. */
+export const asyncStorage: KeyValueStorage = {
+  getAllKeys: () => AsyncStorage.getAllKeys(),
+  getItem: (key) => AsyncStorage.getItem(key),
+  getItems,
+  setItem,
+  removeItem: (key) => AsyncStorage.removeItem(key),
+};

@@ -1,0 +1,21 @@
+import { Alert } from 'react-native';
+import { DIALOG_STRINGS } from '@/constants/strings/dialogs';
+import type { Confirm } from '@/services/confirm';
+
+export const confirmWithAlert: Confirm = ({ title, message, confirmLabel, isDestructive }) =>
+  new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      // Android assigns roles by position: the last button is the positive one.
+      [
+        { text: DIALOG_STRINGS.cancel, style: 'cancel', onPress: () => resolve(false) },
+        {
+          text: confirmLabel,
+          style: isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });

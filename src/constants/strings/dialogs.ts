@@ -1,0 +1,4 @@
+export const DIALOG_STRINGS = {
+  cancel: 'Cancelar',
+  ok: 'OK',
+};
