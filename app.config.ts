@@ -24,6 +24,14 @@ const DEBUG_ONLY_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
 ];
 
+const GRADLE_PROPERTIES = {
+  // UTC offsets come from the system's zone data. Android 10 is the first version released after
+  // Brazil abolished daylight saving (tzdata 2019b); an older one can be an hour off in summer.
+  'android.minSdkVersion': 29,
+  // The default is 6.
+  AsyncStorage_db_size_in_MB: 64,
+};
+
 const config: ExpoConfig = {
   name: 'Calço',
   slug: 'calco',
@@ -66,7 +74,7 @@ const config: ExpoConfig = {
       './plugins/withAndroidAccentColor',
       { light: COLORS.light.primary, dark: COLORS.dark.primary },
     ],
-    ['./plugins/withAsyncStorageSize', { sizeMb: 64 }],
+    ['./plugins/withAndroidBuildProperties', GRADLE_PROPERTIES],
     ['./plugins/withReleaseManifest', { removedPermissions: DEBUG_ONLY_PERMISSIONS }],
   ],
 };
