@@ -1,0 +1,94 @@
+import type { CatalogEntry } from '@/domain/airports/airportCatalog';
+import {
+  COMPATIBLE_TIME_ZONES,
+  EXCLUDED_CODES,
+  PORTUGUESE_CITY_NAMES,
+  TIME_ZONES_BY_CODE,
+} from './corrections';
+
+/** A row of the source's `airports` table. */
+export interface SourceRow {
+  /** OurAirports' identifier, which is often a former code. */
+  icao: string;
+  /** OurAirports' GPS code, which is the current one. */
+  faa: string | null;
+  iata: string | null;
+  name: string;
+  city: string | null;
+  country_code: string;
+  type: string;
+  latitude: number;
+  longitude: number;
+}
+
+/** The site types that are kept, largest first. */
+const SITE_TYPES = ['large_airport', 'medium_airport', 'small_airport', 'seaplane_base'];
+const CODE = /^[A-Z][A-Z0-9]{3}$/;
+const IATA_CODE = /^[A-Z0-9]{3}$/;
+const WITHDRAWN_NAME = /[({?](duplicate|closed\))/i;
+const GENERIC_NAME_SUFFIX = / (International )?Airport$/;
+
+/** Returns the open airports that have a code, Brazilian and larger ones first. */
+export function selectAirports(
+  sourceRows: readonly SourceRow[],
+  findTimeZone: (lat: number, lon: number) => string,
+): CatalogEntry[] {
+  const rankedRows = sourceRows
+    .filter((row) => SITE_TYPES.includes(row.type) && !WITHDRAWN_NAME.test(row.name))
+    .filter((row) => !EXCLUDED_CODES.includes(row.faa ?? row.icao))
+    .sort(compareRows);
+  const rowsByCode = new Map<string, SourceRow>();
+  for (const row of rankedRows) {
+    const code = [row.faa, row.icao].find((candidate) => candidate && CODE.test(candidate));
+    const holder = code ? rowsByCode.get(code) : undefined;
+    if (!code || (holder && !hasBetterClaim(row, holder, code))) continue;
+    // Deleting first moves the code to the position of `row` in the ranking.
+    rowsByCode.delete(code);
+    rowsByCode.set(code, row);
+  }
+
+  return [...rowsByCode].map(([code, row]) => {
+    const timeZone = TIME_ZONES_BY_CODE[code] ?? findTimeZone(row.latitude, row.longitude);
+    const sourceCity = collapseSpaces(row.city ?? '');
+    // The source appends districts and regions: "Paris (Orly, Val-de-Marne)", "London, Essex".
+    const city = sourceCity.replace(/ ?[(,].*/, '');
+    return {
+      alias: sourceCity,
+      airport: {
+        id: code,
+        icao: code,
+        iata: row.iata && IATA_CODE.test(row.iata) ? row.iata : undefined,
+        formerIcao: CODE.test(row.icao) && !rowsByCode.has(row.icao) ? row.icao : undefined,
+        name: collapseSpaces(row.name).replace(GENERIC_NAME_SUFFIX, ''),
+        city: PORTUGUESE_CITY_NAMES[`${row.country_code} ${city}`] ?? (city || undefined),
+        country: row.country_code,
+        lat: Number(row.latitude.toFixed(4)),
+        lon: Number(row.longitude.toFixed(4)),
+        tz: COMPATIBLE_TIME_ZONES[timeZone] ?? timeZone,
+        custom: false,
+      },
+    };
+  });
+}
+
+function isBrazilian(row: SourceRow): boolean {
+  return row.country_code === 'BR';
+}
+
+function compareRows(a: SourceRow, b: SourceRow): number {
+  return (
+    Number(isBrazilian(b)) - Number(isBrazilian(a)) ||
+    SITE_TYPES.indexOf(a.type) - SITE_TYPES.indexOf(b.type) ||
+    Number(b.iata !== null) - Number(a.iata !== null) ||
+    a.name.localeCompare(b.name, 'pt-BR')
+  );
+}
+
+/** A Brazilian site keeps `code` against a foreign one. Otherwise the current code wins. */
+function hasBetterClaim(row: SourceRow, holder: SourceRow, code: string): boolean {
+  return isBrazilian(row) === isBrazilian(holder) && row.faa === code;
+}
+
+function collapseSpaces(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
