@@ -26,9 +26,9 @@ export type SplitDutyErrorCode =
 
 /** Lei 13.475, art. 38: more than 3 h and less than 10 h, of which half counts as duty. */
 export const STATUTORY_BREAK_RANGE_MIN: NumberRange = { min: 181, max: 599 };
-const STATUTORY_BREAK_CREDIT_RATIO = 0.5;
+export const STATUTORY_BREAK_CREDIT_RATIO = 0.5;
 /** Art. 38, II. Exactly 6 h is in neither clause, so it takes the stricter accommodation. */
-const PRIVATE_ROOM_THRESHOLD_MIN = toMinutes(6);
+export const PRIVATE_ROOM_THRESHOLD_MIN = toMinutes(6);
 
 export function getBreakRangeMin(settings: AppSettings): NumberRange {
   return settings.ruleProfile === 'statutory'

@@ -37,13 +37,22 @@ export const APPENDIX_D_E_REST_BANDS: readonly RestBand[] = [
   { maxDutyHours: Infinity, restHours: 30 },
 ];
 
+/** RBAC 117, B117.23(a) and (c), and C117.23(a) and (c). */
+export const APPENDIX_B_C_REST = {
+  acclimatisedMin: toMinutes(12),
+  unknownAcclimatisationMin: toMinutes(14),
+  /** Duty beyond this length is added to the rest, multiplied by excessDutyFactor. */
+  dutyThresholdMin: toMinutes(12),
+  excessDutyFactor: 2,
+};
+
 /** RBAC 117, D117.23(b) and E117.23(a)(2): a single crew, after the WOCL or a madrugada. */
-const REST_AFTER_NIGHT_MIN = toMinutes(15);
+export const REST_AFTER_NIGHT_MIN = toMinutes(15);
 /** RBAC 117, E117.23(a)(3). */
-const REST_AFTER_LONG_DUTY_MIN = toMinutes(18);
+export const REST_AFTER_LONG_DUTY_MIN = toMinutes(18);
 /** Lei 13.475, art. 49, and RBAC 117, B117.23: 2 h per zone, from 3 zones on. */
-const REST_PER_ZONE_MIN = toMinutes(2);
-const MIN_SUPPLEMENTED_ZONE_COUNT = 3;
+export const REST_PER_ZONE_MIN = toMinutes(2);
+export const MIN_SUPPLEMENTED_ZONE_COUNT = 3;
 
 const REST_CITATION_IDS: Record<Regulation, CitationId> = {
   law: 'art48',
@@ -94,9 +103,11 @@ function getBaseRestMin(
   if (regulation === 'law' || regulation === 'A') return findBandMin(STATUTORY_REST_BANDS, dutyMin);
 
   if (regulation === 'B' || regulation === 'C') {
-    // B117.23(a) and (c), C117.23(a) and (c): twice the duty beyond 12 h is added.
-    const floorMin = toMinutes(regulation === 'B' && !acclimatised ? 14 : 12);
-    return floorMin + 2 * Math.max(0, dutyMin - toMinutes(12));
+    const { acclimatisedMin, unknownAcclimatisationMin, dutyThresholdMin, excessDutyFactor } =
+      APPENDIX_B_C_REST;
+    const floorMin =
+      regulation === 'B' && !acclimatised ? unknownAcclimatisationMin : acclimatisedMin;
+    return floorMin + excessDutyFactor * Math.max(0, dutyMin - dutyThresholdMin);
   }
 
   const bandMin = findBandMin(APPENDIX_D_E_REST_BANDS, dutyMin);

@@ -1,0 +1,73 @@
+import type { CitationId } from '@/constants/citations';
+import { MINUTES_PER_HOUR } from '@/constants/time';
+import { type LimitCell, toMinutes } from '@/domain/duty/limitTables';
+import type { DailyWindow } from '@/domain/time/dailyWindow';
+import { formatClockTime, formatDuration } from '@/domain/time/typedTime';
+import type { CrewType } from '@/models/dutyInput';
+
+/** A line feed in a cell starts a secondary line. The first column holds the row's label. */
+export interface GuideTable {
+  header: string[];
+  rows: string[][];
+}
+
+/** A paragraph or a table. */
+export type GuideBlock = string | GuideTable;
+
+export interface GuideRule {
+  citationId: CitationId;
+  title: string;
+  blocks: GuideBlock[];
+}
+
+export interface GuidePart {
+  title: string;
+  audience: string;
+  rules: GuideRule[];
+}
+
+export const CREW_LABELS: Record<CrewType, string> = {
+  single: 'Simples',
+  augmented: 'Composta',
+  double: 'Revezamento',
+};
+
+export function createRule(
+  citationId: CitationId,
+  title: string,
+  ...blocks: GuideBlock[]
+): GuideRule {
+  return { citationId, title, blocks };
+}
+
+/** Formats a duration for running text: "45 min", "12 h" or "1 h 30 min". */
+export function spellDuration(durationMin: number): string {
+  const hours = Math.floor(durationMin / MINUTES_PER_HOUR);
+  const minutes = durationMin % MINUTES_PER_HOUR;
+  const parts = [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`];
+  return parts.filter(Boolean).join(' ');
+}
+
+/** Formats a duration for a table cell: 9.5 gives "9:30". */
+export function formatHours(hours: number | null): string {
+  return hours === null ? 'Sem limite' : formatDuration(toMinutes(hours));
+}
+
+export function formatLimitCell([dutyHours, flightHours]: LimitCell): string {
+  return `${formatHours(dutyHours)}\n${formatHours(flightHours)}`;
+}
+
+export function formatWindow({ startMin, endMin }: DailyWindow): string {
+  return `das ${formatClockTime(startMin)} às ${formatClockTime(endMin)}`;
+}
+
+/** Returns one table row per crew type in `limits`, with `formatCells` after its label. */
+export function createCrewRows<Limit>(
+  limits: Partial<Record<CrewType, Limit>>,
+  formatCells: (limit: Limit) => string[],
+): string[][] {
+  return (Object.entries(limits) as [CrewType, Limit][]).map(([crewType, limit]) => [
+    CREW_LABELS[crewType],
+    ...formatCells(limit),
+  ]);
+}
