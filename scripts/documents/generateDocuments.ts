@@ -1,1 +1,102 @@
-export async function generateDocuments(): Promise<void> {}
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { EXTRACTOR_PAGE_FILE_NAME } from '@/constants/documents';
+import { serializePage, serializeTextIndex } from '@/domain/documents/textIndex';
+import type { BundledDocument } from '@/models/document';
+import type { TextPage } from '@/models/documentText';
+
+import { generateIfOutdated, PROJECT_ROOT } from '../generatedAssets';
+import { buildExtractorPage } from './buildExtractorPage';
+import { CATALOGUE_FILE_NAME, DOCUMENT_ASSETS_NAME, readCatalogue } from './catalogue';
+import { isManifestEdition, listCatalogueProblems } from './editions';
+import { extractAllPages } from './extractAllPages';
+import { findLawDirectory } from './lawDirectory';
+import { locateCitations } from './locateCitations';
+import { OFFICIAL_DOCUMENTS, type OfficialDocument } from './manifest';
+
+const SOURCE_DIRECTORIES = [
+  'pdf-extractor',
+  'scripts/documents',
+  'src/constants',
+  'src/domain/documents',
+  'src/domain/duty',
+];
+
+type DocumentLabels = Pick<BundledDocument, 'id' | 'title' | 'description' | 'edition'>;
+
+function listSourceFiles(): string[] {
+  return SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(path.join(PROJECT_ROOT, directory))
+      .filter((fileName) => /(?<!\.test)\.ts$/.test(fileName))
+      .map((fileName) => path.join(PROJECT_ROOT, directory, fileName)),
+  );
+}
+
+function findOfficialFiles(): { official: OfficialDocument; filePath: string }[] {
+  const lawDirectory = findLawDirectory();
+  if (!lawDirectory) return [];
+  return OFFICIAL_DOCUMENTS.map((official) => ({
+    official,
+    filePath: path.join(lawDirectory, official.fileName),
+  })).filter(({ filePath }) => existsSync(filePath));
+}
+
+function writeDocument(
+  outputDirectory: string,
+  labels: DocumentLabels,
+  pdfBytes: Uint8Array,
+  pages: readonly TextPage[],
+): BundledDocument {
+  const fileName = `${labels.id}.pdf`;
+  // Android names a resource without its extension, so the two base names must differ.
+  const textFileName = `${labels.id}-text.txt`;
+  writeFileSync(path.join(outputDirectory, fileName), pdfBytes);
+  writeFileSync(
+    path.join(outputDirectory, textFileName),
+    serializeTextIndex(pages.map(serializePage)),
+  );
+  const citations = locateCitations(labels.id, pages);
+  return { ...labels, fileName, textFileName, pageCount: pages.length, citations };
+}
+
+/** Metro cannot require an absent file, so this module lists exactly the files that exist. */
+function formatAssetModule(catalogue: readonly BundledDocument[]): string {
+  const fileNames = catalogue.flatMap(({ fileName, textFileName }) => [fileName, textFileName]);
+  return [
+    'export const ASSET_MODULES: Record<string, number> = {',
+    ...[EXTRACTOR_PAGE_FILE_NAME, ...fileNames].map((name) => `  '${name}': require('./${name}'),`),
+    '};',
+    '',
+    `export const loadCatalogue = () => require('./${CATALOGUE_FILE_NAME}');`,
+    '',
+  ].join('\n');
+}
+
+export async function generateDocuments(): Promise<void> {
+  const officialFiles = findOfficialFiles();
+  const inputFiles = [
+    path.join(PROJECT_ROOT, 'package-lock.json'),
+    ...listSourceFiles(),
+    ...officialFiles.map(({ filePath }) => filePath),
+  ];
+
+  await generateIfOutdated(DOCUMENT_ASSETS_NAME, inputFiles, async (outputDirectory) => {
+    const catalogue: BundledDocument[] = [];
+    for (const { official, filePath } of officialFiles) {
+      const pdfBytes = readFileSync(filePath);
+      const pages = await extractAllPages(pdfBytes).catch((cause: unknown) => {
+        throw new Error(`${filePath} is not a readable PDF`, { cause });
+      });
+      const { id, title, description } = official;
+      const edition = isManifestEdition(official, pages) ? official.edition : null;
+      const labels = { id, title, description, edition };
+      catalogue.push(writeDocument(outputDirectory, labels, pdfBytes, pages));
+    }
+    writeFileSync(path.join(outputDirectory, CATALOGUE_FILE_NAME), JSON.stringify(catalogue));
+    writeFileSync(path.join(outputDirectory, EXTRACTOR_PAGE_FILE_NAME), await buildExtractorPage());
+    writeFileSync(path.join(outputDirectory, 'assetModules.ts'), formatAssetModule(catalogue));
+  });
+
+  for (const problem of listCatalogueProblems(readCatalogue())) console.warn(problem);
+}

@@ -1,0 +1,123 @@
+import type { PageRect } from '@/models/documentText';
+
+import type { Point } from './pageGeometry';
+
+// The functions marked 'worklet' also run in gesture callbacks, on the UI thread.
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 5;
+export const DOUBLE_TAP_ZOOM = 2.5;
+const PAGE_MARGIN = 8;
+
+const PREFERRED_RENDER_SCALE = 2;
+const MAX_RENDER_WIDTH_PIXELS = 2160;
+const MAX_RENDER_HEIGHT_PIXELS = 4096;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** In density-independent pixels. `page` is the page's size at zoom 1. */
+export interface PageLayout {
+  container: Size;
+  page: Size;
+}
+
+/** The page is scaled by `zoom`, and its top left corner is at (`x`, `y`) in the container. */
+export interface Viewport extends Point {
+  zoom: number;
+}
+
+export type OffsetRange = [minimum: number, maximum: number];
+
+/** Fits the page's width to the container. */
+export function layOutPage(container: Size, pageSize: Size): PageLayout {
+  const width = container.width - 2 * PAGE_MARGIN;
+  return { container, page: { width, height: (width * pageSize.height) / pageSize.width } };
+}
+
+/** Returns how much larger than `page` to draw it, so that zooming in stays sharp. */
+export function getRenderScale(page: Size, pixelRatio: number): number {
+  return Math.min(
+    PREFERRED_RENDER_SCALE,
+    MAX_RENDER_WIDTH_PIXELS / (page.width * pixelRatio),
+    MAX_RENDER_HEIGHT_PIXELS / (page.height * pixelRatio),
+  );
+}
+
+function clampValue(value: number, [minimum, maximum]: OffsetRange): number {
+  'worklet';
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+/** Returns the offsets that keep the page in view along one axis. A page that fits is centred. */
+export function getOffsetRange(containerLength: number, pageLength: number): OffsetRange {
+  'worklet';
+  const freeLength = containerLength - pageLength;
+  return freeLength >= 2 * PAGE_MARGIN
+    ? [freeLength / 2, freeLength / 2]
+    : [freeLength - PAGE_MARGIN, PAGE_MARGIN];
+}
+
+export function clampViewport({ x, y, zoom }: Viewport, { container, page }: PageLayout): Viewport {
+  'worklet';
+  return {
+    x: clampValue(x, getOffsetRange(container.width, page.width * zoom)),
+    y: clampValue(y, getOffsetRange(container.height, page.height * zoom)),
+    zoom,
+  };
+}
+
+/** Sets the zoom while the page point under `focus` stays there, as far as the edges allow. */
+export function zoomAround(
+  viewport: Viewport,
+  focus: Point,
+  requestedZoom: number,
+  layout: PageLayout,
+): Viewport {
+  'worklet';
+  const zoom = clampValue(requestedZoom, [MIN_ZOOM, MAX_ZOOM]);
+  const ratio = zoom / viewport.zoom;
+  const x = focus.x - (focus.x - viewport.x) * ratio;
+  const y = focus.y - (focus.y - viewport.y) * ratio;
+  return clampViewport({ x, y, zoom }, layout);
+}
+
+/** Converts a point in the container to page fractions. */
+export function convertToPagePoint(point: Point, viewport: Viewport, { page }: PageLayout): Point {
+  return {
+    x: (point.x - viewport.x) / (page.width * viewport.zoom),
+    y: (point.y - viewport.y) / (page.height * viewport.zoom),
+  };
+}
+
+/** Keeps `offset` if the span is visible. Otherwise centres the span, or shows its start. */
+function revealSpan(offset: number, start: number, length: number, visibleLength: number): number {
+  const isVisible = offset + start >= 0 && offset + start + length <= visibleLength;
+  return isVisible ? offset : Math.max(PAGE_MARGIN, (visibleLength - length) / 2) - start;
+}
+
+/** Pans, without zooming, until `rect` is in view. */
+export function revealRect(viewport: Viewport, rect: PageRect, layout: PageLayout): Viewport {
+  const width = layout.page.width * viewport.zoom;
+  const height = layout.page.height * viewport.zoom;
+  const x = revealSpan(viewport.x, rect.x * width, rect.w * width, layout.container.width);
+  const y = revealSpan(viewport.y, rect.y * height, rect.h * height, layout.container.height);
+  return clampViewport({ x, y, zoom: viewport.zoom }, layout);
+}
+
+const SWIPE_DISTANCE = 56;
+const EDGE_TOLERANCE = 1;
+
+/**
+ * Returns 1 or -1 when a drag turns the page, else 0. It must be mostly horizontal and start with
+ * the page already against that edge, so that panning a zoomed page never turns it.
+ */
+export function getSwipeStep(start: Viewport, drag: Point, layout: PageLayout): -1 | 0 | 1 {
+  'worklet';
+  if (Math.abs(drag.x) < Math.max(SWIPE_DISTANCE, Math.abs(drag.y))) return 0;
+  const [minimum, maximum] = getOffsetRange(layout.container.width, layout.page.width * start.zoom);
+  if (drag.x < 0) return start.x <= minimum + EDGE_TOLERANCE ? 1 : 0;
+  return start.x >= maximum - EDGE_TOLERANCE ? -1 : 0;
+}
