@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { COLORS } from './src/constants/colors';
 
+const APP_NAME = 'Calço';
 const APPLICATION_ID = 'br.app.calco';
 const LANGUAGE = 'pt-BR';
 
@@ -33,7 +34,7 @@ const GRADLE_PROPERTIES = {
 };
 
 const config: ExpoConfig = {
-  name: 'Calço',
+  name: APP_NAME,
   slug: 'calco',
   description: 'Jornada e tempo de voo',
   version,
@@ -58,7 +59,12 @@ const config: ExpoConfig = {
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: LANGUAGE, CFBundleLocalizations: [LANGUAGE] },
+    infoPlist: {
+      // The default is the Xcode project's name, from which prebuild drops the ç.
+      CFBundleName: APP_NAME,
+      CFBundleDevelopmentRegion: LANGUAGE,
+      CFBundleLocalizations: [LANGUAGE],
+    },
   },
   plugins: [
     [
@@ -75,6 +81,7 @@ const config: ExpoConfig = {
       { light: COLORS.light.primary, dark: COLORS.dark.primary },
     ],
     ['./plugins/withAndroidBuildProperties', GRADLE_PROPERTIES],
+    ['./plugins/withAndroidLanguage', { languageTag: LANGUAGE }],
     ['./plugins/withReleaseManifest', { removedPermissions: DEBUG_ONLY_PERMISSIONS }],
   ],
 };
