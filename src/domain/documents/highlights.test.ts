@@ -1,0 +1,39 @@
+import { createTextIndex } from '@test/documents/createTextIndex';
+
+import { relocateHighlight, sortHighlights } from './highlights';
+
+const highlight = {
+  id: 'h1',
+  page: 2,
+  rects: [{ x: 0.1, y: 0.1, w: 0.8, h: 0.02 }],
+  text: 'Jornada de 11 horas',
+  color: 'yellow',
+  createdAt: '2027-03-10T12:00:00.000Z',
+};
+
+describe('relocateHighlight', () => {
+  it('returns the same object while its line is in place', () => {
+    const index = createTextIndex([['Capa'], ['Jornada de 11 horas']]);
+
+    expect(relocateHighlight(highlight, index)).toBe(highlight);
+  });
+
+  it('follows its text to the nearest page', () => {
+    const index = createTextIndex([[], ['Novo'], ['Novo', highlight.text], [], [highlight.text]]);
+
+    expect(relocateHighlight(highlight, index)).toMatchObject({ page: 3, rects: [{ y: 0.2 }] });
+  });
+
+  it('keeps its text but marks nothing when the wording changed', () => {
+    const index = createTextIndex([['Jornada de 12 horas']]);
+
+    expect(relocateHighlight(highlight, index)).toEqual({ ...highlight, page: 1, rects: [] });
+  });
+});
+
+it('sorts highlights by page, then from top to bottom', () => {
+  const lower = { ...highlight, id: 'lower', rects: [{ ...highlight.rects[0], y: 0.5 }] };
+  const earlier = { ...lower, id: 'earlier', page: 1 };
+
+  expect(sortHighlights([lower, highlight, earlier])).toEqual([earlier, highlight, lower]);
+});
