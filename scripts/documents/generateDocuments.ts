@@ -1,12 +1,13 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { EXTRACTOR_PAGE_FILE_NAME } from '@/constants/documents';
+import { EXTRACTOR_PAGE_FILE_NAME, LIMITS_GUIDE_ID } from '@/constants/documents';
 import { serializePage, serializeTextIndex } from '@/domain/documents/textIndex';
 import type { BundledDocument } from '@/models/document';
 import type { TextPage } from '@/models/documentText';
 
 import { generateIfOutdated, PROJECT_ROOT } from '../generatedAssets';
+import { buildLimitsGuide } from '../guide/buildLimitsGuide';
 import { buildExtractorPage } from './buildExtractorPage';
 import { CATALOGUE_FILE_NAME, DOCUMENT_ASSETS_NAME, readCatalogue } from './catalogue';
 import { isManifestEdition, listCatalogueProblems } from './editions';
@@ -18,12 +19,21 @@ import { OFFICIAL_DOCUMENTS, type OfficialDocument } from './manifest';
 const SOURCE_DIRECTORIES = [
   'pdf-extractor',
   'scripts/documents',
+  'scripts/guide',
   'src/constants',
   'src/domain/documents',
   'src/domain/duty',
+  'src/domain/totals',
 ];
 
 type DocumentLabels = Pick<BundledDocument, 'id' | 'title' | 'description' | 'edition'>;
+
+const GUIDE_LABELS: DocumentLabels = {
+  id: LIMITS_GUIDE_ID,
+  title: 'Guia de limites',
+  description: 'Resumo do Calço, não oficial',
+  edition: 'Lei 13.475 e RBAC 117',
+};
 
 function listSourceFiles(): string[] {
   return SOURCE_DIRECTORIES.flatMap((directory) =>
@@ -82,7 +92,10 @@ export async function generateDocuments(): Promise<void> {
   ];
 
   await generateIfOutdated(DOCUMENT_ASSETS_NAME, inputFiles, async (outputDirectory) => {
-    const catalogue: BundledDocument[] = [];
+    const guideBytes = await buildLimitsGuide();
+    const catalogue = [
+      writeDocument(outputDirectory, GUIDE_LABELS, guideBytes, await extractAllPages(guideBytes)),
+    ];
     for (const { official, filePath } of officialFiles) {
       const pdfBytes = readFileSync(filePath);
       const pages = await extractAllPages(pdfBytes).catch((cause: unknown) => {

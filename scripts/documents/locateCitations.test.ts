@@ -40,7 +40,9 @@ describe('the generated catalogue', () => {
     expect(readCitedLine(id, guideOnly)).toBe(formatCitation(id));
   });
 
-  const officialCitationIds = Object.keys(CITATIONS).filter((id) => CITATIONS[id].documentId in indexes);
+  const officialCitationIds = Object.keys(CITATIONS).filter(
+    (id) => CITATIONS[id].documentId in indexes,
+  );
 
   for (const id of officialCitationIds) {
     it(`resolves ${id} to its heading in the official PDF, past the contents`, () => {

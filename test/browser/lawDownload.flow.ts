@@ -17,7 +17,11 @@ let server: Server;
 
 function createMockDocument(urlPath: string) {
   const { port } = server.address() as AddressInfo;
-  return { ...OFFICIAL_DOCUMENTS[0], fileName: 'law.pdf', url: `http://127.0.0.1:${port}${urlPath}` };
+  return {
+    ...OFFICIAL_DOCUMENTS[0],
+    fileName: 'law.pdf',
+    url: `http://127.0.0.1:${port}${urlPath}`,
+  };
 }
 
 test.beforeAll(async () => {
@@ -42,7 +46,9 @@ test("prints a page under the manifest's file name", async ({ page }, testInfo) 
   expect(pdf.getTitle()).toBe('Lei');
 });
 
-test('keeps the earlier file when the page is not the official text', async ({ page }, testInfo) => {
+test('keeps the earlier file when the page is not the official text', async ({
+  page,
+}, testInfo) => {
   const directory = testInfo.outputPath('laws');
   mkdirSync(directory);
   writeFileSync(path.join(directory, 'law.pdf'), 'earlier');

@@ -41,6 +41,13 @@ export async function createPasswordProtectedPdf(): Promise<Buffer> {
   const hash = PDFHexString.of('ab'.repeat(32));
   const { trailerInfo } = pdf.context;
   trailerInfo.ID = pdf.context.obj([hash, hash]);
-  trailerInfo.Encrypt = pdf.context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: hash, U: hash });
+  trailerInfo.Encrypt = pdf.context.obj({
+    Filter: 'Standard',
+    V: 1,
+    R: 2,
+    P: -4,
+    O: hash,
+    U: hash,
+  });
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
 }

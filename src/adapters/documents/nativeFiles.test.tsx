@@ -7,7 +7,7 @@ import { nativeFileStore } from './nativeFileStore';
 
 jest.mock('expo-file-system', () => jest.requireActual('expo-file-system'));
 jest.mock(
-  'expo-file-system/src/ExpoFileSystem',
+  '../../../node_modules/expo-file-system/src/ExpoFileSystem',
   () => require('@test/native/fileSystemModule').fileSystemModule,
 );
 jest.mock('expo-file-system/legacy', () => require('@test/native/fileSystemModule'));

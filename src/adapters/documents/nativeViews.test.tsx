@@ -24,7 +24,11 @@ describe('ExtractorWebView', () => {
 
   async function startExtraction() {
     const { fileStore, bundledAssets } = createFakeDocumentAdapters();
-    const { Host, extractText } = createPdfTextExtractor(ExtractorWebView, fileStore, bundledAssets);
+    const { Host, extractText } = createPdfTextExtractor(
+      ExtractorWebView,
+      fileStore,
+      bundledAssets,
+    );
     fileStore.files.set('file:///a.pdf', Buffer.from('%PDF-1.7'));
     render(<Host />);
     const options = { signal: new AbortController().signal, onProgress: () => {} };
