@@ -9,6 +9,7 @@ import {
   APPENDIX_A_LIMITS,
   APPENDIX_B_AUGMENTED_EXTENSION_MIN,
   AUGMENTED_MAX_LEG_COUNT,
+  COMPLEX_OPERATION_ZONE_COUNT,
   EXTENSION_MIN,
   LEG_COLUMNS,
   TABLE_B1,
@@ -158,7 +159,7 @@ export const APPENDIX_C_PART: GuidePart = {
       'tableC1',
       'Tripulação simples',
       createReportTable(TABLE_C1, LEG_HEADERS),
-      `${CELL_LEGEND} A apresentação é na hora local, e a tabela já inclui a hora noturna. Só vale para tripulação aclimatada que cruza menos de ${MIN_SUPPLEMENTED_ZONE_COUNT} fusos.`,
+      `${CELL_LEGEND} A apresentação é na hora local, e a tabela já inclui a hora noturna. Só vale para tripulação aclimatada que cruza menos de ${COMPLEX_OPERATION_ZONE_COUNT} fusos.`,
     ),
     createRule(
       'C117.17',

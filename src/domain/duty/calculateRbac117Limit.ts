@@ -12,6 +12,7 @@ import {
   APPENDIX_A_LIMITS,
   APPENDIX_B_AUGMENTED_EXTENSION_MIN,
   AUGMENTED_MAX_LEG_COUNT,
+  COMPLEX_OPERATION_ZONE_COUNT,
   EXTENSION_MIN,
   HELICOPTER_FLIGHT_HOURS,
   TABLE_D2,
@@ -91,7 +92,9 @@ function selectAppendixBRule(input: Rbac117Input, settings: AppSettings): LimitR
 }
 
 function selectAppendixCRule(input: Rbac117Input, settings: AppSettings): LimitRule | null {
-  const tableRule = input.acclimatised ? selectTableRule('C', input, settings) : null;
+  const isComplex =
+    !input.acclimatised || (input.zonesCrossed ?? 0) >= COMPLEX_OPERATION_ZONE_COUNT;
+  const tableRule = isComplex ? null : selectTableRule('C', input, settings);
   return tableRule && { ...tableRule, conditionCodes: ['nonComplexOperation'] };
 }
 

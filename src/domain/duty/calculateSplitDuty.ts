@@ -94,8 +94,8 @@ function solveSplitDuty(input: SplitDutyInput, settings: AppSettings): SplitDuty
   const { limitMin } = profile;
   const interruption = getInterruption(input);
   const breakMin = sumIntervalMinutes([interruption]);
-  // Whole percents keep the product exact: 200 * 0.55 is above 110 in floating point.
-  const creditMin = Math.ceil((breakMin * Math.round(profile.creditRatio * 100)) / 100);
+  // toFixed drops the floating-point error that puts 200 * 0.55 above 110.
+  const creditMin = Math.ceil(Number((breakMin * profile.creditRatio).toFixed(6)));
   const plan = { ...profile.plan, interruption: { ...interruption, creditMin } };
 
   const toCutoffUtc = (epochMin: EpochMin): string | null =>

@@ -73,6 +73,9 @@ function createSingleCrewTable(morningFrom: string, nightTo: string): TableLine[
 export const TABLE_B1 = createSingleCrewTable('06:00', '05:59');
 export const TABLE_C1 = createSingleCrewTable('06:01', '06:00');
 
+/** RBAC 117, 117.3(q)(2): from this many zones on, a duty is complex and outside Appendix C. */
+export const COMPLEX_OPERATION_ZONE_COUNT = 3;
+
 /** Flight crew. Columns: augmented then double, for rest class 1, 2 and 3. */
 // prettier-ignore
 export const TABLE_B2: readonly TableLine[] = [

@@ -137,10 +137,9 @@ function findBandMin(bands: readonly RestBand[], dutyMin: number): number {
 
 function getZoneSupplementMin(query: RestQuery): number {
   const { regulation, zonesCrossed = 0, acclimatised = true } = query;
-  // Appendix C replaces art. 49 and covers only duties across fewer than 3 zones.
-  if (regulation === 'C') return 0;
   if (regulation === 'B' && !acclimatised) return zonesCrossed * REST_PER_ZONE_MIN;
   if (zonesCrossed < MIN_SUPPLEMENTED_ZONE_COUNT) return 0;
-  // B117.23(a)(1)(ii) counts only the zones beyond the second.
+  // B117.23(a)(1)(ii) counts only the zones beyond the second. Appendix C does not cover such a
+  // duty, so art. 49 applies to it as to the others.
   return (regulation === 'B' ? zonesCrossed - 2 : zonesCrossed) * REST_PER_ZONE_MIN;
 }
