@@ -47,9 +47,13 @@ export function resolveStatutoryNight(reportMin: EpochMin, zones: DutyZones): Du
       ...clipIntervals([...flight, ...groundAtCutoff], afterPreFlight),
     ]),
     postFlightIntervals: groundAtCutoff,
-    // Rounding up means that a cut-off is never late.
-    convertMinutes: (nightRawMin) => Math.ceil(toConvertedMin(nightRawMin)),
+    convertMinutes: convertStatutoryNight,
   };
+}
+
+/** Rounds up, so that a cut-off is never late. */
+export function convertStatutoryNight(nightRawMin: number): number {
+  return Math.ceil(toConvertedMin(nightRawMin));
 }
 
 /** The operator's own window, in local time. It leaves post-flight time unconverted. */
