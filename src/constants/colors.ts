@@ -29,6 +29,8 @@ const LIGHT_COLORS = {
   errorContainer: '#FBE0DD',
   day: '#F6BE4F',
   night: '#16245C',
+  timelineWork: '#D6E9FF',
+  timelineBreak: '#7FDBA0',
   scrim: '#000000',
   highlightYellow: '#FFE566',
   highlightGreen: '#B5F0BD',

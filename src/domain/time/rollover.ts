@@ -18,7 +18,13 @@ export function resolveLocalTime(
 /** Returns the epochDay of the last time, at or before `nowMin`, that the zone showed `minuteOfDay`. */
 export function findPastDay(minuteOfDay: number, timeZone: string, nowMin: EpochMin): number {
   const now = toLocalTime(nowMin, timeZone);
-  return minuteOfDay <= now.minuteOfDay ? now.epochDay : now.epochDay - 1;
+  // When daylight saving ends, a later clock time can have occurred already.
+  const hasOccurred =
+    minuteOfDay <= now.minuteOfDay ||
+    findInstants({ epochDay: now.epochDay, minuteOfDay }, timeZone).some(
+      (epochMin) => epochMin <= nowMin,
+    );
+  return hasOccurred ? now.epochDay : now.epochDay - 1;
 }
 
 /** Returns the epochDay of the first time, at or after `startMin`, that the zone shows `minuteOfDay`. */

@@ -41,11 +41,22 @@ export function findInstants(localTime: LocalTime, timeZone: string): EpochMin[]
     .filter((epochMin) => epochMin + getUtcOffsetMin(epochMin, timeZone) === wallClockMin);
 }
 
-/** Returns the hours between two zones' clocks, the short way round, rounded up. */
+/**
+ * Returns the hours between two zones, the short way round, rounded up. RBAC 117, 117.3(h)
+ * disregards daylight saving.
+ */
 export function countZonesBetween(epochMin: EpochMin, zoneA: string, zoneB: string): number {
   const differenceMin = Math.abs(
-    getUtcOffsetMin(epochMin, zoneA) - getUtcOffsetMin(epochMin, zoneB),
+    getStandardOffsetMin(epochMin, zoneA) - getStandardOffsetMin(epochMin, zoneB),
   );
   const shortestMin = Math.min(differenceMin, Math.abs(MINUTES_PER_DAY - differenceMin));
   return Math.ceil(shortestMin / MINUTES_PER_HOUR);
+}
+
+/** Daylight saving only adds to the offset, and misses at least one of these seasons. */
+function getStandardOffsetMin(epochMin: EpochMin, timeZone: string): number {
+  const seasonalOffsets = [-91, 0, 91, 182].map((dayCount) =>
+    getUtcOffsetMin(epochMin + dayCount * MINUTES_PER_DAY, timeZone),
+  );
+  return Math.min(...seasonalOffsets);
 }

@@ -1,0 +1,31 @@
+import { format } from 'date-fns/format';
+import { ptBR } from 'date-fns/locale/pt-BR';
+import { TIME_STRINGS } from '@/constants/strings/time';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/constants/time';
+
+const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+
+/** Formats a calendar day in Portuguese with a date-fns `pattern`, whatever the device's zone. */
+export function formatDay(epochDay: number, pattern: string): string {
+  const utcDate = new Date(epochDay * MS_PER_DAY);
+  const noon = new Date(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate(), 12);
+  return format(noon, pattern, { locale: ptBR });
+}
+
+/** "Hoje, 10 mar", "Ontem, 9 mar", "21 jun", or "21 jun 2026" in another year. */
+export function formatRelativeDay(epochDay: number, todayEpochDay: number): string {
+  const isSameYear = formatDay(epochDay, 'y') === formatDay(todayEpochDay, 'y');
+  const dateText = formatDay(epochDay, isSameYear ? 'd MMM' : 'd MMM y');
+  const dayName = TIME_STRINGS.relativeDayNames[epochDay - todayEpochDay];
+  return dayName ? `${dayName}, ${dateText}` : dateText;
+}
+
+/** "Março de 2027" */
+export function formatMonth(epochDay: number): string {
+  const monthText = formatDay(epochDay, "MMMM 'de' y");
+  return monthText.charAt(0).toUpperCase() + monthText.slice(1);
+}
+
+export function getMonthStartDay(epochDay: number): number {
+  return epochDay - new Date(epochDay * MS_PER_DAY).getUTCDate() + 1;
+}

@@ -1,0 +1,90 @@
+import { UTC_TIME_ZONE } from '@/constants/time';
+import { getTimeZoneLabel } from '@/constants/timeZones';
+import type { AppSettings } from '@/models/settings';
+import { formatDay } from './calendarDay';
+import { type EpochMin, toEpochMin } from './instant';
+import { formatClockTime, formatDuration } from './typedTime';
+import { getUtcOffsetMin, isKnownTimeZone, toLocalTime } from './zone';
+
+export interface ZoneClock {
+  timeZone: string;
+  zoneLabel: string;
+  /** "01:30" */
+  formatDigits(utc: string): string;
+  /** "+1" when the date is after the reference's, else "". */
+  formatDayOffset(utc: string): string;
+  /** "01:30 +1" */
+  formatTime(utc: string): string;
+  /** "01:30 +1 Brasília" */
+  formatZonedTime(utc: string): string;
+  /** "11 mar" */
+  formatDate(utc: string): string;
+  /** "11 mar, 01:30 Brasília" */
+  formatDateTime(utc: string): string;
+}
+
+export interface ClockDisplay extends ZoneClock {
+  /** The clock that the user did not choose, for secondary text. Null when both are UTC. */
+  otherClock: ZoneClock | null;
+}
+
+export function createClockDisplay(
+  timeZone: string,
+  referenceUtc: string,
+  timeDisplay: AppSettings['timeDisplay'],
+): ClockDisplay {
+  const utcClock = createZoneClock(UTC_TIME_ZONE, referenceUtc);
+  // A record restored to another phone can name a zone which that phone lacks.
+  if (timeZone === UTC_TIME_ZONE || !isKnownTimeZone(timeZone)) {
+    return { ...utcClock, otherClock: null };
+  }
+  const localClock = createZoneClock(timeZone, referenceUtc);
+  return timeDisplay === 'utc'
+    ? { ...utcClock, otherClock: localClock }
+    : { ...localClock, otherClock: utcClock };
+}
+
+export function createZoneClock(timeZone: string, referenceUtc: string): ZoneClock {
+  const zoneLabel = getTimeZoneLabel(timeZone);
+  const referenceDay = toLocalTime(toEpochMin(referenceUtc), timeZone).epochDay;
+
+  const formatDigits = (utc: string): string =>
+    formatClockTime(toLocalTime(toEpochMin(utc), timeZone).minuteOfDay);
+  const formatDayOffset = (utc: string): string =>
+    formatDayCount(toLocalTime(toEpochMin(utc), timeZone).epochDay - referenceDay);
+  const formatTime = (utc: string): string => `${formatDigits(utc)} ${formatDayOffset(utc)}`.trim();
+  const formatZonedTime = (utc: string): string => `${formatTime(utc)} ${zoneLabel}`;
+  const formatDate = (utc: string): string =>
+    formatDay(toLocalTime(toEpochMin(utc), timeZone).epochDay, 'd MMM');
+  const formatDateTime = (utc: string): string =>
+    `${formatDate(utc)}, ${formatDigits(utc)} ${zoneLabel}`;
+  return {
+    timeZone,
+    zoneLabel,
+    formatDigits,
+    formatDayOffset,
+    formatTime,
+    formatZonedTime,
+    formatDate,
+    formatDateTime,
+  };
+}
+
+/** Returns "+1" for a later date, "−1" for an earlier one, and "" for the same date. */
+export function formatDayCount(dayCount: number): string {
+  if (dayCount === 0) return '';
+  return dayCount > 0 ? `+${dayCount}` : `−${-dayCount}`;
+}
+
+/** "UTC−3" or "UTC+5:30". */
+export function formatUtcOffset(epochMin: EpochMin, timeZone: string): string {
+  const offsetMin = getUtcOffsetMin(epochMin, timeZone);
+  return `UTC${offsetMin < 0 ? '' : '+'}${formatDuration(offsetMin).replace(':00', '')}`;
+}
+
+/** The text beside a headline time: "Brasília · 23:11 UTC". */
+export function formatClockCaption(clock: ClockDisplay, utc: string): string {
+  return clock.otherClock
+    ? `${clock.zoneLabel} · ${clock.otherClock.formatZonedTime(utc)}`
+    : clock.zoneLabel;
+}

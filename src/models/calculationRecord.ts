@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import {
+  airTaxiInputSchema,
+  appendixEInputSchema,
+  crewDutyInputSchema,
+  crewRestInputSchema,
+  rbac117InputSchema,
+  splitDutyInputSchema,
+} from './dutyInput';
+import {
+  crewDutyOutputSchema,
+  crewRestOutputSchema,
+  dutyLimitSchema,
+  splitDutyOutputSchema,
+} from './dutyOutput';
+import { flightInputSchema, flightOutputSchema } from './flight';
+import { appSettingsSchema } from './settings';
+import { utcInstantSchema } from './time';
+
+export const MAX_TITLE_LENGTH = 80;
+
+/** A calculation keeps the settings it used, so that its figures never depend on later ones. */
+const calculationBaseSchema = z.object({ settings: appSettingsSchema });
+
+const limitedCalculationSchema = z.discriminatedUnion('kind', [
+  calculationBaseSchema.extend({
+    kind: z.literal('rbac117'),
+    inputs: rbac117InputSchema,
+    outputs: dutyLimitSchema,
+  }),
+  calculationBaseSchema.extend({
+    kind: z.literal('appE'),
+    inputs: appendixEInputSchema,
+    outputs: dutyLimitSchema,
+  }),
+  calculationBaseSchema.extend({
+    kind: z.literal('taxi'),
+    inputs: airTaxiInputSchema,
+    outputs: dutyLimitSchema,
+  }),
+  calculationBaseSchema.extend({
+    kind: z.literal('split'),
+    inputs: splitDutyInputSchema,
+    outputs: splitDutyOutputSchema,
+  }),
+]);
+
+const crewDutyCalculationSchema = calculationBaseSchema.extend({
+  kind: z.literal('duty'),
+  inputs: crewDutyInputSchema,
+  outputs: crewDutyOutputSchema,
+});
+
+const calculationSchema = z.discriminatedUnion('kind', [
+  limitedCalculationSchema,
+  crewDutyCalculationSchema,
+  calculationBaseSchema.extend({
+    kind: z.literal('rest'),
+    inputs: crewRestInputSchema,
+    outputs: crewRestOutputSchema,
+  }),
+  calculationBaseSchema.extend({
+    kind: z.literal('flight'),
+    inputs: flightInputSchema,
+    outputs: flightOutputSchema,
+  }),
+]);
+
+export type Calculation = z.infer<typeof calculationSchema>;
+export type CalculationKind = Calculation['kind'];
+export type CalculationOf<Kind extends CalculationKind> = Extract<Calculation, { kind: Kind }>;
+
+/** A look-up of the longest duty from a report time. */
+export type LimitCalculation = CalculationOf<'rbac117' | 'appE' | 'taxi'>;
+/** Any calculation with a latest cut-off. */
+export type LimitedCalculation = z.infer<typeof limitedCalculationSchema>;
+
+export const calculationRecordSchema = calculationSchema.and(
+  z.object({
+    id: z.string().min(1),
+    title: z.string().min(1).max(MAX_TITLE_LENGTH),
+    ruleEdition: z.string(),
+    createdAt: utcInstantSchema,
+  }),
+);
+export type CalculationRecord = z.infer<typeof calculationRecordSchema>;
+
+/** The duty pinned to Home, and the duty as performed once the user has ended it. */
+export const activeDutySchema = z.object({
+  calculation: limitedCalculationSchema,
+  performedDuty: crewDutyCalculationSchema.nullable(),
+});
+export type ActiveDuty = z.infer<typeof activeDutySchema>;

@@ -1,0 +1,14 @@
+import type { ComponentType } from 'react';
+import type { Clock } from './clock';
+import type { Confirm } from './confirm';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { DocumentAdapters } from './documents/documentAdapters';
+import type { KeyValueStorage } from './keyValueStorage';
+
+/** Everything that differs off the phone. Each entry point passes its own to <App>. */
+export interface Adapters extends DocumentAdapters {
+  storage: KeyValueStorage;
+  clock: Clock;
+  confirm: Confirm;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

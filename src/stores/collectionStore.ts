@@ -1,0 +1,74 @@
+import type { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { readEntries, updateEntry } from '@/services/storedEntries';
+import { createStorageQueue } from './storageQueue';
+import type { StoreDependencies } from './storeDependencies';
+
+export interface CollectionItem {
+  id: string;
+}
+
+/** Each write resolves to false, with a notice and no change to `items`, if storage rejected it. */
+export interface CollectionState<Item extends CollectionItem> {
+  /** In no particular order. */
+  items: Item[];
+  status: 'loading' | 'loaded' | 'failed';
+  /** Reads the entries unless they have been read already. Call it again to retry after a failure. */
+  load(): Promise<void>;
+  save(item: Item): Promise<boolean>;
+  update(id: string, getNextItem: (current: Item | undefined) => Item): Promise<boolean>;
+  remove(id: string): Promise<boolean>;
+}
+
+export type CollectionStore<Item extends CollectionItem> = StoreApi<CollectionState<Item>>;
+
+export interface CollectionStoreOptions<Item> {
+  keyPrefix: string;
+  schema: z.ZodType<Item>;
+}
+
+/** Creates a store that keeps each item under its own key, so that one bad entry hides no other. */
+export function createCollectionStore<Item extends CollectionItem>(
+  { keyPrefix, schema }: CollectionStoreOptions<Item>,
+  dependencies: StoreDependencies,
+): CollectionStore<Item> {
+  const { storage } = dependencies.adapters;
+  const { enqueueRead, enqueueWrite } = createStorageQueue(dependencies);
+
+  return createStore<CollectionState<Item>>((set, get) => {
+    const getOtherItems = (id: string): Item[] => get().items.filter((item) => item.id !== id);
+
+    async function loadItems(): Promise<void> {
+      if (get().status === 'loaded') return;
+      const outcomes = await readEntries(storage, keyPrefix, schema).catch(() => null);
+      if (!outcomes || outcomes.some((outcome) => outcome.status === 'unreadable')) {
+        dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
+      }
+      if (!outcomes) return set({ status: 'failed' });
+      const items = outcomes.flatMap((outcome) =>
+        outcome.status === 'loaded' ? [outcome.value] : [],
+      );
+      set({ items, status: 'loaded' });
+    }
+
+    return {
+      items: [],
+      status: 'loading',
+      load: () => enqueueRead(loadItems),
+      save: (item) => get().update(item.id, () => item),
+
+      update: (id, getNextItem) =>
+        enqueueWrite(async () => {
+          const item = await updateEntry(storage, keyPrefix + id, schema, getNextItem);
+          set({ items: [...getOtherItems(id), item] });
+        }),
+
+      remove: (id) =>
+        enqueueWrite(async () => {
+          await storage.removeItem(keyPrefix + id);
+          set({ items: getOtherItems(id) });
+        }),
+    };
+  });
+}
