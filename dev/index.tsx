@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { App } from '@/App';
+import type { Adapters } from '@/services/adapters';
+import { systemClock } from '@/services/clock';
+import { confirmWithDialog } from './confirmWithDialog';
+import { createPreviewDocumentAdapters } from './documents/createPreviewDocumentAdapters';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { previewStorage } from './previewStorage';
+
+const adapters: Adapters = {
+  storage: previewStorage,
+  clock: systemClock,
+  confirm: confirmWithDialog,
+  DateTimePicker: PreviewDateTimePicker,
+  ...createPreviewDocumentAdapters(),
+};
+
+registerRootComponent(() => <App adapters={adapters} />);

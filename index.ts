@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { asyncStorage } from '@/adapters/asyncStorage';
+import { confirmWithAlert } from '@/adapters/confirmWithAlert';
+import { createNativeDocumentAdapters } from '@/adapters/documents/createNativeDocumentAdapters';
+import { NativeDateTimePicker } from '@/adapters/NativeDateTimePicker';
+import { App } from '@/App';
+import type { Adapters } from '@/services/adapters';
+import { systemClock } from '@/services/clock';
+
+const adapters: Adapters = {
+  storage: asyncStorage,
+  clock: systemClock,
+  confirm: confirmWithAlert,
+  DateTimePicker: NativeDateTimePicker,
+  ...createNativeDocumentAdapters(),
+};
+
+registerRootComponent(() => createElement(App, { adapters }));

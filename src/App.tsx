@@ -1,0 +1,38 @@
+import './global.css';
+import { type ReactElement, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppKeyboardToolbar } from '@/components/layouts/AppKeyboardToolbar';
+import { AppSnackbar } from '@/components/layouts/AppSnackbar';
+import { ErrorBoundary } from '@/components/layouts/ErrorBoundary';
+import { ThemeProvider } from '@/components/theme/ThemeProvider';
+import { AppContext } from '@/hooks/appContext';
+import { useStartup } from '@/hooks/useStartup';
+import { RootNavigator } from '@/screens/RootNavigator';
+import type { Adapters } from '@/services/adapters';
+import { createStores } from '@/stores/createStores';
+
+export function App({ adapters }: { adapters: Adapters }): ReactElement | null {
+  const [context] = useState(() => ({ adapters, stores: createStores(adapters) }));
+  const isReady = useStartup(context.stores);
+  if (!isReady) return null;
+
+  return (
+    <AppContext value={context}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ThemeProvider>
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+              <AppKeyboardToolbar />
+              <AppSnackbar />
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AppContext>
+  );
+}

@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
+import { Stepper } from '@/components/forms/Stepper';
+import { SwitchRow } from '@/components/forms/SwitchRow';
+import { TimeField, type TimeFieldProps } from '@/components/forms/TimeField';
+import { ZoneChip } from '@/components/forms/ZoneChip';
+import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
+import { SETTINGS_STRINGS } from '@/constants/strings/settings';
+import { TIME_STRINGS } from '@/constants/strings/time';
+import { getTimeZoneLabel } from '@/constants/timeZones';
+import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
+import type { EntryZone } from '@/hooks/time/useEntryZone';
+import {
+  type CrewType,
+  crewTypeSchema,
+  LEG_COUNT_RANGE,
+  ZONES_CROSSED_RANGE,
+} from '@/models/dutyInput';
+import { type Regulation, ruleProfileSchema } from '@/models/settings';
+
+interface FieldProps<Value> {
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** A time field that also asks for the local zone while the time is typed in UTC. */
+export function LocalTimeField(
+  props: Omit<TimeFieldProps, 'onTimeZoneChange' | 'children'> & { zone: EntryZone },
+): ReactElement {
+  const { zone, ...fieldProps } = props;
+  const { entryTimeZone, localTimeZone } = zone;
+  return (
+    <TimeField {...fieldProps} onTimeZoneChange={zone.selectEntryZone}>
+      {entryTimeZone !== localTimeZone && props.hasZoneChip !== false && (
+        <ZoneChip
+          icon="map-marker-outline"
+          title={TIME_STRINGS.localZoneTitle}
+          label={TIME_STRINGS.formatLocalZone(getTimeZoneLabel(localTimeZone))}
+          timeZone={localTimeZone}
+          onChange={zone.selectLocalZone}
+        />
+      )}
+    </TimeField>
+  );
+}
+
+export function CrewTypeField(props: FieldProps<CrewType>): ReactElement {
+  return (
+    <SegmentedChoice
+      {...props}
+      label={DUTY_FORM_STRINGS.crewType}
+      values={crewTypeSchema.options}
+      valueLabels={DUTY_FORM_STRINGS.crewTypes}
+    />
+  );
+}
+
+/** `isLocked` holds the switch on, for a double crew. */
+export function InternationalField(
+  props: FieldProps<boolean> & { isLocked?: boolean },
+): ReactElement {
+  const { value, onChange, isLocked = false } = props;
+  return (
+    <SwitchRow
+      label={DUTY_FORM_STRINGS.international}
+      hint={isLocked ? DUTY_FORM_STRINGS.internationalLocked : undefined}
+      value={value || isLocked}
+      disabled={isLocked}
+      onChange={onChange}
+    />
+  );
+}
+
+export function LegCountField(props: FieldProps<number> & { hint?: string }): ReactElement {
+  return <Stepper {...props} label={DUTY_FORM_STRINGS.legCount} range={LEG_COUNT_RANGE} />;
+}
+
+export function AcclimatisedField(props: FieldProps<boolean>): ReactElement {
+  return (
+    <SwitchRow
+      {...props}
+      label={DUTY_FORM_STRINGS.acclimatised}
+      hint={props.value ? undefined : DUTY_FORM_STRINGS.unknownAcclimatisationHint}
+    />
+  );
+}
+
+export function LongDutyField(props: FieldProps<boolean>): ReactElement {
+  return (
+    <SwitchRow
+      {...props}
+      label={DUTY_FORM_STRINGS.isLongDuty}
+      hint={DUTY_FORM_STRINGS.isLongDutyHint}
+    />
+  );
+}
+
+export function LocalWoclField(props: FieldProps<boolean>): ReactElement {
+  return (
+    <SwitchRow
+      {...props}
+      label={DUTY_FORM_STRINGS.usesLocalWocl}
+      hint={DUTY_FORM_STRINGS.usesLocalWoclHint}
+    />
+  );
+}
+
+/** Renders nothing where the regulation's rest does not depend on zones. */
+export function ZonesCrossedField(
+  props: FieldProps<number> & { regulation: Regulation | null },
+): ReactElement | null {
+  const { regulation, ...stepperProps } = props;
+  if (regulation === null || regulation === 'C') return null;
+  return (
+    <Stepper
+      {...stepperProps}
+      label={DUTY_FORM_STRINGS.zonesCrossed}
+      hint={
+        regulation === 'B'
+          ? DUTY_FORM_STRINGS.zonesCrossedAppendixBHint
+          : DUTY_FORM_STRINGS.zonesCrossedHint
+      }
+      range={ZONES_CROSSED_RANGE}
+    />
+  );
+}
+
+export function RuleProfileField(): ReactElement {
+  const { ruleProfile } = useSettings();
+  const updateSettings = useUpdateSettings();
+  return (
+    <SegmentedChoice
+      label={SETTINGS_STRINGS.ruleProfile}
+      values={ruleProfileSchema.options}
+      valueLabels={SETTINGS_STRINGS.ruleProfiles}
+      value={ruleProfile}
+      onChange={(value) => updateSettings({ ruleProfile: value })}
+    />
+  );
+}

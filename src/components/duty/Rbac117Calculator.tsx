@@ -1,0 +1,150 @@
+import type { ReactElement } from 'react';
+import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
+import { ZoneChip } from '@/components/forms/ZoneChip';
+import { Section } from '@/components/layouts/Section';
+import { Banner } from '@/components/primitives/Banner';
+import { ChipRow } from '@/components/primitives/Chip';
+import { BaseZonePrompt } from '@/components/settings/BaseZonePrompt';
+import { SettingChips } from '@/components/settings/SettingControls';
+import type { CitationId } from '@/constants/citations';
+import { CALCULATOR_TITLES, DUTY_FORM_STRINGS as LABELS } from '@/constants/strings/duty';
+import { getTimeZoneLabel } from '@/constants/timeZones';
+import { convertsNightTime } from '@/domain/duty/dutyNight';
+import { type Rbac117Choices, type Rbac117Form, useRbac117Form } from '@/hooks/duty/useRbac117Form';
+import {
+  type Appendix,
+  appendixSchema,
+  crewRoleSchema,
+  type Rbac117Input,
+} from '@/models/dutyInput';
+import {
+  AcclimatisedField,
+  CrewTypeField,
+  InternationalField,
+  LegCountField,
+  LocalTimeField,
+} from './DutyFields';
+import { LimitScreen } from './LimitScreen';
+
+const APPENDIX_CITATION_IDS: Record<Appendix, CitationId> = {
+  A: 'tableA4',
+  B: 'tableB1',
+  C: 'tableC1',
+  D: 'tableD2',
+};
+
+/** The RBAC 117 form, with only the inputs that the appendix and crew type use. */
+export function Rbac117Calculator(props: Rbac117Choices & { draft?: Rbac117Input }): ReactElement {
+  const { choices, updateChoices, draft } = props;
+  const { appendix, crewType } = choices;
+  const form = useRbac117Form(choices, draft);
+  const dependsOnBase = convertsNightTime(appendix);
+  return (
+    <LimitScreen
+      title={`${CALCULATOR_TITLES.rbac117} · ${LABELS.appendices[appendix]}`}
+      citationId={APPENDIX_CITATION_IDS[appendix]}
+      regulation={appendix}
+      form={form}
+    >
+      {dependsOnBase && <BaseZonePrompt />}
+      <Section>
+        <LocalTimeField
+          label={LABELS.report}
+          field={form.report}
+          zone={form.zone}
+          autoFocus={!draft}
+        />
+        {appendix !== 'D' && (
+          <LegCountField
+            value={choices.legCount}
+            onChange={(legCount) => updateChoices({ legCount })}
+          />
+        )}
+        <CrewTypeField value={crewType} onChange={(value) => updateChoices({ crewType: value })} />
+        {appendix === 'B' && crewType !== 'single' && <RestFacilityFields {...props} />}
+        {appendix === 'D' && crewType === 'single' && (
+          <SegmentedChoice
+            label={LABELS.pilotCount}
+            values={[1, 2]}
+            valueLabels={LABELS.pilotCounts}
+            value={choices.pilotCount}
+            onChange={(pilotCount) => updateChoices({ pilotCount })}
+          />
+        )}
+        <InternationalField
+          value={choices.international}
+          isLocked={crewType === 'double'}
+          onChange={(international) => updateChoices({ international })}
+        />
+        {!dependsOnBase && (
+          <AcclimatisedField
+            value={choices.acclimatised}
+            onChange={(acclimatised) => updateChoices({ acclimatised })}
+          />
+        )}
+        {appendix === 'B' && (
+          <AcclimatisationZoneField form={form} isAcclimatised={choices.acclimatised} />
+        )}
+        <SegmentedChoice
+          isLabelVisible
+          label={LABELS.appendix}
+          values={appendixSchema.options}
+          valueLabels={LABELS.appendixLetters}
+          value={appendix}
+          hint={LABELS.appendixHints[appendix]}
+          onChange={(value) => updateChoices({ appendix: value })}
+        />
+        {dependsOnBase && <SettingChips names={['baseTimeZone', 'aircraftCategory']} />}
+      </Section>
+    </LimitScreen>
+  );
+}
+
+function RestFacilityFields({ choices, updateChoices }: Rbac117Choices): ReactElement {
+  return (
+    <>
+      <SegmentedChoice
+        label={LABELS.crewRole}
+        values={crewRoleSchema.options}
+        valueLabels={LABELS.crewRoles}
+        value={choices.crewRole}
+        onChange={(crewRole) => updateChoices({ crewRole })}
+      />
+      <SegmentedChoice
+        isLabelVisible
+        label={LABELS.restClass}
+        values={[1, 2, 3]}
+        valueLabels={LABELS.restClasses}
+        value={choices.restClass}
+        onChange={(restClass) => updateChoices({ restClass })}
+      />
+    </>
+  );
+}
+
+function AcclimatisationZoneField(props: {
+  form: Rbac117Form;
+  isAcclimatised: boolean;
+}): ReactElement {
+  const { form, isAcclimatised } = props;
+  const { acclimatisationZone, isFarFromBase, zone } = form;
+  return (
+    <>
+      <ChipRow>
+        <ZoneChip
+          icon="sleep"
+          title={LABELS.acclimatisationZone}
+          label={LABELS.formatAcclimatisationZone(
+            getTimeZoneLabel(acclimatisationZone),
+            isAcclimatised,
+          )}
+          timeZone={acclimatisationZone}
+          onChange={form.setAcclimatisationZone}
+        />
+      </ChipRow>
+      {isFarFromBase && acclimatisationZone === zone.localTimeZone && (
+        <Banner tone="warning" message={LABELS.farFromBaseHint} />
+      )}
+    </>
+  );
+}

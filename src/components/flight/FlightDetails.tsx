@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import type { CalculationOf } from '@/models/calculationRecord';
+
+export function FlightDetails(props: {
+  calculation: CalculationOf<'flight'>;
+}): ReactElement | null {
+  void props;
+  return null;
+}

@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+import { TIME_STRINGS } from '@/constants/strings/time';
+import {
+  formatClockTime,
+  formatDuration,
+  parseClockTime,
+  parseDuration,
+} from '@/domain/time/typedTime';
+import { maskTime } from './maskTime';
+import { TextField, type TextFieldProps } from './TextField';
+
+const MAX_TEXT_LENGTH = 12;
+
+const TIME_FORMATS = {
+  clock: { parse: parseClockTime, format: formatClockTime, error: TIME_STRINGS.invalidClockTime },
+  duration: { parse: parseDuration, format: formatDuration, error: TIME_STRINGS.invalidDuration },
+};
+
+export interface MaskedTimeInputProps extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
+  format: keyof typeof TIME_FORMATS;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+/**
+ * A clock time or duration, typed on the number pad. On blur it completes a valid entry ("630"
+ * becomes "06:30") and marks an unfinished one as an error.
+ */
+export function MaskedTimeInput(props: MaskedTimeInputProps): ReactElement {
+  const { format, value, onChangeText, error, ...fieldProps } = props;
+  const [isFocused, setIsFocused] = useState(false);
+  const timeFormat = TIME_FORMATS[format];
+  const minutes = timeFormat.parse(value);
+  const isLeftInvalid = !isFocused && value.trim() !== '' && minutes === null;
+
+  function completeEntry(): void {
+    setIsFocused(false);
+    const completedText = minutes === null ? value : timeFormat.format(minutes);
+    if (completedText !== value) onChangeText(completedText);
+  }
+
+  return (
+    <TextField
+      isFigure
+      selectTextOnFocus
+      keyboardType="number-pad"
+      maxLength={MAX_TEXT_LENGTH}
+      placeholder={TIME_STRINGS.placeholder}
+      {...fieldProps}
+      value={value}
+      error={error ?? (isLeftInvalid ? timeFormat.error : null)}
+      onChangeText={(text) => onChangeText(maskTime(text))}
+      onFocus={() => setIsFocused(true)}
+      onBlur={completeEntry}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { FlatList, type FlatListProps, Modal, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppBar } from '@/components/navigation/AppBar';
+import { ThemedRoot } from '@/components/theme/ThemedRoot';
+import { SearchField } from './SearchField';
+
+type ListProps<Item> = Pick<
+  FlatListProps<Item>,
+  | 'data'
+  | 'keyExtractor'
+  | 'renderItem'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+>;
+
+interface SearchPickerProps<Item> extends ListProps<Item> {
+  title: string;
+  searchLabel: string;
+  query: string;
+  autoFocus?: boolean;
+  onQueryChange(query: string): void;
+  onDismiss(): void;
+}
+
+/** A full-screen searchable list that is open while mounted. */
+export function SearchPicker<Item>(props: SearchPickerProps<Item>): ReactElement {
+  const { title, searchLabel, query, autoFocus, onQueryChange, onDismiss, ...listProps } = props;
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <ThemedRoot>
+        <AppBar title={title} onBack={onDismiss} />
+        <View className="w-full max-w-content flex-1 self-center bg-surface">
+          <View className="px-4 py-3">
+            <SearchField
+              label={searchLabel}
+              query={query}
+              autoFocus={autoFocus}
+              onQueryChange={onQueryChange}
+            />
+          </View>
+          <FlatList
+            {...listProps}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, keyboardHeight) }}
+          />
+        </View>
+      </ThemedRoot>
+    </Modal>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, type TextInput as NativeTextInput, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { AppText } from '@/components/primitives/AppText';
+import { FONT_FAMILIES } from '@/constants/typography';
+import { useColors } from '@/hooks/useColors';
+
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'label' | 'error' | 'mode' | 'ref' | 'right'
+> {
+  label: string;
+  error?: string | null;
+  /** Shown under the field while there is no error. */
+  hint?: string;
+  /** Sets the value in large bold digits. */
+  isFigure?: boolean;
+  /** Controls or text at the end of the field. */
+  trailing?: ReactNode;
+  ref?: Ref<NativeTextInput>;
+}
+
+/** An outlined input with its error, or hint, beside it. */
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, error, hint, isFigure, trailing, ...inputProps } = props;
+  const colors = useColors();
+  const supportingText = error ?? hint;
+  return (
+    <View className="gap-1">
+      <View>
+        <TextInput
+          accessibilityLabel={label}
+          autoCorrect={false}
+          {...inputProps}
+          mode="outlined"
+          label={label}
+          error={Boolean(error)}
+          outlineStyle={styles.outline}
+          style={{ backgroundColor: colors.surface }}
+          contentStyle={isFigure ? styles.figure : undefined}
+        />
+        {trailing && (
+          <View className="absolute bottom-px right-0.5 flex-row items-center">{trailing}</View>
+        )}
+      </View>
+      {supportingText && (
+        <AppText
+          variant="bodySmall"
+          color={error ? 'error' : 'onSurfaceVariant'}
+          role={error ? 'alert' : undefined}
+          className="px-1"
+        >
+          {supportingText}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: 8 },
+  figure: { fontFamily: FONT_FAMILIES.bold, fontSize: 22 },
+});

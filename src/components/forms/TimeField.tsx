@@ -1,0 +1,158 @@
+import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
+import { Keyboard, type TextInput, View } from 'react-native';
+import { AppText } from '@/components/primitives/AppText';
+import { Chip, ChipRow } from '@/components/primitives/Chip';
+import { IconAction } from '@/components/primitives/IconAction';
+import { TIME_STRINGS } from '@/constants/strings/time';
+import { UTC_TIME_ZONE } from '@/constants/time';
+import { getTimeZoneLabel } from '@/constants/timeZones';
+import { formatRelativeDay } from '@/domain/time/calendarDay';
+import { formatDayCount } from '@/domain/time/clockDisplay';
+import { toEpochMin } from '@/domain/time/instant';
+import { formatClockTime, parseClockTime } from '@/domain/time/typedTime';
+import { type LocalTime, toLocalTime } from '@/domain/time/zone';
+import { useAdapters } from '@/hooks/appContext';
+import type { TimeFieldState } from '@/hooks/time/useTimeField';
+import { MaskedTimeInput } from './MaskedTimeInput';
+import { ZoneChip } from './ZoneChip';
+
+export interface TimeFieldProps {
+  label: string;
+  field: TimeFieldState;
+  onTimeZoneChange(timeZone: string): void;
+  /** False where another field's chip sets the zone. */
+  hasZoneChip?: boolean;
+  hint?: string;
+  autoFocus?: boolean;
+  inputRef?: RefObject<TextInput | null>;
+  /** Takes the focus once four digits of a valid time are typed. */
+  nextInputRef?: RefObject<TextInput | null>;
+  /** More chips, after the field's own. */
+  children?: ReactNode;
+}
+
+/** A clock time with its date and zone: masked digits, the native picker, and chips. */
+export function TimeField(props: TimeFieldProps): ReactElement {
+  const { label, field, onTimeZoneChange, hasZoneChip = true, children } = props;
+  const { hint, autoFocus, inputRef, nextInputRef } = props;
+  const { clock, DateTimePicker } = useAdapters();
+  const [picker, setPicker] = useState<{ mode: 'date' | 'time'; value: LocalTime } | null>(null);
+  const dateText = formatRelativeDay(field.epochDay, field.todayEpochDay);
+
+  function changeText(text: string): void {
+    field.setText(text);
+    const isTypedInFull = /^\d\d:\d\d$/.test(text) && parseClockTime(text) !== null;
+    if (isTypedInFull) nextInputRef?.current?.focus();
+  }
+
+  function openPicker(mode: 'date' | 'time'): void {
+    Keyboard.dismiss();
+    const now = toLocalTime(toEpochMin(clock.getNowMs()), field.timeZone);
+    const minuteOfDay = parseClockTime(field.text) ?? now.minuteOfDay;
+    setPicker({ mode, value: { epochDay: field.epochDay, minuteOfDay } });
+  }
+
+  function applyPick(value: LocalTime): void {
+    if (picker?.mode === 'date') field.setDay(value.epochDay);
+    else field.setText(formatClockTime(value.minuteOfDay));
+    setPicker(null);
+  }
+
+  function switchToUtc(): void {
+    // The digits were local time, so they must not be read again as UTC.
+    field.reset();
+    onTimeZoneChange(UTC_TIME_ZONE);
+  }
+
+  return (
+    <View className="-mb-2">
+      <MaskedTimeInput
+        format="clock"
+        label={field.timeZone === UTC_TIME_ZONE ? `${label} (UTC)` : label}
+        accessibilityLabel={label}
+        value={field.text}
+        error={field.error}
+        hint={hint}
+        autoFocus={autoFocus}
+        ref={inputRef}
+        onChangeText={changeText}
+        trailing={
+          <>
+            {field.dayOffset !== 0 && <DayBadge dayOffset={field.dayOffset} />}
+            <IconAction
+              icon="clock-outline"
+              label={TIME_STRINGS.formatPickTime(label)}
+              onPress={() => openPicker('time')}
+            />
+          </>
+        }
+      />
+      <ChipRow>
+        <Chip
+          icon="calendar"
+          label={dateText}
+          accessibilityLabel={TIME_STRINGS.formatDateChip(label, dateText)}
+          onPress={() => openPicker('date')}
+        />
+        {hasZoneChip && (
+          <ZoneChip
+            label={getTimeZoneLabel(field.timeZone)}
+            accessibilityLabel={TIME_STRINGS.formatZoneChip(
+              label,
+              getTimeZoneLabel(field.timeZone),
+            )}
+            includesUtc
+            timeZone={field.timeZone}
+            onChange={onTimeZoneChange}
+          />
+        )}
+        <ShortcutChip label={label} field={field} />
+        {field.needsUtcEntry && (
+          <Chip icon="earth" label={TIME_STRINGS.enterInUtc} onPress={switchToUtc} />
+        )}
+        {children}
+      </ChipRow>
+      {picker && (
+        <DateTimePicker
+          {...picker}
+          title={label}
+          onPick={applyPick}
+          onDismiss={() => setPicker(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+function DayBadge({ dayOffset }: { dayOffset: number }): ReactElement {
+  return (
+    <View className="rounded-md bg-primaryContainer px-1.5 py-0.5">
+      <AppText variant="titleSmall" color="onPrimaryContainer">
+        {formatDayCount(dayOffset)}
+      </AppText>
+    </View>
+  );
+}
+
+/** "Agora", or once a time has two plausible dates, the switch to the other one. */
+function ShortcutChip({ label, field }: Pick<TimeFieldProps, 'label' | 'field'>): ReactElement {
+  const { otherEpochDay, todayEpochDay, setDay } = field;
+  if (otherEpochDay === null) {
+    return (
+      <Chip
+        label={TIME_STRINGS.now}
+        accessibilityLabel={TIME_STRINGS.formatNowChip(label)}
+        onPress={field.setNow}
+      />
+    );
+  }
+  const dateText = formatRelativeDay(otherEpochDay, todayEpochDay);
+  return (
+    <Chip
+      icon="swap-horizontal"
+      label={TIME_STRINGS.relativeDayNames[otherEpochDay - todayEpochDay] ?? dateText}
+      accessibilityLabel={TIME_STRINGS.formatOtherDayChip(dateText)}
+      onPress={() => setDay(otherEpochDay)}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { AppButton, type AppButtonProps } from '@/components/primitives/AppButton';
+import { CalculationCard } from '@/components/results/CalculationCard';
+import { CalculationDetails } from '@/components/results/CalculationDetails';
+import { type CardLabels, PendingCard } from '@/components/results/PendingCard';
+import { PinnedResult } from '@/components/results/PinnedResult';
+import type { CitationId } from '@/constants/citations';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { RESULT_STRINGS } from '@/constants/strings/results';
+import type { CalculatorOutcome } from '@/hooks/calculatorOutcome';
+import { useSaveCalculation } from '@/hooks/history/useSaveCalculation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { Screen } from './Screen';
+
+export interface CalculatorScreenProps {
+  title: string;
+  outcome: CalculatorOutcome;
+  /** The card's labels while there is no result. */
+  cardLabels: CardLabels;
+  /** The section that the app bar's book icon opens. */
+  citationId?: CitationId;
+  /** The outlined button beside "Salvar". */
+  secondaryAction?: AppButtonProps;
+  /** Replaces both buttons. */
+  footer?: ReactNode;
+  restFields?: ReactNode;
+  onSaved?(): void;
+  /** The form. */
+  children: ReactNode;
+}
+
+/** A calculator: the result card, the form, how it was calculated, and the action bar. */
+export function CalculatorScreen(props: CalculatorScreenProps): ReactElement {
+  const { title, outcome, cardLabels, citationId, secondaryAction, restFields, children } = props;
+  const navigation = useAppNavigation();
+  const calculation = outcome.status === 'ready' ? outcome.calculation : null;
+  const { isSaved, saveCalculation } = useSaveCalculation(calculation);
+
+  async function saveResult(): Promise<void> {
+    Keyboard.dismiss();
+    if (await saveCalculation()) props.onSaved?.();
+  }
+
+  const buttons = (
+    <>
+      {secondaryAction && <AppButton isFlexible mode="outlined" {...secondaryAction} />}
+      <AppButton
+        isFlexible
+        icon={isSaved ? 'check' : 'content-save-outline'}
+        label={isSaved ? RESULT_STRINGS.saved : COMMON_STRINGS.save}
+        disabled={!calculation || isSaved}
+        onPress={saveResult}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      actions={
+        citationId && [
+          {
+            icon: 'book-open-page-variant',
+            label: RESULT_STRINGS.readRule,
+            onPress: () => navigation.navigate('Reader', { citationId }),
+          },
+        ]
+      }
+      overlay={<PinnedResult outcome={outcome} />}
+      footer={props.footer ?? buttons}
+    >
+      {outcome.status === 'ready' ? (
+        <CalculationCard isLive calculation={outcome.calculation} />
+      ) : (
+        <PendingCard {...cardLabels} outcome={outcome} />
+      )}
+      {children}
+      {calculation && <CalculationDetails calculation={calculation} restFields={restFields} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/primitives/AppText';
+import { Icon, type IconName } from '@/components/primitives/Icon';
+import { Touchable } from '@/components/primitives/Touchable';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import type { TabRoutes } from '@/models/routes';
+
+const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'calculator-variant',
+  History: 'history',
+  Library: 'bookshelf',
+  Settings: 'cog-outline',
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <View
+      className="border-t border-outlineVariant bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" className="w-full max-w-content flex-row self-center">
+        {state.routes.map((route, routeIndex) => {
+          const name = route.name as keyof TabRoutes;
+          const isSelected = routeIndex === state.index;
+          return (
+            <View key={route.key} className="flex-1">
+              <Touchable
+                role="tab"
+                aria-selected={isSelected}
+                accessibilityLabel={COMMON_STRINGS.tabs[name]}
+                onPress={() => navigation.navigate(name)}
+                className="items-center gap-1 py-2.5"
+              >
+                <View
+                  className={`h-8 w-16 items-center justify-center overflow-hidden rounded-2xl ${isSelected ? 'bg-primaryContainer' : 'bg-transparent'}`}
+                >
+                  <Icon
+                    name={TAB_ICONS[name]}
+                    color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+                  />
+                </View>
+                <AppText
+                  variant="bodySmall"
+                  color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {COMMON_STRINGS.tabs[name]}
+                </AppText>
+              </Touchable>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

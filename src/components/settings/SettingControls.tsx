@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { ListRow } from '@/components/lists/ListRow';
+import { Chip, ChipRow } from '@/components/primitives/Chip';
+import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
+import { SETTING_DEFINITIONS, type SettingName } from './settingDefinitions';
+import type { SettingDefinition } from './settingFactories';
+
+/** Returns a setting's dialog, which is null while closed, and the function that opens it. */
+export function useSettingEditor(name: SettingName): [ReactElement | null, () => void] {
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+  const [isOpen, setIsOpen] = useState(false);
+  const editorProps = { settings, updateSettings, onDismiss: () => setIsOpen(false) };
+  return [
+    isOpen ? SETTING_DEFINITIONS[name].renderEditor(editorProps) : null,
+    () => setIsOpen(true),
+  ];
+}
+
+export function SettingRow({ name }: { name: SettingName }): ReactElement {
+  const { label, description, formatValue }: SettingDefinition = SETTING_DEFINITIONS[name];
+  const value = formatValue(useSettings());
+  const [editor, openEditor] = useSettingEditor(name);
+  return (
+    <>
+      <ListRow title={label} description={description} value={value} onPress={openEditor} />
+      {editor}
+    </>
+  );
+}
+
+/** The settings that a result depends on, each changeable from its chip. */
+export function SettingChips({ names }: { names: readonly SettingName[] }): ReactElement {
+  return (
+    <ChipRow>
+      {names.map((name) => (
+        <SettingChip key={name} name={name} />
+      ))}
+    </ChipRow>
+  );
+}
+
+function SettingChip({ name }: { name: SettingName }): ReactElement {
+  const {
+    label,
+    icon,
+    formatValue,
+    formatChip = formatValue,
+  }: SettingDefinition = SETTING_DEFINITIONS[name];
+  const settings = useSettings();
+  const [editor, openEditor] = useSettingEditor(name);
+  return (
+    <>
+      <Chip
+        icon={icon}
+        label={formatChip(settings)}
+        accessibilityLabel={`${label}: ${formatValue(settings)}`}
+        onPress={openEditor}
+      />
+      {editor}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { calculateRbac117Limit } from '@/domain/duty/calculateRbac117Limit';
+import { toEpochMin } from '@/domain/time/instant';
+import { countZonesBetween, isKnownTimeZone } from '@/domain/time/zone';
+import { useSettings } from '@/hooks/settings/useSettings';
+import type { UpdateChoices } from '@/hooks/useRememberedChoices';
+import type { Appendix, Rbac117Input } from '@/models/dutyInput';
+import type { FormChoices } from '@/models/formChoices';
+import { isInternational, type LimitForm, useLimitForm } from './useLimitForm';
+
+/** RBAC 117, 117.5(c): from this many zones on, a crew member stays acclimatised to the origin. */
+const ACCLIMATISATION_ZONE_COUNT = 3;
+
+export interface Rbac117Choices {
+  choices: FormChoices['rbac117'] & { appendix: Appendix };
+  updateChoices: UpdateChoices<FormChoices['rbac117']>;
+}
+
+export interface Rbac117Form extends LimitForm {
+  /** The zone that selects Appendix B's row. */
+  acclimatisationZone: string;
+  setAcclimatisationZone(timeZone: string): void;
+  /** Whether the local zone is too far from the base to assume acclimatisation to it. */
+  isFarFromBase: boolean;
+}
+
+export function useRbac117Form(
+  choices: Rbac117Choices['choices'],
+  draft?: Rbac117Input,
+): Rbac117Form {
+  const { baseTimeZone } = useSettings();
+  const [chosenZone, setAcclimatisationZone] = useState(draft?.entryTimeZone && draft.timeZone);
+  // In the unknown state the last acclimatisation was elsewhere, most likely at the base.
+  const getAcclimatisationZone = (localTimeZone: string): string =>
+    chosenZone ?? (choices.acclimatised ? localTimeZone : baseTimeZone);
+
+  const form = useLimitForm({
+    kind: 'rbac117',
+    draft: draft && { ...draft, timeZone: draft.entryTimeZone ?? draft.timeZone },
+    createInput(reportInput) {
+      const input = { ...reportInput, ...choices, international: isInternational(choices) };
+      // Appendix C has no field for zones, so a count entered under another appendix is dropped.
+      if (choices.appendix === 'C') return { ...input, zonesCrossed: 0 };
+      const timeZone = getAcclimatisationZone(input.timeZone);
+      return choices.appendix === 'B' && timeZone !== input.timeZone
+        ? { ...input, timeZone, entryTimeZone: input.timeZone }
+        : input;
+    },
+    calculate: calculateRbac117Limit,
+  });
+
+  const { zone, report } = form;
+  const isFarFromBase =
+    report.utc !== null &&
+    isKnownTimeZone(baseTimeZone) &&
+    countZonesBetween(toEpochMin(report.utc), zone.localTimeZone, baseTimeZone) >=
+      ACCLIMATISATION_ZONE_COUNT;
+  const acclimatisationZone = getAcclimatisationZone(zone.localTimeZone);
+  return { ...form, acclimatisationZone, setAcclimatisationZone, isFarFromBase };
+}

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { DUTY_ERROR_STRINGS, DUTY_FORM_STRINGS } from '@/constants/strings/duty';
+import { MINUTES_PER_HOUR } from '@/constants/time';
+import {
+  calculateSplitDuty,
+  getBreakRangeMin,
+  type SplitDutyErrorCode,
+} from '@/domain/duty/calculateSplitDuty';
+import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { formatDuration } from '@/domain/time/typedTime';
+import {
+  createInvalidOutcome,
+  createPendingOutcome,
+  createReadyOutcome,
+} from '@/hooks/calculatorOutcome';
+import { useSettings } from '@/hooks/settings/useSettings';
+import { useEntryZone } from '@/hooks/time/useEntryZone';
+import { type TimeFieldState, useTimeField } from '@/hooks/time/useTimeField';
+import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedChoices';
+import type { SplitDutyInput } from '@/models/dutyInput';
+import type { FormChoices } from '@/models/formChoices';
+import type { AppSettings } from '@/models/settings';
+import type { LimitForm } from './useLimitForm';
+
+/** The operator profile's default 13 h, half of a 10 h interruption, and the extension. */
+const LONGEST_SPLIT_DUTY_MIN = 19 * MINUTES_PER_HOUR;
+
+type FieldName = 'report' | 'breakStart' | 'breakEnd' | 'cutoff';
+type Fields = Record<FieldName, TimeFieldState>;
+
+export interface SplitDutyForm extends LimitForm, Fields {
+  choices: FormChoices['split'];
+  updateChoices: UpdateChoices<FormChoices['split']>;
+}
+
+export function useSplitDutyForm(draft?: SplitDutyInput): SplitDutyForm {
+  const settings = useSettings();
+  const [choices, updateChoices] = useRememberedChoices('split', draft);
+  const [zonesCrossed, setZonesCrossed] = useState(draft?.zonesCrossed ?? 0);
+  const zone = useEntryZone(draft?.timeZone);
+  const timeZone = zone.entryTimeZone;
+  const report = useTimeField({
+    timeZone,
+    initialUtc: draft?.reportUtc,
+    getRunningUntilUtc: (pastUtc) => toUtcIso(toEpochMin(pastUtc) + LONGEST_SPLIT_DUTY_MIN),
+  });
+  const breakStart = useTimeField({ timeZone, initialUtc: draft?.breakStartUtc, start: report });
+  const breakEnd = useTimeField({ timeZone, initialUtc: draft?.breakEndUtc, start: breakStart });
+  const cutoff = useTimeField({ timeZone, initialUtc: draft?.lastCutoffUtc, start: breakEnd });
+  const fields = { report, breakStart, breakEnd, cutoff };
+  const form = { ...fields, zone, choices, updateChoices, zonesCrossed, setZonesCrossed };
+
+  function createPendingForm(field: TimeFieldState, prompt: string): SplitDutyForm {
+    return { ...form, outcome: createPendingOutcome(field.error, prompt) };
+  }
+  if (!report.utc) return createPendingForm(report, DUTY_FORM_STRINGS.reportPrompt);
+  if (!breakStart.utc) return createPendingForm(breakStart, DUTY_FORM_STRINGS.breakStartPrompt);
+  if (!breakEnd.utc) return createPendingForm(breakEnd, DUTY_FORM_STRINGS.breakEndPrompt);
+  if (!cutoff.utc && cutoff.text.trim()) {
+    return createPendingForm(cutoff, DUTY_FORM_STRINGS.finalCutoffPrompt);
+  }
+
+  const inputs: SplitDutyInput = {
+    ...choices,
+    zonesCrossed,
+    timeZone: zone.localTimeZone,
+    reportUtc: report.utc,
+    breakStartUtc: breakStart.utc,
+    breakEndUtc: breakEnd.utc,
+    lastCutoffUtc: cutoff.utc ?? undefined,
+  };
+  const result = calculateSplitDuty(inputs, settings);
+  if (result.ok) {
+    const outputs = result.value;
+    return { ...form, outcome: createReadyOutcome({ kind: 'split', inputs, outputs, settings }) };
+  }
+  const [fieldName, error] = describeError(result.errorCode, inputs, fields, settings);
+  return {
+    ...form,
+    [fieldName]: { ...fields[fieldName], error },
+    outcome: createInvalidOutcome(error),
+  };
+}
+
+/** Returns the field to outline, and a message that names it and the bound it crossed. */
+function describeError(
+  errorCode: SplitDutyErrorCode,
+  inputs: SplitDutyInput,
+  fields: Fields,
+  settings: AppSettings,
+): [FieldName, string] {
+  const { formatNotAfter, reportBound, breakStartBound, breakEndBound } = DUTY_ERROR_STRINGS;
+  const breakText = formatDuration(
+    toEpochMin(inputs.breakEndUtc) - toEpochMin(inputs.breakStartUtc),
+  );
+  const { min, max } = getBreakRangeMin(settings);
+  switch (errorCode) {
+    case 'breakStartNotAfterReport':
+      return [
+        'breakStart',
+        formatNotAfter(DUTY_FORM_STRINGS.breakStart, reportBound, fields.report.text),
+      ];
+    case 'breakEndNotAfterStart':
+      return [
+        'breakEnd',
+        formatNotAfter(DUTY_FORM_STRINGS.breakEnd, breakStartBound, fields.breakStart.text),
+      ];
+    case 'cutoffNotAfterBreak':
+      return [
+        'cutoff',
+        formatNotAfter(DUTY_FORM_STRINGS.finalCutoff, breakEndBound, fields.breakEnd.text),
+      ];
+    case 'breakTooShort':
+      return ['breakEnd', DUTY_ERROR_STRINGS.formatBreakTooShort(breakText, formatDuration(min))];
+    case 'breakTooLong':
+      return ['breakEnd', DUTY_ERROR_STRINGS.formatBreakTooLong(breakText, formatDuration(max))];
+    case 'spanTooLong':
+      return [inputs.lastCutoffUtc ? 'cutoff' : 'breakEnd', DUTY_ERROR_STRINGS.spanTooLong];
+    case 'unknownTimeZone':
+      return ['report', DUTY_ERROR_STRINGS.unknownTimeZone];
+  }
+}

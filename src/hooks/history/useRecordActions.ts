@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { HISTORY_STRINGS } from '@/constants/strings/history';
+import { useStores } from '@/hooks/appContext';
+import { type AppNavigation, useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOfferUndo } from '@/hooks/useOfferUndo';
+import type { CalculationRecord } from '@/models/calculationRecord';
+
+export interface RecordActions {
+  openRecord(record: CalculationRecord): void;
+  duplicateRecord(record: CalculationRecord): void;
+  renameRecord(record: CalculationRecord, title: string): Promise<boolean>;
+  deleteRecord(record: CalculationRecord): Promise<boolean>;
+}
+
+export function useRecordActions(): RecordActions {
+  const { save, remove } = useStores().history.getState();
+  const navigation = useAppNavigation();
+  const offerUndo = useOfferUndo();
+  return useMemo(
+    () => ({
+      openRecord: (record) => navigation.navigate('Record', { recordId: record.id }),
+      duplicateRecord: (record) => openCalculator(navigation, record),
+      renameRecord: (record, title) => save({ ...record, title }),
+      async deleteRecord(record) {
+        const isRemoved = await remove(record.id);
+        if (isRemoved) offerUndo(HISTORY_STRINGS.deleted, () => save(record));
+        return isRemoved;
+      },
+    }),
+    [navigation, offerUndo, save, remove],
+  );
+}
+
+function openCalculator(navigation: AppNavigation, { kind, inputs }: CalculationRecord): void {
+  switch (kind) {
+    case 'rbac117':
+      return navigation.replace('Rbac117', { draft: inputs });
+    case 'appE':
+      return navigation.replace('AppendixE', { draft: inputs });
+    case 'taxi':
+      return navigation.replace('AirTaxi', { draft: inputs });
+    case 'split':
+      return navigation.replace('SplitDuty', { draft: inputs });
+    case 'duty':
+      return navigation.replace('CrewDuty', { draft: inputs });
+    case 'rest':
+      return navigation.replace('CrewRest', { draft: inputs });
+    case 'flight':
+      return navigation.replace('FlightTime', { draft: inputs });
+  }
+}

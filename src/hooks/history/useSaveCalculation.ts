@@ -1,0 +1,44 @@
+import { useRef, useState } from 'react';
+import { RULE_EDITION } from '@/constants/citations';
+import { RESULT_STRINGS } from '@/constants/strings/results';
+import { useAdapters, useStores } from '@/hooks/appContext';
+import { useShowNotice } from '@/hooks/useShowNotice';
+import type { Calculation } from '@/models/calculationRecord';
+import { createId } from '@/services/createId';
+import { getDefaultTitle } from './summarizeCalculation';
+
+export interface SaveState {
+  /** Whether these very figures are the ones last saved from this screen. */
+  isSaved: boolean;
+  /** Resolves to true once the record is stored. A call during a save is ignored. */
+  saveCalculation(): Promise<boolean>;
+}
+
+export function useSaveCalculation(calculation: Calculation | null): SaveState {
+  const { clock } = useAdapters();
+  const { history } = useStores();
+  const showNotice = useShowNotice();
+  const isSavingRef = useRef(false);
+  const [savedFigures, setSavedFigures] = useState<string>();
+  const figures = JSON.stringify([calculation?.inputs, calculation?.outputs]);
+
+  async function saveCalculation(): Promise<boolean> {
+    if (!calculation || isSavingRef.current) return false;
+    isSavingRef.current = true;
+    const isStored = await history.getState().save({
+      ...calculation,
+      id: createId(clock),
+      title: getDefaultTitle(calculation),
+      ruleEdition: RULE_EDITION,
+      createdAt: new Date(clock.getNowMs()).toISOString(),
+    });
+    if (isStored) {
+      setSavedFigures(figures);
+      showNotice({ message: RESULT_STRINGS.savedNotice });
+    }
+    isSavingRef.current = false;
+    return isStored;
+  }
+
+  return { isSaved: figures === savedFigures, saveCalculation };
+}

@@ -1,0 +1,22 @@
+import { useStore } from 'zustand';
+import { SETTINGS_STRINGS } from '@/constants/strings/settings';
+import { useAdapters, useStores } from '@/hooks/appContext';
+import { type AppSettings, STATUTORY_POST_FLIGHT_INTL_MIN } from '@/models/settings';
+
+/** Resolves to false when the user declined a confirmation or the write failed. */
+export type UpdateSettings = (changes: Partial<AppSettings>) => Promise<boolean>;
+
+export function useSettings(): AppSettings {
+  return useStore(useStores().settings, (state) => state.value);
+}
+
+export function useUpdateSettings(): UpdateSettings {
+  const { confirm } = useAdapters();
+  const { update } = useStores().settings.getState();
+  return async (changes) => {
+    const needsSgrf = (changes.postFlightIntlMin ?? Infinity) < STATUTORY_POST_FLIGHT_INTL_MIN;
+    const { sgrfTitle: title, sgrfMessage: message, sgrfConfirm: confirmLabel } = SETTINGS_STRINGS;
+    if (needsSgrf && !(await confirm({ title, message, confirmLabel }))) return false;
+    return update((settings) => ({ ...settings, ...changes }));
+  };
+}

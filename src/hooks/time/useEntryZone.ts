@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { UTC_TIME_ZONE } from '@/constants/time';
+import { isKnownTimeZone } from '@/domain/time/zone';
+import { useAdapters } from '@/hooks/appContext';
+import { useSettings } from '@/hooks/settings/useSettings';
+import { useRememberedChoices } from '@/hooks/useRememberedChoices';
+
+/**
+ * Limits depend on local time, so typing in UTC must not make UTC the duty's zone: the form keeps
+ * the zone of the place apart from the zone of the typed digits.
+ */
+export interface EntryZone {
+  entryTimeZone: string;
+  localTimeZone: string;
+  /** UTC changes only how times are typed. Any other zone is also the local zone. */
+  selectEntryZone(timeZone: string): void;
+  selectLocalZone(timeZone: string): void;
+}
+
+export function useEntryZone(initialTimeZone?: string): EntryZone {
+  const { clock } = useAdapters();
+  const { baseTimeZone } = useSettings();
+  const [{ isUtc }, updateTimeEntry] = useRememberedChoices('timeEntry');
+  const [localTimeZone, setLocalTimeZone] = useState(
+    () =>
+      [initialTimeZone, clock.getDeviceTimeZone(), baseTimeZone].find(isLocalTimeZone) ??
+      UTC_TIME_ZONE,
+  );
+
+  return {
+    entryTimeZone: isUtc ? UTC_TIME_ZONE : localTimeZone,
+    localTimeZone,
+    selectEntryZone(timeZone) {
+      updateTimeEntry({ isUtc: timeZone === UTC_TIME_ZONE });
+      if (timeZone !== UTC_TIME_ZONE) setLocalTimeZone(timeZone);
+    },
+    selectLocalZone: setLocalTimeZone,
+  };
+}
+
+/** A phone that is set to UTC says nothing about where its owner is. */
+function isLocalTimeZone(timeZone: string | undefined): boolean {
+  return timeZone !== undefined && timeZone !== UTC_TIME_ZONE && isKnownTimeZone(timeZone);
+}

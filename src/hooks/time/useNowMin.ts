@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { MS_PER_MINUTE } from '@/constants/time';
+import { type EpochMin, toEpochMin } from '@/domain/time/instant';
+import { useAdapters } from '@/hooks/appContext';
+
+/**
+ * Returns the current minute, and re-renders the caller when it changes or the app returns to the
+ * foreground. Call it in the smallest component that shows the time.
+ */
+export function useNowMin(): EpochMin {
+  const { clock } = useAdapters();
+  const [nowMin, setNowMin] = useState(() => toEpochMin(clock.getNowMs()));
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function scheduleTick(): void {
+      timer = setTimeout(tick, MS_PER_MINUTE - (clock.getNowMs() % MS_PER_MINUTE));
+    }
+    function tick(): void {
+      clearTimeout(timer);
+      setNowMin(toEpochMin(clock.getNowMs()));
+      scheduleTick();
+    }
+    scheduleTick();
+    const subscription = AppState.addEventListener('change', tick);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [clock]);
+
+  return nowMin;
+}

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { StackRoutes } from '@/models/routes';
+
+export type AppNavigation = NativeStackNavigationProp<StackRoutes>;
+export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}

@@ -1,0 +1,69 @@
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { createFakeAdapters, type FakeAdapters } from '@test/fakes/createFakeAdapters';
+import { App } from '@/App';
+import type { AppSettings } from '@/models/settings';
+import { createStores } from '@/stores/createStores';
+
+interface LaunchOptions {
+  adapters?: FakeAdapters;
+  /** Stored before the launch, over the defaults. */
+  settings?: Partial<AppSettings>;
+}
+
+/** Renders the whole app and waits for Home. */
+export async function launchApp({ adapters = createFakeAdapters(), settings }: LaunchOptions = {}) {
+  if (settings) {
+    await createStores(adapters)
+      .settings.getState()
+      .update((stored) => ({ ...stored, ...settings }));
+  }
+  render(<App adapters={adapters} />);
+  await screen.findByRole('heading', { name: 'Calço' });
+  await flushUpdates();
+  return adapters;
+}
+
+/** Discards everything in memory, and launches again on the same storage. */
+export async function restartApp(adapters: FakeAdapters) {
+  screen.unmount();
+  await launchApp({ adapters });
+}
+
+/** Lets pending storage calls settle and render. */
+export async function flushUpdates() {
+  await act(() => new Promise((resolve) => setImmediate(resolve)));
+}
+
+/** Presses the control with this accessibility label. */
+export async function pressControl(label: string | RegExp) {
+  fireEvent.press(await screen.findByLabelText(label));
+  await flushUpdates();
+}
+
+/** Replaces a field's text key by key, as on a phone, where each key appends to the masked text. */
+export async function typeInto(label: string, text: string) {
+  const getInput = () => screen.getByLabelText(label);
+  fireEvent(await screen.findByLabelText(label), 'focus');
+  fireEvent.changeText(getInput(), '');
+  for (const key of text) fireEvent.changeText(getInput(), getInput().props.value + key);
+  fireEvent(getInput(), 'blur');
+  await flushUpdates();
+}
+
+export function getHeadline() {
+  return screen.getByTestId('result-headline');
+}
+
+export function withinResultCard() {
+  return within(screen.getByTestId('result-card'));
+}
+
+/** A secondary figure on the result card. Its text is the label followed by the value. */
+export function getStat(label: string) {
+  return screen.getByTestId(`stat-${label}`);
+}
+
+/** A line of "Como foi calculado" or the like. Its text is the label followed by the value. */
+export function getFigure(label: string) {
+  return screen.getByTestId(`figure-${label}`);
+}

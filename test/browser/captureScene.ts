@@ -1,0 +1,47 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+};
+
+/** Expo's development indicator is not part of the app. */
+const HIDE_DEV_OVERLAY = '.__expo_fast_refresh { display: none !important; }';
+
+/** Long enough for a layout pass and for Paper's label and dialog animations. */
+const SETTLE_DELAY_MS = 350;
+
+/**
+ * Saves the current state as screenshots/<viewport>-<theme>/<name>.png at every size in both
+ * themes, and fails on a serious axe violation. `scrollTo` names text to bring into view first.
+ */
+export async function captureScene(page: Page, name: string, options: { scrollTo?: string } = {}) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewportName of ['tablet', 'small', 'phone'] as const) {
+      await page.setViewportSize(VIEWPORTS[viewportName]);
+      if (options.scrollTo) {
+        await page
+          .getByText(options.scrollTo, { exact: true })
+          .filter({ visible: true })
+          .last()
+          .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+      }
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.screenshot({
+        path: `screenshots/${viewportName}-${colorScheme}/${name}.png`,
+        style: HIDE_DEV_OVERLAY,
+      });
+    }
+    expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
+  }
+}
+
+async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`));
+}

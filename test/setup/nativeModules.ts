@@ -1,0 +1,14 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// A cold Babel transform outlasts the default timeout of findBy queries.
+configure({ asyncUtilTimeout: 15_000 });
