@@ -1,6 +1,46 @@
 import type { ReactElement } from 'react';
+import { AirportFormFields } from '@/components/airports/AirportFormFields';
+import { LoadFailedState, LoadingState } from '@/components/layouts/EmptyState';
 import { Screen } from '@/components/layouts/Screen';
+import { AppButton } from '@/components/primitives/AppButton';
+import { AIRPORT_STRINGS } from '@/constants/strings/airports';
+import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useStores } from '@/hooks/appContext';
+import { useAirport } from '@/hooks/logbook/useAirport';
+import { useAirportForm } from '@/hooks/logbook/useAirportForm';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { useLoadedStore } from '@/hooks/useLoadedStore';
+import type { Airport } from '@/models/airport';
 
-export function AirportFormScreen(): ReactElement {
-  return <Screen title="Aeródromo">{null}</Screen>;
+export function AirportFormScreen({ route }: ScreenProps<'AirportForm'>): ReactElement {
+  const airportId = route.params?.airportId;
+  const airport = useAirport(airportId);
+  const { status, load } = useLoadedStore(useStores().customAirports);
+  const title = airportId ? AIRPORT_STRINGS.editTitle : AIRPORT_STRINGS.newTitle;
+  // A duplicate code cannot be detected until the custom airports have been read.
+  if (status === 'loaded') return <LoadedForm title={title} airport={airport} />;
+  return (
+    <Screen title={title}>
+      {status === 'failed' ? <LoadFailedState onRetry={load} /> : <LoadingState />}
+    </Screen>
+  );
+}
+
+function LoadedForm({ title, airport }: { title: string; airport?: Airport }): ReactElement {
+  const form = useAirportForm(airport);
+  return (
+    <Screen
+      title={title}
+      footer={
+        <AppButton
+          isFlexible
+          icon="content-save-outline"
+          label={COMMON_STRINGS.save}
+          onPress={form.submit}
+        />
+      }
+    >
+      <AirportFormFields form={form} />
+    </Screen>
+  );
 }

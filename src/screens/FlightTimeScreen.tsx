@@ -1,6 +1,38 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/layouts/Screen';
+import { type ReactElement, useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { FlightFormFields } from '@/components/flight/FlightFormFields';
+import { CalculatorScreen } from '@/components/layouts/CalculatorScreen';
+import { CALCULATOR_TITLES } from '@/constants/strings/duty';
+import { FLIGHT_STRINGS } from '@/constants/strings/flight';
+import { useFlightForm } from '@/hooks/logbook/useFlightForm';
+import { useNextLeg } from '@/hooks/logbook/useNextLeg';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
 
-export function FlightTimeScreen(): ReactElement {
-  return <Screen title="Tempo de voo">{null}</Screen>;
+const CARD_LABELS = {
+  label: FLIGHT_STRINGS.total,
+  statLabels: [FLIGHT_STRINGS.day, FLIGHT_STRINGS.night],
+};
+
+export function FlightTimeScreen({ route }: ScreenProps<'FlightTime'>): ReactElement {
+  const draft = route.params?.draft;
+  const form = useFlightForm(draft);
+  const { markSaved, requestNextLeg } = useNextLeg(form);
+  const startInputRef = useRef<TextInput>(null);
+  return (
+    <CalculatorScreen
+      title={CALCULATOR_TITLES.flight}
+      outcome={form.outcome}
+      cardLabels={CARD_LABELS}
+      onSaved={markSaved}
+      secondaryAction={{
+        label: FLIGHT_STRINGS.nextLeg,
+        disabled: form.outcome.status !== 'ready',
+        async onPress() {
+          if (await requestNextLeg()) startInputRef.current?.focus();
+        },
+      }}
+    >
+      <FlightFormFields form={form} autoFocus={!draft} startInputRef={startInputRef} />
+    </CalculatorScreen>
+  );
 }

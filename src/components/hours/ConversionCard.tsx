@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { CardText, ResultCard, ResultHeadline } from '@/components/results/ResultCard';
+import { CONVERTER_STRINGS } from '@/constants/strings/hours';
+import { TIME_STRINGS } from '@/constants/strings/time';
+import { MINUTES_PER_HOUR } from '@/constants/time';
+import type { Converter } from '@/hooks/logbook/useConverter';
+
+/** Headlines the unit that the user did not type. */
+export function ConversionCard({ converter }: { converter: Converter }): ReactElement {
+  const { minutes, sourceUnit } = converter;
+  const targetUnit = sourceUnit === 'duration' ? 'decimal' : 'duration';
+  return (
+    <ResultCard label={CONVERTER_STRINGS[targetUnit]}>
+      <ResultHeadline value={converter[targetUnit].value || TIME_STRINGS.emptyFigure} />
+      <CardText variant="bodyLarge">
+        {minutes === null
+          ? CONVERTER_STRINGS.prompt
+          : CONVERTER_STRINGS.formatHoursAndMinutes(
+              Math.floor(minutes / MINUTES_PER_HOUR),
+              minutes % MINUTES_PER_HOUR,
+            )}
+      </CardText>
+    </ResultCard>
+  );
+}

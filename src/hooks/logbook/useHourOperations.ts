@@ -1,0 +1,71 @@
+import { useCallback } from 'react';
+import { HOUR_CALCULATOR_STRINGS } from '@/constants/strings/hours';
+import { sumTerms } from '@/domain/hours/hourExpression';
+import { useAdapters, useStores } from '@/hooks/appContext';
+import { useLoadedStore } from '@/hooks/useLoadedStore';
+import { useOfferUndo } from '@/hooks/useOfferUndo';
+import {
+  type HourOperation,
+  type HourTerm,
+  MAX_HOUR_OPERATION_COUNT,
+} from '@/models/hourOperation';
+import { createId } from '@/services/createId';
+
+export interface HourOperations {
+  /** Newest first. */
+  operations: HourOperation[];
+  isLoading: boolean;
+  addOperation(sequence: HourTerm[]): Promise<boolean>;
+  deleteOperation(operation: HourOperation): Promise<void>;
+  /** Asks for confirmation first. */
+  clearOperations(): Promise<void>;
+}
+
+export function useHourOperations(): HourOperations {
+  const { clock, confirm } = useAdapters();
+  const { value: operations, status, update } = useLoadedStore(useStores().hourOperations);
+  const offerUndo = useOfferUndo();
+
+  const deleteOperations = useCallback(
+    async (deleted: readonly HourOperation[], message: string) => {
+      if (!(await update((current) => excludeOperations(current, deleted)))) return;
+      offerUndo(message, () => update((current) => insertOperations(current, deleted)));
+    },
+    [update, offerUndo],
+  );
+
+  return {
+    operations,
+    isLoading: status === 'loading',
+    addOperation(sequence) {
+      const createdAt = new Date(clock.getNowMs()).toISOString();
+      const operation = { id: createId(clock), sequence, resultMin: sumTerms(sequence), createdAt };
+      return update((current) => [operation, ...current].slice(0, MAX_HOUR_OPERATION_COUNT));
+    },
+    deleteOperation: useCallback(
+      (operation) => deleteOperations([operation], HOUR_CALCULATOR_STRINGS.deleted),
+      [deleteOperations],
+    ),
+    async clearOperations() {
+      if (!(await confirm({ ...HOUR_CALCULATOR_STRINGS.confirmClear, isDestructive: true })))
+        return;
+      await deleteOperations(operations, HOUR_CALCULATOR_STRINGS.cleared);
+    },
+  };
+}
+
+function excludeOperations(
+  operations: readonly HourOperation[],
+  excluded: readonly HourOperation[],
+): HourOperation[] {
+  return operations.filter(({ id }) => !excluded.some((operation) => operation.id === id));
+}
+
+function insertOperations(
+  operations: readonly HourOperation[],
+  inserted: readonly HourOperation[],
+): HourOperation[] {
+  return [...excludeOperations(operations, inserted), ...inserted]
+    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
+    .slice(0, MAX_HOUR_OPERATION_COUNT);
+}
