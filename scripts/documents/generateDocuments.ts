@@ -92,10 +92,7 @@ export async function generateDocuments(): Promise<void> {
   ];
 
   await generateIfOutdated(DOCUMENT_ASSETS_NAME, inputFiles, async (outputDirectory) => {
-    const guideBytes = await buildLimitsGuide();
-    const catalogue = [
-      writeDocument(outputDirectory, GUIDE_LABELS, guideBytes, await extractAllPages(guideBytes)),
-    ];
+    const catalogue: BundledDocument[] = [];
     for (const { official, filePath } of officialFiles) {
       const pdfBytes = readFileSync(filePath);
       const pages = await extractAllPages(pdfBytes).catch((cause: unknown) => {
@@ -106,6 +103,9 @@ export async function generateDocuments(): Promise<void> {
       const labels = { id, title, description, edition };
       catalogue.push(writeDocument(outputDirectory, labels, pdfBytes, pages));
     }
+    const guideBytes = await buildLimitsGuide();
+    const guidePages = await extractAllPages(guideBytes);
+    catalogue.push(writeDocument(outputDirectory, GUIDE_LABELS, guideBytes, guidePages));
     writeFileSync(path.join(outputDirectory, CATALOGUE_FILE_NAME), JSON.stringify(catalogue));
     writeFileSync(path.join(outputDirectory, EXTRACTOR_PAGE_FILE_NAME), await buildExtractorPage());
     writeFileSync(path.join(outputDirectory, 'assetModules.ts'), formatAssetModule(catalogue));

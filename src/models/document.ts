@@ -34,6 +34,10 @@ export interface BundledDocument {
 export type LibraryDocument =
   (BundledDocument & { bundled: true }) | (ImportedDocument & { bundled: false });
 
+export type ExtractionErrorCode =
+  'passwordProtected' | 'unreadable' | 'tooManyPages' | 'tooMuchText' | 'extractorStopped';
+export type ImportErrorCode = ExtractionErrorCode | 'tooLarge' | 'notPdf' | 'storageFailed';
+
 export const readingPositionSchema = z.object({
   /** The document's id. */
   id: z.string(),

@@ -5,8 +5,9 @@ import type { PageRect } from '@/models/documentText';
 export interface DocumentTarget {
   documentId: string;
   page?: number;
-  /** Brought into view on `page`. */
-  rect?: PageRect;
+  /** A line of `page`, or areas of it, to outline and bring into view. */
+  lineIndex?: number;
+  rects?: PageRect[];
   /** Fills the search bar and selects the match with this index. */
   search?: { query: string; matchIndex: number };
 }

@@ -1,6 +1,47 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/layouts/Screen';
+import { useMemo, type ReactElement } from 'react';
 
-export function ReaderScreen(): ReactElement {
-  return <Screen title="Leitor">{null}</Screen>;
+import { LoadFailedState, LoadingState } from '@/components/layouts/EmptyState';
+import { Screen } from '@/components/layouts/Screen';
+import type { AppBarAction } from '@/components/navigation/AppBar';
+import { DocumentReader } from '@/components/reader/DocumentReader';
+import { READER_STRINGS } from '@/constants/strings/library';
+import { resolveCitation } from '@/domain/documents/citationTarget';
+import { useAdapters } from '@/hooks/appContext';
+import { useLibraryDocuments } from '@/hooks/library/useLibraryDocuments';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+
+export function ReaderScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Reader'>): ReactElement {
+  const { bundledAssets } = useAdapters();
+  const { documents, status, load } = useLibraryDocuments();
+  const target = useMemo(
+    () =>
+      'citationId' in params
+        ? resolveCitation(params.citationId, bundledAssets.getCatalogue())
+        : params,
+    [params, bundledAssets],
+  );
+  const document = documents.find(({ id }) => id === target.documentId);
+
+  if (!document) {
+    return (
+      <Screen title={READER_STRINGS.title} isScrollable={false}>
+        {status === 'loading' ? <LoadingState /> : <LoadFailedState onRetry={load} />}
+      </Screen>
+    );
+  }
+
+  const highlightsAction: AppBarAction = {
+    icon: 'format-list-bulleted',
+    label: READER_STRINGS.highlightsTitle,
+    onPress: () => navigation.navigate('Highlights', { documentId: document.id }),
+  };
+  const hasText = document.bundled || document.hasText;
+  return (
+    <Screen title={document.title} actions={hasText ? [highlightsAction] : []} isScrollable={false}>
+      <DocumentReader key={document.id} document={document} target={target} />
+    </Screen>
+  );
 }

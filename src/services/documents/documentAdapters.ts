@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Result } from '@/domain/result';
-import type { BundledDocument } from '@/models/document';
+import type { BundledDocument, ExtractionErrorCode } from '@/models/document';
 
 /** The app's PDFs and text files. Every asynchronous method rejects when the file system fails. */
 export interface FileStore {
@@ -54,14 +54,6 @@ export interface PdfPageViewProps {
   onError(): void;
 }
 
-export type ExtractionErrorCode =
-  | 'cancelled'
-  | 'passwordProtected'
-  | 'unreadable'
-  | 'tooManyPages'
-  | 'tooMuchText'
-  | 'extractorStopped';
-
 export interface ExtractionProgress {
   /** From 0 to 1. */
   fraction: number;
@@ -75,7 +67,7 @@ export interface ExtractionOptions {
 }
 
 /** One `serializePage` result per page. */
-export type ExtractionResult = Result<string[], ExtractionErrorCode>;
+export type ExtractionResult = Result<string[], ExtractionErrorCode | 'cancelled'>;
 
 export interface PdfTextExtractor {
   /** Must be mounted while `extractText` runs. It is invisible, and empty at other times. */

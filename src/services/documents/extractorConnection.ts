@@ -1,4 +1,5 @@
-import type { ExtractionErrorCode } from './documentAdapters';
+import type { ExtractionErrorCode } from '@/models/document';
+
 import {
   extractorReplySchema,
   formatCommandScript,
@@ -10,11 +11,12 @@ export const REPLY_TIMEOUT_MS = 60_000;
 /** Timers stop while the app is in the background, so the timeout counts ticks, not clock time. */
 const TIMEOUT_TICK_MS = 1000;
 
+type StopCode = ExtractionErrorCode | 'cancelled';
 type ReplyType = ExtractorReply['type'];
 type ReplyOf<Type extends ReplyType> = Extract<ExtractorReply, { type: Type }>;
 
 export class ExtractionError extends Error {
-  constructor(readonly errorCode: ExtractionErrorCode) {
+  constructor(readonly errorCode: StopCode) {
     super(`Text extraction failed with errorCode ${errorCode}`);
   }
 }
@@ -28,7 +30,7 @@ export interface ExtractorConnection {
     replyType: Type,
   ): Promise<ReplyOf<Type>>;
   receiveMessage(message: string): void;
-  close(errorCode: ExtractionErrorCode): void;
+  close(errorCode: StopCode): void;
 }
 
 function parseReply(message: string): ExtractorReply | ExtractionError {
@@ -46,7 +48,7 @@ export function createExtractorConnection(
   let settlePendingReply: ((outcome: ExtractorReply | ExtractionError) => void) | undefined;
   let closeError: ExtractionError | undefined;
 
-  function close(errorCode: ExtractionErrorCode): void {
+  function close(errorCode: StopCode): void {
     closeError ??= new ExtractionError(errorCode);
     settlePendingReply?.(closeError);
   }

@@ -2,21 +2,15 @@ import { BYTES_PER_MEGABYTE, MAX_FILE_MEGABYTES } from '@/constants/documents';
 import { parseTextIndex, serializeTextIndex } from '@/domain/documents/textIndex';
 import { getTitleFromFileName } from '@/domain/documents/title';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
-import type { ImportedDocument } from '@/models/document';
+import type { ImportedDocument, ImportErrorCode } from '@/models/document';
 
-import type {
-  DocumentAdapters,
-  ExtractionErrorCode,
-  ExtractionOptions,
-  PickedFile,
-} from './documentAdapters';
+import type { DocumentAdapters, ExtractionOptions, PickedFile } from './documentAdapters';
 
 const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
 const PDF_SIGNATURE = '%PDF-';
 /** PDF readers accept the signature anywhere in this many leading bytes. */
 const SIGNATURE_SEARCH_LENGTH = 1024;
 
-export type StagingErrorCode = ExtractionErrorCode | 'tooLarge' | 'notPdf';
 export type StagedDocument = Omit<ImportedDocument, 'importedAt' | 'status'>;
 
 /**
@@ -28,7 +22,7 @@ export async function stageImport(
   pickedFile: PickedFile,
   id: string,
   options: ExtractionOptions,
-): Promise<Result<StagedDocument, StagingErrorCode>> {
+): Promise<Result<StagedDocument, ImportErrorCode | 'cancelled'>> {
   if ((pickedFile.byteCount ?? 0) > MAX_FILE_BYTE_COUNT) return createFailure('tooLarge');
 
   const fileName = `${id}.pdf`;
@@ -42,7 +36,6 @@ export async function stageImport(
   const text = serializeTextIndex(extraction.value);
   const textFileName = `${id}.txt`;
   await fileStore.stageText(text, textFileName);
-  if (options.signal.aborted) return createFailure('cancelled');
 
   const { pageCount, hasText } = parseTextIndex(text);
   const title = getTitleFromFileName(pickedFile.name);

@@ -1,8 +1,30 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createDocumentContent, type DocumentContent } from '@/services/documents/documentContent';
 import type { StoreDependencies } from '@/stores/storeDependencies';
 
-export type LibraryStores = object;
+import { createDocumentActions, type DocumentActions } from './documentActions';
+import { createDocumentImportStore, type DocumentImportState } from './documentImportStore';
+import { createHighlightActions, type HighlightActions } from './highlightActions';
+import { createLibraryCollections, type LibraryCollections } from './libraryCollections';
 
+export interface LibraryStores extends LibraryCollections {
+  documentActions: DocumentActions;
+  highlightActions: HighlightActions;
+  documentImport: StoreApi<DocumentImportState>;
+  documentContent: DocumentContent;
+}
+
+/** Reads nothing: each store loads when a screen first uses it. */
 export function createLibraryStores(dependencies: StoreDependencies): LibraryStores {
-  void dependencies;
-  return {};
+  const { adapters } = dependencies;
+  const collections = createLibraryCollections(dependencies);
+  const documentActions = createDocumentActions(collections, adapters.fileStore);
+  return {
+    ...collections,
+    documentActions,
+    highlightActions: createHighlightActions(collections, dependencies),
+    documentImport: createDocumentImportStore(adapters, documentActions),
+    documentContent: createDocumentContent(adapters),
+  };
 }

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+
+import { LIBRARY_STRINGS } from '@/constants/strings/library';
+import { useStores } from '@/hooks/appContext';
+import { useOfferUndo } from '@/hooks/useOfferUndo';
+import type { ImportedDocument } from '@/models/document';
+
+/** Returns a function that deletes a document. Its files go once "Desfazer" has left the screen. */
+export function useDocumentDeletion(): (document: ImportedDocument) => Promise<void> {
+  const { documentActions, notices } = useStores();
+  const offerUndo = useOfferUndo();
+
+  useEffect(() => {
+    void documentActions.cleanUpOnce();
+    return notices.subscribe(({ notice }) => {
+      if (!notice) void documentActions.purgeDeletedDocuments();
+    });
+  }, [documentActions, notices]);
+
+  return async (document) => {
+    if (await documentActions.deleteDocument(document)) {
+      offerUndo(LIBRARY_STRINGS.deleted, () => documentActions.restoreDocument(document));
+    }
+  };
+}

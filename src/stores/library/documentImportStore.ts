@@ -1,0 +1,79 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createFailure, createSuccess, type Result } from '@/domain/result';
+import type { ImportErrorCode } from '@/models/document';
+import type { Adapters } from '@/services/adapters';
+import { createId } from '@/services/createId';
+import type { ExtractionProgress, PickedFile } from '@/services/documents/documentAdapters';
+import { stageImport } from '@/services/documents/stageImport';
+
+import type { DocumentActions } from './documentActions';
+
+export type ImportResult = Result<{ documentId: string }, ImportErrorCode | 'cancelled'>;
+
+export interface ImportJob {
+  fileName: string;
+  progress: ExtractionProgress;
+}
+
+export interface DocumentImportState {
+  /** From opening the picker until the clean-up ends, which can be after a cancellation. */
+  isBusy: boolean;
+  job: ImportJob | null;
+  /** Opens the picker and imports the chosen file. Never rejects. */
+  importDocument(): Promise<ImportResult>;
+  cancelImport(): void;
+}
+
+export function createDocumentImportStore(
+  adapters: Adapters,
+  documentActions: DocumentActions,
+): StoreApi<DocumentImportState> {
+  let abortController: AbortController | undefined;
+
+  return createStore<DocumentImportState>((set, get) => {
+    async function importFile(pickedFile: PickedFile): Promise<ImportResult> {
+      abortController = new AbortController();
+      const { signal } = abortController;
+      const onProgress = (progress: ExtractionProgress): void => {
+        if (!signal.aborted) set({ job: { fileName: pickedFile.name, progress } });
+      };
+      onProgress({ fraction: 0 });
+      await documentActions.cleanUpOnce();
+
+      const documentId = createId(adapters.clock);
+      const staged = await stageImport(adapters, pickedFile, documentId, { signal, onProgress });
+      if (signal.aborted) return createFailure('cancelled');
+      if (!staged.ok) return staged;
+      const importedAt = new Date(adapters.clock.getNowMs()).toISOString();
+      const isAdded = await documentActions.addDocument({ ...staged.value, importedAt });
+      return isAdded ? createSuccess({ documentId }) : createFailure('storageFailed');
+    }
+
+    return {
+      isBusy: false,
+      job: null,
+
+      async importDocument() {
+        if (get().isBusy) return createFailure('cancelled');
+        set({ isBusy: true });
+        let pickedFile: PickedFile | null = null;
+        try {
+          pickedFile = await adapters.documentPicker.pickPdf();
+          return pickedFile ? await importFile(pickedFile) : createFailure('cancelled');
+        } catch {
+          return createFailure(pickedFile ? 'storageFailed' : 'unreadable');
+        } finally {
+          // Both are in directories that the system clears, so a failure here is not reported.
+          await Promise.allSettled([pickedFile?.release(), adapters.fileStore.clearStaging()]);
+          set({ isBusy: false, job: null });
+        }
+      },
+
+      cancelImport() {
+        abortController?.abort();
+        set({ job: null });
+      },
+    };
+  });
+}

@@ -1,0 +1,35 @@
+import { flushUpdates, pressControl } from '@test/app/appDriver';
+import type { FakeAdapters } from '@test/fakes/createFakeAdapters';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+/** The fixed-lines extractor's A4 page fills this container, less an 8 dp margin. */
+const CONTAINER_SIZE = { width: 595 + 16, height: 842 + 16 };
+
+/** From the Library, imports a file whose text is the fixed-lines extractor's `FIXED_LINES`. */
+export async function importPdf(adapters: FakeAdapters, fileName: string) {
+  adapters.documentPicker.queuePdf(fileName);
+  await pressControl('Importar PDF');
+}
+
+/** Gives the reader's page area a size, as the first native layout pass would. */
+export async function layOutReader() {
+  const pageArea = await screen.findByTestId('reader-page');
+  fireEvent(pageArea, 'layout', { nativeEvent: { layout: CONTAINER_SIZE } });
+  await flushUpdates();
+}
+
+/** From the Library, opens the document with this title. */
+export async function openDocument(title: string) {
+  await pressControl(new RegExp(`^${title}\\. `));
+  await layOutReader();
+}
+
+/** Taps a line of a page of the fixed-lines extractor. */
+export async function tapLine(lineIndex: number) {
+  const point = { x: 100, y: 8 + 842 * ((lineIndex + 1) / 10 + 0.005) };
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...point, state }));
+  act(() => fireGestureHandler(getByGestureTestId('page-tap'), events));
+  await flushUpdates();
+}
