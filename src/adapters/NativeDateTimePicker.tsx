@@ -2,12 +2,14 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
+import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { DIALOG_STRINGS } from '@/constants/strings/dialogs';
 import { UTC_TIME_ZONE } from '@/constants/time';
 import { fromPickerDate, toPickerDate, type DateTimePickerProps } from '@/services/dateTimePicker';
 
 /** UIDatePicker's wheels are 320 points wide on every device. */
 const IOS_DIALOG_STYLE = { alignSelf: 'center', width: 320, marginHorizontal: 0 } as const;
+const IOS_BUTTON_STYLE = { minHeight: TOUCH_TARGET_SIZE };
 
 /**
  * Uses the imperative API: the library's component reopens the dialog, and so resets the user's
@@ -75,8 +77,12 @@ function IosPickerDialog({
           onValueChange={(_event, date) => setDraftDate(date)}
         />
         <Dialog.Actions>
-          <Button onPress={onDismiss}>{DIALOG_STRINGS.cancel}</Button>
-          <Button onPress={() => onPick(fromPickerDate(draftDate))}>{DIALOG_STRINGS.ok}</Button>
+          <Button contentStyle={IOS_BUTTON_STYLE} onPress={onDismiss}>
+            {DIALOG_STRINGS.cancel}
+          </Button>
+          <Button contentStyle={IOS_BUTTON_STYLE} onPress={() => onPick(fromPickerDate(draftDate))}>
+            {DIALOG_STRINGS.ok}
+          </Button>
         </Dialog.Actions>
       </Dialog>
     </Portal>

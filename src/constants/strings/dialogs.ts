@@ -1,4 +1,6 @@
+import { COMMON_STRINGS } from './common';
+
 export const DIALOG_STRINGS = {
-  cancel: 'Cancelar',
+  cancel: COMMON_STRINGS.cancel,
   ok: 'OK',
 };
