@@ -39,7 +39,7 @@ export const TYPE_SCALE = {
   bodySmall: createTypeStyle('regular', 13, 18),
   labelLarge: createTypeStyle('bold', 15, 20),
   labelMedium: createTypeStyle('semiBold', 14, 18),
-  labelSmall: createTypeStyle('bold', 12, 16, 1),
+  labelSmall: createTypeStyle('bold', 12, 16, 0.6),
 };
 
 export type TypeVariant = keyof typeof TYPE_SCALE;

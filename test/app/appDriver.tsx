@@ -40,6 +40,27 @@ export async function pressControl(label: string | RegExp) {
   await flushUpdates();
 }
 
+/** Presses a control that is named by its text, such as a snackbar's action. */
+export async function pressText(text: string) {
+  fireEvent.press(await screen.findByText(text));
+  await flushUpdates();
+}
+
+/** Presses the keyboard's return key in a field. */
+export async function submitField(label: string) {
+  fireEvent(screen.getByLabelText(label), 'submitEditing');
+  await flushUpdates();
+}
+
+/** Opens the zone picker from the control labelled `controlLabel`, and picks a listed zone. */
+export async function selectZone(controlLabel: string, zoneLabel: string) {
+  await pressControl(controlLabel);
+  fireEvent.changeText(screen.getByLabelText('Cidade, estado ou aeródromo'), zoneLabel);
+  const [listedZone] = await screen.findAllByLabelText(new RegExp(`^${zoneLabel}: UTC`));
+  fireEvent.press(listedZone);
+  await flushUpdates();
+}
+
 /** Replaces a field's text key by key, as on a phone, where each key appends to the masked text. */
 export async function typeInto(label: string, text: string) {
   const getInput = () => screen.getByLabelText(label);

@@ -56,3 +56,15 @@ export async function typeInto(page: Page, label: string, text: string) {
 export function getHeadline(page: Page) {
   return page.getByTestId('result-headline').filter({ visible: true });
 }
+
+/** Opens the app for the first time and confirms the suggested base. */
+export async function openConfiguredApp(page: Page) {
+  await openApp(page);
+  await pressControl(page, 'Confirmar');
+  await expect(getControl(page, 'Confirmar')).toBeHidden();
+}
+
+export async function saveCalculation(page: Page) {
+  await pressControl(page, 'Salvar');
+  await expect(getControl(page, 'Salvo')).toBeVisible();
+}

@@ -18,6 +18,8 @@ const SETTLE_DELAY_MS = 350;
  * themes, and fails on a serious axe violation. `scrollTo` names text to bring into view first.
  */
 export async function captureScene(page: Page, name: string, options: { scrollTo?: string } = {}) {
+  // Leaves no control in its hover state.
+  await page.mouse.move(0, 0);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     for (const viewportName of ['tablet', 'small', 'phone'] as const) {
@@ -27,7 +29,10 @@ export async function captureScene(page: Page, name: string, options: { scrollTo
           .getByText(options.scrollTo, { exact: true })
           .filter({ visible: true })
           .last()
-          .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+          .evaluate((element) => {
+            element.style.scrollMarginTop = '64px';
+            element.scrollIntoView({ block: 'start' });
+          });
       }
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.screenshot({

@@ -1,9 +1,80 @@
-import { getHeadline, launchApp, pressControl, typeInto } from '@test/app/appDriver';
+import { screen } from '@testing-library/react-native';
+import {
+  getFigure,
+  getHeadline,
+  getStat,
+  launchApp,
+  pressControl,
+  selectZone,
+  withinResultCard,
+} from '@test/app/appDriver';
+import { fillCrewDuty } from '@test/app/forms';
 
-it('adds the post-flight time', async () => {
+it('takes an undated report as its most recent past occurrence', async () => {
   await launchApp();
-  await pressControl('Jornada realizada');
-  await typeInto('Apresentação', '0800');
-  await typeInto('Último corte', '1810');
-  expect(getHeadline()).toHaveTextContent('10:40');
+  await fillCrewDuty('2000', '2300');
+
+  expect(screen.getByLabelText('Data de Apresentação: Ontem, 9 mar')).toBeVisible();
+});
+
+it('rolls an earlier cut-off over to the next day', async () => {
+  await launchApp();
+  await fillCrewDuty('2000', '0410');
+
+  expect(getHeadline()).toHaveTextContent('8:40');
+  expect(screen.getByText('+1')).toBeVisible();
+});
+
+it('reads the cut-off in its own zone', async () => {
+  await launchApp();
+  await fillCrewDuty('0800', '1700');
+  await selectZone('Fuso de Último corte: Brasília', 'Rio Branco');
+
+  expect(getHeadline()).toHaveTextContent('11:30');
+});
+
+it('rejects a cut-off equal to the report', async () => {
+  await launchApp();
+  await fillCrewDuty('0800', '0800');
+
+  expect(
+    withinResultCard().getByText('O último corte precisa ser depois da apresentação.'),
+  ).toBeVisible();
+  expect(getHeadline()).toHaveTextContent('--:--');
+});
+
+it('shows counted duty beside elapsed duty under the law', async () => {
+  await launchApp({ settings: { applicableRegulation: 'law' } });
+  await fillCrewDuty('1000', '2011');
+
+  expect(getHeadline()).toHaveTextContent('10:41');
+  expect(getStat('Computada')).toHaveTextContent(/11:00$/);
+});
+
+describe('the minimum rest', () => {
+  it('asks for the regulation until one is chosen', async () => {
+    await launchApp();
+    await fillCrewDuty('0800', '1810');
+    await pressControl('Repouso após a jornada');
+
+    expect(screen.getByText(/Escolha o regulamento do seu operador/)).toBeVisible();
+    expect(screen.queryByTestId('figure-Repouso mínimo')).toBeNull();
+  });
+
+  it('adds twice the duty beyond 12 h under Appendix B', async () => {
+    await launchApp({ settings: { applicableRegulation: 'B' } });
+    await fillCrewDuty('0800', '2030');
+
+    expect(getStat('Repouso mín.')).toHaveTextContent(/14:00$/);
+    expect(getStat('Reapresentação')).toHaveTextContent(/11:00 \+1$/);
+  });
+
+  it('counts the zones between report and cut-off', async () => {
+    await launchApp({ settings: { applicableRegulation: 'B' } });
+    await fillCrewDuty('0800', '2100');
+    await selectZone('Fuso de Último corte: Brasília', 'Paris');
+    await pressControl('Repouso após a jornada');
+
+    expect(getFigure('Acréscimo por fusos')).toHaveTextContent(/4:00$/);
+  });
 });

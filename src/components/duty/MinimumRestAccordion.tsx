@@ -64,7 +64,7 @@ function RestFigures({ rest, timeZone }: { rest: MinimumRest; timeZone: string }
     ...zoneRows,
     { label: DUTY_RESULT_STRINGS.restTotal, value: formatDuration(rest.restMin), isTotal: true },
     {
-      label: DUTY_RESULT_STRINGS.earliestReport,
+      label: DUTY_RESULT_STRINGS.nextReport,
       value: clock.formatDateTime(rest.earliestReportUtc),
     },
   ];

@@ -58,9 +58,9 @@ function createElapsedLimitRows(
   }
   return [
     ...rows,
-    { label: DUTY_FORM_STRINGS.report, value: clock.formatZonedTime(inputs.reportUtc) },
-    { label: LABELS.maxDuty, value: `+${formatDuration(outputs.maxDutyMin)}` },
+    createDurationRow(LABELS.maxDuty, outputs.maxDutyMin, rows.length > 0),
     createDurationRow(LABELS.postFlight, -outputs.postFlightMin),
+    { label: DUTY_FORM_STRINGS.report, value: clock.formatZonedTime(inputs.reportUtc) },
     {
       label: DUTY_RESULT_STRINGS.cutoffBy,
       value: clock.formatZonedTime(outputs.latestCutoffUtc),

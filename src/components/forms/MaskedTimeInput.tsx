@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import {
   formatClockTime,
@@ -20,6 +20,8 @@ export interface MaskedTimeInputProps extends Omit<TextFieldProps, 'value' | 'on
   format: keyof typeof TIME_FORMATS;
   value: string;
   onChangeText(text: string): void;
+  /** Called when four digits of a valid time have been typed. */
+  onFilled?(): void;
 }
 
 /**
@@ -27,11 +29,17 @@ export interface MaskedTimeInputProps extends Omit<TextFieldProps, 'value' | 'on
  * becomes "06:30") and marks an unfinished one as an error.
  */
 export function MaskedTimeInput(props: MaskedTimeInputProps): ReactElement {
-  const { format, value, onChangeText, error, ...fieldProps } = props;
+  const { format, value, onChangeText, onFilled, error, ...fieldProps } = props;
   const [isFocused, setIsFocused] = useState(false);
   const timeFormat = TIME_FORMATS[format];
   const minutes = timeFormat.parse(value);
   const isLeftInvalid = !isFocused && value.trim() !== '' && minutes === null;
+
+  // An effect, so that a blur caused by onFilled completes the new value and not the previous one.
+  const reportIfFilled = useEffectEvent(() => {
+    if (isFocused && minutes !== null && /^\d\d:\d\d$/.test(value)) onFilled?.();
+  });
+  useEffect(() => reportIfFilled(), [value]);
 
   function completeEntry(): void {
     setIsFocused(false);

@@ -37,8 +37,8 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
-        className="min-h-12 min-w-0 flex-1 px-3 text-onSurface outline-none"
-        style={{ fontFamily: FONT_FAMILIES.regular, fontSize: 16 }}
+        className="min-h-12 min-w-0 flex-1 px-3 outline-none"
+        style={{ fontFamily: FONT_FAMILIES.regular, fontSize: 16, color: colors.onSurface }}
       />
       {accessory}
       {query !== '' && (

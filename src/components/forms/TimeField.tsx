@@ -39,12 +39,6 @@ export function TimeField(props: TimeFieldProps): ReactElement {
   const [picker, setPicker] = useState<{ mode: 'date' | 'time'; value: LocalTime } | null>(null);
   const dateText = formatRelativeDay(field.epochDay, field.todayEpochDay);
 
-  function changeText(text: string): void {
-    field.setText(text);
-    const isTypedInFull = /^\d\d:\d\d$/.test(text) && parseClockTime(text) !== null;
-    if (isTypedInFull) nextInputRef?.current?.focus();
-  }
-
   function openPicker(mode: 'date' | 'time'): void {
     Keyboard.dismiss();
     const now = toLocalTime(toEpochMin(clock.getNowMs()), field.timeZone);
@@ -75,7 +69,8 @@ export function TimeField(props: TimeFieldProps): ReactElement {
         hint={hint}
         autoFocus={autoFocus}
         ref={inputRef}
-        onChangeText={changeText}
+        onChangeText={field.setText}
+        onFilled={() => nextInputRef?.current?.focus()}
         trailing={
           <>
             {field.dayOffset !== 0 && <DayBadge dayOffset={field.dayOffset} />}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/primitives/AppText';
@@ -23,10 +23,18 @@ interface SwipeToDeleteRowProps {
 
 /** A flat row that swipes left to reveal "Excluir". Screen readers get it as an action. */
 export function SwipeToDeleteRow(props: SwipeToDeleteRowProps): ReactElement {
-  const { name, onDelete, ...rowProps } = props;
+  const { name, onPress, onDelete, ...rowProps } = props;
+  // The end of a swipe, or the tap that closes the row, is not a press.
+  const isSwipedRef = useRef(false);
   return (
     <ReanimatedSwipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipedRef.current = false;
+      }}
       containerStyle={CONTAINER_STYLE}
       renderRightActions={() => (
         <View className="ml-2 overflow-hidden rounded-xl bg-error">
@@ -47,6 +55,7 @@ export function SwipeToDeleteRow(props: SwipeToDeleteRowProps): ReactElement {
       <View className="overflow-hidden rounded-xl bg-surface">
         <Touchable
           {...rowProps}
+          onPress={() => isSwipedRef.current || onPress()}
           accessibilityActions={DELETE_ACTIONS}
           onAccessibilityAction={onDelete}
         />

@@ -10,24 +10,27 @@ export interface ChipProps {
   accessibilityLabel?: string;
   /** Makes the chip one option of a single choice. */
   isSelected?: boolean;
+  /** Sets the label in the primary colour, for a chip that leads to another screen. */
+  isLink?: boolean;
   /** Without it the chip is a plain label. */
   onPress?(): void;
 }
 
 /** A 32 dp chip inside a 48 dp touch target. */
 export function Chip(props: ChipProps): ReactElement {
-  const { label, icon, accessibilityLabel = label, isSelected, onPress } = props;
+  const { label, icon, accessibilityLabel = label, isSelected, isLink, onPress } = props;
+  const labelColor = isLink ? 'primary' : 'onSurface';
   const colorClassName = isSelected
     ? 'border-primaryContainer bg-primaryContainer'
     : 'border-outlineVariant bg-transparent';
   const content = (
     <View
-      className={`min-h-8 flex-row items-center gap-1.5 rounded-lg border px-2.5 ${colorClassName}`}
+      className={`min-h-8 flex-row items-center gap-1 rounded-lg border px-2.5 ${colorClassName}`}
     >
       {icon && <Icon name={icon} size={16} color="primary" />}
       <AppText
         variant="labelMedium"
-        color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+        color={isSelected ? 'onPrimaryContainer' : labelColor}
         className="shrink"
       >
         {label}
@@ -49,5 +52,5 @@ export function Chip(props: ChipProps): ReactElement {
 }
 
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
-  return <View className="flex-row flex-wrap items-center gap-x-2">{children}</View>;
+  return <View className="flex-row flex-wrap items-center gap-x-1.5">{children}</View>;
 }

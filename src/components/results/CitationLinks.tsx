@@ -1,27 +1,46 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/primitives/AppText';
 import { Chip, ChipRow } from '@/components/primitives/Chip';
-import { type CitationId, formatCitation } from '@/constants/citations';
+import {
+  type CitationId,
+  CITATIONS,
+  CITED_DOCUMENT_NAMES,
+  formatCitation,
+} from '@/constants/citations';
 import { RESULT_STRINGS } from '@/constants/strings/results';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
-/** Opens each cited section in the reader. */
+/** One line per cited document, with a chip that opens each section in the reader. */
 export function CitationLinks({
   citationIds,
 }: {
   citationIds: readonly CitationId[];
 }): ReactElement {
   const navigation = useAppNavigation();
+  const documentIds = new Set(citationIds.map((citationId) => CITATIONS[citationId].documentId));
   return (
-    <ChipRow>
-      {citationIds.map((citationId) => (
-        <Chip
-          key={citationId}
-          icon="book-open-variant"
-          label={formatCitation(citationId)}
-          accessibilityLabel={RESULT_STRINGS.formatReadCitation(formatCitation(citationId))}
-          onPress={() => navigation.navigate('Reader', { citationId })}
-        />
+    <View className="-mb-2">
+      {[...documentIds].map((documentId) => (
+        <View key={documentId}>
+          <AppText variant="labelMedium" color="onSurfaceVariant">
+            {RESULT_STRINGS.formatReadIn(CITED_DOCUMENT_NAMES[documentId])}
+          </AppText>
+          <ChipRow>
+            {citationIds
+              .filter((citationId) => CITATIONS[citationId].documentId === documentId)
+              .map((citationId) => (
+                <Chip
+                  key={citationId}
+                  isLink
+                  label={CITATIONS[citationId].section}
+                  accessibilityLabel={RESULT_STRINGS.formatReadCitation(formatCitation(citationId))}
+                  onPress={() => navigation.navigate('Reader', { citationId })}
+                />
+              ))}
+          </ChipRow>
+        </View>
       ))}
-    </ChipRow>
+    </View>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { ListRow } from '@/components/lists/ListRow';
 import { Chip, ChipRow } from '@/components/primitives/Chip';
 import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
@@ -32,11 +33,13 @@ export function SettingRow({ name }: { name: SettingName }): ReactElement {
 /** The settings that a result depends on, each changeable from its chip. */
 export function SettingChips({ names }: { names: readonly SettingName[] }): ReactElement {
   return (
-    <ChipRow>
-      {names.map((name) => (
-        <SettingChip key={name} name={name} />
-      ))}
-    </ChipRow>
+    <View className="-my-2">
+      <ChipRow>
+        {names.map((name) => (
+          <SettingChip key={name} name={name} />
+        ))}
+      </ChipRow>
+    </View>
   );
 }
 

@@ -26,7 +26,7 @@ export const DUTY_RESULT_STRINGS = {
   formatPostFlight: (minutes: number): string => `com ${minutes} min após o corte`,
   beyondLaw: 'Excede a lei',
   countdown: {
-    notStarted: (duration: string): string => `começa em ${duration}`,
+    notStarted: (duration: string): string => `início em ${duration}`,
     running: (duration: string): string => `faltam ${duration}`,
     nearLimit: (duration: string): string => `faltam ${duration}`,
     expired: (duration: string): string => `vencido há ${duration}`,
@@ -44,8 +44,7 @@ export const DUTY_RESULT_STRINGS = {
     untilCutoff: 'Da apresentação ao corte',
     maxDuty: 'Jornada máxima',
     unknownAcclimatisation: 'Aclimatação desconhecida',
-    formatTableCell: (from: string, to: string): string =>
-      `Tabela, apresentação de ${from} a ${to}`,
+    formatTableCell: (from: string, to: string): string => `Tabela, de ${from} a ${to}`,
     formatBreakCredit: (duration: string): string => `Interrupção de ${duration}, parte computada`,
   },
 
@@ -57,7 +56,7 @@ export const DUTY_RESULT_STRINGS = {
     collectiveAgreement:
       'Jornada acima de 12 h com tripulação simples exige convenção ou acordo coletivo (art. 19, § 4º).',
     strictNightReading:
-      'Cada 52 min 30 s de trabalho noturno contam como 1 h. Sem os horários das etapas, vale a leitura mais restritiva: os primeiros 30 min e o tempo após o corte são em solo (22:00 a 05:00, hora local); o resto é noturno também de 18:00 a 06:00, na hora da base.',
+      'Cada hora de trabalho noturno tem 52 min 30 s. Sem os horários das etapas, vale a leitura mais restritiva: os primeiros 30 min e o tempo após o corte são em solo (22:00 a 05:00, hora local); o resto é noturno também de 18:00 a 06:00, na hora da base.',
     extraLegNeedsRest:
       'Esta etapa a mais exige 2 h a mais no repouso anterior à jornada (A117.13).',
     unknownAcclimatisation:
@@ -110,7 +109,6 @@ export const DUTY_RESULT_STRINGS = {
   restBasis: 'Jornada considerada',
   restZoneSupplement: 'Acréscimo por fusos',
   restTotal: 'Repouso mínimo',
-  earliestReport: 'Próxima apresentação',
   restAtLimit: 'Para uma jornada que use todo o limite.',
   restNotReduced: 'Reduções de repouso, folgas e o tempo de transporte não entram no cálculo.',
   restNeedsRegulation: 'Escolha o regulamento do seu operador para ver o repouso mínimo.',

@@ -3,5 +3,6 @@ export const RESULT_STRINGS = {
   saved: 'Salvo',
   savedNotice: 'Cálculo salvo no histórico',
   readRule: 'Ler a regra',
+  formatReadIn: (document: string): string => `${document} · toque para ler`,
   formatReadCitation: (citation: string): string => `Ler ${citation}`,
 };

@@ -32,6 +32,11 @@ export function isPartialTime(text: string): boolean {
   return /^(\d{0,2}|\d+:\d?|\d+h\d|\d+:[6-9]\d)$/i.test(text.trim());
 }
 
+/** The same for a clock time, which is complete, valid or not, at four digits. */
+export function isPartialClockTime(text: string): boolean {
+  return isPartialTime(text) && text.replace(/\D/g, '').length < 4;
+}
+
 /** Formats minutes as "9:05", or as "09:05" with `hourDigitCount` 2. Negative values use U+2212. */
 export function formatDuration(minutes: number, hourDigitCount = 1): string {
   const magnitudeMin = Math.abs(minutes);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import { findPastDay, findRolloverDay, resolveLocalTime } from '@/domain/time/rollover';
-import { formatClockTime, isPartialTime, parseClockTime } from '@/domain/time/typedTime';
+import { formatClockTime, isPartialClockTime, parseClockTime } from '@/domain/time/typedTime';
 import { toLocalTime } from '@/domain/time/zone';
 import { useAdapters } from '@/hooks/appContext';
 
@@ -68,7 +68,7 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
 
   const [entry, setEntry] = useState(() => createEntry(initialUtc));
   const { text, chosenDay, editedAtMin } = entry;
-  const isPartial = isPartialTime(text);
+  const isPartial = isPartialClockTime(text);
   const minuteOfDay = isPartial ? null : parseClockTime(text);
   const todayEpochDay = toLocalTime(editedAtMin, timeZone).epochDay;
   const epochDay =

@@ -1,0 +1,106 @@
+import {
+  openApp,
+  openConfiguredApp,
+  pressControl,
+  saveCalculation,
+  test,
+  typeInto,
+} from './appFixture';
+import { captureScene } from './captureScene';
+
+test.beforeEach(({ page }) => openConfiguredApp(page));
+
+test('Split Duty', async ({ page }) => {
+  await pressControl(page, 'Interrupção de jornada');
+  await typeInto(page, 'Apresentação', '0600');
+  await typeInto(page, 'Início da interrupção', '1000');
+  await typeInto(page, 'Fim da interrupção', '1200');
+  await captureScene(page, 'split-invalid', { scrollTo: 'Corte dos motores até' });
+  await typeInto(page, 'Fim da interrupção', '1500');
+  await captureScene(page, 'split-latest-cutoff', { scrollTo: 'Corte dos motores até' });
+  await typeInto(page, 'Corte final', '2100');
+  await captureScene(page, 'split-exceeded', { scrollTo: 'Jornada computada' });
+  await captureScene(page, 'split-breakdown', { scrollTo: 'Condições' });
+});
+
+test('Crew Duty', async ({ page }) => {
+  await pressControl(page, 'Jornada realizada');
+  await typeInto(page, 'Apresentação', '2000');
+  await typeInto(page, 'Último corte', '0410');
+  await captureScene(page, 'crew-duty-result');
+  await pressControl(page, 'Regulamento: Escolher');
+  await captureScene(page, 'regulation-dialog');
+  await pressControl(page, 'Lei 13.475');
+  await pressControl(page, 'Repouso após a jornada');
+  await captureScene(page, 'crew-duty-rest', { scrollTo: 'Como foi calculado' });
+});
+
+test('Crew Rest', async ({ page }) => {
+  await pressControl(page, 'Descanso a bordo');
+  await typeInto(page, 'Decolagem', '2200');
+  await typeInto(page, 'Tempo de voo', '100');
+  await captureScene(page, 'crew-rest-invalid', { scrollTo: 'Descanso por pessoa' });
+  await typeInto(page, 'Tempo de voo', '630');
+  await captureScene(page, 'crew-rest-result', { scrollTo: 'Descanso por pessoa' });
+  await captureScene(page, 'crew-rest-slots', { scrollTo: 'Turnos de descanso' });
+});
+
+test('active duty', async ({ page }) => {
+  async function captureAt(utc: string, name: string) {
+    await page.clock.setSystemTime(new Date(utc));
+    await openApp(page);
+    await captureScene(page, name);
+  }
+  await pressControl(page, 'Táxi aéreo e executiva');
+  await typeInto(page, 'Apresentação', '1000');
+  await pressControl(page, 'Acompanhar');
+  await captureScene(page, 'home-active-duty');
+  await pressControl(page, 'Detalhes');
+  await captureScene(page, 'active-duty-details');
+  await captureAt('2027-03-10T11:15:00Z', 'home-active-not-started');
+  await captureAt('2027-03-10T22:35:00Z', 'home-active-near-limit');
+  await captureAt('2027-03-10T23:20:00Z', 'home-active-expired');
+  await pressControl(page, 'Encerrar');
+  await pressControl(page, 'Regulamento: Escolher');
+  await pressControl(page, 'Lei 13.475');
+  await pressControl(page, 'Salvar');
+  await captureScene(page, 'home-active-finished');
+});
+
+test('History', async ({ page }) => {
+  async function saveFrom(tile: string, times: Record<string, string>) {
+    await pressControl(page, tile);
+    for (const [label, text] of Object.entries(times)) await typeInto(page, label, text);
+    await saveCalculation(page);
+    await pressControl(page, 'Voltar');
+  }
+  await pressControl(page, 'Histórico');
+  await captureScene(page, 'history-empty');
+  await pressControl(page, 'Fazer um cálculo');
+  await page.clock.setSystemTime(new Date('2027-02-26T22:00:00Z'));
+  await saveFrom('Descanso a bordo', { Decolagem: '2200', 'Tempo de voo': '1100' });
+  await page.clock.setSystemTime(new Date('2027-03-06T22:00:00Z'));
+  await saveFrom('Jornada realizada', { Apresentação: '0800', 'Último corte': '1810' });
+  await page.clock.setSystemTime(new Date('2027-03-09T00:45:00Z'));
+  await saveFrom('Interrupção de jornada', {
+    Apresentação: '0600',
+    'Início da interrupção': '1000',
+    'Fim da interrupção': '1500',
+    'Corte final': '2100',
+  });
+  await page.clock.setSystemTime(new Date('2027-03-10T19:29:00Z'));
+  await saveFrom('Táxi aéreo e executiva', { Apresentação: '1000' });
+  await openApp(page);
+  await pressControl(page, 'Histórico');
+  await captureScene(page, 'history-list');
+  await pressControl(page, 'Voos');
+  await captureScene(page, 'history-empty-filter');
+  await pressControl(page, 'Todos');
+  await pressControl(page, /^Táxi aéreo, /);
+  await captureScene(page, 'record-read-only');
+  await pressControl(page, 'Renomear');
+  await captureScene(page, 'record-rename');
+  await pressControl(page, 'Cancelar');
+  await pressControl(page, 'Excluir');
+  await captureScene(page, 'history-undo');
+});

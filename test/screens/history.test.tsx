@@ -1,0 +1,181 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  flushUpdates,
+  getFigure,
+  getHeadline,
+  launchApp,
+  pressControl,
+  pressText,
+  restartApp,
+  submitField,
+  typeInto,
+} from '@test/app/appDriver';
+import {
+  fillAirTaxi,
+  fillCrewDuty,
+  fillCrewRest,
+  fillSplitDuty,
+  saveAndReturnHome,
+} from '@test/app/forms';
+
+const DUTY_ROW = /^Jornada realizada, 08:00 a 18:10/;
+
+async function launchWithSavedDuty() {
+  const adapters = await launchApp();
+  await fillCrewDuty('0800', '1810');
+  await saveAndReturnHome();
+  return adapters;
+}
+
+async function fillRbac117() {
+  await pressControl('RBAC 117 Jornada máx.');
+  await pressControl('Apêndice B');
+  await typeInto('Apresentação', '0800');
+}
+
+async function fillAppendixE() {
+  await pressControl('Apêndice E Jatos privados');
+  await pressControl('Operador com treinamento e autorização');
+  await typeInto('Apresentação', '0800');
+  await pressControl('Calcular');
+}
+
+describe.each([
+  ['RBAC 117 · Apêndice B', fillRbac117, '20:30'],
+  ['Apêndice E', fillAppendixE, '21:30'],
+  ['Táxi aéreo', () => fillAirTaxi('1000'), '20:11'],
+  ['Interrupção de jornada', () => fillSplitDuty('0600', '1000', '1500', '2100'), '13:26'],
+  ['Jornada realizada', () => fillCrewDuty('2000', '0410'), '8:40'],
+  ['Descanso a bordo', () => fillCrewRest('2200', '1100'), '3:15'],
+])('a saved "%s"', (title, fillForm, expectedHeadline) => {
+  beforeEach(async () => {
+    const adapters = await launchApp();
+    await fillForm();
+    await pressControl('Salvar');
+    adapters.clock.nowUtc = '2027-04-20T12:00:00.000Z';
+    await restartApp(adapters);
+    await pressControl('Histórico');
+    await pressControl(new RegExp(`^${title}, `));
+  });
+
+  it('reopens read-only after a restart', () => {
+    expect(getHeadline()).toHaveTextContent(expectedHeadline);
+    expect(screen.queryByLabelText('Salvar')).toBeNull();
+  });
+
+  it('duplicates into a filled-in form', async () => {
+    await pressControl('Duplicar');
+
+    expect(getHeadline()).toHaveTextContent(expectedHeadline);
+    expect(screen.getByLabelText('Salvar')).toBeEnabled();
+  });
+});
+
+it('keeps the saved figures when the settings change', async () => {
+  const adapters = await launchWithSavedDuty();
+  screen.unmount();
+  await launchApp({ adapters, settings: { postFlightDomesticMin: 60 } });
+  await pressControl('Histórico');
+  await pressControl(DUTY_ROW);
+
+  expect(getHeadline()).toHaveTextContent('10:40');
+  expect(getFigure('Após o corte')).toHaveTextContent(/0:30$/);
+});
+
+it('shows the statutory cut-off on an operator-profile row', async () => {
+  await launchApp({ settings: { ruleProfile: 'operator' } });
+  await fillAirTaxi('0600');
+  await saveAndReturnHome();
+  await pressControl('Histórico');
+
+  expect(screen.getByText('Pela lei: 16:30')).toBeVisible();
+});
+
+it('lists the newest first, by month in the device zone', async () => {
+  const adapters = await launchWithSavedDuty();
+  adapters.clock.nowUtc = '2027-04-01T02:59:00.000Z';
+  await fillAirTaxi('1000');
+  await saveAndReturnHome();
+  adapters.clock.nowUtc = '2027-04-01T03:00:00.000Z';
+  await fillCrewRest('2200', '1100');
+  await saveAndReturnHome();
+  await pressControl('Histórico');
+
+  const texts = screen.getAllByText(/de 2027$|^(Táxi aéreo|Jornada realizada|Descanso a bordo)$/);
+  expect(texts.map((text) => text.props.children)).toEqual([
+    'Abril de 2027',
+    'Descanso a bordo',
+    'Março de 2027',
+    'Táxi aéreo',
+    'Jornada realizada',
+  ]);
+});
+
+it('filters by kind', async () => {
+  await launchWithSavedDuty();
+  await fillAirTaxi('1000');
+  await saveAndReturnHome();
+  await pressControl('Histórico');
+  await pressControl('Limites');
+
+  expect(screen.getByLabelText(/^Táxi aéreo, /)).toBeVisible();
+  expect(screen.queryByLabelText(DUTY_ROW)).toBeNull();
+});
+
+describe('renaming', () => {
+  async function renameDuty(title: string) {
+    const adapters = await launchWithSavedDuty();
+    await pressControl('Histórico');
+    await pressControl(DUTY_ROW);
+    await pressControl('Renomear');
+    await typeInto('Nome', title);
+    await submitField('Nome');
+    return adapters;
+  }
+
+  it('stores the trimmed title', async () => {
+    await restartApp(await renameDuty(' <b>Ponte aérea</b> '));
+    await pressControl('Histórico');
+
+    expect(screen.getByText('<b>Ponte aérea</b>')).toBeVisible();
+  });
+
+  it('rejects a blank title', async () => {
+    await renameDuty('  ');
+
+    expect(screen.getByText('Digite um nome de até 80 caracteres.')).toBeVisible();
+  });
+});
+
+describe('deleting', () => {
+  it('is undone by "Desfazer", also after a restart', async () => {
+    const adapters = await launchWithSavedDuty();
+    await pressControl('Histórico');
+    await pressControl('Excluir Jornada realizada');
+    await pressText('Desfazer');
+    await restartApp(adapters);
+    await pressControl('Histórico');
+
+    expect(screen.getByLabelText(DUTY_ROW)).toBeVisible();
+  });
+
+  it('is available as an accessibility action', async () => {
+    await launchWithSavedDuty();
+    await pressControl('Histórico');
+    fireEvent(screen.getByLabelText(DUTY_ROW), 'accessibilityAction', {
+      nativeEvent: { actionName: 'delete' },
+    });
+    await flushUpdates();
+
+    expect(screen.getByText('Nenhum cálculo salvo')).toBeVisible();
+  });
+
+  it('returns to the list from an open record', async () => {
+    await launchWithSavedDuty();
+    await pressControl('Histórico');
+    await pressControl(DUTY_ROW);
+    await pressControl('Excluir');
+
+    expect(screen.getByText('Nenhum cálculo salvo')).toBeVisible();
+  });
+});

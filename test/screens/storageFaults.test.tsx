@@ -1,0 +1,139 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  flushUpdates,
+  getHeadline,
+  launchApp,
+  pressControl,
+  pressText,
+  restartApp,
+  submitField,
+  typeInto,
+} from '@test/app/appDriver';
+import { fillAirTaxi, fillCrewDuty, saveAndReturnHome } from '@test/app/forms';
+import type { FakeAdapters } from '@test/fakes/createFakeAdapters';
+
+const WRITE_FAILED = /^Não foi possível salvar/;
+const READ_FAILED = 'Parte dos dados salvos não pôde ser lida. Nada foi apagado.';
+
+let adapters: FakeAdapters;
+
+function failCalls(failingMethod: string) {
+  adapters.storage.shouldFail = (method) => method === failingMethod;
+}
+
+async function restartOnHistory() {
+  adapters.storage.shouldFail = () => false;
+  await restartApp(adapters);
+  await pressControl('Histórico');
+}
+
+function countRows() {
+  return screen.queryAllByLabelText(/^Excluir /).length;
+}
+
+beforeEach(async () => {
+  adapters = await launchApp({ settings: { postFlightDomesticMin: 40 } });
+  await fillCrewDuty('0800', '1810');
+  await saveAndReturnHome();
+});
+
+describe.each(['getItem', 'setItem'])('when %s fails', (method) => {
+  it('a save keeps the form, and can be repeated', async () => {
+    await fillAirTaxi('1000');
+    failCalls(method);
+    await pressControl('Salvar');
+    expect(screen.getByText(WRITE_FAILED)).toBeOnTheScreen();
+    expect(getHeadline()).toHaveTextContent('20:02');
+
+    adapters.storage.shouldFail = () => false;
+    await pressControl('Salvar');
+    await restartOnHistory();
+
+    expect(countRows()).toBe(2);
+  });
+
+  it('a settings change keeps the dialog and the earlier value', async () => {
+    await pressControl('Ajustes');
+    await pressControl('Voo doméstico: 40 min');
+    await typeInto('Minutos', '50');
+    failCalls(method);
+    await submitField('Minutos');
+    expect(screen.getByLabelText('Minutos')).toHaveDisplayValue('50');
+
+    await restartOnHistory();
+    await pressControl('Ajustes');
+
+    expect(screen.getByLabelText('Voo doméstico: 40 min')).toBeVisible();
+  });
+
+  it('an undo can be repeated', async () => {
+    await pressControl('Histórico');
+    await pressControl('Excluir Jornada realizada');
+    failCalls(method);
+    await pressText('Desfazer');
+    adapters.storage.shouldFail = () => false;
+    await pressText('Tentar de novo');
+    await restartOnHistory();
+
+    expect(countRows()).toBe(1);
+  });
+
+  it('"Acompanhar" stays on the form', async () => {
+    await fillAirTaxi('1000');
+    failCalls(method);
+    await pressControl('Acompanhar');
+
+    expect(screen.getByText(WRITE_FAILED)).toBeOnTheScreen();
+    expect(getHeadline()).toHaveTextContent('20:02');
+  });
+});
+
+it('keeps a record whose deletion fails', async () => {
+  await pressControl('Histórico');
+  failCalls('removeItem');
+  await pressControl('Excluir Jornada realizada');
+  expect(countRows()).toBe(1);
+
+  await restartOnHistory();
+
+  expect(countRows()).toBe(1);
+});
+
+it('stores one record on a double tap of "Salvar"', async () => {
+  await fillAirTaxi('1000');
+  const saveButton = screen.getByLabelText('Salvar');
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await flushUpdates();
+  await restartOnHistory();
+
+  expect(countRows()).toBe(2);
+});
+
+it('offers a retry when the history cannot be listed', async () => {
+  failCalls('getAllKeys');
+  await pressControl('Histórico');
+  expect(screen.queryByText('Nenhum cálculo salvo')).toBeNull();
+
+  adapters.storage.shouldFail = () => false;
+  await pressControl('Tentar de novo');
+
+  expect(countRows()).toBe(1);
+});
+
+it('shows the other records, and a message, beside a corrupt one', async () => {
+  adapters.storage.entries.set('calculation:corrupt', '{"version":1,"val');
+  await restartOnHistory();
+
+  expect(screen.getByText(READ_FAILED)).toBeOnTheScreen();
+  expect(countRows()).toBe(1);
+});
+
+it('starts on the defaults, with a message, when the settings cannot be read', async () => {
+  const storedSettings = adapters.storage.entries.get('settings');
+  failCalls('getItem');
+  await restartApp(adapters);
+
+  expect(screen.getByText(READ_FAILED)).toBeOnTheScreen();
+  expect(adapters.storage.entries.get('settings')).toBe(storedSettings);
+});

@@ -1,0 +1,147 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { getHeadline, launchApp, pressControl, selectZone, typeInto } from '@test/app/appDriver';
+import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+
+const MARCH_12_EPOCH_DAY = Date.UTC(2027, 2, 12) / 86_400_000;
+
+async function openAirTaxi(clock: { nowUtc?: string; deviceTimeZone?: string } = {}) {
+  const adapters = createFakeAdapters();
+  Object.assign(adapters.clock, clock);
+  await launchApp({ adapters, settings: { baseTimeZone: 'America/Sao_Paulo' } });
+  await pressControl('Táxi aéreo e executiva');
+}
+
+describe('typing', () => {
+  it.each(['0600', '600', '6:00', '06:00', '6h', '06H00', ' 6:00 '])(
+    'reads "%s" as 06:00',
+    async (text) => {
+      await openAirTaxi();
+      await typeInto('Apresentação', text);
+
+      expect(screen.getByLabelText('Apresentação')).toHaveDisplayValue('06:00');
+      expect(getHeadline()).toHaveTextContent('16:30');
+    },
+  );
+
+  it.each(['2400', '1260', '6:3', '6.30', 'abc'])(
+    'rejects "%s" and shows no result',
+    async (text) => {
+      await openAirTaxi();
+      await typeInto('Apresentação', '0600');
+      await typeInto('Apresentação', text);
+
+      expect(
+        screen.getAllByText('Digite um horário de 00:00 a 23:59, como 0630.')[0],
+      ).toBeVisible();
+      expect(getHeadline()).toHaveTextContent('--:--');
+      expect(screen.getByLabelText('Salvar')).toBeDisabled();
+    },
+  );
+
+  it.each(['18', '183'])(
+    'shows neither a result nor an error at "%s", on the way to 18:30',
+    async (text) => {
+      await openAirTaxi();
+      fireEvent(screen.getByLabelText('Apresentação'), 'focus');
+      fireEvent.changeText(screen.getByLabelText('Apresentação'), text);
+
+      expect(getHeadline()).toHaveTextContent('--:--');
+      expect(screen.queryByRole('alert')).toBeNull();
+    },
+  );
+});
+
+describe('the date, at 16:29', () => {
+  it('is today while that duty could still be running', async () => {
+    await openAirTaxi();
+    await typeInto('Apresentação', '0600');
+
+    expect(screen.getByLabelText('Data de Apresentação: Hoje, 10 mar')).toBeVisible();
+  });
+
+  it('is tomorrow once that duty has ended', async () => {
+    await openAirTaxi();
+    await typeInto('Apresentação', '0400');
+
+    expect(screen.getByLabelText('Data de Apresentação: Amanhã, 11 mar')).toBeVisible();
+  });
+
+  it('switches to the other occurrence with one chip', async () => {
+    await openAirTaxi();
+    await typeInto('Apresentação', '0600');
+    await pressControl('Mudar a data para Amanhã, 11 mar');
+
+    expect(screen.getByText('início em 13:31')).toBeVisible();
+  });
+
+  it('comes from the native picker', async () => {
+    await openAirTaxi();
+    await pressControl('Data de Apresentação: Hoje, 10 mar');
+    fireEvent(screen.getByTestId('date-time-picker'), 'pick', {
+      epochDay: MARCH_12_EPOCH_DAY,
+      minuteOfDay: 0,
+    });
+
+    expect(screen.getByLabelText('Data de Apresentação: 12 mar')).toBeVisible();
+  });
+});
+
+it('takes the time from the native picker', async () => {
+  await openAirTaxi();
+  await pressControl('Escolher no relógio: Apresentação');
+  fireEvent(screen.getByTestId('date-time-picker'), 'pick', { epochDay: 0, minuteOfDay: 360 });
+
+  expect(getHeadline()).toHaveTextContent('16:30');
+});
+
+it('fills in the current minute on "Agora"', async () => {
+  await openAirTaxi({ nowUtc: '2027-03-10T19:29:45.000Z' });
+  await pressControl('Agora: Apresentação');
+
+  expect(screen.getByLabelText('Apresentação')).toHaveDisplayValue('16:29');
+});
+
+describe('UTC entry', () => {
+  it('keeps the local zone for the ground night window', async () => {
+    await openAirTaxi();
+    await selectZone('Fuso de Apresentação: Brasília', 'UTC');
+    await typeInto('Apresentação', '1300');
+
+    expect(screen.getByLabelText('Local: Brasília')).toBeVisible();
+    expect(getHeadline()).toHaveTextContent('20:11');
+  });
+
+  it('is not assumed to be the local zone on a phone set to UTC', async () => {
+    await openAirTaxi({ deviceTimeZone: 'UTC' });
+
+    expect(screen.getByLabelText('Fuso de Apresentação: Brasília')).toBeVisible();
+  });
+});
+
+describe('daylight saving in New York', () => {
+  it.each([
+    ['skipped', '2027-03-14T12:00:00.000Z', '0230', /não existe nesta data/],
+    ['repeated', '2027-11-07T12:00:00.000Z', '0130', /ocorre duas vezes/],
+  ])('names the cause of a %s time and offers UTC', async (_, nowUtc, text, expectedMessage) => {
+    await openAirTaxi({ nowUtc, deviceTimeZone: 'America/New_York' });
+    await typeInto('Apresentação', text);
+    expect(screen.getAllByText(expectedMessage)[0]).toBeVisible();
+
+    await pressControl('Digitar em UTC');
+
+    expect(screen.getByLabelText('Fuso de Apresentação: UTC')).toBeVisible();
+    expect(screen.getByLabelText('Apresentação')).toHaveDisplayValue('');
+  });
+});
+
+it('pins a one-line result while the keyboard is open', async () => {
+  const keyboardState = jest.mocked(useKeyboardState);
+  const closedKeyboard = keyboardState.getMockImplementation();
+  keyboardState.mockImplementation((selector) => selector?.({ isVisible: true, height: 300 }));
+  await openAirTaxi();
+  await typeInto('Apresentação', '0600');
+
+  expect(screen.getByTestId('pinned-result')).toHaveTextContent(/^16:30corte até/);
+  keyboardState.mockImplementation(closedKeyboard);
+});
