@@ -1,0 +1,65 @@
+export const TOTALS_STRINGS = {
+  title: 'Totais',
+  previousMonth: 'Mês anterior',
+  nextMonth: 'Próximo mês',
+  flightCaption: 'de voo',
+  metricLabels: { flight: 'Voo', duty: 'Jornada' },
+  nightFlight: 'Voo noturno',
+  dayFlight: 'Diurno',
+  nightLegend: 'Noturno',
+  dutyLegend: 'Sem madrugada',
+  earlyMorningLegend: 'Com madrugada',
+  earlyMorning: 'Madrugada',
+  earlyMornings: 'Madrugadas',
+  flightSection: 'Horas de voo',
+  dutySection: 'Jornada',
+  chartSection: 'Por dia',
+  chartChoice: 'Gráfico por dia',
+  dayList: 'Dia a dia',
+  methodSection: 'O que entra na conta',
+  regulationTitle: 'Qual regulamento seu operador segue?',
+  regulationMessage: 'Os limites de voo, jornada e madrugadas dependem dele.',
+  emptyTitle: 'Nada para somar ainda',
+  emptyMessage: 'Salve um tempo de voo ou uma jornada realizada. Consultas de limite não entram.',
+  emptyAction: 'Registrar uma jornada',
+  emptyChart: { flight: 'Nenhum voo salvo neste mês.', duty: 'Nenhuma jornada salva neste mês.' },
+  savedOnly:
+    'Só entra o que você salvou. O saldo real pode ser menor, e estes totais não atestam conformidade.',
+  limitExceeded: 'Os registros salvos passam de um limite. Veja abaixo.',
+  limitReached: 'Limite atingido',
+  periodLabels: { month: 'Mês', year: 'Ano' },
+  consecutiveLabel: 'Seguidas',
+  consecutiveDetails: { current: 'Sequência atual', past: 'Maior sequência do mês' },
+  periodCountDetails: { current: 'Até agora', past: 'Maior contagem do mês' },
+  statutoryDutyNote:
+    'A soma usa a hora noturna reduzida e metade de cada interrupção. A lei não diz quando a semana começa, então valem quaisquer 7 dias seguidos.',
+  otherWorkNote: 'Reserva, sobreaviso e treinamento também contam para o limite e não estão aqui.',
+  methodNotes: [
+    'Entram os tempos de voo, as jornadas realizadas e as interrupções com corte final, depois que terminam. Consultas de limite não entram.',
+    'Registros repetidos ou sobrepostos contam uma vez. O que passa da meia-noite da base é dividido entre os dois dias.',
+    'O limite de voo é calço a calço. Um registro de decolagem e pouso fica abaixo desse tempo.',
+    'Após 48 h livres, o operador pode recomeçar a contagem de madrugadas. O Calço não recomeça.',
+  ],
+  formatDayPeriod: (dayCount: number): string => `${dayCount} dias`,
+  formatHourPeriod: (hourCount: number): string => `Em ${hourCount} h`,
+  formatDayRange: (from: string, to: string): string => (from === to ? from : `${from} a ${to}`),
+  formatOfLimit: (limit: string): string => `de ${limit}`,
+  formatHours: (hourCount: number): string => `${hourCount} h`,
+  formatMaxRemaining: (amount: string): string => `Saldo máximo: ${amount}`,
+  formatRemainingSummary: (flight: string, duty: string): string =>
+    `Saldo máximo hoje: ${flight} de voo e ${duty} de jornada.`,
+  formatExcess: (amount: string): string => `Excedido em ${amount}`,
+  formatEarlierExcess: (amount: string, days: string): string => `Excedido em ${amount} (${days})`,
+  formatEarlierCount: (count: number): string => `Excedido neste mês: chegou a ${count}`,
+  formatMixedCategory: (category: string): string =>
+    `Vale o menor limite (${category}), pois há voos dessa categoria no período.`,
+  formatAirBasis: (flightCount: number): string =>
+    `${flightCount === 1 ? '1 voo deste mês foi salvo' : `${flightCount} voos deste mês foram salvos`} de decolagem a pouso. O tempo calço a calço é maior.`,
+  formatUnfinished: (recordCount: number): string =>
+    recordCount === 1
+      ? '1 registro ainda não terminou e entra na conta depois.'
+      : `${recordCount} registros ainda não terminaram e entram na conta depois.`,
+  formatChartSummary: (metric: string, dayCount: number, peak: string, peakDay: string): string =>
+    `${metric} em ${dayCount} ${dayCount === 1 ? 'dia' : 'dias'}. Máximo de ${peak}, em ${peakDay}.`,
+  formatNightDetail: (duration: string): string => `${duration} noturno`,
+};
