@@ -39,3 +39,14 @@ test('a flight counts once the clock passes its end', async ({ page }) => {
 
   await expect(getHeadline(page)).toHaveText('2:00');
 });
+
+test('a citation opens its rule, and back returns to the same month', async ({ page }) => {
+  await openTotalsWith(page, [createFlightRecord('02-10 10:00', '2:00')]);
+  await pressControl(page, 'Mês anterior');
+
+  await pressControl(page, 'Ler Lei 13.475, art. 33');
+
+  await expect(page.getByTestId('reader-page')).toHaveAccessibleName(/art\. 33/i);
+  await pressControl(page, 'Voltar');
+  await expect(getHeadline(page)).toHaveText('2:00');
+});

@@ -67,7 +67,7 @@ it('shows flight and night time, and the time remaining as a maximum', async () 
 it('summarises the least time remaining of any period', async () => {
   await showTotals([EVENING_FLIGHT, createDutyRecord('03-09 08:00', '6:00')]);
 
-  expect(screen.getByText('Saldo máximo hoje: 76:50 de voo e 38:00 de jornada.')).toBeOnTheScreen();
+  expect(screen.getByText('Saldo máximo: 76:50 de voo e 38:00 de jornada.')).toBeOnTheScreen();
 });
 
 it('changes the limit with the aircraft chip', async () => {

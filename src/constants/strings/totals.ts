@@ -47,7 +47,7 @@ export const TOTALS_STRINGS = {
   formatHours: (hourCount: number): string => `${hourCount} h`,
   formatMaxRemaining: (amount: string): string => `Saldo máximo: ${amount}`,
   formatRemainingSummary: (flight: string, duty: string): string =>
-    `Saldo máximo hoje: ${flight} de voo e ${duty} de jornada.`,
+    `Saldo máximo: ${flight} de voo e ${duty} de jornada.`,
   formatExcess: (amount: string): string => `Excedido em ${amount}`,
   formatEarlierExcess: (amount: string, days: string): string => `Excedido em ${amount} (${days})`,
   formatEarlierCount: (count: number): string => `Excedido neste mês: chegou a ${count}`,

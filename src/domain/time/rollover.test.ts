@@ -65,3 +65,13 @@ it.each([
     toEpochDay(dateText),
   );
 });
+
+it('findPastDay keeps today for a later clock time that occurred before daylight saving ended', () => {
+  const epochDay = findPastDay(
+    toMinuteOfDay('01:40'),
+    'America/New_York',
+    toMin('2027-11-07T06:10Z'),
+  );
+
+  expect(epochDay).toBe(toEpochDay('2027-11-07'));
+});

@@ -1,8 +1,14 @@
 import fc from 'fast-check';
-import { readClock } from '@test/duty/referenceDuty';
+import { readClock, toMin } from '@test/duty/referenceDuty';
 import { zonedInstantArbitrary } from '@test/duty/timeArbitraries';
 import { formatClockTime } from './typedTime';
-import { findInstants, getUtcOffsetMin, isKnownTimeZone, toLocalTime } from './zone';
+import {
+  countZonesBetween,
+  findInstants,
+  getUtcOffsetMin,
+  isKnownTimeZone,
+  toLocalTime,
+} from './zone';
 
 it('toLocalTime gives the clock time that Intl shows', () => {
   fc.assert(
@@ -32,4 +38,16 @@ it.each([
 
 it('getUtcOffsetMin throws for an unknown timeZone', () => {
   expect(() => getUtcOffsetMin(0, 'Mars/Gale')).toThrow('Mars/Gale');
+});
+
+describe.each(['2027-01-15', '2027-07-15'])('countZonesBetween on %s', (dateText) => {
+  // RBAC 117, 117.3(h): part of an hour is a zone, and daylight saving is ignored.
+  it.each([
+    ['America/Sao_Paulo', 'America/New_York', 2],
+    ['America/Sao_Paulo', 'Europe/Lisbon', 3],
+    ['America/Sao_Paulo', 'Asia/Kolkata', 9],
+    ['America/Sao_Paulo', 'Australia/Sydney', 11],
+  ])('from %s to %s is %d', (zoneA, zoneB, zoneCount) => {
+    expect(countZonesBetween(toMin(`${dateText}T12:00Z`), zoneA, zoneB)).toBe(zoneCount);
+  });
 });
