@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { DIALOG_STRINGS } from '@/constants/strings/dialogs';
+import { COMMON_STRINGS } from '@/constants/strings/common';
 import { fromPickerDate, toPickerDate, type DateTimePickerProps } from '@/services/dateTimePicker';
 import { createElement, openSystemDialog } from './systemDialog';
 
@@ -33,7 +33,7 @@ export function PreviewDateTimePicker({
       role: 'dialog',
       title,
       content: input,
-      confirmLabel: DIALOG_STRINGS.ok,
+      confirmLabel: COMMON_STRINGS.ok,
       onClose: (isConfirmed) => {
         const parts = { ...initialParts, [mode]: input.value };
         if (isConfirmed) handlePick(new Date(`${parts.date}T${parts.time}Z`));

@@ -1,4 +1,4 @@
-import { DIALOG_STRINGS } from '@/constants/strings/dialogs';
+import { COMMON_STRINGS } from '@/constants/strings/common';
 
 const CONFIRMED = 'confirmed';
 
@@ -29,7 +29,7 @@ export function openSystemDialog(options: SystemDialogOptions): () => void {
   const { role, title, content, confirmLabel, isDestructive, onClose } = options;
   const cancelButton = createElement('button', {
     type: 'button',
-    textContent: DIALOG_STRINGS.cancel,
+    textContent: COMMON_STRINGS.cancel,
     onclick: () => dialog.close(),
   });
   const confirmButton = createElement('button', {

@@ -1,15 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
-import { TOUCH_TARGET_SIZE } from '@/constants/layout';
-import { DIALOG_STRINGS } from '@/constants/strings/dialogs';
+import { useTheme } from 'react-native-paper';
+import { AppDialog } from '@/components/layouts/AppDialog';
+import { COMMON_STRINGS } from '@/constants/strings/common';
 import { UTC_TIME_ZONE } from '@/constants/time';
 import { fromPickerDate, toPickerDate, type DateTimePickerProps } from '@/services/dateTimePicker';
 
-/** UIDatePicker's wheels are 320 points wide on every device. */
-const IOS_DIALOG_STYLE = { alignSelf: 'center', width: 320, marginHorizontal: 0 } as const;
-const IOS_BUTTON_STYLE = { minHeight: TOUCH_TARGET_SIZE };
+const IOS_PICKER_STYLE = { alignSelf: 'center' } as const;
 
 /**
  * Uses the imperative API: the library's component reopens the dialog, and so resets the user's
@@ -31,8 +29,8 @@ function AndroidPickerDialog({ mode, value, onPick, onDismiss }: DateTimePickerP
       value: initialDate,
       timeZoneName: UTC_TIME_ZONE,
       is24Hour: true,
-      positiveButton: { label: DIALOG_STRINGS.ok },
-      negativeButton: { label: DIALOG_STRINGS.cancel },
+      positiveButton: { label: COMMON_STRINGS.ok },
+      negativeButton: { label: COMMON_STRINGS.cancel },
       onValueChange: (_event, date) => handlePick(date),
       onDismiss: reportDismissal,
       onError: reportDismissal,
@@ -62,30 +60,24 @@ function IosPickerDialog({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={onDismiss} style={IOS_DIALOG_STYLE}>
-        <Dialog.Title>{title}</Dialog.Title>
-        <DateTimePicker
-          mode={mode}
-          display="spinner"
-          value={draftDate}
-          timeZoneName={UTC_TIME_ZONE}
-          // iOS has no is24Hour: the locale selects the 24-hour clock.
-          locale="pt-BR"
-          themeVariant={theme.dark ? 'dark' : 'light'}
-          accessibilityLabel={title}
-          onValueChange={(_event, date) => setDraftDate(date)}
-        />
-        <Dialog.Actions>
-          <Button contentStyle={IOS_BUTTON_STYLE} onPress={onDismiss}>
-            {DIALOG_STRINGS.cancel}
-          </Button>
-          <Button contentStyle={IOS_BUTTON_STYLE} onPress={() => onPick(fromPickerDate(draftDate))}>
-            {DIALOG_STRINGS.ok}
-          </Button>
-        </Dialog.Actions>
-      </Dialog>
-    </Portal>
+    <AppDialog
+      title={title}
+      onDismiss={onDismiss}
+      action={{ label: COMMON_STRINGS.ok, onPress: () => onPick(fromPickerDate(draftDate)) }}
+    >
+      <DateTimePicker
+        mode={mode}
+        display="spinner"
+        style={IOS_PICKER_STYLE}
+        value={draftDate}
+        timeZoneName={UTC_TIME_ZONE}
+        // iOS has no is24Hour: the locale selects the 24-hour clock.
+        locale="pt-BR"
+        themeVariant={theme.dark ? 'dark' : 'light'}
+        accessibilityLabel={title}
+        onValueChange={(_event, date) => setDraftDate(date)}
+      />
+    </AppDialog>
   );
 }
 

@@ -1,5 +1,5 @@
 import { Alert } from 'react-native';
-import { DIALOG_STRINGS } from '@/constants/strings/dialogs';
+import { COMMON_STRINGS } from '@/constants/strings/common';
 import type { Confirm } from '@/services/confirm';
 
 export const confirmWithAlert: Confirm = ({ title, message, confirmLabel, isDestructive }) =>
@@ -9,7 +9,7 @@ export const confirmWithAlert: Confirm = ({ title, message, confirmLabel, isDest
       message,
       // Android assigns roles by position: the last button is the positive one.
       [
-        { text: DIALOG_STRINGS.cancel, style: 'cancel', onPress: () => resolve(false) },
+        { text: COMMON_STRINGS.cancel, style: 'cancel', onPress: () => resolve(false) },
         {
           text: confirmLabel,
           style: isDestructive ? 'destructive' : 'default',

@@ -30,14 +30,13 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         {...inputProps}
         accessibilityLabel={label}
         placeholder={label}
-        placeholderTextColor={colors.onSurfaceVariant}
         value={query}
         onChangeText={onQueryChange}
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
-        className="min-h-12 min-w-0 flex-1 px-3 outline-none"
+        className="min-h-12 min-w-0 flex-1 px-3 outline-none placeholder:text-onSurfaceVariant"
         style={{ fontFamily: FONT_FAMILIES.regular, fontSize: 16, color: colors.onSurface }}
       />
       {accessory}

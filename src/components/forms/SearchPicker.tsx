@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps, Modal, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar } from '@/components/navigation/AppBar';
 import { ThemedRoot } from '@/components/theme/ThemedRoot';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { SearchField } from './SearchField';
 
 type ListProps<Item> = Pick<
@@ -29,7 +29,7 @@ interface SearchPickerProps<Item> extends ListProps<Item> {
 export function SearchPicker<Item>(props: SearchPickerProps<Item>): ReactElement {
   const { title, searchLabel, query, autoFocus, onQueryChange, onDismiss, ...listProps } = props;
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Modal
       animationType="fade"

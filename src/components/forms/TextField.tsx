@@ -3,6 +3,7 @@ import { StyleSheet, type TextInput as NativeTextInput, View } from 'react-nativ
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { AppText } from '@/components/primitives/AppText';
 import { FONT_FAMILIES } from '@/constants/typography';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
 export interface TextFieldProps extends Omit<
@@ -24,6 +25,7 @@ export interface TextFieldProps extends Omit<
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, error, hint, isFigure, trailing, ...inputProps } = props;
   const colors = useColors();
+  useAnnouncement(error);
   const supportingText = error ?? hint;
   return (
     <View className="gap-1">

@@ -1,19 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
 import { AppButton } from '@/components/primitives/AppButton';
 import { AppText } from '@/components/primitives/AppText';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-
-const DIALOG_STYLE = {
-  width: '88%',
-  maxWidth: 420,
-  marginHorizontal: 0,
-  alignSelf: 'center',
-  flexShrink: 1,
-  marginTop: 16,
-} as const;
+import { useColors } from '@/hooks/useColors';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 interface AppDialogProps {
   title: string;
@@ -26,34 +18,41 @@ interface AppDialogProps {
   children: ReactNode;
 }
 
-/** A dialog that is open while mounted. Its content scrolls and stays above the keyboard. */
+/**
+ * A dialog that is open while mounted. Its content scrolls and stays above the keyboard. It is
+ * built on Paper's Modal, because Paper's Dialog labels its backdrop in English.
+ */
 export function AppDialog(props: AppDialogProps): ReactElement {
-  const {
-    title,
-    onDismiss,
-    action,
-    dismissLabel = COMMON_STRINGS.cancel,
-    isDismissable,
-    children,
-  } = props;
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const { title, onDismiss, action, isDismissable, children } = props;
+  const { dismissLabel = COMMON_STRINGS.cancel } = props;
+  const colors = useColors();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Portal>
-      <Dialog
+      <Modal
         visible
         dismissable={isDismissable}
         onDismiss={onDismiss}
-        style={[DIALOG_STYLE, { marginBottom: keyboardHeight + 16 }]}
+        overlayAccessibilityLabel={COMMON_STRINGS.closeDialog}
+        style={{ paddingTop: 16, paddingBottom: keyboardHeight + 16 }}
+        contentContainerStyle={[styles.surface, { backgroundColor: colors.surface }]}
       >
-        <AppText role="heading" variant="headlineSmall" className="px-6 pb-3">
+        <AppText role="heading" variant="headlineSmall" className="px-6 pb-3 pt-6">
           {title}
         </AppText>
-        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.content}>
+          {children}
+        </ScrollView>
         <View className="flex-row flex-wrap justify-end gap-1 px-4 pb-3 pt-2">
           <AppButton mode="text" label={dismissLabel} onPress={onDismiss} />
           {action && <AppButton mode="text" {...action} />}
         </View>
-      </Dialog>
+      </Modal>
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({
+  surface: { width: '88%', maxWidth: 420, flexShrink: 1, alignSelf: 'center', borderRadius: 28 },
+  content: { flexGrow: 0 },
+});

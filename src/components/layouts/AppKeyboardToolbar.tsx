@@ -1,26 +1,46 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 import { KeyboardToolbar } from 'react-native-keyboard-controller';
-import type { ColorTokens } from '@/constants/colors';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useColors } from '@/hooks/useColors';
 
-function createToolbarColors(
-  colors: ColorTokens,
-): Record<'primary' | 'disabled' | 'background' | 'ripple', string> {
-  const { primary, outline, surface, primaryContainer } = colors;
-  return { primary, disabled: outline, background: surface, ripple: primaryContainer };
+type ToolbarButtonProps = Pick<PressableProps, 'children' | 'onPress' | 'disabled' | 'style'>;
+
+/** The library's own buttons have English accessibility labels. */
+function createToolbarButton(label: string): (props: ToolbarButtonProps) => ReactElement {
+  return function ToolbarButton({ children, onPress, disabled, style }) {
+    return (
+      <Pressable
+        role="button"
+        accessibilityLabel={label}
+        hitSlop={8}
+        {...{ onPress, disabled, style }}
+      >
+        {children}
+      </Pressable>
+    );
+  };
 }
+
+const PreviousButton = createToolbarButton(COMMON_STRINGS.previousField);
+const NextButton = createToolbarButton(COMMON_STRINGS.nextField);
+const DoneButton = createToolbarButton(COMMON_STRINGS.closeKeyboard);
 
 /** iOS's number pad has no key that closes it. Android's has. */
 export function AppKeyboardToolbar(): ReactElement | null {
-  const toolbarColors = createToolbarColors(useColors());
+  const { primary, outline, surface, primaryContainer } = useColors();
   if (Platform.OS !== 'ios') return null;
+  const toolbarColors = {
+    primary,
+    disabled: outline,
+    background: surface,
+    ripple: primaryContainer,
+  };
   return (
     <KeyboardToolbar theme={{ light: toolbarColors, dark: toolbarColors }}>
-      <KeyboardToolbar.Prev />
-      <KeyboardToolbar.Next />
-      <KeyboardToolbar.Done text={COMMON_STRINGS.done} />
+      <KeyboardToolbar.Prev button={PreviousButton} />
+      <KeyboardToolbar.Next button={NextButton} />
+      <KeyboardToolbar.Done button={DoneButton} text={COMMON_STRINGS.ok} />
     </KeyboardToolbar>
   );
 }

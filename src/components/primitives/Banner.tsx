@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -28,6 +29,7 @@ interface BannerProps {
 /** A message in its own container colour, so that it reads on any background. */
 export function Banner({ tone, message, icon, children }: BannerProps): ReactElement {
   const toneStyle = TONE_STYLES[tone];
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View className={`rounded-xl ${toneStyle.className}`}>
       <View className={`flex-row gap-2 px-3 pt-2.5 ${children ? 'pb-0' : 'pb-2.5'}`}>
