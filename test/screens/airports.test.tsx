@@ -1,0 +1,177 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  flushUpdates,
+  getFigure,
+  getHeadline,
+  getStat,
+  pressControl,
+  restartApp,
+  typeInto,
+} from '@test/app/appDriver';
+import { createStoredAdapters } from '@test/logbook/createStoredAdapters';
+import {
+  chooseZoneByAirport,
+  enterLeg,
+  openAirports,
+  openTool,
+  pressUndo,
+  searchAirports,
+} from '@test/logbook/logbookDriver';
+
+const CUSTOM_ROW = 'ZZ01, Fazenda Três Ipês';
+
+async function fillForm(code: string, latitude = '23 26 08S') {
+  await pressControl('Cadastrar aeródromo');
+  await typeInto('Código', code);
+  await typeInto('Nome', 'Pista do Sítio');
+  await typeInto('Latitude', latitude);
+  await typeInto('Longitude', '-46,5');
+  await chooseZoneByAirport(/^Fuso horário: /, 'SBSP');
+}
+
+it('finds a bundled airport by name and shows its data', async () => {
+  await openAirports();
+
+  await searchAirports('GUARAPUAVA tancredo');
+  await pressControl(/^SSGG, /);
+
+  expect(getStat('Latitude')).toHaveTextContent(/25 23 18S/);
+  expect(getFigure('Código anterior')).toHaveTextContent(/SBGU/);
+  expect(getFigure('Hora local')).toHaveTextContent(/16:29 · UTC−3/);
+  expect(screen.queryByLabelText('Excluir')).toBeNull();
+});
+
+it('says so when nothing matches', async () => {
+  await openAirports();
+
+  await searchAirports('qqqq');
+
+  expect(screen.getByText('Nenhum aeródromo encontrado')).toBeOnTheScreen();
+});
+
+it('adds a custom airport that a flight can use after a restart', async () => {
+  const adapters = await openAirports();
+  await fillForm('zz02');
+  await pressControl('Salvar');
+  expect(adapters.confirm).not.toHaveBeenCalled();
+  expect(screen.getByLabelText('ZZ02, Pista do Sítio')).toBeOnTheScreen();
+
+  await restartApp(adapters);
+  await pressControl(/^Tempo de voo/);
+  await enterLeg('1200', '1300', ['ZZ02', 'SBRJ']);
+
+  expect(getStat('Diurno')).toHaveTextContent(/1:00/);
+  expect(screen.getByText('ZZ02 usa os dados que você cadastrou.')).toBeOnTheScreen();
+});
+
+it('stores one airport on a double tap', async () => {
+  const { storage } = await openAirports();
+  await fillForm('ZZ02');
+
+  fireEvent.press(screen.getByLabelText('Salvar'));
+  await pressControl('Salvar');
+
+  expect([...storage.entries.keys()].filter((key) => key.startsWith('airport:'))).toHaveLength(1);
+  expect(screen.getByLabelText('ZZ02, Pista do Sítio')).toBeOnTheScreen();
+});
+
+it('shows an error beside each empty field', async () => {
+  await openAirports();
+  await pressControl('Cadastrar aeródromo');
+
+  await pressControl('Salvar');
+
+  expect(screen.getAllByRole('alert')).toHaveLength(5);
+});
+
+it.each([
+  ['ZZ01', '23 26 08S', /já cadastrou/],
+  ['ZZ02', '23 26 08', /Falta o hemisfério/],
+])('refuses code %s with latitude %j and keeps the text', async (code, latitude, message) => {
+  await openAirports({ adapters: createStoredAdapters() });
+  await fillForm(code, latitude);
+
+  await pressControl('Salvar');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(screen.getByLabelText('Latitude')).toHaveDisplayValue(latitude);
+});
+
+it('stays on an edited form when discarding is declined', async () => {
+  const { confirm } = await openAirports();
+  confirm.mockResolvedValue(false);
+  await pressControl('Cadastrar aeródromo');
+  await typeInto('Nome', 'Pista');
+
+  await pressControl('Voltar');
+
+  expect(confirm).toHaveBeenCalledTimes(1);
+  expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Pista');
+});
+
+it('overrides a bundled airport, says so, and restores it on delete', async () => {
+  await openAirports();
+  await searchAirports('GRU');
+  await pressControl(/^SBGR, /);
+  await pressControl('Corrigir dados');
+  await typeInto('Nome', 'Cumbica');
+  await pressControl('Salvar');
+  expect(screen.getByText(/Seu cadastro substitui SBGR/)).toBeOnTheScreen();
+  expect(screen.getByText('Cumbica')).toBeOnTheScreen();
+
+  await pressControl('Excluir');
+
+  expect(screen.getByLabelText(/^SBGR, São Paulo/)).toBeOnTheScreen();
+});
+
+it('edits a custom airport under the same id', async () => {
+  await openAirports({ adapters: createStoredAdapters() });
+  await pressControl(CUSTOM_ROW);
+  await pressControl('Editar');
+
+  await typeInto('Código', 'ZZ09');
+  await pressControl('Salvar');
+
+  expect(getHeadline()).toHaveTextContent('ZZ09');
+});
+
+it('restores a deleted airport on undo', async () => {
+  await openAirports({ adapters: createStoredAdapters() });
+  await pressControl(CUSTOM_ROW);
+  await pressControl('Excluir');
+  expect(screen.queryByLabelText(CUSTOM_ROW)).toBeNull();
+
+  await pressUndo();
+
+  expect(screen.getByLabelText(CUSTOM_ROW)).toBeOnTheScreen();
+});
+
+it('keeps a saved flight after its custom airport is deleted', async () => {
+  await openTool(/^Tempo de voo/, { adapters: createStoredAdapters() });
+  await pressControl('Partida e corte');
+  await enterLeg('1400', '1500', ['ZZ01', 'SBCY']);
+  await pressControl('Salvar');
+  for (const label of ['Voltar', 'Ajustes', 'Aeródromos', CUSTOM_ROW, 'Excluir', 'Voltar']) {
+    await pressControl(label);
+  }
+
+  await pressControl('Histórico');
+  await pressControl(/^ZZ01 . SBCY/);
+  await pressControl('Duplicar');
+
+  expect(screen.getByLabelText('Origem: ZZ01')).toBeOnTheScreen();
+  expect(getStat('Diurno')).toHaveTextContent(/1:00/);
+});
+
+it('offers a retry instead of the form while custom airports cannot be read', async () => {
+  const adapters = await openTool('Ajustes');
+  adapters.storage.shouldFail = (method) => method === 'getAllKeys';
+  await pressControl('Aeródromos');
+  await pressControl('Cadastrar aeródromo');
+  adapters.storage.shouldFail = () => false;
+
+  await pressControl('Tentar de novo');
+  await flushUpdates();
+
+  expect(screen.getByLabelText('Código')).toBeOnTheScreen();
+});
