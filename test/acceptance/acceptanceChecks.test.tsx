@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 import {
   getFigure,
   getHeadline,
+  getStat,
+  restartApp,
+  selectZone,
   launchApp,
   pressControl,
   submitField,
@@ -9,6 +12,9 @@ import {
   withinResultCard,
 } from '@test/app/appDriver';
 import { fillAirTaxi, fillCrewDuty, fillSplitDuty, saveAndReturnHome } from '@test/app/forms';
+import { importPdf, openDocument, tapLine } from '@test/documents/readerDriver';
+import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+import { chooseAirport, enterLeg, openTool, pressKeys } from '@test/logbook/logbookDriver';
 
 describe('acceptance checks', () => {
   it('check 1: Crew Duty from 08:00 to 18:10 is 10:40, or 10:55 when international', async () => {
@@ -49,12 +55,87 @@ describe('acceptance checks', () => {
     expect(getHeadline()).toHaveTextContent('--:--');
   });
 
+  it('check 5: the Converter turns 1:45 into 1.75, and 2.5 into 2:30', async () => {
+    await openTool(/^Conversor/);
+    await typeInto('Horas e minutos', '1:45');
+    expect(screen.getByLabelText('Horas decimais')).toHaveDisplayValue('1.75');
+
+    await typeInto('Horas decimais', '2.5');
+
+    expect(screen.getByLabelText('Horas e minutos')).toHaveDisplayValue('2:30');
+  });
+
+  it('check 6: the Hour Calculator gives −01:15 for 01:30 − 02:45, and keeps it after a restart', async () => {
+    const adapters = await openTool('Calculadora de horas');
+    await pressKeys('0130-0245=');
+    expect(getHeadline()).toHaveTextContent('−01:15');
+
+    await restartApp(adapters);
+    await pressControl('Calculadora de horas');
+
+    expect(screen.getByLabelText('Reusar −01:15, de 01:30 − 02:45')).toBeVisible();
+  });
+
+  it('check 7: Flight Time in Manual mode from 17:00 to 19:30 has 1:00 of day and 1:30 of night', async () => {
+    await openTool(/^Tempo de voo/);
+    await pressControl('Manual');
+    await selectZone(/^Fuso dos horários/, 'Brasília');
+    await enterLeg('1700', '1930');
+    await typeInto('Nascer do sol', '0600');
+    await typeInto('Pôr do sol', '1800');
+
+    expect(getHeadline()).toHaveTextContent('2:30');
+    expect(getStat('Diurno')).toHaveTextContent(/Diurno1:00/);
+    expect(getStat('Noturno')).toHaveTextContent(/Noturno1:30/);
+  });
+
+  it('check 8: Flight Time in Auto mode has no night at midday over the equator', async () => {
+    await openTool(/^Tempo de voo/);
+    await enterLeg('1200', '1300', ['SBBE', 'SBMQ']);
+
+    expect(getHeadline()).toHaveTextContent('1:00');
+    expect(getStat('Noturno')).toHaveTextContent(/Noturno0:00/);
+  });
+
+  it('check 8: civil twilight gives less night than exact sunset', async () => {
+    const adapters = createFakeAdapters();
+    adapters.clock.nowUtc = '2026-06-22T12:00:00.000Z';
+    await openTool(/^Tempo de voo/, { adapters });
+    await pressControl('Decolagem e pouso');
+    await typeInto('Decolagem', '2000');
+    await typeInto('Pouso', '2100');
+    await chooseAirport('Origem', 'SBSP');
+    await chooseAirport('Destino', 'SBRJ');
+    expect(getStat('Noturno')).toHaveTextContent(/Noturno0:16/);
+
+    await pressControl(/^Início e fim do noturno/);
+    await pressControl('Nascer e pôr do sol');
+
+    expect(getStat('Noturno')).toHaveTextContent(/Noturno0:36/);
+  });
+
   it('check 9: Appendix E disables "Calcular" while the confirmation is off', async () => {
     await launchApp();
     await pressControl('Apêndice E Jatos privados');
     await typeInto('Apresentação', '0800');
 
     expect(screen.getByLabelText('Calcular')).toBeDisabled();
+  });
+
+  it('check 10: a highlight and the search of an imported PDF survive a restart', async () => {
+    const adapters = await openTool('Biblioteca');
+    await importPdf(adapters, 'MGO.pdf');
+    await openDocument('MGO');
+    await pressControl('Amarelo');
+    await tapLine(1);
+
+    await restartApp(adapters);
+    await pressControl('Biblioteca');
+    await openDocument('MGO');
+    await typeInto('Buscar no documento', 'tripulacao');
+
+    expect(screen.getByTestId('highlight-yellow')).toBeOnTheScreen();
+    expect(screen.getByText('1 de 3')).toBeOnTheScreen();
   });
 
   it('check 11: deleting the only saved calculation empties History', async () => {

@@ -53,7 +53,7 @@ export async function submitField(label: string) {
 }
 
 /** Opens the zone picker from the control labelled `controlLabel`, and picks a listed zone. */
-export async function selectZone(controlLabel: string, zoneLabel: string) {
+export async function selectZone(controlLabel: string | RegExp, zoneLabel: string) {
   await pressControl(controlLabel);
   fireEvent.changeText(screen.getByLabelText('Cidade, estado ou aeródromo'), zoneLabel);
   const [listedZone] = await screen.findAllByLabelText(new RegExp(`^${zoneLabel}: UTC`));

@@ -70,6 +70,17 @@ describe('Appendix B', () => {
     expect(getHeadline()).toHaveTextContent('18:30');
   });
 
+  it('gives no result 3 zones from the base until the zone of acclimatisation is chosen', async () => {
+    await openAppendix('B', '0800');
+    await selectZone('Fuso de Apresentação: Brasília', 'Lisboa');
+    expect(getHeadline()).toHaveTextContent('--:--');
+
+    await pressControl('Brasília');
+
+    // 08:00 in Lisbon is 05:00 in Brasília, which is in the night row.
+    expect(getStat('Jornada máx.')).toHaveTextContent(/9:00$/);
+  });
+
   it('reads Table B.2 with rest class 3 by default for an augmented crew', async () => {
     await openAppendix('B', '0800');
     await pressControl('Composta');

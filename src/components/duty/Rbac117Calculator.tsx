@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
 import { ZoneChip } from '@/components/forms/ZoneChip';
 import { Section } from '@/components/layouts/Section';
+import { AppButton } from '@/components/primitives/AppButton';
 import { Banner } from '@/components/primitives/Banner';
 import { ChipRow } from '@/components/primitives/Chip';
 import { BaseZonePrompt } from '@/components/settings/BaseZonePrompt';
@@ -11,6 +12,7 @@ import { CALCULATOR_TITLES, DUTY_FORM_STRINGS as LABELS } from '@/constants/stri
 import { getTimeZoneLabel } from '@/constants/timeZones';
 import { convertsNightTime } from '@/domain/duty/dutyNight';
 import { type Rbac117Choices, type Rbac117Form, useRbac117Form } from '@/hooks/duty/useRbac117Form';
+import { useSettings } from '@/hooks/settings/useSettings';
 import {
   type Appendix,
   appendixSchema,
@@ -47,6 +49,7 @@ export function Rbac117Calculator(props: Rbac117Choices & { draft?: Rbac117Input
       form={form}
     >
       {dependsOnBase && <BaseZonePrompt />}
+      {form.needsAcclimatisationZone && <AcclimatisationQuestion form={form} />}
       <Section>
         <LocalTimeField
           label={LABELS.report}
@@ -83,7 +86,22 @@ export function Rbac117Calculator(props: Rbac117Choices & { draft?: Rbac117Input
           />
         )}
         {appendix === 'B' && (
-          <AcclimatisationZoneField form={form} isAcclimatised={choices.acclimatised} />
+          <ChipRow>
+            <ZoneChip
+              icon="sleep"
+              title={LABELS.acclimatisationZone}
+              label={
+                form.needsAcclimatisationZone
+                  ? LABELS.acclimatisationZone
+                  : LABELS.formatAcclimatisationZone(
+                      getTimeZoneLabel(form.acclimatisationZone),
+                      choices.acclimatised,
+                    )
+              }
+              timeZone={form.acclimatisationZone}
+              onChange={form.setAcclimatisationZone}
+            />
+          </ChipRow>
         )}
         <SegmentedChoice
           isLabelVisible
@@ -122,29 +140,19 @@ function RestFacilityFields({ choices, updateChoices }: Rbac117Choices): ReactEl
   );
 }
 
-function AcclimatisationZoneField(props: {
-  form: Rbac117Form;
-  isAcclimatised: boolean;
-}): ReactElement {
-  const { form, isAcclimatised } = props;
-  const { acclimatisationZone, isFarFromBase, zone } = form;
+function AcclimatisationQuestion({ form }: { form: Rbac117Form }): ReactElement {
+  const { baseTimeZone } = useSettings();
   return (
-    <>
-      <ChipRow>
-        <ZoneChip
-          icon="sleep"
-          title={LABELS.acclimatisationZone}
-          label={LABELS.formatAcclimatisationZone(
-            getTimeZoneLabel(acclimatisationZone),
-            isAcclimatised,
-          )}
-          timeZone={acclimatisationZone}
-          onChange={form.setAcclimatisationZone}
+    <Banner tone="info" message={LABELS.acclimatisationQuestion}>
+      {[baseTimeZone, form.zone.localTimeZone].map((timeZone) => (
+        <AppButton
+          key={timeZone}
+          mode="text"
+          color="onPrimaryContainer"
+          label={getTimeZoneLabel(timeZone)}
+          onPress={() => form.setAcclimatisationZone(timeZone)}
         />
-      </ChipRow>
-      {isFarFromBase && acclimatisationZone === zone.localTimeZone && (
-        <Banner tone="warning" message={LABELS.farFromBaseHint} />
-      )}
-    </>
+      ))}
+    </Banner>
   );
 }

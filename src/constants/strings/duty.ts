@@ -43,8 +43,9 @@ export const DUTY_FORM_STRINGS = {
   acclimatised: 'Aclimatado',
   unknownAcclimatisationHint: 'Desligado: estado desconhecido de aclimatação.',
   acclimatisationZone: 'Fuso de aclimatação',
-  farFromBaseHint:
-    'Você está a 3 ou mais fusos da base. Nas primeiras 36 h, a aclimatação continua no local de origem (117.5).',
+  acclimatisationPrompt: 'Informe onde você está aclimatado.',
+  acclimatisationQuestion:
+    'Você está a 3 ou mais fusos da base. Onde está aclimatado? Nas primeiras 36 h, é no local de origem (117.5).',
   crewRole: 'Função',
   crewRoles: { flight: 'Piloto', cabin: 'Comissário' },
   restClass: 'Acomodação a bordo',
@@ -72,7 +73,8 @@ export const DUTY_FORM_STRINGS = {
   finalCutoff: 'Corte final',
   finalCutoffHint: 'Opcional. Sem ele, o resultado é o último corte permitido.',
   finalCutoffPrompt: 'Complete o corte final ou deixe-o vazio.',
-  splitScope: 'Vale para a Lei 13.475 e o Apêndice A. Os Apêndices B a E têm outros limites.',
+  splitScope:
+    'Vale para a Lei 13.475 e o Apêndice A, exceto em instrução de voo. Os Apêndices B a E têm outros limites.',
 
   formatAcclimatisationZone: (zone: string, isAcclimatised: boolean): string =>
     `${isAcclimatised ? 'Aclimatado em' : 'Última aclimatação'}: ${zone}`,

@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { calculateRbac117Limit } from '@/domain/duty/calculateRbac117Limit';
 import { toEpochMin } from '@/domain/time/instant';
 import { countZonesBetween, isKnownTimeZone } from '@/domain/time/zone';
+import { createPendingOutcome } from '@/hooks/calculatorOutcome';
 import { useSettings } from '@/hooks/settings/useSettings';
 import type { UpdateChoices } from '@/hooks/useRememberedChoices';
 import type { Appendix, Rbac117Input } from '@/models/dutyInput';
@@ -20,8 +22,8 @@ export interface Rbac117Form extends LimitForm {
   /** The zone that selects Appendix B's row. */
   acclimatisationZone: string;
   setAcclimatisationZone(timeZone: string): void;
-  /** Whether the local zone is too far from the base to assume acclimatisation to it. */
-  isFarFromBase: boolean;
+  /** True while the duty is too far from the base to assume either zone. There is no result then. */
+  needsAcclimatisationZone: boolean;
 }
 
 export function useRbac117Form(
@@ -50,11 +52,21 @@ export function useRbac117Form(
   });
 
   const { zone, report } = form;
-  const isFarFromBase =
+  const needsAcclimatisationZone =
+    choices.appendix === 'B' &&
+    choices.acclimatised &&
+    !chosenZone &&
     report.utc !== null &&
     isKnownTimeZone(baseTimeZone) &&
     countZonesBetween(toEpochMin(report.utc), zone.localTimeZone, baseTimeZone) >=
       ACCLIMATISATION_ZONE_COUNT;
-  const acclimatisationZone = getAcclimatisationZone(zone.localTimeZone);
-  return { ...form, acclimatisationZone, setAcclimatisationZone, isFarFromBase };
+  return {
+    ...form,
+    outcome: needsAcclimatisationZone
+      ? createPendingOutcome(null, DUTY_FORM_STRINGS.acclimatisationPrompt)
+      : form.outcome,
+    acclimatisationZone: getAcclimatisationZone(zone.localTimeZone),
+    setAcclimatisationZone,
+    needsAcclimatisationZone,
+  };
 }
