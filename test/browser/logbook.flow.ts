@@ -19,7 +19,7 @@ test('logs two legs and reopens the first after a reload', async ({ page }) => {
 
   await pressControl(page, 'Próxima etapa');
   await expect(getControl(page, 'Partida')).toBeFocused();
-  await page.keyboard.type('12001330');
+  await enterLeg(page, '1200', '1330');
   await chooseAirport(page, 'Destino', 'SBFZ');
   await expect(getControl(page, 'De SBRF para SBFZ')).toBeVisible();
   await expect(page.getByTestId('stat-Diurno')).toContainText('1:30');

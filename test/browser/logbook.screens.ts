@@ -17,7 +17,8 @@ test('Flight Time, automatic', async ({ page }) => {
   await captureScene(page, 'flight-missing-airport');
   await chooseAirport(page, 'Origem', 'SBRF');
   await chooseAirport(page, 'Destino', 'SBEG');
-  await captureScene(page, 'flight-result', { scrollTo: 'SBRF' });
+  await page.getByTestId('result-card').evaluate((card) => card.scrollIntoView({ block: 'end' }));
+  await captureScene(page, 'flight-result');
   await captureScene(page, 'flight-details', { scrollTo: 'Automático' });
 });
 

@@ -57,6 +57,15 @@ describe('automatic mode', () => {
     expect(screen.queryByText(WARNING)).toBeNull();
   });
 
+  it('lists both transitions of a flight through the night', async () => {
+    await openFlightTime();
+
+    await enterLeg('1900', '0630', ['SBGR', 'EDDF']);
+
+    expect(withinResultCard().getByText(/^anoitece \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(withinResultCard().getByText(/^amanhece \d\d:\d\d \+1$/)).toBeOnTheScreen();
+  });
+
   it('prompts for airports or Manual while an airport is missing', async () => {
     await openFlightTime();
 

@@ -77,7 +77,7 @@ function TimeZoneField({ field }: { field: AirportFormField }): ReactElement {
         error={field.error}
         onPress={() => setIsOpen(true)}
       >
-        <AppText>{zoneLabel}</AppText>
+        <AppText className="px-1">{zoneLabel}</AppText>
       </PickerField>
       {isOpen && (
         <ZonePicker

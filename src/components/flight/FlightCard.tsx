@@ -9,7 +9,7 @@ import {
   type ResultStat,
   ResultStats,
 } from '@/components/results/ResultCard';
-import { Timeline } from '@/components/results/Timeline';
+import { Timeline, type TimelineProps, type TimelineTick } from '@/components/results/Timeline';
 import { FLIGHT_STRINGS } from '@/constants/strings/flight';
 import { formatDecimalLabel } from '@/domain/time/decimalHours';
 import { toEpochMin } from '@/domain/time/instant';
@@ -20,6 +20,17 @@ import type { FlightInput } from '@/models/flight';
 import { describeSegment } from './describeSegment';
 import { SunCurve } from './SunCurve';
 
+/** Further from the middle of the bar, a tick's label would reach the label of an end. */
+const MAX_TICK_OFFSET = 0.15;
+/** A longer label at the end of the bar leaves no room for a tick on a narrow screen. */
+const MAX_END_LABEL_LENGTH = '00:00 UTC'.length;
+
+interface Transition extends TimelineTick {
+  isNight: boolean;
+  /** The elapsed share of the flight, from 0 to 1. */
+  share: number;
+}
+
 export function FlightCard({
   calculation,
 }: {
@@ -28,7 +39,13 @@ export function FlightCard({
   const { inputs, outputs, settings } = calculation;
   const { totalMin, dayMin, nightMin, segments, route } = outputs;
   const clock = useClockDisplay(inputs.timeZone, inputs.startUtc);
-  const transitionsUtc = segments.slice(1).map((segment) => segment.fromUtc);
+  const endLabel = clock.formatZonedTime(inputs.endUtc);
+  const transitions = segments.slice(1).map(({ fromUtc, isNight }) => ({
+    utc: fromUtc,
+    label: clock.formatTime(fromUtc),
+    isNight,
+    share: (toEpochMin(fromUtc) - toEpochMin(inputs.startUtc)) / totalMin,
+  }));
   const createStat = (label: string, icon: ResultStat['icon'], minutes: number): ResultStat => ({
     label,
     icon,
@@ -53,9 +70,7 @@ export function FlightCard({
         <SunCurve
           elevationsDeg={route.sunElevationsDeg}
           sunType={inputs.sunType}
-          transitionShares={transitionsUtc.map(
-            (utc) => (toEpochMin(utc) - toEpochMin(inputs.startUtc)) / totalMin,
-          )}
+          transitionShares={transitions.map(({ share }) => share)}
         />
       )}
       <Timeline
@@ -65,8 +80,8 @@ export function FlightCard({
         }))}
         accessibilityLabel={segments.map((segment) => describeSegment(segment, clock)).join('. ')}
         startLabel={clock.formatTime(inputs.startUtc)}
-        endLabel={clock.formatZonedTime(inputs.endUtc)}
-        ticks={transitionsUtc.map((utc) => ({ utc, label: clock.formatTime(utc) }))}
+        endLabel={endLabel}
+        {...labelTransitions(transitions, endLabel)}
       />
       <ResultStats
         stats={[
@@ -79,6 +94,25 @@ export function FlightCard({
       )}
     </ResultCard>
   );
+}
+
+/** Labels one central transition on the bar, and otherwise lists every transition under it. */
+function labelTransitions(
+  transitions: readonly Transition[],
+  endLabel: string,
+): Pick<TimelineProps, 'ticks' | 'legend'> {
+  const fitsOnBar =
+    transitions.length === 1 &&
+    endLabel.length <= MAX_END_LABEL_LENGTH &&
+    transitions.every(({ share }) => Math.abs(share - 0.5) <= MAX_TICK_OFFSET);
+  if (fitsOnBar) return { ticks: transitions };
+  return {
+    legend: transitions.map(({ isNight, label }) =>
+      isNight
+        ? { color: 'night', label: FLIGHT_STRINGS.formatNightfall(label) }
+        : { color: 'day', label: FLIGHT_STRINGS.formatDaybreak(label) },
+    ),
+  };
 }
 
 function RouteLabel({

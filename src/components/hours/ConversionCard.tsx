@@ -9,12 +9,15 @@ import type { Converter } from '@/hooks/logbook/useConverter';
 export function ConversionCard({ converter }: { converter: Converter }): ReactElement {
   const { minutes, sourceUnit } = converter;
   const targetUnit = sourceUnit === 'duration' ? 'decimal' : 'duration';
+  const prompt = converter[sourceUnit].error
+    ? CONVERTER_STRINGS.invalidPrompt
+    : CONVERTER_STRINGS.prompt;
   return (
     <ResultCard label={CONVERTER_STRINGS[targetUnit]}>
       <ResultHeadline value={converter[targetUnit].value || TIME_STRINGS.emptyFigure} />
       <CardText variant="bodyLarge">
         {minutes === null
-          ? CONVERTER_STRINGS.prompt
+          ? prompt
           : CONVERTER_STRINGS.formatHoursAndMinutes(
               Math.floor(minutes / MINUTES_PER_HOUR),
               minutes % MINUTES_PER_HOUR,

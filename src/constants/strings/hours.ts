@@ -5,6 +5,7 @@ export const CONVERTER_STRINGS = {
   durationHint: 'Digite 145 para 1:45.',
   decimalHint: 'Com ponto ou vírgula.',
   prompt: 'Digite em um dos campos.',
+  invalidPrompt: 'Corrija o valor digitado.',
   invalidDuration: 'Use minutos de 00 a 59, até 9999:59.',
   invalidDecimal: 'Use um número de 0 a 9999.99.',
   tableTitle: 'Minutos em décimos de hora',
@@ -13,7 +14,7 @@ export const CONVERTER_STRINGS = {
   formatHoursAndMinutes: (hours: number, minutes: number): string => `${hours} h e ${minutes} min`,
   formatMinuteRange: (fromMin: number, toMin: number): string => `${fromMin} a ${toMin} min`,
   formatTie: (twoPlaces: string): string =>
-    `Este minuto fica entre dois décimos. Com duas casas: ${twoPlaces} h.`,
+    `Este minuto fica entre dois décimos. Com duas casas: ${twoPlaces}.`,
 };
 
 export const HOUR_CALCULATOR_STRINGS = {
