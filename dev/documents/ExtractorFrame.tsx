@@ -2,13 +2,17 @@ import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react
 
 import type { ExtractorViewProps } from '@/services/documents/createPdfTextExtractor';
 
-/** Gives the page what react-native-webview gives it: `postMessage` out, and scripts in. */
+/**
+ * Gives the page what react-native-webview gives it: `postMessage` out, and scripts in. The page's
+ * policy forbids `eval`, and Chromium keeps the source of script elements in memory, so each script
+ * runs as an event handler.
+ */
 const BRIDGE_SCRIPT = `<script>
   window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, '*') };
   addEventListener('message', ({ source, data }) => {
     if (source !== parent) return;
-    const script = Object.assign(document.createElement('script'), { text: data });
-    document.head.appendChild(script).remove();
+    document.head.setAttribute('onclick', data);
+    document.head.click();
   });
 </script>`;
 

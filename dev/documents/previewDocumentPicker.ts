@@ -1,12 +1,15 @@
 import type { DocumentPicker, PickedFile } from '@/services/documents/documentAdapters';
 
+import { temporaryFiles } from './previewFileStore';
+
 function describeFile(file: File): PickedFile {
-  const uri = URL.createObjectURL(file);
+  const uri = `picked:${file.name}`;
+  temporaryFiles.set(uri, file);
   return {
     uri,
     name: file.name,
     byteCount: file.size,
-    release: async () => URL.revokeObjectURL(uri),
+    release: async () => void temporaryFiles.delete(uri),
   };
 }
 

@@ -14,7 +14,7 @@ export async function buildExtractorPage(): Promise<string> {
     minify: true,
     write: false,
     format: 'iife',
-    target: ['chrome90', 'safari16'],
+    target: ['chrome103', 'safari16.4'],
     // pdf.js reads import.meta only in Node.
     logOverride: { 'empty-import-meta': 'silent' },
   });

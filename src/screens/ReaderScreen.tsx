@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 
 import { LoadFailedState, LoadingState } from '@/components/layouts/EmptyState';
 import { Screen } from '@/components/layouts/Screen';
@@ -24,6 +24,9 @@ export function ReaderScreen({
     [params, bundledAssets],
   );
   const document = documents.find(({ id }) => id === target.documentId);
+
+  // From iOS 26, a swipe to the right anywhere would go back instead of turning the page.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   if (!document) {
     return (

@@ -48,7 +48,7 @@ export function DocumentImporter(): ReactElement {
         <FAB
           icon="plus"
           label={LIBRARY_STRINGS.importAction}
-          loading={isBusy}
+          visible={!isBusy}
           color={colors.onPrimary}
           style={{ backgroundColor: colors.primary }}
           onPress={startImport}

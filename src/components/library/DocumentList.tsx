@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { EmptyState, LoadFailedState } from '@/components/layouts/EmptyState';
+import { LoadFailedState } from '@/components/layouts/EmptyState';
 import { SCREEN_STYLES } from '@/components/layouts/Screen';
 import { SectionTitle } from '@/components/layouts/Section';
+import { AppText } from '@/components/primitives/AppText';
+import { IconCircle } from '@/components/primitives/Icon';
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
 import type { LibraryDocuments } from '@/hooks/library/useLibraryDocuments';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -16,6 +18,20 @@ import { DocumentOptions } from './DocumentOptions';
 interface DocumentListProps {
   library: LibraryDocuments;
   onDelete(document: ImportedDocument): void;
+}
+
+function NoImportsHint(): ReactElement {
+  return (
+    <View className="mb-3 flex-row items-center gap-3 px-3">
+      <IconCircle name="file-plus-outline" />
+      <View className="flex-1">
+        <AppText variant="titleSmall">{LIBRARY_STRINGS.emptyTitle}</AppText>
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {LIBRARY_STRINGS.emptyMessage}
+        </AppText>
+      </View>
+    </View>
+  );
 }
 
 export function DocumentList({ library, onDelete }: DocumentListProps): ReactElement {
@@ -52,13 +68,7 @@ export function DocumentList({ library, onDelete }: DocumentListProps): ReactEle
       {hasImports && renderSection(LIBRARY_STRINGS.importedSection, importedDocuments)}
       {renderSection(LIBRARY_STRINGS.bundledSection, bundledDocuments)}
       {library.status === 'failed' && <LoadFailedState onRetry={library.load} />}
-      {library.status === 'loaded' && !hasImports && (
-        <EmptyState
-          icon="file-plus-outline"
-          title={LIBRARY_STRINGS.emptyTitle}
-          message={LIBRARY_STRINGS.emptyMessage}
-        />
-      )}
+      {library.status === 'loaded' && !hasImports && <NoImportsHint />}
       {/* Lets the last card scroll clear of the import button. */}
       <View className="h-14" />
       {selectedDocument && (

@@ -42,7 +42,7 @@ function OpenedReader(props: { opened: OpenedDocument; target: DocumentTarget })
       <ReaderPage opened={opened} reader={reader} highlightColor={highlightColor} />
       {/* The bar's surface extends under the home indicator, over the screen's own padding. */}
       <View
-        className="bg-surface pt-1"
+        className="border-t border-outlineVariant bg-surface pt-1"
         style={{ paddingBottom: bottomInset, marginBottom: -bottomInset }}
       >
         <View className={COLUMN_CLASS_NAME}>
