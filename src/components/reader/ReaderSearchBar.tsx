@@ -24,11 +24,7 @@ export function ReaderSearchBar({ reader }: { reader: Reader }): ReactElement {
   }
 
   const matchCount = isSearchableQuery(query) && (
-    <AppText
-      variant="bodySmall"
-      color="onSurfaceVariant"
-      aria-live="polite"
-    >
+    <AppText variant="bodySmall" color="onSurfaceVariant" aria-live="polite">
       {hasMatches
         ? READER_STRINGS.formatMatchPosition(matchIndex + 1, matches.length)
         : READER_STRINGS.noMatches}
