@@ -24,9 +24,10 @@ function createPlatformProject(platform) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/setup/emptyModule.js',
       '\\.(txt|pdf|html)$': '<rootDir>/test/setup/emptyModule.js',
-      // Metro resolves this to the source, the only build whose gesture callbacks become worklets.
+      // Metro resolves these to the source, the only build whose gesture callbacks become worklets.
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       ...moduleNameMapper,
     },

@@ -4,23 +4,6 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 /** Android writes a larger row, but cannot read it back through its 2 MiB CursorWindow. */
 const MAX_VALUE_BYTES = 2_000_000;
 
-/**
- * `multiGet` removes duplicate keys in quadratic time, across all calls made in the same tick.
- * Sequential batches of a fixed size keep the total linear.
- */
-const READ_BATCH_SIZE = 250;
-
-async function getItems(keys: readonly string[]): Promise<(string | null)[]> {
-  const values: (string | null)[] = [];
-  for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
-    const entries = await AsyncStorage.multiGet(
-      keys.slice(startIndex, startIndex + READ_BATCH_SIZE),
-    );
-    values.push(...entries.map(([, value]) => value));
-  }
-  return values;
-}
-
 async function setItem(key: string, value: string): Promise<void> {
   const byteCount = new TextEncoder().encode(value).length;
   if (byteCount > MAX_VALUE_BYTES) {
@@ -35,7 +18,7 @@ async function setItem(key: string, value: string): Promise<void> {
 export const asyncStorage: KeyValueStorage = {
   getAllKeys: () => AsyncStorage.getAllKeys(),
   getItem: (key) => AsyncStorage.getItem(key),
-  getItems,
+  getItems: async (keys) => (await AsyncStorage.multiGet(keys)).map(([, value]) => value),
   setItem,
   removeItem: (key) => AsyncStorage.removeItem(key),
 };

@@ -22,7 +22,7 @@ export function HistoryScreen(): ReactElement {
   const deviceTimeZone = useDeviceTimeZone();
   const sections = useHistorySections(items, filter, deviceTimeZone);
   const actions = useRecordActions();
-  const hasRecords = status === 'loaded' && items.length > 0;
+  const hasRecords = status !== 'failed' && items.length > 0;
 
   function renderEmptyState(): ReactElement {
     if (status === 'loading') return <LoadingState />;
@@ -71,6 +71,7 @@ export function HistoryScreen(): ReactElement {
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[SCREEN_STYLES.content, { paddingTop: 0 }]}
         ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={status === 'loading' && sections.length > 0 ? <LoadingState /> : null}
         renderSectionHeader={({ section }) => (
           <View className="pb-2 pt-1">
             <SectionTitle>{section.title}</SectionTitle>

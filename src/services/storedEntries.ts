@@ -23,13 +23,15 @@ export async function readEntry<Value>(
   }
 }
 
-/** Reads every entry whose key starts with `keyPrefix`. Rejects when the keys cannot be listed. */
+export async function listKeys(storage: KeyValueStorage, keyPrefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+}
+
 export async function readEntries<Value>(
   storage: KeyValueStorage,
-  keyPrefix: string,
+  keys: readonly string[],
   schema: z.ZodType<Value>,
 ): Promise<ReadOutcome<Value>[]> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   try {
     return (await storage.getItems(keys)).map((text) => decodeEntry(text, schema));
   } catch {
@@ -69,6 +71,6 @@ function decodeEntry<Value>(text: string | null, schema: z.ZodType<Value>): Read
 
 async function backUpText(storage: KeyValueStorage, key: string, text: string): Promise<void> {
   const backupPrefix = `${BACKUP_KEY_PREFIX}${key}:`;
-  const backupKeys = (await storage.getAllKeys()).filter((other) => other.startsWith(backupPrefix));
+  const backupKeys = await listKeys(storage, backupPrefix);
   await storage.setItem(`${backupPrefix}${backupKeys.length}`, text);
 }

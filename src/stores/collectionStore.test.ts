@@ -48,3 +48,29 @@ it('applies a removal and a save of one key in call order', async () => {
 
   expect(storage.entries.has('item:a')).toBe(true);
 });
+
+it('shows the newest items before a large collection has loaded', async () => {
+  const { store, storage } = createItemStore();
+  for (let index = 1000; index < 1600; index++) {
+    storage.entries.set(`item:z${index}`, `{"version":1,"value":{"id":"z${index}"}}`);
+  }
+  const states = [];
+  store.subscribe(({ items, status }) =>
+    states.push([status, items.length, items.some(({ id }) => id === 'z1599')]),
+  );
+  await store.getState().load();
+
+  expect(states).toEqual([
+    ['loading', 250, true],
+    ['loaded', 602, true],
+  ]);
+});
+
+it('reads a large collection in batches of at most 250 keys', async () => {
+  const { store, storage } = createItemStore();
+  for (let index = 0; index < 499; index++) storage.entries.set(`item:${index}`, '');
+  const getItems = jest.spyOn(storage, 'getItems');
+  await store.getState().load();
+
+  expect(getItems.mock.calls.map(([keys]) => keys.length)).toEqual([250, 250, 1]);
+});

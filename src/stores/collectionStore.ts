@@ -1,9 +1,15 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { readEntries, updateEntry } from '@/services/storedEntries';
+import { listKeys, readEntries, updateEntry } from '@/services/storedEntries';
 import { createStorageQueue } from './storageQueue';
 import type { StoreDependencies } from './storeDependencies';
+
+/**
+ * Batches keep the interface responsive during a long load, and the total time linear:
+ * AsyncStorage's multiGet is quadratic in its keys.
+ */
+const READ_BATCH_SIZE = 250;
 
 export interface CollectionItem {
   id: string;
@@ -11,7 +17,7 @@ export interface CollectionItem {
 
 /** Each write resolves to false, with a notice and no change to `items`, if storage rejected it. */
 export interface CollectionState<Item extends CollectionItem> {
-  /** In no particular order. */
+  /** In no particular order. While a large collection loads, its newest items are here already. */
   items: Item[];
   status: 'loading' | 'loaded' | 'failed';
   /** Reads the entries unless they have been read already. Call it again to retry after a failure. */
@@ -41,15 +47,25 @@ export function createCollectionStore<Item extends CollectionItem>(
 
     async function loadItems(): Promise<void> {
       if (get().status === 'loaded') return;
-      const outcomes = await readEntries(storage, keyPrefix, schema).catch(() => null);
-      if (!outcomes || outcomes.some((outcome) => outcome.status === 'unreadable')) {
+      const keys = await listKeys(storage, keyPrefix).catch(() => null);
+      if (!keys) {
         dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
+        return set({ status: 'failed' });
       }
-      if (!outcomes) return set({ status: 'failed' });
-      const items = outcomes.flatMap((outcome) =>
-        outcome.status === 'loaded' ? [outcome.value] : [],
-      );
-      set({ items, status: 'loaded' });
+
+      // Ids start with their creation time, so this order reads the newest items first.
+      keys.sort().reverse();
+      const newestFirst: Item[] = [];
+      for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
+        if (startIndex === READ_BATCH_SIZE) set({ items: [...newestFirst], status: 'loading' });
+        const batchKeys = keys.slice(startIndex, startIndex + READ_BATCH_SIZE);
+        for (const outcome of await readEntries(storage, batchKeys, schema)) {
+          if (outcome.status === 'loaded') newestFirst.push(outcome.value);
+        }
+      }
+      if (newestFirst.length < keys.length)
+        dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
+      set({ items: newestFirst.reverse(), status: 'loaded' });
     }
 
     return {

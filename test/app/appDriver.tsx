@@ -4,6 +4,9 @@ import { App } from '@/App';
 import type { AppSettings } from '@/models/settings';
 import { createStores } from '@/stores/createStores';
 
+/** The tab navigator and a list's first batch each update on a timer shorter than this. */
+const TAB_SETTLE_DELAY_MS = 80;
+
 interface LaunchOptions {
   adapters?: FakeAdapters;
   /** Stored before the launch, over the defaults. */
@@ -30,14 +33,16 @@ export async function restartApp(adapters: FakeAdapters) {
 }
 
 /** Lets pending storage calls settle and render. */
-export async function flushUpdates() {
-  await act(() => new Promise((resolve) => setImmediate(resolve)));
+export async function flushUpdates(delayMs = 0) {
+  await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
 /** Presses the control with this accessibility label. */
 export async function pressControl(label: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(label));
-  await flushUpdates();
+  const control = await screen.findByLabelText(label);
+  const isTab = control.props.role === 'tab';
+  fireEvent.press(control);
+  await flushUpdates(isTab ? TAB_SETTLE_DELAY_MS : 0);
 }
 
 /** Presses a control that is named by its text, such as a snackbar's action. */
