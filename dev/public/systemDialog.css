@@ -1,4 +1,4 @@
-/* Resembles a system alert: system font and colours, in the system's light or dark scheme. */
+/* Stands in for a system alert, in the system's light or dark scheme. */
 .system-dialog {
   color-scheme: light dark;
   box-sizing: border-box;
@@ -10,7 +10,7 @@
   background: Field;
   color: CanvasText;
   font:
-    15px/1.4 system-ui,
+    16px/1.4 Nunito_400Regular,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -21,8 +21,9 @@
 
 .system-dialog h2 {
   margin: 0 0 12px;
-  font-size: 20px;
-  font-weight: 600;
+  font:
+    22px Nunito_700Bold,
+    sans-serif;
 }
 
 .system-dialog input {
@@ -47,8 +48,10 @@
   min-height: 48px;
   padding: 0 12px;
   border-radius: 24px;
-  color: light-dark(mediumblue, lightskyblue);
-  font-weight: 600;
+  color: light-dark(#006fae, #8ccdff);
+  font:
+    15px Nunito_700Bold,
+    sans-serif;
 }
 
 .system-dialog button.destructive {

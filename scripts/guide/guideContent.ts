@@ -26,7 +26,7 @@ export interface GuidePart {
   rules: GuideRule[];
 }
 
-export const CREW_LABELS: Record<CrewType, string> = {
+const CREW_LABELS: Record<CrewType, string> = {
   single: 'Simples',
   augmented: 'Composta',
   double: 'Revezamento',

@@ -4,7 +4,7 @@ import type { GuideTable } from './guideContent';
 
 /** Lengths are in points. At 9:16, one page fills a phone's width and needs no zoom. */
 export const PAGE = { width: 360, height: 640, margin: 20, footerHeight: 32 };
-export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
+const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
 
 const LINE_HEIGHT_RATIO = 1.36;
 const CELL_PADDING = 5;
@@ -26,7 +26,7 @@ export interface Box {
   draw(page: PDFPage, top: number): void;
 }
 
-export function getColor(token: ColorToken): Color {
+function getColor(token: ColorToken): Color {
   const value = Number.parseInt(COLORS.light[token].slice(1), 16);
   return rgb((value >> 16) / 255, ((value >> 8) & 0xff) / 255, (value & 0xff) / 255);
 }

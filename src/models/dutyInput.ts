@@ -15,15 +15,13 @@ export type CrewRole = z.infer<typeof crewRoleSchema>;
 export const restClassSchema = z.literal([1, 2, 3]);
 export type RestClass = z.infer<typeof restClassSchema>;
 
-export const pilotCountSchema = z.literal([1, 2]);
-export type PilotCount = z.infer<typeof pilotCountSchema>;
+const pilotCountSchema = z.literal([1, 2]);
 
 /** The appendices behind the RBAC 117 screen. Appendix E has its own inputs. */
 export const appendixSchema = z.enum(['A', 'B', 'C', 'D']);
 export type Appendix = z.infer<typeof appendixSchema>;
 
 export const serviceTypeSchema = z.enum(['taxi', 'specialised', 'private']);
-export type ServiceType = z.infer<typeof serviceTypeSchema>;
 
 const dutyStartSchema = z.object({
   reportUtc: utcInstantSchema,

@@ -72,7 +72,6 @@ const dutyOutputSchema = z.object({
   conditionCodes: z.array(conditionCodeSchema),
   citationIds: z.array(citationIdSchema),
 });
-export type DutyOutput = z.infer<typeof dutyOutputSchema>;
 
 const limitedDutySchema = dutyOutputSchema.extend({
   maxFlightMin: minutesSchema.nullable(),

@@ -28,7 +28,6 @@ export const sunTypeSchema = z.enum(['exact', 'civil']);
 export type SunType = z.infer<typeof sunTypeSchema>;
 
 export const ruleProfileSchema = z.enum(['statutory', 'operator']);
-export type RuleProfile = z.infer<typeof ruleProfileSchema>;
 
 export const aircraftCategorySchema = z.enum(['jet', 'turboprop', 'piston', 'helicopter']);
 export type AircraftCategory = z.infer<typeof aircraftCategorySchema>;

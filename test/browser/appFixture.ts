@@ -49,6 +49,8 @@ export async function pressControl(page: Page, label: string | RegExp) {
 export async function typeInto(page: Page, label: string, text: string) {
   const input = getControl(page, label);
   await input.fill('');
+  // selectTextOnFocus selects from a timer, which must run before the first key.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await input.pressSequentially(text);
   await input.blur();
 }

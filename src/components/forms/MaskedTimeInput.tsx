@@ -50,7 +50,8 @@ export function MaskedTimeInput(props: MaskedTimeInputProps): ReactElement {
   return (
     <TextField
       isFigure
-      selectTextOnFocus
+      // Selecting in an empty field could still be pending at the first key, and drop that key.
+      selectTextOnFocus={!isFocused && value !== ''}
       keyboardType="number-pad"
       maxLength={MAX_TEXT_LENGTH}
       placeholder={TIME_STRINGS.placeholder}

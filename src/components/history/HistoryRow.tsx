@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { DayColumn } from '@/components/lists/DayColumn';
 import { SwipeToDeleteRow } from '@/components/lists/SwipeToDeleteRow';
 import { AppText } from '@/components/primitives/AppText';
 import { formatDay } from '@/domain/time/calendarDay';
@@ -43,12 +44,7 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): Reac
         onDelete={() => actions.deleteRecord(record)}
         className="flex-row items-center gap-3 py-3 pr-3.5"
       >
-        <View className="min-w-14 items-center border-r border-outlineVariant">
-          <AppText variant="titleLarge">{formatDay(savedDay, 'd')}</AppText>
-          <AppText variant="labelSmall" color="onSurfaceVariant" className="uppercase">
-            {formatDay(savedDay, 'EEEEEE')}
-          </AppText>
-        </View>
+        <DayColumn epochDay={savedDay} />
         <View className="flex-1">
           <AppText variant="labelLarge" numberOfLines={2}>
             {record.title}

@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 /** Room under the focused field for its chips or error, and for the keyboard toolbar. */
 const FOCUSED_FIELD_OFFSET = 112;
 
-export interface ScreenProps extends Omit<AppBarProps, 'onBack'> {
+interface ScreenProps extends Omit<AppBarProps, 'onBack'> {
   /** False when the content is a list, or otherwise fills the screen and scrolls by itself. */
   isScrollable?: boolean;
   /** Buttons for the fixed action bar. */
@@ -41,11 +41,13 @@ export function Screen(props: ScreenProps): ReactElement {
       >
         {isScrollable ? (
           <KeyboardAwareScrollView
+            // Lets a keyboard scroll a screen that has no control in it.
+            tabIndex={0}
             bottomOffset={FOCUSED_FIELD_OFFSET}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={SCREEN_STYLES.content}
           >
-            <View className="gap-3">{children}</View>
+            <View className="grow gap-3">{children}</View>
           </KeyboardAwareScrollView>
         ) : (
           children

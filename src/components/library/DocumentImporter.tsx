@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FAB, ProgressBar } from 'react-native-paper';
-import { useStore } from 'zustand';
+import { ProgressBar } from 'react-native-paper';
 
 import { AppDialog } from '@/components/layouts/AppDialog';
+import { AddButton } from '@/components/primitives/AddButton';
 import { AppText } from '@/components/primitives/AppText';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { LIBRARY_STRINGS, READER_STRINGS } from '@/constants/strings/library';
-import { useAdapters, useStores } from '@/hooks/appContext';
+import { useAdapters } from '@/hooks/appContext';
 import { useDocumentImport } from '@/hooks/library/useDocumentImport';
-import { useColors } from '@/hooks/useColors';
 import type { ImportJob } from '@/stores/library/documentImportStore';
 
 const PROGRESS_BAR_STYLE = { height: 8, borderRadius: 4 };
@@ -38,22 +37,11 @@ function ImportProgress({ fileName, progress: { fraction, pages } }: ImportJob):
 export function DocumentImporter(): ReactElement {
   const { isBusy, job, errorCode, startImport, cancelImport, dismissError } = useDocumentImport();
   const { Host: ExtractorHost } = useAdapters().pdfTextExtractor;
-  const isSnackbarShown = useStore(useStores().notices, ({ notice }) => notice !== null);
-  const colors = useColors();
   const error = errorCode && LIBRARY_STRINGS.importErrors[errorCode];
 
   return (
     <>
-      <View className={`absolute right-4 ${isSnackbarShown ? 'bottom-24' : 'bottom-4'}`}>
-        <FAB
-          icon="plus"
-          label={LIBRARY_STRINGS.importAction}
-          visible={!isBusy}
-          color={colors.onPrimary}
-          style={{ backgroundColor: colors.primary }}
-          onPress={startImport}
-        />
-      </View>
+      <AddButton label={LIBRARY_STRINGS.importAction} visible={!isBusy} onPress={startImport} />
       <ExtractorHost />
       {job && (
         <AppDialog

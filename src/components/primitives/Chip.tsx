@@ -12,8 +12,7 @@ export interface ChipProps {
   isSelected?: boolean;
   /** Sets the label in the primary colour, for a chip that leads to another screen. */
   isLink?: boolean;
-  /** Without it the chip is a plain label. */
-  onPress?(): void;
+  onPress(): void;
 }
 
 /** A 32 dp chip inside a 48 dp touch target. */
@@ -23,21 +22,6 @@ export function Chip(props: ChipProps): ReactElement {
   const colorClassName = isSelected
     ? 'border-primaryContainer bg-primaryContainer'
     : 'border-outlineVariant bg-transparent';
-  const content = (
-    <View
-      className={`min-h-8 flex-row items-center gap-1 rounded-lg border px-2.5 ${colorClassName}`}
-    >
-      {icon && <Icon name={icon} size={16} color="primary" />}
-      <AppText
-        variant="labelMedium"
-        color={isSelected ? 'onPrimaryContainer' : labelColor}
-        className="shrink"
-      >
-        {label}
-      </AppText>
-    </View>
-  );
-  if (!onPress) return <View className="max-w-full py-1">{content}</View>;
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -46,7 +30,18 @@ export function Chip(props: ChipProps): ReactElement {
       onPress={onPress}
       className="min-h-12 min-w-12 max-w-full justify-center active:opacity-60"
     >
-      {content}
+      <View
+        className={`min-h-8 flex-row items-center gap-1 rounded-lg border px-2.5 ${colorClassName}`}
+      >
+        {icon && <Icon name={icon} size={16} color="primary" />}
+        <AppText
+          variant="labelMedium"
+          color={isSelected ? 'onPrimaryContainer' : labelColor}
+          className="shrink"
+        >
+          {label}
+        </AppText>
+      </View>
     </Pressable>
   );
 }

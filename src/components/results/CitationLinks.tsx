@@ -20,7 +20,7 @@ export function CitationLinks({
   const navigation = useAppNavigation();
   const documentIds = new Set(citationIds.map((citationId) => CITATIONS[citationId].documentId));
   return (
-    <View className="-mb-2">
+    <View className="-mb-2 mt-1">
       {[...documentIds].map((documentId) => (
         <View key={documentId}>
           <AppText variant="labelMedium" color="onSurfaceVariant">

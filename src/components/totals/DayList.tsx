@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Accordion } from '@/components/layouts/Accordion';
 import { Footnote } from '@/components/layouts/Section';
+import { DayColumn } from '@/components/lists/DayColumn';
 import { AppText } from '@/components/primitives/AppText';
 import { TOTALS_STRINGS } from '@/constants/strings/totals';
 import { formatDay } from '@/domain/time/calendarDay';
@@ -22,19 +23,13 @@ export function DayList({ days }: { days: readonly DayTotal[] }): ReactElement |
 }
 
 function DayRow(day: DayTotal): ReactElement {
-  const dayNumber = formatDay(day.epochDay, 'd');
   return (
     <View
       accessible
-      testID={`day-${dayNumber}`}
+      testID={`day-${formatDay(day.epochDay, 'd')}`}
       className="flex-row items-center gap-4 border-t border-outlineVariant pt-3"
     >
-      <View className="min-w-10 items-center">
-        <AppText variant="titleLarge">{dayNumber}</AppText>
-        <AppText variant="labelSmall" color="onSurfaceVariant" className="uppercase">
-          {formatDay(day.epochDay, 'EEEEEE')}
-        </AppText>
-      </View>
+      <DayColumn epochDay={day.epochDay} />
       <DayFigure
         label={TOTALS_STRINGS.metricLabels.flight}
         durationMin={day.flightMin}

@@ -32,5 +32,4 @@ export const HISTORY_STRINGS = {
   formatReport: (time: string): string => `apresentação ${time}`,
   formatSpan: (from: string, to: string): string => `${from} a ${to}`,
   formatNight: (duration: string): string => `${duration} noturno`,
-  formatLegCount: (count: number): string => `${count} ${count === 1 ? 'etapa' : 'etapas'}`,
 };

@@ -5,7 +5,7 @@ import type { Point } from './pageGeometry';
 // The functions marked 'worklet' also run in gesture callbacks, on the UI thread.
 
 export const MIN_ZOOM = 1;
-export const MAX_ZOOM = 5;
+const MAX_ZOOM = 5;
 export const DOUBLE_TAP_ZOOM = 2.5;
 const PAGE_MARGIN = 8;
 

@@ -1,11 +1,13 @@
 import cases from '@test/fixtures/cases/duty.json';
-import { DEFAULT_SETTINGS } from '@/models/settings';
-import { calculateAirTaxiLimit } from './calculateAirTaxiLimit';
-import { calculateAppendixELimit } from './calculateAppendixELimit';
-import { calculateCrewDuty } from './calculateCrewDuty';
-import { calculateCrewRest } from './calculateCrewRest';
-import { calculateRbac117Limit } from './calculateRbac117Limit';
-import { calculateSplitDuty } from './calculateSplitDuty';
+import {
+  calculateAirTaxiLimit,
+  calculateAppendixELimit,
+  calculateCrewDuty,
+  calculateCrewRest,
+  calculateRbac117Limit,
+  calculateSplitDuty,
+  DEFAULT_SETTINGS,
+} from '@/domain';
 
 const ZONED_FUNCTIONS = {
   calculateAirTaxiLimit,
