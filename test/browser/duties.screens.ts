@@ -19,7 +19,7 @@ test('Split Duty', async ({ page }) => {
   await typeInto(page, 'Fim da interrupção', '1500');
   await captureScene(page, 'split-latest-cutoff', { scrollTo: 'Corte dos motores até' });
   await typeInto(page, 'Corte final', '2100');
-  await captureScene(page, 'split-exceeded', { scrollTo: 'Jornada computada' });
+  await captureScene(page, 'split-exceeded', { scrollTo: 'Excedida em 2:26' });
   await captureScene(page, 'split-breakdown', { scrollTo: 'Condições' });
 });
 
