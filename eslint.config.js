@@ -1,5 +1,6 @@
 const eslint = require('@eslint/js');
 const reactHooks = require('eslint-plugin-react-hooks');
+const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
@@ -16,6 +17,9 @@ const LAYERS = [
 ];
 const PURE_LAYERS = ['domain', 'models'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**/*.{js,ts,tsx}'];
+
+/** Side effects, Node, packages, the project's prefixes, then relative paths. */
+const IMPORT_ORDER = ['^\\u0000', '^node:', '^@?\\w', '^@(test|assets)/', '^@/', '^\\.'];
 
 const SOURCE_IMPORT_BANS = [
   { regex: '^\\.\\./', message: 'Import another directory through the @/ prefix.' },
@@ -85,7 +89,9 @@ module.exports = typescriptEslint.config(
   reactHooks.configs.flat.recommended,
   {
     languageOptions: { globals: globals.node },
+    plugins: { 'simple-import-sort': simpleImportSort },
     rules: {
+      'simple-import-sort/imports': ['error', { groups: [IMPORT_ORDER] }],
       eqeqeq: 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],

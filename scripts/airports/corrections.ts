@@ -47,3 +47,11 @@ export const PORTUGUESE_CITY_NAMES: Record<string, string> = {
   'ZA Cape Town': 'Cidade do Cabo',
   'ZA Johannesburg': 'Joanesburgo',
 };
+
+/** The source has some Brazilian names partly in English: "Governor José Richa", "Marília State". */
+export function translateBrazilianName(name: string): string {
+  return name
+    .replace(/\bGovernor\b/, 'Governador')
+    .replace(/\bPresident\b/, 'Presidente')
+    .replace(/ State$/, '');
+}

@@ -4,6 +4,7 @@ import {
   EXCLUDED_CODES,
   PORTUGUESE_CITY_NAMES,
   TIME_ZONES_BY_CODE,
+  translateBrazilianName,
 } from './corrections';
 
 /** A row of the source's `airports` table. */
@@ -59,7 +60,7 @@ export function selectAirports(
         icao: code,
         iata: row.iata && IATA_CODE.test(row.iata) ? row.iata : undefined,
         formerIcao: CODE.test(row.icao) && !rowsByCode.has(row.icao) ? row.icao : undefined,
-        name: collapseSpaces(row.name).replace(GENERIC_NAME_SUFFIX, ''),
+        name: getDisplayName(row),
         city: PORTUGUESE_CITY_NAMES[`${row.country_code} ${city}`] ?? (city || undefined),
         country: row.country_code,
         lat: Number(row.latitude.toFixed(4)),
@@ -91,4 +92,9 @@ function hasBetterClaim(row: SourceRow, holder: SourceRow, code: string): boolea
 
 function collapseSpaces(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+function getDisplayName(row: SourceRow): string {
+  const name = collapseSpaces(row.name).replace(GENERIC_NAME_SUFFIX, '');
+  return row.country_code === 'BR' ? translateBrazilianName(name) : name;
 }

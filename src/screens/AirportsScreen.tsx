@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { FAB } from 'react-native-paper';
 import { AirportListEmpty, TruncationNote } from '@/components/airports/AirportListNotes';
 import { AirportRow } from '@/components/airports/AirportRow';
 import { SearchField } from '@/components/forms/SearchField';
 import { Screen, SCREEN_STYLES } from '@/components/layouts/Screen';
 import { Footnote } from '@/components/layouts/Section';
+import { AddButton } from '@/components/primitives/AddButton';
 import { AIRPORT_STRINGS } from '@/constants/strings/airports';
 import { useAirportList } from '@/hooks/logbook/useAirportList';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
@@ -41,14 +41,11 @@ export function AirportsScreen({ navigation }: ScreenProps<'Airports'>): ReactEl
             </View>
           }
         />
-        <View className="absolute bottom-4 right-4">
-          <FAB
-            icon="plus"
-            label={AIRPORT_STRINGS.add}
-            accessibilityLabel={AIRPORT_STRINGS.addAirport}
-            onPress={() => navigation.navigate('AirportForm')}
-          />
-        </View>
+        <AddButton
+          label={AIRPORT_STRINGS.add}
+          accessibilityLabel={AIRPORT_STRINGS.addAirport}
+          onPress={() => navigation.navigate('AirportForm')}
+        />
       </View>
     </Screen>
   );

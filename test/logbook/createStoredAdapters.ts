@@ -1,5 +1,5 @@
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
-import storedEntries from '@test/fixtures/logbookStorageV1.json';
+import storedEntries from '@test/fixtures/logbook-v1.json';
 
 /** Returns adapters whose storage holds logbook data at format version 1. */
 export function createStoredAdapters() {

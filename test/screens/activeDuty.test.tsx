@@ -31,7 +31,7 @@ it('appears on Home with a countdown and a marker for now', async () => {
 });
 
 it.each([
-  ['2027-03-10T12:59:00.000Z', '0:01', 'para a apresentação'],
+  ['2027-03-10T12:59:00.000Z', '0:01', 'para o início'],
   ['2027-03-10T22:11:00.000Z', '1:00', 'restantes'],
   ['2027-03-10T22:12:00.000Z', '0:59', 'Menos de 1 h para o último corte.'],
   ['2027-03-10T23:12:00.000Z', '0:01', 'O horário do último corte já passou.'],

@@ -8,7 +8,7 @@ import { ChipRow } from '@/components/primitives/Chip';
 import { BaseZonePrompt } from '@/components/settings/BaseZonePrompt';
 import { SettingChips } from '@/components/settings/SettingControls';
 import type { CitationId } from '@/constants/citations';
-import { CALCULATOR_TITLES, DUTY_FORM_STRINGS as LABELS } from '@/constants/strings/duty';
+import { DUTY_FORM_STRINGS as LABELS } from '@/constants/strings/duty';
 import { getTimeZoneLabel } from '@/constants/timeZones';
 import { convertsNightTime } from '@/domain/duty/dutyNight';
 import { type Rbac117Choices, type Rbac117Form, useRbac117Form } from '@/hooks/duty/useRbac117Form';
@@ -43,7 +43,7 @@ export function Rbac117Calculator(props: Rbac117Choices & { draft?: Rbac117Input
   const dependsOnBase = convertsNightTime(appendix);
   return (
     <LimitScreen
-      title={`${CALCULATOR_TITLES.rbac117} · ${LABELS.appendices[appendix]}`}
+      title={LABELS.formatAppendixTitle(appendix)}
       citationId={APPENDIX_CITATION_IDS[appendix]}
       regulation={appendix}
       form={form}

@@ -40,6 +40,7 @@ export function FlightFormFields(props: FlightFormFieldsProps): ReactElement {
       />
       <FieldPair>
         <TimeField
+          isCompact
           label={FLIGHT_STRINGS.startLabels[choices.basis]}
           field={times.start}
           autoFocus={autoFocus}
@@ -48,6 +49,7 @@ export function FlightFormFields(props: FlightFormFieldsProps): ReactElement {
           onTimeZoneChange={times.setTimeZone}
         />
         <TimeField
+          isCompact
           label={FLIGHT_STRINGS.endLabels[choices.basis]}
           field={times.end}
           inputRef={endInputRef}

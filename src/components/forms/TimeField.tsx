@@ -6,7 +6,7 @@ import { IconAction } from '@/components/primitives/IconAction';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { UTC_TIME_ZONE } from '@/constants/time';
 import { getTimeZoneLabel } from '@/constants/timeZones';
-import { formatRelativeDay } from '@/domain/time/calendarDay';
+import { formatRelativeDay, formatShortDay } from '@/domain/time/calendarDay';
 import { formatDayCount } from '@/domain/time/clockDisplay';
 import { toEpochMin } from '@/domain/time/instant';
 import { formatClockTime, parseClockTime } from '@/domain/time/typedTime';
@@ -22,6 +22,8 @@ export interface TimeFieldProps {
   onTimeZoneChange(timeZone: string): void;
   /** False where another field's chip sets the zone. */
   hasZoneChip?: boolean;
+  /** For half a row: a short date, then the zone chip or "Agora" but not both. */
+  isCompact?: boolean;
   hint?: string;
   autoFocus?: boolean;
   inputRef?: RefObject<TextInput | null>;
@@ -34,7 +36,7 @@ export interface TimeFieldProps {
 /** A clock time with its date and zone: masked digits, the native picker, and chips. */
 export function TimeField(props: TimeFieldProps): ReactElement {
   const { label, field, onTimeZoneChange, hasZoneChip = true, children } = props;
-  const { hint, autoFocus, inputRef, nextInputRef } = props;
+  const { isCompact, hint, autoFocus, inputRef, nextInputRef } = props;
   const { clock, DateTimePicker } = useAdapters();
   const [picker, setPicker] = useState<{ mode: 'date' | 'time'; value: LocalTime } | null>(null);
   const dateText = formatRelativeDay(field.epochDay, field.todayEpochDay);
@@ -84,8 +86,8 @@ export function TimeField(props: TimeFieldProps): ReactElement {
       />
       <ChipRow>
         <Chip
-          icon="calendar"
-          label={dateText}
+          icon={isCompact ? undefined : 'calendar'}
+          label={isCompact ? formatShortDay(field.epochDay, field.todayEpochDay) : dateText}
           accessibilityLabel={TIME_STRINGS.formatDateChip(label, dateText)}
           onPress={() => openPicker('date')}
         />
@@ -101,7 +103,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
             onChange={onTimeZoneChange}
           />
         )}
-        <ShortcutChip label={label} field={field} />
+        {!(isCompact && hasZoneChip) && <ShortcutChip label={label} field={field} />}
         {field.needsUtcEntry && (
           <Chip icon="earth" label={TIME_STRINGS.enterInUtc} onPress={switchToUtc} />
         )}

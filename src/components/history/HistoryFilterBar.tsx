@@ -16,7 +16,7 @@ export function HistoryFilterBar({ filter, onChange }: HistoryFilterBarProps): R
         <View
           role="radiogroup"
           aria-label={HISTORY_STRINGS.filterLabel}
-          className="flex-row gap-2 px-4"
+          className="flex-row gap-1 px-4"
         >
           {HISTORY_FILTERS.map((option) => (
             <Chip

@@ -46,22 +46,24 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): Reac
       >
         <DayColumn epochDay={savedDay} />
         <View className="flex-1">
-          <AppText variant="labelLarge" numberOfLines={2}>
-            {record.title}
-          </AppText>
-          <AppText variant="bodySmall" color="onSurfaceVariant">
-            {subtitle}
-          </AppText>
-        </View>
-        <View className="max-w-[36%] items-end">
-          <AppText variant="titleLarge">{value}</AppText>
-          <AppText
-            variant={alert ? 'titleSmall' : 'bodySmall'}
-            color={alert?.tone ?? 'onSurfaceVariant'}
-            className="text-right"
-          >
-            {note}
-          </AppText>
+          <View className="flex-row items-baseline gap-2">
+            <AppText variant="labelLarge" numberOfLines={2} className="flex-1">
+              {record.title}
+            </AppText>
+            <AppText variant="titleLarge">{value}</AppText>
+          </View>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+            <AppText variant="bodySmall" color="onSurfaceVariant" className="shrink">
+              {subtitle}
+            </AppText>
+            <AppText
+              variant={alert ? 'titleSmall' : 'bodySmall'}
+              color={alert?.tone ?? 'onSurfaceVariant'}
+              className="grow text-right"
+            >
+              {note}
+            </AppText>
+          </View>
         </View>
       </SwipeToDeleteRow>
     </View>

@@ -10,7 +10,6 @@ import { type DutyDeadline, getDutyProgress } from '@/domain/duty/dutyDeadline';
 import { formatDuration } from '@/domain/time/typedTime';
 import { getDeadline } from '@/hooks/duty/getDeadline';
 import { useActiveDuty, useActiveDutyActions } from '@/hooks/duty/useActiveDuty';
-import { getDefaultTitle } from '@/hooks/history/summarizeCalculation';
 import { useCalculationClock, useClockDisplay } from '@/hooks/time/useClockDisplay';
 import { useNowMin } from '@/hooks/time/useNowMin';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -59,17 +58,15 @@ function CountdownCard({ calculation, deadline, children }: CountdownCardProps):
   const { phase, countdownMin } = getDutyProgress(deadline, useNowMin());
   const { label, caption } = ACTIVE_DUTY_STRINGS.phases[phase];
   return (
-    <ResultCard label={label} aside={getDefaultTitle(calculation)}>
-      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
+    <ResultCard
+      label={label}
+      aside={`${ACTIVE_DUTY_STRINGS.kindLabels[calculation.kind]} · ${clock.zoneLabel}`}
+    >
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Figure value={formatDuration(countdownMin)} caption={caption} />
-        <View className="pb-1.5">
-          <View className="flex-row items-baseline gap-1">
-            <CardText>{ACTIVE_DUTY_STRINGS.cutoffBy}</CardText>
-            <CardText variant="titleLarge">{clock.formatTime(deadline.latestCutoffUtc)}</CardText>
-          </View>
-          <CardText variant="bodySmall" className="text-right">
-            {clock.zoneLabel}
-          </CardText>
+        <View className="flex-row items-baseline gap-1">
+          <CardText>{ACTIVE_DUTY_STRINGS.cutoffBy}</CardText>
+          <CardText variant="titleLarge">{clock.formatTime(deadline.latestCutoffUtc)}</CardText>
         </View>
       </View>
       {phase === 'nearLimit' && (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { CardText, ResultCard, ResultHeadline } from '@/components/results/ResultCard';
 import { CONVERTER_STRINGS } from '@/constants/strings/hours';
-import { TIME_STRINGS } from '@/constants/strings/time';
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import type { Converter } from '@/hooks/logbook/useConverter';
 
@@ -14,7 +13,9 @@ export function ConversionCard({ converter }: { converter: Converter }): ReactEl
     : CONVERTER_STRINGS.prompt;
   return (
     <ResultCard label={CONVERTER_STRINGS[targetUnit]}>
-      <ResultHeadline value={converter[targetUnit].value || TIME_STRINGS.emptyFigure} />
+      <ResultHeadline
+        value={converter[targetUnit].value || CONVERTER_STRINGS.emptyFigures[targetUnit]}
+      />
       <CardText variant="bodyLarge">
         {minutes === null
           ? prompt

@@ -76,6 +76,7 @@ export const DUTY_FORM_STRINGS = {
   splitScope:
     'Vale para a Lei 13.475 e o Apêndice A, exceto em instrução de voo. Os Apêndices B a E têm outros limites.',
 
+  formatAppendixTitle: (appendix: string): string => `RBAC 117 · Apêndice\u00A0${appendix}`,
   formatAcclimatisationZone: (zone: string, isAcclimatised: boolean): string =>
     `${isAcclimatised ? 'Aclimatado em' : 'Última aclimatação'}: ${zone}`,
 };

@@ -29,7 +29,7 @@ export const HISTORY_STRINGS = {
   ofFlight: 'de voo',
   perPerson: 'por pessoa',
   formatLawCutoff: (time: string): string => `Pela lei: ${time}`,
-  formatReport: (time: string): string => `apresentação ${time}`,
+  formatReport: (time: string): string => `início ${time}`,
   formatSpan: (from: string, to: string): string => `${from} a ${to}`,
   formatNight: (duration: string): string => `${duration} noturno`,
 };

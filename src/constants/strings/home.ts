@@ -28,9 +28,10 @@ export const ACTIVE_DUTY_STRINGS = {
   removed: 'Você deixou de acompanhar a jornada',
   emptyTitle: 'Nenhuma jornada acompanhada',
   emptyMessage: 'Calcule um limite e toque em Acompanhar.',
+  kindLabels: { rbac117: 'RBAC 117', appE: 'Apêndice E', taxi: 'Táxi aéreo', split: 'Interrupção' },
   cutoffBy: 'corte até',
   phases: {
-    notStarted: { label: 'Próxima jornada', caption: 'para a apresentação' },
+    notStarted: { label: 'Próxima jornada', caption: 'para o início' },
     running: { label: 'Jornada em curso', caption: 'restantes' },
     nearLimit: { label: 'Jornada em curso', caption: 'restantes' },
     expired: { label: 'Limite vencido', caption: 'além do limite' },

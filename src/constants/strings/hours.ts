@@ -2,6 +2,7 @@ export const CONVERTER_STRINGS = {
   title: 'Conversor',
   duration: 'Horas e minutos',
   decimal: 'Horas decimais',
+  emptyFigures: { duration: '--:--', decimal: '-.--' },
   durationHint: 'Digite 145 para 1:45.',
   decimalHint: 'Com ponto ou vírgula.',
   prompt: 'Digite em um dos campos.',

@@ -12,10 +12,15 @@ export function formatDay(epochDay: number, pattern: string): string {
   return format(noon, pattern, { locale: ptBR });
 }
 
-/** "Hoje, 10 mar", "Ontem, 9 mar", "21 jun", or "21 jun 2026" in another year. */
-export function formatRelativeDay(epochDay: number, todayEpochDay: number): string {
+/** "21 jun", or "21 jun 2026" in another year. */
+export function formatShortDay(epochDay: number, todayEpochDay: number): string {
   const isSameYear = formatDay(epochDay, 'y') === formatDay(todayEpochDay, 'y');
-  const dateText = formatDay(epochDay, isSameYear ? 'd MMM' : 'd MMM y');
+  return formatDay(epochDay, isSameYear ? 'd MMM' : 'd MMM y');
+}
+
+/** The same, after "Ontem", "Hoje" or "Amanhã" where one applies: "Hoje, 10 mar". */
+export function formatRelativeDay(epochDay: number, todayEpochDay: number): string {
+  const dateText = formatShortDay(epochDay, todayEpochDay);
   const dayName = TIME_STRINGS.relativeDayNames[epochDay - todayEpochDay];
   return dayName ? `${dayName}, ${dateText}` : dateText;
 }
