@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { fromPickerDate, toPickerDate, type DateTimePickerProps } from '@/services/dateTimePicker';
+import { type DateTimePickerProps, fromPickerDate, toPickerDate } from '@/services/dateTimePicker';
 import { createElement, openSystemDialog } from './systemDialog';
 
 const INPUT_PROPERTIES = {

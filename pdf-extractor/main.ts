@@ -1,15 +1,13 @@
 // Defines globalThis.pdfjsWorker, which pdf.js then runs in this page instead of fetching a worker.
 // A WebView has its own process, so the app's interface is not blocked.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
-
 import { serializePage } from '@/domain/documents/textIndex';
 import type {
   ExtractorCommand,
   ExtractorGlobals,
   ExtractorReply,
 } from '@/services/documents/extractorProtocol';
-
-import { openPdf, type OpenedPdf } from './openPdf';
+import { type OpenedPdf, openPdf } from './openPdf';
 
 /** Pages are returned in batches of about this duration, which paces the progress bar. */
 const BATCH_DURATION_MS = 100;

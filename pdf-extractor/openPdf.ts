@@ -1,7 +1,5 @@
 import { getDocument, Util, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
-
 import type { TextPage } from '@/models/documentText';
-
 import { GlyphWidths } from './glyphWidths';
 import { splitIntoFragments } from './textFragments';
 import { buildLines } from './textLines';

@@ -1,6 +1,5 @@
 import type { Size } from '@/domain/documents/viewport';
-import { WORD_EDGE_SCALE, type PageRect, type TextLine } from '@/models/documentText';
-
+import { type PageRect, type TextLine, WORD_EDGE_SCALE } from '@/models/documentText';
 import { rotatePoint, type TextFragment } from './textFragments';
 
 const ASCENT_EM = 0.9;

@@ -1,9 +1,9 @@
 import {
   AndroidConfig,
+  type ConfigPlugin,
   withAndroidColors,
   withAndroidColorsNight,
   withAndroidStyles,
-  type ConfigPlugin,
 } from 'expo/config-plugins';
 
 const { Colors, Styles } = AndroidConfig;

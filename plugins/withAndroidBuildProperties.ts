@@ -1,4 +1,4 @@
-import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 
 /** Sets `properties` in android/gradle.properties. */
 const withAndroidBuildProperties: ConfigPlugin<Record<string, number>> = (config, properties) =>

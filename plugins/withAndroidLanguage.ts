@@ -1,9 +1,9 @@
 import {
   AndroidConfig,
   CodeGenerator,
+  type ConfigPlugin,
   withAndroidManifest,
   withMainActivity,
-  type ConfigPlugin,
 } from 'expo/config-plugins';
 
 /** Sets the app's language on Android, so that system dialogs use it whatever the phone's is. */

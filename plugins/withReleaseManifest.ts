@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { AndroidConfig, withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
 
 /**
  * Writes the manifest of Android's release build type. Gradle merges it over the main and library

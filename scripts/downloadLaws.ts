@@ -1,5 +1,4 @@
 import { chromium } from '@playwright/test';
-
 import { getChromiumLaunchOptions } from './chromium';
 import { generateDocuments } from './documents/generateDocuments';
 import { DOWNLOAD_DIRECTORY } from './documents/lawDirectory';

@@ -1,10 +1,8 @@
 import type * as Pdfjs from 'pdfjs-dist';
-import { useEffect, useRef, type ReactElement } from 'react';
-
+import { type ReactElement, useEffect, useRef } from 'react';
 import { expoBundledAssets } from '@/adapters/documents/expoBundledAssets';
 import { EXTRACTOR_PAGE_FILE_NAME } from '@/constants/documents';
 import type { PdfPageViewProps } from '@/services/documents/documentAdapters';
-
 import { previewFileStore, readBlob } from './previewFileStore';
 
 declare const pdfjsLib: typeof Pdfjs;

@@ -1,5 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
-
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 import type { ExtractorViewProps } from '@/services/documents/createPdfTextExtractor';
 
 /**

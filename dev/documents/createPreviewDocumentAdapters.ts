@@ -1,7 +1,6 @@
 import { expoBundledAssets } from '@/adapters/documents/expoBundledAssets';
 import { createPdfTextExtractor } from '@/services/documents/createPdfTextExtractor';
 import type { DocumentAdapters } from '@/services/documents/documentAdapters';
-
 import { CanvasPdfPageView } from './CanvasPdfPageView';
 import { ExtractorFrame } from './ExtractorFrame';
 import { previewDocumentPicker } from './previewDocumentPicker';

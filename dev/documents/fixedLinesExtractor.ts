@@ -1,6 +1,6 @@
 import { serializePage } from '@/domain/documents/textIndex';
 import { createSuccess } from '@/domain/result';
-import { WORD_EDGE_SCALE, type TextPage } from '@/models/documentText';
+import { type TextPage, WORD_EDGE_SCALE } from '@/models/documentText';
 import type { PdfTextExtractor } from '@/services/documents/documentAdapters';
 
 /** The lines of each page. "tripulação" occurs three times: twice on page 1, once on page 2. */

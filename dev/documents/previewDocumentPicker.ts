@@ -1,5 +1,4 @@
 import type { DocumentPicker, PickedFile } from '@/services/documents/documentAdapters';
-
 import { temporaryFiles } from './previewFileStore';
 
 function describeFile(file: File): PickedFile {

@@ -1,5 +1,4 @@
 import { createStore, del, get, set } from 'idb-keyval';
-
 import type { FileStore } from '@/services/documents/documentAdapters';
 
 const DOCUMENT_SCHEME = 'document:';

@@ -1,7 +1,5 @@
 import path from 'node:path';
-
 import { build } from 'esbuild';
-
 import { PROJECT_ROOT } from '../generatedAssets';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; script-src 'unsafe-inline'";

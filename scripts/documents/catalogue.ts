@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import type { BundledDocument } from '@/models/document';
-
 import { GENERATED_ASSETS_DIRECTORY } from '../generatedAssets';
 
 export const DOCUMENT_ASSETS_NAME = 'documents';

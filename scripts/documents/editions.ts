@@ -1,6 +1,5 @@
 import type { BundledDocument } from '@/models/document';
 import type { TextPage } from '@/models/documentText';
-
 import { OFFICIAL_DOCUMENTS, type OfficialDocument } from './manifest';
 
 export function isManifestEdition(official: OfficialDocument, pages: readonly TextPage[]): boolean {

@@ -1,5 +1,4 @@
 import type { TextPage } from '@/models/documentText';
-
 import { openPdf } from '../../pdf-extractor/openPdf';
 
 export async function extractAllPages(pdfBytes: Uint8Array): Promise<TextPage[]> {

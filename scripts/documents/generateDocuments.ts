@@ -1,11 +1,9 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { EXTRACTOR_PAGE_FILE_NAME, LIMITS_GUIDE_ID } from '@/constants/documents';
 import { serializePage, serializeTextIndex } from '@/domain/documents/textIndex';
 import type { BundledDocument } from '@/models/document';
 import type { TextPage } from '@/models/documentText';
-
 import { generateIfOutdated, PROJECT_ROOT } from '../generatedAssets';
 import { buildLimitsGuide } from '../guide/buildLimitsGuide';
 import { buildExtractorPage } from './buildExtractorPage';

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-
 import { PROJECT_ROOT } from '../generatedAssets';
 
 export const DOWNLOAD_DIRECTORY = path.join(PROJECT_ROOT, 'laws');

@@ -2,7 +2,6 @@ import { CITATIONS, formatCitation } from '@/constants/citations';
 import { LIMITS_GUIDE_ID } from '@/constants/documents';
 import { resolveCitation } from '@/domain/documents/citationTarget';
 import { parseTextIndex } from '@/domain/documents/textIndex';
-
 import { createFixedPage } from '../../dev/documents/fixedLinesExtractor';
 import { readCatalogue, readDocumentAsset } from './catalogue';
 import { locateCitations } from './locateCitations';

@@ -1,4 +1,4 @@
-import { CITATIONS, formatCitation, type CitationId } from '@/constants/citations';
+import { type CitationId, CITATIONS, formatCitation } from '@/constants/citations';
 import { LIMITS_GUIDE_ID } from '@/constants/documents';
 import type { BundledDocument } from '@/models/document';
 import type { LineLocation, TextPage } from '@/models/documentText';

@@ -1,8 +1,6 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import type { Page } from '@playwright/test';
-
 import type { OfficialDocument } from './manifest';
 
 const NAVIGATION_TIMEOUT_MS = 120_000;

@@ -1,7 +1,7 @@
-import { datePickerModule, timePickerModule } from '@test/native/androidPickerModules';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { MD3DarkTheme, PaperProvider } from 'react-native-paper';
+import { datePickerModule, timePickerModule } from '@test/native/androidPickerModules';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 
 /** 2018-11-04. São Paulo's clocks skipped from 00:00 to 01:00 on that day. */

@@ -1,11 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppDialog } from '@/components/layouts/AppDialog';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { UTC_TIME_ZONE } from '@/constants/time';
-import { fromPickerDate, toPickerDate, type DateTimePickerProps } from '@/services/dateTimePicker';
+import { type DateTimePickerProps, fromPickerDate, toPickerDate } from '@/services/dateTimePicker';
 
 const IOS_PICKER_STYLE = { alignSelf: 'center' } as const;
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { CitationId } from '@/constants/citations';
 import type { LineLocation } from '@/models/documentText';
 

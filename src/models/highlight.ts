@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { pageRectSchema } from '@/models/documentText';
 
 export const HIGHLIGHT_COLORS = ['yellow', 'green', 'pink'] as const;

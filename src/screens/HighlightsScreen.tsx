@@ -1,6 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { FlatList } from 'react-native';
-
 import { EmptyState, LoadFailedState, LoadingState } from '@/components/layouts/EmptyState';
 import { Screen, SCREEN_STYLES } from '@/components/layouts/Screen';
 import { HighlightRow } from '@/components/reader/HighlightRow';

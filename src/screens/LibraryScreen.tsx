@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-
 import { SearchField } from '@/components/forms/SearchField';
 import { Screen } from '@/components/layouts/Screen';
 import { DocumentImporter } from '@/components/library/DocumentImporter';

@@ -1,5 +1,4 @@
-import { useLayoutEffect, useMemo, type ReactElement } from 'react';
-
+import { type ReactElement, useLayoutEffect, useMemo } from 'react';
 import { LoadFailedState, LoadingState } from '@/components/layouts/EmptyState';
 import { Screen } from '@/components/layouts/Screen';
 import type { AppBarAction } from '@/components/navigation/AppBar';

@@ -1,14 +1,11 @@
 import { randomBytes } from 'node:crypto';
-
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
-
 import { EXTRACTOR_PAGE_FILE_NAME, MAX_PAGE_COUNT } from '@/constants/documents';
 import { findMatches, getMatchRects } from '@/domain/documents/search';
 import { parseTextIndex, serializeTextIndex } from '@/domain/documents/textIndex';
 import { createExtractorConnection } from '@/services/documents/extractorConnection';
 import { CHUNK_BYTE_COUNT, runExtraction } from '@/services/documents/runExtraction';
-
 import { readDocumentAsset } from '../../scripts/documents/catalogue';
 import {
   createPasswordProtectedPdf,

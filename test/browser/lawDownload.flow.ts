@@ -2,10 +2,8 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-
 import { expect, test } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
-
 import { OFFICIAL_DOCUMENTS } from '../../scripts/documents/manifest';
 import { printOfficialPages } from '../../scripts/documents/printOfficialPages';
 

@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 import { degrees } from 'pdf-lib';
-
 import {
   createPasswordProtectedPdf,
   createTextPdf,

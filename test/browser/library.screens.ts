@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 import { rgb } from 'pdf-lib';
-
 import { readCatalogue } from '../../scripts/documents/catalogue';
 import { createPasswordProtectedPdf, createTextPdf, drawPdf } from '../documents/createPdf';
 import { pressControl, test, typeInto } from './appFixture';

@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-
 import { openApp, pressControl } from './appFixture';
 
 export async function openLibrary(page: Page) {

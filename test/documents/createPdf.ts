@@ -1,4 +1,4 @@
-import { PDFDocument, PDFHexString, StandardFonts, type PDFFont, type PDFPage } from 'pdf-lib';
+import { PDFDocument, type PDFFont, PDFHexString, type PDFPage, StandardFonts } from 'pdf-lib';
 
 export const PAGE_SIZE = { width: 600, height: 800 };
 export const FONT_SIZE = 14;

@@ -1,5 +1,4 @@
 import { parseTextIndex, serializePage, serializeTextIndex } from '@/domain/documents/textIndex';
-
 import { createFixedPage } from '../../dev/documents/fixedLinesExtractor';
 
 /** Returns the index of a document with these lines on each page. */

@@ -1,8 +1,8 @@
-import { flushUpdates, pressControl } from '@test/app/appDriver';
-import type { FakeAdapters } from '@test/fakes/createFakeAdapters';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { flushUpdates, pressControl } from '@test/app/appDriver';
+import type { FakeAdapters } from '@test/fakes/createFakeAdapters';
 
 /** The fixed-lines extractor's A4 page fills this container, less an 8 dp margin. */
 const CONTAINER_SIZE = { width: 595 + 16, height: 842 + 16 };

@@ -1,12 +1,10 @@
 import { createElement } from 'react';
-
 import { LIMITS_GUIDE_ID } from '@/constants/documents';
 import type {
   DocumentAdapters,
   DocumentPicker,
   PickedFile,
 } from '@/services/documents/documentAdapters';
-
 import { createFixedLinesExtractor } from '../../dev/documents/fixedLinesExtractor';
 import { readCatalogue, readDocumentAsset } from '../../scripts/documents/catalogue';
 import { createFakeFileStore, type FakeFileStore } from './createFakeFileStore';

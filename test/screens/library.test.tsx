@@ -1,8 +1,8 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates, launchApp, pressControl, restartApp, typeInto } from '@test/app/appDriver';
 import { importPdf, layOutReader } from '@test/documents/readerDriver';
 import { createAdaptersWithStoredLibrary } from '@test/documents/storedLibrary';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const STORED_TITLE = 'Manual geral de operações';
 const NO_FILES = { documents: [], staged: [] };

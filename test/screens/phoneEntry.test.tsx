@@ -1,10 +1,10 @@
 import '@test/native/androidPickerModules';
 import '@test/native/asyncStorageModule';
+import '../../index';
 import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { pressControl } from '@test/app/appDriver';
 import { fillCrewDuty } from '@test/app/forms';
-import '../../index';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-pdf', () => 'Pdf');

@@ -1,9 +1,8 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates, launchApp, pressControl, restartApp, typeInto } from '@test/app/appDriver';
 import { importPdf, layOutReader, openDocument, tapLine } from '@test/documents/readerDriver';
 import { createAdaptersWithStoredLibrary } from '@test/documents/storedLibrary';
 import { createFakeAdapters, type FakeAdapters } from '@test/fakes/createFakeAdapters';
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createFixedLinesExtractor } from '../../dev/documents/fixedLinesExtractor';
 
 async function openImportedDocument(adapters: FakeAdapters = createFakeAdapters()) {

@@ -1,7 +1,6 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-
 import type { ExtractorViewProps } from '@/services/documents/createPdfTextExtractor';
 
 export function ExtractorWebView({

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import Pdf from 'react-native-pdf';
-
 import type { PdfPageViewProps } from '@/services/documents/documentAdapters';
 
 const FIT_WIDTH = 0;

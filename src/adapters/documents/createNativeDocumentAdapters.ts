@@ -1,6 +1,5 @@
 import { createPdfTextExtractor } from '@/services/documents/createPdfTextExtractor';
 import type { DocumentAdapters } from '@/services/documents/documentAdapters';
-
 import { expoBundledAssets } from './expoBundledAssets';
 import { ExtractorWebView } from './ExtractorWebView';
 import { nativeDocumentPicker } from './nativeDocumentPicker';

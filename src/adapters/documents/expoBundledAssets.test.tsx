@@ -1,5 +1,4 @@
 import { Asset } from 'expo-asset';
-
 import { expoBundledAssets } from './expoBundledAssets';
 
 /** From Asset.ts: in an Android release `uri` is a resource name, and `localUri` starts as null. */

@@ -1,6 +1,5 @@
-import { ASSET_MODULES, loadCatalogue } from '@assets/generated/documents/assetModules';
 import { Asset } from 'expo-asset';
-
+import { ASSET_MODULES, loadCatalogue } from '@assets/generated/documents/assetModules';
 import type { BundledAssets } from '@/services/documents/documentAdapters';
 
 export const expoBundledAssets: BundledAssets = {

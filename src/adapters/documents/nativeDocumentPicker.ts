@@ -1,9 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-
 import type { DocumentPicker } from '@/services/documents/documentAdapters';
-
 import { deleteIfExists } from './nativeFileStore';
 
 export const nativeDocumentPicker: DocumentPicker = {

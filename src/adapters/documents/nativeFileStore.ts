@@ -1,6 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
-
 import type { FileStore } from '@/services/documents/documentAdapters';
 
 // Resolved on each call: iOS moves both base directories when it updates the app.

@@ -1,7 +1,6 @@
-import { files, resetFileSystem } from '@test/native/fileSystemModule';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
-
+import { files, resetFileSystem } from '@test/native/fileSystemModule';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStore } from './nativeFileStore';
 

@@ -1,8 +1,6 @@
-import { createFakeDocumentAdapters } from '@test/fakes/createFakeDocumentAdapters';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-
+import { createFakeDocumentAdapters } from '@test/fakes/createFakeDocumentAdapters';
 import { createPdfTextExtractor } from '@/services/documents/createPdfTextExtractor';
-
 import { ExtractorWebView } from './ExtractorWebView';
 import { NativePdfPageView } from './NativePdfPageView';
 

@@ -1,6 +1,6 @@
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/components/primitives/AppText';
 import { IconCircle, type IconName } from '@/components/primitives/Icon';
 import { IconAction } from '@/components/primitives/IconAction';
@@ -9,7 +9,6 @@ import { LIMITS_GUIDE_ID } from '@/constants/documents';
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
 import { useDocumentHighlights } from '@/hooks/library/useDocumentHighlights';
 import type { LibraryDocument } from '@/models/document';
-import { format } from 'date-fns/format';
 
 interface DocumentCardProps {
   document: LibraryDocument;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-
 import { AppDialog } from '@/components/layouts/AppDialog';
 import { AddButton } from '@/components/primitives/AddButton';
 import { AppText } from '@/components/primitives/AppText';

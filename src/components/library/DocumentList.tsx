@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-
 import { LoadFailedState } from '@/components/layouts/EmptyState';
 import { SCREEN_STYLES } from '@/components/layouts/Screen';
 import { SectionTitle } from '@/components/layouts/Section';
@@ -11,7 +10,6 @@ import type { LibraryDocuments } from '@/hooks/library/useLibraryDocuments';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import type { ImportedDocument, LibraryDocument } from '@/models/document';
-
 import { DocumentCard } from './DocumentCard';
 import { DocumentOptions } from './DocumentOptions';
 

@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-
 import { RenameDialog } from '@/components/forms/InputDialog';
 import { AppDialog } from '@/components/layouts/AppDialog';
 import { ListRow } from '@/components/lists/ListRow';

@@ -1,6 +1,5 @@
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
-
 import { EmptyState, LoadingState } from '@/components/layouts/EmptyState';
 import { SCREEN_STYLES } from '@/components/layouts/Screen';
 import { Banner } from '@/components/primitives/Banner';
@@ -10,7 +9,6 @@ import { useAsyncValue } from '@/hooks/library/useAsyncValue';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { LibraryDocument } from '@/models/document';
 import { searchLibrary } from '@/services/documents/searchLibrary';
-
 import { DocumentMatchesCard } from './DocumentMatchesCard';
 
 interface LibrarySearchResultsProps {

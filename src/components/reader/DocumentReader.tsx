@@ -1,17 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { EmptyState, LoadingState } from '@/components/layouts/EmptyState';
 import { Banner } from '@/components/primitives/Banner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { READER_STRINGS } from '@/constants/strings/library';
-import { useOpenedDocument, type OpenedDocument } from '@/hooks/library/useOpenedDocument';
+import { type OpenedDocument, useOpenedDocument } from '@/hooks/library/useOpenedDocument';
 import { useReader } from '@/hooks/library/useReader';
 import type { LibraryDocument } from '@/models/document';
 import type { HighlightColor } from '@/models/highlight';
 import type { DocumentTarget } from '@/models/readerTarget';
-
 import { HighlightTools } from './HighlightTools';
 import { PageControls } from './PageControls';
 import { ReaderPage } from './ReaderPage';

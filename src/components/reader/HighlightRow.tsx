@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/components/primitives/AppText';
 import { IconAction } from '@/components/primitives/IconAction';
 import { Touchable } from '@/components/primitives/Touchable';
 import { READER_STRINGS } from '@/constants/strings/library';
 import { useColors } from '@/hooks/useColors';
 import type { Highlight } from '@/models/highlight';
-
 import { HIGHLIGHT_TOKENS } from './highlightColors';
 
 interface HighlightRowProps {

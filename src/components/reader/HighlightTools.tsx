@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { AppText } from '@/components/primitives/AppText';
 import { Glyph, Icon } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
 import { ROW_RADIUS, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { READER_STRINGS } from '@/constants/strings/library';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '@/models/highlight';
-
 import { HIGHLIGHT_TOKENS } from './highlightColors';
 import { PAGE_COLORS } from './PageOverlay';
 

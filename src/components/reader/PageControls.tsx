@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-
 import { InputDialog } from '@/components/forms/InputDialog';
 import { AppText } from '@/components/primitives/AppText';
 import { IconAction } from '@/components/primitives/IconAction';

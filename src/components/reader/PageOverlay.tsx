@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { COLORS } from '@/constants/colors';
 import type { PageRect } from '@/models/documentText';
 import type { Highlight } from '@/models/highlight';
-
 import { HIGHLIGHT_TOKENS } from './highlightColors';
 
 /** A PDF page is white in both themes. */

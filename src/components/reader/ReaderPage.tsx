@@ -1,6 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
-
 import { EmptyState } from '@/components/layouts/EmptyState';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { READER_STRINGS } from '@/constants/strings/library';
@@ -12,7 +11,6 @@ import { useDocumentHighlights } from '@/hooks/library/useDocumentHighlights';
 import type { OpenedDocument } from '@/hooks/library/useOpenedDocument';
 import type { Reader } from '@/hooks/library/useReader';
 import type { HighlightColor } from '@/models/highlight';
-
 import { PageOverlay } from './PageOverlay';
 import { ZoomablePage } from './ZoomablePage';
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
-
 import { SearchField } from '@/components/forms/SearchField';
 import { AppText } from '@/components/primitives/AppText';
 import { IconAction } from '@/components/primitives/IconAction';

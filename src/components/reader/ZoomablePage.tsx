@@ -1,15 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-
 import { getRenderScale, layOutPage, type Size } from '@/domain/documents/viewport';
 import { useAdapters } from '@/hooks/appContext';
 import { useAnimatedViewport } from '@/hooks/library/useAnimatedViewport';
-import { usePageGestures, type PageGestureHandlers } from '@/hooks/library/usePageGestures';
+import { type PageGestureHandlers, usePageGestures } from '@/hooks/library/usePageGestures';
 import type { PageRect } from '@/models/documentText';
-
 import { PAGE_COLORS } from './PageOverlay';
 
 interface ZoomablePageProps extends PageGestureHandlers {

@@ -1,5 +1,4 @@
 import { MAX_FILE_MEGABYTES, MAX_HIGHLIGHT_COUNT, MAX_PAGE_COUNT } from '@/constants/documents';
-
 import { COMMON_STRINGS } from './common';
 
 const { formatCount } = COMMON_STRINGS;

@@ -1,4 +1,4 @@
-import { CITATIONS, type CitationId } from '@/constants/citations';
+import { type CitationId, CITATIONS } from '@/constants/citations';
 import { LIMITS_GUIDE_ID } from '@/constants/documents';
 import type { BundledDocument } from '@/models/document';
 import type { LineLocation } from '@/models/documentText';

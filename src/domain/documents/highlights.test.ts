@@ -1,5 +1,4 @@
 import { createTextIndex } from '@test/documents/createTextIndex';
-
 import { relocateHighlight, sortHighlights } from './highlights';
 
 const highlight = {

@@ -1,7 +1,6 @@
 import { MAX_HIGHLIGHT_TEXT_LENGTH } from '@/constants/documents';
 import type { PageRect, TextLine } from '@/models/documentText';
 import type { Highlight } from '@/models/highlight';
-
 import { findMatches, getMatchRects } from './search';
 import type { TextIndex } from './textIndex';
 

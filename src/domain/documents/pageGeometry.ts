@@ -1,8 +1,8 @@
 import {
-  WORD_EDGE_SCALE,
   type PageRect,
   type TextLine,
   type TextPage,
+  WORD_EDGE_SCALE,
 } from '@/models/documentText';
 
 export interface Point {

@@ -1,5 +1,4 @@
 import { createTextIndex } from '@test/documents/createTextIndex';
-
 import { changeQuery, createReaderState, selectAdjacentMatch, showPage } from './readerState';
 
 const index = createTextIndex([['voo', 'voo'], ['nada'], ['capa', 'voo'], ['fim']]);

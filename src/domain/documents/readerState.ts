@@ -1,6 +1,5 @@
 import type { PageRect } from '@/models/documentText';
 import type { DocumentTarget } from '@/models/readerTarget';
-
 import { findMatches, getMatchRects, type SearchMatch } from './search';
 import type { TextIndex } from './textIndex';
 

@@ -1,6 +1,5 @@
-import { createTextIndex } from '@test/documents/createTextIndex';
 import fc from 'fast-check';
-
+import { createTextIndex } from '@test/documents/createTextIndex';
 import { findMatches, getExcerpt, getMatchRects } from './search';
 
 function findMatchedWords(lines, query) {

@@ -1,6 +1,5 @@
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/constants/documents';
 import type { PageRect, TextPage } from '@/models/documentText';
-
 import { getWordRangeRect } from './pageGeometry';
 import { buildSearchText, foldText, HYPHENATION_MARK, type PageWord } from './searchText';
 import type { TextIndex } from './textIndex';

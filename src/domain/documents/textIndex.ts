@@ -1,5 +1,4 @@
 import type { TextPage } from '@/models/documentText';
-
 import { buildSearchText } from './searchText';
 
 /**

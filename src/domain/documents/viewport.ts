@@ -1,5 +1,4 @@
 import type { PageRect } from '@/models/documentText';
-
 import type { Point } from './pageGeometry';
 
 // The functions marked 'worklet' also run in gesture callbacks, on the UI thread.

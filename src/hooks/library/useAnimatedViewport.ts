@@ -1,11 +1,10 @@
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import {
   clampViewport,
   MIN_ZOOM,
-  revealRect,
   type PageLayout,
+  revealRect,
   type Viewport,
 } from '@/domain/documents/viewport';
 import type { PageRect } from '@/models/documentText';

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
 import { useStores } from '@/hooks/appContext';
 import { useOfferUndo } from '@/hooks/useOfferUndo';

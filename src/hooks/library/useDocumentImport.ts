@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
 import { useStores } from '@/hooks/appContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-
 import { useAdapters, useStores } from '@/hooks/appContext';
 import { useLoadedStore } from '@/hooks/useLoadedStore';
 import type { ImportedDocument, LibraryDocument } from '@/models/document';

@@ -1,10 +1,8 @@
 import { useCallback } from 'react';
-
 import type { TextIndex } from '@/domain/documents/textIndex';
 import { useStores } from '@/hooks/appContext';
 import type { LibraryDocument } from '@/models/document';
-
-import { useAsyncValue, type AsyncValue } from './useAsyncValue';
+import { type AsyncValue, useAsyncValue } from './useAsyncValue';
 
 export interface OpenedDocument {
   documentId: string;

@@ -1,7 +1,6 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-
 import type { Point } from '@/domain/documents/pageGeometry';
 import {
   clampViewport,
@@ -10,11 +9,10 @@ import {
   getOffsetRange,
   getSwipeStep,
   MIN_ZOOM,
-  zoomAround,
   type PageLayout,
   type Viewport,
+  zoomAround,
 } from '@/domain/documents/viewport';
-
 import type { AnimatedViewport } from './useAnimatedViewport';
 
 /** How far from a line a tap may land, in dp. */

@@ -1,15 +1,13 @@
 import { useState } from 'react';
-
 import {
   changeQuery,
   createReaderState,
+  type ReaderState,
   selectAdjacentMatch,
   showPage,
-  type ReaderState,
 } from '@/domain/documents/readerState';
 import { useStores } from '@/hooks/appContext';
 import type { DocumentTarget } from '@/models/readerTarget';
-
 import type { OpenedDocument } from './useOpenedDocument';
 
 export interface Reader extends ReaderState {

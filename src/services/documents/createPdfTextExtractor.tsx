@@ -1,8 +1,6 @@
-import { createRef, type ComponentType, type ReactElement, type Ref } from 'react';
+import { type ComponentType, createRef, type ReactElement, type Ref } from 'react';
 import { createStore, useStore } from 'zustand';
-
 import { EXTRACTOR_PAGE_FILE_NAME } from '@/constants/documents';
-
 import type { BundledAssets, FileStore, PdfTextExtractor } from './documentAdapters';
 import { createExtractorConnection } from './extractorConnection';
 import { runExtraction } from './runExtraction';

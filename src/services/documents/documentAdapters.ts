@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-
 import type { Result } from '@/domain/result';
 import type { BundledDocument, ExtractionErrorCode } from '@/models/document';
 

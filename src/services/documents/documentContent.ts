@@ -1,7 +1,6 @@
 import { MAX_TEXT_FILE_LENGTH } from '@/constants/documents';
 import { parseTextIndex, type TextIndex } from '@/domain/documents/textIndex';
 import type { LibraryDocument } from '@/models/document';
-
 import type { DocumentAdapters } from './documentAdapters';
 
 /** Reads the files of bundled and imported documents alike. Both methods reject on failure. */

@@ -1,10 +1,9 @@
 import type { ExtractionErrorCode } from '@/models/document';
-
 import {
-  extractorReplySchema,
-  formatCommandScript,
   type ExtractorCommand,
   type ExtractorReply,
+  extractorReplySchema,
+  formatCommandScript,
 } from './extractorProtocol';
 
 export const REPLY_TIMEOUT_MS = 60_000;

@@ -1,5 +1,4 @@
 import { MAX_TEXT_FILE_LENGTH } from '@/constants/documents';
-
 import { createExtractorConnection, REPLY_TIMEOUT_MS } from './extractorConnection';
 import { CHUNK_BYTE_COUNT, runExtraction } from './runExtraction';
 

@@ -1,6 +1,5 @@
 import { MAX_PAGE_COUNT, MAX_TEXT_FILE_LENGTH } from '@/constants/documents';
 import { createFailure, createSuccess } from '@/domain/result';
-
 import type { ExtractionOptions, ExtractionResult } from './documentAdapters';
 import { ExtractionError, type ExtractorConnection } from './extractorConnection';
 

@@ -1,6 +1,5 @@
-import { findMatches, getExcerpt, type Excerpt } from '@/domain/documents/search';
+import { type Excerpt, findMatches, getExcerpt } from '@/domain/documents/search';
 import type { LibraryDocument } from '@/models/document';
-
 import type { DocumentContent } from './documentContent';
 
 const MAX_EXCERPTS_PER_DOCUMENT = 4;

@@ -3,7 +3,6 @@ import { parseTextIndex, serializeTextIndex } from '@/domain/documents/textIndex
 import { getTitleFromFileName } from '@/domain/documents/title';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import type { ImportedDocument, ImportErrorCode } from '@/models/document';
-
 import type { DocumentAdapters, ExtractionOptions, PickedFile } from './documentAdapters';
 
 const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;

@@ -1,8 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
-
 import { createDocumentContent, type DocumentContent } from '@/services/documents/documentContent';
 import type { StoreDependencies } from '@/stores/storeDependencies';
-
 import { createDocumentActions, type DocumentActions } from './documentActions';
 import { createDocumentImportStore, type DocumentImportState } from './documentImportStore';
 import { createHighlightActions, type HighlightActions } from './highlightActions';

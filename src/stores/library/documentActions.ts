@@ -1,6 +1,5 @@
 import type { ImportedDocument } from '@/models/document';
 import type { FileStore } from '@/services/documents/documentAdapters';
-
 import type { LibraryCollections } from './libraryCollections';
 
 /**

@@ -1,12 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import type { ImportErrorCode } from '@/models/document';
 import type { Adapters } from '@/services/adapters';
 import { createId } from '@/services/createId';
 import type { ExtractionProgress, PickedFile } from '@/services/documents/documentAdapters';
 import { stageImport } from '@/services/documents/stageImport';
-
 import type { DocumentActions } from './documentActions';
 
 export type ImportResult = Result<{ documentId: string }, ImportErrorCode | 'cancelled'>;

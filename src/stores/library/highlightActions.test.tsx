@@ -1,8 +1,6 @@
 import { createTextIndex } from '@test/documents/createTextIndex';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
-
 import { MAX_HIGHLIGHT_COUNT, MAX_HIGHLIGHT_TEXT_LENGTH } from '@/constants/documents';
-
 import { createLibraryStores } from './createLibraryStores';
 
 const [line] = createTextIndex([['Jornada de 11 horas']]).getPage(1).lines;

@@ -6,7 +6,6 @@ import type { TextLine } from '@/models/documentText';
 import type { Highlight, HighlightColor } from '@/models/highlight';
 import { createId } from '@/services/createId';
 import type { StoreDependencies } from '@/stores/storeDependencies';
-
 import type { LibraryCollections } from './libraryCollections';
 
 /** Each method resolves to false, with a notice and no change, if storage rejected the write. */

@@ -1,11 +1,11 @@
 import {
-  importedDocumentSchema,
-  readingPositionSchema,
   type ImportedDocument,
+  importedDocumentSchema,
   type ReadingPosition,
+  readingPositionSchema,
 } from '@/models/document';
-import { documentHighlightsSchema, type DocumentHighlights } from '@/models/highlight';
-import { createCollectionStore, type CollectionStore } from '@/stores/collectionStore';
+import { type DocumentHighlights, documentHighlightsSchema } from '@/models/highlight';
+import { type CollectionStore, createCollectionStore } from '@/stores/collectionStore';
 import type { StoreDependencies } from '@/stores/storeDependencies';
 
 /** Each collection is keyed by document id. */

@@ -1,6 +1,5 @@
 import { injectFault } from '@test/documents/injectFault';
 import { createAdaptersWithStoredLibrary, STORED_DOCUMENT } from '@test/documents/storedLibrary';
-
 import { createFixedPage } from '../../../dev/documents/fixedLinesExtractor';
 import { createLibraryStores } from './createLibraryStores';
 
