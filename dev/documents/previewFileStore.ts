@@ -17,7 +17,7 @@ export async function readBlob(uri: string): Promise<Blob> {
   return response.blob();
 }
 
-/** Keeps documents in IndexedDB, so that they survive a reload. */
+/** Keeps documents in IndexedDB, so that they persist across a reload. */
 export const previewFileStore: FileStore = {
   getDocumentUri: (fileName) => DOCUMENT_SCHEME + fileName,
   readText: async (uri) => (await readBlob(uri)).text(),

@@ -19,7 +19,7 @@ function AndroidPickerDialog({ mode, value, onPick, onDismiss }: DateTimePickerP
   const handleDismiss = useEffectEvent(() => onDismiss());
 
   useEffect(() => {
-    // Closing the dialog in the cleanup also reports a dismissal, after the parent has moved on.
+    // Closing the dialog in the cleanup also reports a dismissal, after unmount.
     let isOpen = true;
     const reportDismissal = (): void => {
       if (isOpen) handleDismiss();

@@ -1,7 +1,9 @@
 import { UTC_TIME_ZONE } from './time';
 
-/** The zones that the picker lists, Brazil's first: IANA name, label, and where it applies. */
-export const TIME_ZONES: readonly (readonly [timeZone: string, label: string, region: string])[] = [
+type ZoneListing = readonly [timeZone: string, label: string, region: string];
+
+/** Brazil's zones, with UTC near the top, where the picker shows it. */
+const HOME_ZONES: readonly ZoneListing[] = [
   ['America/Sao_Paulo', 'Brasília', 'DF, São Paulo, Rio de Janeiro, MG, ES, GO e Sul'],
   [UTC_TIME_ZONE, 'UTC', 'Hora Zulu'],
   ['America/Manaus', 'Manaus', 'Amazonas'],
@@ -19,6 +21,11 @@ export const TIME_ZONES: readonly (readonly [timeZone: string, label: string, re
   ['America/Maceio', 'Maceió', 'Alagoas e Sergipe'],
   ['America/Bahia', 'Salvador', 'Bahia'],
   ['America/Araguaina', 'Araguaína', 'Tocantins'],
+];
+
+/** The zones that the picker lists. */
+export const TIME_ZONES: readonly ZoneListing[] = [
+  ...HOME_ZONES,
   ['America/Argentina/Buenos_Aires', 'Buenos Aires', 'Argentina'],
   ['America/Montevideo', 'Montevidéu', 'Uruguai'],
   ['America/Asuncion', 'Assunção', 'Paraguai'],
@@ -76,6 +83,10 @@ export const TIME_ZONES: readonly (readonly [timeZone: string, label: string, re
 ];
 
 const LABELS_BY_TIME_ZONE = new Map(TIME_ZONES.map(([timeZone, label]) => [timeZone, label]));
+
+export function isForeignTimeZone(timeZone: string): boolean {
+  return !HOME_ZONES.some(([homeZone]) => homeZone === timeZone);
+}
 
 /** Returns the listed label, or the city in the IANA name of a zone that is not listed. */
 export function getTimeZoneLabel(timeZone: string): string {

@@ -9,14 +9,14 @@ export function useOfferUndo(): OfferUndo {
   const showNotice = useShowNotice();
   return useCallback(
     (message, restore) => {
-      async function undo(): Promise<void> {
+      async function undoChange(): Promise<void> {
         if (await restore()) return;
         showNotice({
           message: COMMON_STRINGS.undoFailed,
-          action: { label: COMMON_STRINGS.retry, onPress: undo },
+          action: { label: COMMON_STRINGS.retry, onPress: undoChange },
         });
       }
-      showNotice({ message, action: { label: COMMON_STRINGS.undo, onPress: undo } });
+      showNotice({ message, action: { label: COMMON_STRINGS.undo, onPress: undoChange } });
     },
     [showNotice],
   );

@@ -5,8 +5,8 @@ import { useStores } from './appContext';
 export type UpdateChoices<Choices> = (changes: Partial<Choices>) => void;
 
 /**
- * Holds a form's choices. They start from `draft`, or from the last use; a change shows at once
- * and is stored for the next use.
+ * Holds a form's choices. They start from the last use; a change shows at once and is stored for
+ * the next. With a `draft` they start from it, and nothing is stored.
  */
 export function useRememberedChoices<Form extends keyof FormChoices>(
   form: Form,
@@ -22,7 +22,8 @@ export function useRememberedChoices<Form extends keyof FormChoices>(
   const updateChoices: UpdateChoices<FormChoices[Form]> = (changes) => {
     const nextChoices = { ...choices, ...changes };
     setChoices(nextChoices);
-    void formChoices.getState().update((stored) => ({ ...stored, [form]: nextChoices }));
+    if (!draft)
+      void formChoices.getState().update((stored) => ({ ...stored, [form]: nextChoices }));
   };
   return [choices, updateChoices];
 }

@@ -8,6 +8,7 @@ import type {
 } from './dutyInput';
 import type { FlightInput } from './flight';
 import type { ReaderTarget } from './readerTarget';
+import type { Regulation } from './settings';
 
 /** A calculator opens empty, or filled in from `draft`. */
 type CalculatorParams<Input> = { draft: Input } | undefined;
@@ -26,7 +27,8 @@ export type CalculatorRoutes = {
   AppendixE: CalculatorParams<AppendixEInput>;
   AirTaxi: CalculatorParams<AirTaxiInput>;
   SplitDuty: CalculatorParams<SplitDutyInput>;
-  CrewDuty: { draft: CrewDutyDraft; endsActiveDuty?: boolean } | undefined;
+  /** `trackedRegulation` is that of the active duty, when this screen ends it. */
+  CrewDuty: { draft: CrewDutyDraft; trackedRegulation?: Regulation } | undefined;
   CrewRest: CalculatorParams<CrewRestInput>;
   FlightTime: CalculatorParams<FlightInput>;
   Converter: undefined;

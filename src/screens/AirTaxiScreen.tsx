@@ -33,6 +33,7 @@ export function AirTaxiScreen({ route }: ScreenProps<'AirTaxi'>): ReactElement {
         />
         <RuleProfileField />
         <InternationalField
+          timeZones={[form.zone.localTimeZone]}
           value={choices.international}
           isLocked={form.enforcesArticle17 && choices.crewType === 'double'}
           onChange={(international) => updateChoices({ international })}

@@ -66,6 +66,7 @@ export function AppendixEScreen({ route }: ScreenProps<'AppendixE'>): ReactEleme
           onChange={(legCount) => updateChoices({ legCount })}
         />
         <InternationalField
+          timeZones={[form.zone.localTimeZone]}
           value={choices.international}
           isLocked={choices.crewType === 'double'}
           onChange={(international) => updateChoices({ international })}

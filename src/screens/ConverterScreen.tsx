@@ -28,6 +28,7 @@ export function ConverterScreen(): ReactElement {
       <ConversionCard converter={converter} />
       <Section>
         <MaskedTimeInput
+          acceptsBareMinutes
           format="duration"
           label={CONVERTER_STRINGS.duration}
           hint={CONVERTER_STRINGS.durationHint}

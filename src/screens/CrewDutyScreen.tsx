@@ -4,21 +4,20 @@ import { CREW_DUTY_CARD_LABELS } from '@/components/duty/CrewDutyCard';
 import { InternationalField, LocalTimeField } from '@/components/duty/DutyFields';
 import { RestFields } from '@/components/duty/RestFields';
 import { CalculatorScreen } from '@/components/layouts/CalculatorScreen';
-import { Section } from '@/components/layouts/Section';
+import { Footnote, Section } from '@/components/layouts/Section';
 import { BaseZonePrompt } from '@/components/settings/BaseZonePrompt';
 import { SettingChips } from '@/components/settings/SettingControls';
 import { CALCULATOR_TITLES, DUTY_FORM_STRINGS as LABELS } from '@/constants/strings/duty';
+import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { useActiveDutyActions } from '@/hooks/duty/useActiveDuty';
 import { useCrewDutyForm } from '@/hooks/duty/useCrewDutyForm';
-import { useSettings } from '@/hooks/settings/useSettings';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 
 export function CrewDutyScreen({ route }: ScreenProps<'CrewDuty'>): ReactElement {
-  const { draft, endsActiveDuty } = route.params ?? {};
-  const form = useCrewDutyForm(draft);
-  const { outcome } = form;
+  const { draft, trackedRegulation } = route.params ?? {};
+  const form = useCrewDutyForm(draft, trackedRegulation);
+  const { outcome, regulation } = form;
   const { finishDuty } = useActiveDutyActions();
-  const regulation = useSettings().applicableRegulation;
   const dependsOnBase = regulation !== null && regulation !== 'B' && regulation !== 'C';
   const cutoffRef = useRef<TextInput>(null);
   return (
@@ -35,7 +34,7 @@ export function CrewDutyScreen({ route }: ScreenProps<'CrewDuty'>): ReactElement
         />
       }
       onSaved={() =>
-        endsActiveDuty && outcome.status === 'ready' && finishDuty(outcome.calculation)
+        trackedRegulation && outcome.status === 'ready' && finishDuty(outcome.calculation)
       }
     >
       {dependsOnBase && <BaseZonePrompt />}
@@ -53,12 +52,22 @@ export function CrewDutyScreen({ route }: ScreenProps<'CrewDuty'>): ReactElement
           zone={form.cutoffZone}
           inputRef={cutoffRef}
         />
-        <InternationalField value={form.international} onChange={form.setInternational} />
-        <SettingChips
-          names={
-            dependsOnBase ? ['applicableRegulation', 'baseTimeZone'] : ['applicableRegulation']
-          }
+        <InternationalField
+          timeZones={[form.zone.localTimeZone, form.cutoffZone.localTimeZone]}
+          value={form.international}
+          onChange={form.setInternational}
         />
+        {trackedRegulation ? (
+          <Footnote>
+            {LABELS.formatTrackedRegulation(SETTINGS_STRINGS.regulations[trackedRegulation])}
+          </Footnote>
+        ) : (
+          <SettingChips
+            names={
+              dependsOnBase ? ['applicableRegulation', 'baseTimeZone'] : ['applicableRegulation']
+            }
+          />
+        )}
       </Section>
     </CalculatorScreen>
   );

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { CREW_REST_CARD_LABELS } from '@/components/duty/CrewRestCard';
 import { LocalTimeField } from '@/components/duty/DutyFields';
 import { DurationField } from '@/components/forms/DurationField';
@@ -21,6 +22,7 @@ export function CrewRestScreen({ route }: ScreenProps<'CrewRest'>): ReactElement
   const draft = route.params?.draft;
   const form = useCrewRestForm(draft);
   const { choices, updateChoices } = form;
+  const flightTimeRef = useRef<TextInput>(null);
   return (
     <CalculatorScreen
       title={CALCULATOR_TITLES.rest}
@@ -34,8 +36,9 @@ export function CrewRestScreen({ route }: ScreenProps<'CrewRest'>): ReactElement
           field={form.takeoff}
           zone={form.zone}
           autoFocus={!draft}
+          nextInputRef={flightTimeRef}
         />
-        <DurationField label={LABELS.flightTime} field={form.flightTime} />
+        <DurationField label={LABELS.flightTime} field={form.flightTime} inputRef={flightTimeRef} />
         <ChipRow>
           <MinutesChip
             icon="airplane-takeoff"
@@ -59,7 +62,7 @@ export function CrewRestScreen({ route }: ScreenProps<'CrewRest'>): ReactElement
           values={['augmented', 'double']}
           valueLabels={DUTY_FORM_STRINGS.crewTypes}
           value={choices.crewType}
-          onChange={(crewType) => updateChoices({ crewType })}
+          onChange={form.setCrewType}
         />
         <Stepper
           label={LABELS.crewCount}
@@ -77,6 +80,7 @@ export function CrewRestScreen({ route }: ScreenProps<'CrewRest'>): ReactElement
           label={LABELS.isDutyAbove16Hours}
           hint={LABELS.isDutyAbove16HoursHint}
           value={form.isDutyAbove16Hours}
+          disabled={form.isDutyLengthKnown}
           onChange={form.setIsDutyAbove16Hours}
         />
       </Section>

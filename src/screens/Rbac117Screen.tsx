@@ -6,9 +6,10 @@ import type { ScreenProps } from '@/hooks/useAppNavigation';
 
 export function Rbac117Screen({ route }: ScreenProps<'Rbac117'>): ReactElement {
   const draft = route.params?.draft;
-  const { choices, updateChoices, selectOperatorAppendix } = useRbac117Choices(draft);
+  const [choices, updateChoices] = useRbac117Choices(draft);
   const { appendix } = choices;
-  if (!appendix) return <AppendixQuestion onSelect={selectOperatorAppendix} />;
+  if (!appendix)
+    return <AppendixQuestion onSelect={(value) => updateChoices({ appendix: value })} />;
   return (
     <Rbac117Calculator
       choices={{ ...choices, appendix }}

@@ -70,6 +70,7 @@ export function SplitDutyScreen({ route }: ScreenProps<'SplitDuty'>): ReactEleme
         <RuleProfileField />
         <Footnote>{LABELS.splitScope}</Footnote>
         <InternationalField
+          timeZones={[form.zone.localTimeZone]}
           value={choices.international}
           onChange={(international) => updateChoices({ international })}
         />

@@ -11,7 +11,7 @@ export interface StorageQueue {
 export function createStorageQueue({ showNotice }: StoreDependencies): StorageQueue {
   let lastTask: Promise<unknown> = Promise.resolve();
 
-  function enqueue(task: () => Promise<void>): Promise<void> {
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
     const queuedTask = lastTask.then(task);
     lastTask = Promise.allSettled([queuedTask]);
     return queuedTask;
@@ -19,7 +19,7 @@ export function createStorageQueue({ showNotice }: StoreDependencies): StorageQu
 
   async function enqueueWrite(task: () => Promise<void>): Promise<boolean> {
     try {
-      await enqueue(task);
+      await enqueueTask(task);
       return true;
     } catch {
       showNotice({ message: COMMON_STRINGS.writeFailed });
@@ -27,5 +27,5 @@ export function createStorageQueue({ showNotice }: StoreDependencies): StorageQu
     }
   }
 
-  return { enqueueRead: enqueue, enqueueWrite };
+  return { enqueueRead: enqueueTask, enqueueWrite };
 }

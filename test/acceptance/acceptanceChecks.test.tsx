@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   getFigure,
   getHeadline,
+  getResultCardQueries,
   getStat,
   launchApp,
   pressControl,
@@ -9,7 +10,6 @@ import {
   selectZone,
   submitField,
   typeInto,
-  withinResultCard,
 } from '@test/app/appDriver';
 import { fillAirTaxi, fillCrewDuty, fillSplitDuty, saveAndReturnHome } from '@test/app/forms';
 import { importPdf, openDocument, tapLine } from '@test/documents/readerDriver';
@@ -42,14 +42,14 @@ describe('acceptance checks', () => {
     await fillSplitDuty('1000', '1300', '1700', '2245');
     await pressControl('Operador');
 
-    expect(getFigure('Trabalho noturno, 1:45 convertidas')).toHaveTextContent(/2:00$/);
+    expect(getFigure('Trabalho noturno (1:45), convertido')).toHaveTextContent(/2:00$/);
   });
 
   it('check 4: Split Duty rejects a 2 h interruption', async () => {
     await launchApp();
     await fillSplitDuty('0600', '1000', '1200', '1600');
 
-    expect(withinResultCard().getByRole('alert')).toHaveTextContent(
+    expect(getResultCardQueries().getByRole('alert')).toHaveTextContent(
       'Fim da interrupção: ela dura 2:00, e o mínimo é 3:01.',
     );
     expect(getHeadline()).toHaveTextContent('--:--');
@@ -122,7 +122,7 @@ describe('acceptance checks', () => {
     expect(screen.getByLabelText('Calcular')).toBeDisabled();
   });
 
-  it('check 10: a highlight and the search of an imported PDF survive a restart', async () => {
+  it('check 10: a highlight and the search of an imported PDF persist across a restart', async () => {
     const adapters = await openTool('Biblioteca');
     await importPdf(adapters, 'MGO.pdf');
     await openDocument('MGO');

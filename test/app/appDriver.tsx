@@ -80,7 +80,7 @@ export function getHeadline() {
   return screen.getByTestId('result-headline');
 }
 
-export function withinResultCard() {
+export function getResultCardQueries() {
   return within(screen.getByTestId('result-card'));
 }
 

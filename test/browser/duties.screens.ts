@@ -46,7 +46,7 @@ test('Crew Rest', async ({ page }) => {
 });
 
 test('active duty', async ({ page }) => {
-  async function captureAt(utc: string, name: string) {
+  async function captureSceneAt(utc: string, name: string) {
     await page.clock.setSystemTime(new Date(utc));
     await openApp(page);
     await captureScene(page, name);
@@ -57,9 +57,9 @@ test('active duty', async ({ page }) => {
   await captureScene(page, 'home-active-duty');
   await pressControl(page, 'Detalhes');
   await captureScene(page, 'active-duty-details');
-  await captureAt('2027-03-10T11:15:00Z', 'home-active-not-started');
-  await captureAt('2027-03-10T22:35:00Z', 'home-active-near-limit');
-  await captureAt('2027-03-10T23:20:00Z', 'home-active-expired');
+  await captureSceneAt('2027-03-10T11:15:00Z', 'home-active-not-started');
+  await captureSceneAt('2027-03-10T22:35:00Z', 'home-active-near-limit');
+  await captureSceneAt('2027-03-10T23:20:00Z', 'home-active-expired');
   await pressControl(page, 'Encerrar');
   await pressControl(page, 'Regulamento: Escolher');
   await pressControl(page, 'Lei 13.475');
@@ -68,7 +68,7 @@ test('active duty', async ({ page }) => {
 });
 
 test('History', async ({ page }) => {
-  async function saveFrom(tile: string, times: Record<string, string>) {
+  async function saveCalculatorResult(tile: string, times: Record<string, string>) {
     await pressControl(page, tile);
     for (const [label, text] of Object.entries(times)) await typeInto(page, label, text);
     await saveCalculation(page);
@@ -78,18 +78,18 @@ test('History', async ({ page }) => {
   await captureScene(page, 'history-empty');
   await pressControl(page, 'Fazer um cálculo');
   await page.clock.setSystemTime(new Date('2027-02-26T22:00:00Z'));
-  await saveFrom('Descanso a bordo', { Decolagem: '2200', 'Tempo de voo': '1100' });
+  await saveCalculatorResult('Descanso a bordo', { Decolagem: '2200', 'Tempo de voo': '1100' });
   await page.clock.setSystemTime(new Date('2027-03-06T22:00:00Z'));
-  await saveFrom('Jornada realizada', { Apresentação: '0800', 'Último corte': '1810' });
+  await saveCalculatorResult('Jornada realizada', { Apresentação: '0800', 'Último corte': '1810' });
   await page.clock.setSystemTime(new Date('2027-03-09T00:45:00Z'));
-  await saveFrom('Interrupção de jornada', {
+  await saveCalculatorResult('Interrupção de jornada', {
     Apresentação: '0600',
     'Início da interrupção': '1000',
     'Fim da interrupção': '1500',
     'Corte final': '2100',
   });
   await page.clock.setSystemTime(new Date('2027-03-10T19:29:00Z'));
-  await saveFrom('Táxi aéreo e executiva', { Apresentação: '1000' });
+  await saveCalculatorResult('Táxi aéreo e executiva', { Apresentação: '1000' });
   await openApp(page);
   await pressControl(page, 'Histórico');
   await captureScene(page, 'history-list');

@@ -94,7 +94,9 @@ test('one tap and twelve digits fill in Split Duty, with the focus advancing', a
   await expect(getHeadline(page)).toHaveText('18:52');
 });
 
-test('the active duty survives a reload, and counts down with the clock', async ({ page }) => {
+test('the active duty persists across a reload, and counts down with the clock', async ({
+  page,
+}) => {
   const countdown = page.getByTestId('active-duty-figure');
   await fillAirTaxi(page, '1000');
   await pressControl(page, 'Acompanhar');

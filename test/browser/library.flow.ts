@@ -49,7 +49,7 @@ async function expectListedHighlight(page: Page, text: string) {
 }
 
 // The fixture blocks every request to another origin, and fails the test if there is one.
-test('check 10: a highlight and search survive a restart, offline', async ({ page }) => {
+test('check 10: a highlight and search persist across a restart, offline', async ({ page }) => {
   await importManual(page);
   await typeInto(page, 'Buscar no documento', 'tripulacao');
   await expect(page.getByText('1 de 3', { exact: true })).toBeVisible();

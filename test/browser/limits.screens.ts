@@ -47,7 +47,19 @@ test('RBAC 117', async ({ page }) => {
   await captureScene(page, 'rbac-c-no-row', { scrollTo: 'Corte dos motores até' });
   await pressControl(page, 'Simples');
   await pressControl(page, 'D');
-  await captureScene(page, 'rbac-d-expired', { scrollTo: 'Corte dos motores até' });
+  await captureScene(page, 'rbac-d-result', { scrollTo: 'Corte dos motores até' });
+});
+
+test('RBAC 117 far from the base', async ({ page }) => {
+  await pressControl(page, 'RBAC 117 Jornada máx.');
+  await pressControl(page, 'Apêndice B');
+  await typeInto(page, 'Apresentação', '0800');
+  await pressControl(page, 'Fuso de Apresentação: Brasília');
+  await typeInto(page, 'Cidade, estado ou aeródromo', 'frankfurt');
+  await pressControl(page, /^Frankfurt: UTC/);
+  await captureScene(page, 'rbac-acclimatisation-question');
+  await pressControl(page, 'Escolher no relógio: Apresentação');
+  await captureScene(page, 'time-picker');
 });
 
 test('Appendix E', async ({ page }) => {

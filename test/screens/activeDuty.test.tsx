@@ -1,6 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { getHeadline, launchApp, pressControl, pressText, restartApp } from '@test/app/appDriver';
+import {
+  getHeadline,
+  getStat,
+  launchApp,
+  pressControl,
+  pressText,
+  restartApp,
+  selectZone,
+} from '@test/app/appDriver';
 import { fillAirTaxi, fillSplitDuty } from '@test/app/forms';
 import type { AppSettings } from '@/models/settings';
 
@@ -44,7 +52,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
-it('catches up after a night in the background', async () => {
+it('recomputes the countdown after a night in the background', async () => {
   const adapters = await trackDuty();
   adapters.clock.nowUtc = '2027-03-11T09:11:00.000Z';
   returnToForeground();
@@ -98,7 +106,7 @@ describe('"Encerrar"', () => {
     expect(getHeadline()).toHaveTextContent('6:59');
   });
 
-  it('guesses no cut-off long after the limit', async () => {
+  it('leaves lastCutoffUtc empty long after the limit', async () => {
     const adapters = await trackDuty();
     adapters.clock.nowUtc = '2027-03-11T12:00:00.000Z';
     await pressControl('Encerrar');
@@ -115,5 +123,42 @@ describe('"Encerrar"', () => {
     expect(
       screen.getByText('Próxima apresentação a partir de 11 mar, 04:59 Brasília.'),
     ).toBeVisible();
+  });
+});
+
+it('turns the statutory warning into an error once that cut-off has passed', async () => {
+  const adapters = await trackDuty({ ruleProfile: 'operator' });
+  adapters.clock.nowUtc = '2027-03-10T23:12:00.000Z';
+  returnToForeground();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/o corte era até 20:11 Brasília/);
+});
+
+describe('the Crew Duty form that "Encerrar" opens', () => {
+  it("applies the tracked duty's regulation instead of the setting", async () => {
+    const adapters = await trackDuty({ applicableRegulation: 'B' });
+    adapters.clock.nowUtc = '2027-03-11T00:11:00.000Z';
+    await pressControl('Encerrar');
+
+    // 11:41 elapsed is 12:09 counted: 16 h under art. 48, but 12 h under B117.23.
+    expect(getStat('Repouso mín.')).toHaveTextContent(/16:00$/);
+  });
+
+  it('keeps the instant of the suggested cut-off when its zone changes', async () => {
+    await trackDuty();
+    await pressControl('Encerrar');
+    await selectZone('Fuso de Último corte: Brasília', 'Manaus');
+
+    expect(screen.getByLabelText('Último corte')).toHaveDisplayValue('15:29');
+    expect(getHeadline()).toHaveTextContent('6:59');
+  });
+
+  it("keeps a split duty's final cut-off", async () => {
+    await launchApp();
+    await fillSplitDuty('0600', '1000', '1500', '1600');
+    await pressControl('Acompanhar');
+    await pressControl('Encerrar');
+
+    expect(screen.getByLabelText('Último corte')).toHaveDisplayValue('16:00');
   });
 });

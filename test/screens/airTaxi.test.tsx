@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import {
   getFigure,
   getHeadline,
+  getResultCardQueries,
   getStat,
   launchApp,
   pressControl,
   restartApp,
   typeInto,
-  withinResultCard,
 } from '@test/app/appDriver';
 import { fillAirTaxi } from '@test/app/forms';
 import type { AppSettings } from '@/models/settings';
@@ -31,7 +31,7 @@ describe('the result', () => {
     await openAirTaxi('1000');
 
     expect(getHeadline()).toHaveTextContent('20:11');
-    expect(getFigure('Trabalho noturno, 2:11 convertidas')).toHaveTextContent(/2:30$/);
+    expect(getFigure('Trabalho noturno (2:11), convertido')).toHaveTextContent(/2:30$/);
   });
 
   it('warns of the statutory cut-off under the operator profile', async () => {
@@ -51,7 +51,7 @@ describe('the result', () => {
     await openAirTaxi('1800');
 
     expect(getHeadline()).toHaveTextContent('03:11');
-    expect(withinResultCard().getByText('+1')).toBeVisible();
+    expect(getResultCardQueries().getByText('+1')).toBeVisible();
   });
 
   it('follows a change of aircraftCategory from its chip', async () => {
@@ -89,7 +89,9 @@ describe('a double crew', () => {
     await pressControl('Revezamento');
 
     expect(screen.getByRole('switch', { name: 'Voo internacional', checked: false })).toBeEnabled();
-    expect(withinResultCard().getByText(/revezamento só pode em voo internacional/)).toBeVisible();
+    expect(
+      getResultCardQueries().getByText(/revezamento só é permitida em voo internacional/),
+    ).toBeVisible();
   });
 });
 

@@ -68,8 +68,10 @@ it('stores one airport on a double tap', async () => {
   const { storage } = await openAirports();
   await fillForm('ZZ02');
 
-  fireEvent.press(screen.getByLabelText('Salvar'));
-  await pressControl('Salvar');
+  const saveButton = screen.getByLabelText('Salvar');
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await flushUpdates();
 
   expect([...storage.entries.keys()].filter((key) => key.startsWith('airport:'))).toHaveLength(1);
   expect(screen.getByLabelText('ZZ02, Pista do Sítio')).toBeOnTheScreen();

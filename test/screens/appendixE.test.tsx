@@ -25,7 +25,7 @@ it('updates live after "Calcular"', async () => {
   await pressControl('Jornada longa');
 
   expect(getHeadline()).toHaveTextContent('22:30');
-  expect(getStat('Voo máx.')).toHaveTextContent(/Não há$/);
+  expect(getStat('Voo máx.')).toHaveTextContent(/Sem limite$/);
 });
 
 it('withdraws the result when the authorisation is switched off', async () => {

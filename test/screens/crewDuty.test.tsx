@@ -2,13 +2,15 @@ import { screen } from '@testing-library/react-native';
 import {
   getFigure,
   getHeadline,
+  getResultCardQueries,
   getStat,
   launchApp,
   pressControl,
   selectZone,
-  withinResultCard,
+  typeInto,
 } from '@test/app/appDriver';
 import { fillCrewDuty } from '@test/app/forms';
+import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 
 it('takes an undated report as its most recent past occurrence', async () => {
   await launchApp();
@@ -38,7 +40,7 @@ it('rejects a cut-off equal to the report', async () => {
   await fillCrewDuty('0800', '0800');
 
   expect(
-    withinResultCard().getByText('O último corte precisa ser depois da apresentação.'),
+    getResultCardQueries().getByText('O último corte precisa ser depois da apresentação.'),
   ).toBeVisible();
   expect(getHeadline()).toHaveTextContent('--:--');
 });
@@ -77,4 +79,35 @@ describe('the minimum rest', () => {
 
     expect(getFigure('Acréscimo por fusos')).toHaveTextContent(/4:00$/);
   });
+});
+
+it('keeps the report in local time when only the cut-off is typed in UTC', async () => {
+  const adapters = createFakeAdapters();
+  Object.assign(adapters.clock, {
+    nowUtc: '2027-10-31T08:00:00.000Z',
+    deviceTimeZone: 'Europe/Paris',
+  });
+  await launchApp({ adapters });
+  await fillCrewDuty('1900', '0230');
+  await pressControl('Digitar em UTC');
+  await typeInto('Último corte', '0130');
+
+  // 19:00 in Paris is 17:00 UTC.
+  expect(getHeadline()).toHaveTextContent('9:00');
+});
+
+it('prompts for the international switch when a zone is outside Brazil', async () => {
+  await launchApp();
+  await fillCrewDuty('0800', '2100');
+  await selectZone('Fuso de Último corte: Brasília', 'Paris');
+
+  expect(screen.getByText(/fica fora do Brasil/)).toBeVisible();
+});
+
+it('shows the next report in the zone of the cut-off', async () => {
+  await launchApp({ settings: { applicableRegulation: 'B' } });
+  await fillCrewDuty('0800', '1500');
+  await selectZone('Fuso de Último corte: Brasília', 'Manaus');
+
+  expect(getStat('Reapresentação')).toHaveTextContent(/03:30 \+1Manaus$/);
 });

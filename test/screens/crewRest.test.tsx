@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import {
   getHeadline,
+  getResultCardQueries,
   launchApp,
   pressControl,
   submitField,
   typeInto,
-  withinResultCard,
 } from '@test/app/appDriver';
 import { fillCrewRest } from '@test/app/forms';
 
@@ -36,7 +36,7 @@ it('shares a slot among a group', async () => {
 it('shows an error when the excluded minutes cover the flight', async () => {
   await fillCrewRest('2200', '115');
 
-  expect(withinResultCard().getByText(/Não sobra tempo de descanso/)).toBeVisible();
+  expect(getResultCardQueries().getByText(/Não sobra tempo de descanso/)).toBeVisible();
   expect(getHeadline()).toHaveTextContent('--:--');
 });
 
@@ -46,4 +46,12 @@ it('compares the slot with the minimums for a duty above 16 h', async () => {
 
   expect(screen.getByText('Cada tripulante: atende ao mínimo de 2:00.')).toBeVisible();
   expect(screen.getByText('Pilotos do pouso: faltam 0:30 para o mínimo de 3:00.')).toBeVisible();
+});
+
+it('applies the minimums above 16 h when the flight alone implies such a duty', async () => {
+  await fillCrewRest('2200', '1501');
+
+  expect(
+    screen.getByRole('switch', { name: 'Jornada acima de 16 h', checked: true }),
+  ).toBeDisabled();
 });

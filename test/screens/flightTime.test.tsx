@@ -3,11 +3,11 @@ import {
   flushUpdates,
   getFigure,
   getHeadline,
+  getResultCardQueries,
   getStat,
   pressControl,
   restartApp,
   typeInto,
-  withinResultCard,
 } from '@test/app/appDriver';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 import {
@@ -49,8 +49,8 @@ describe('automatic mode', () => {
     expect(getHeadline()).toHaveTextContent('4:20');
     expect(getStat('Diurno')).toHaveTextContent(/1:481\.80 h/);
     expect(getStat('Noturno')).toHaveTextContent(/2:322\.53 h/);
-    expect(withinResultCard().getByText('1532 NM · crepúsculo civil')).toBeOnTheScreen();
-    expect(withinResultCard().getByText('21:18')).toBeOnTheScreen();
+    expect(getResultCardQueries().getByText('1532 NM · crepúsculo civil')).toBeOnTheScreen();
+    expect(getResultCardQueries().getByText('21:18')).toBeOnTheScreen();
     expect(getFigure('Partida')).toHaveTextContent(/De dia/);
     expect(getFigure('Corte')).toHaveTextContent(/À noite/);
     expect(getFigure('Corte (Manaus)')).toHaveTextContent(/19:50/);
@@ -62,8 +62,8 @@ describe('automatic mode', () => {
 
     await enterLeg('1900', '0630', ['SBGR', 'EDDF']);
 
-    expect(withinResultCard().getByText(/^anoitece \d\d:\d\d$/)).toBeOnTheScreen();
-    expect(withinResultCard().getByText(/^amanhece \d\d:\d\d \+1$/)).toBeOnTheScreen();
+    expect(getResultCardQueries().getByText(/^anoitece \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(getResultCardQueries().getByText(/^amanhece \d\d:\d\d \+1$/)).toBeOnTheScreen();
   });
 
   it('prompts for airports or Manual while an airport is missing', async () => {
@@ -71,7 +71,9 @@ describe('automatic mode', () => {
 
     await enterLeg('1930', '2350', ['SBRF']);
 
-    expect(withinResultCard().getByText(/Escolha a origem e o destino.*Manual/)).toBeOnTheScreen();
+    expect(
+      getResultCardQueries().getByText(/Escolha a origem e o destino.*Manual/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Salvar')).toBeDisabled();
   });
 
@@ -98,7 +100,7 @@ describe('automatic mode', () => {
     await enterLeg('2300', '0115', ['SBSP', 'SBRJ']);
 
     expect(getHeadline()).toHaveTextContent('2:15');
-    expect(withinResultCard().getByText('01:15 +1 UTC')).toBeOnTheScreen();
+    expect(getResultCardQueries().getByText('01:15 +1 UTC')).toBeOnTheScreen();
   });
 
   it('reports equal start and end', async () => {
@@ -106,7 +108,7 @@ describe('automatic mode', () => {
 
     await enterLeg('1930', '1930');
 
-    expect(withinResultCard().getByRole('alert')).toHaveTextContent(/depois do inicial/);
+    expect(getResultCardQueries().getByRole('alert')).toHaveTextContent(/depois do inicial/);
   });
 
   it('swaps the airports', async () => {
@@ -172,7 +174,7 @@ describe('manual mode', () => {
 
     await enterSunTimes(sunrise, sunset);
 
-    expect(withinResultCard().getByText(message)).toBeOnTheScreen();
+    expect(getResultCardQueries().getByText(message)).toBeOnTheScreen();
   });
 });
 

@@ -3,10 +3,12 @@ import {
   flushUpdates,
   getFigure,
   getHeadline,
+  getStat,
   launchApp,
   pressControl,
   pressText,
   restartApp,
+  selectZone,
   submitField,
   typeInto,
 } from '@test/app/appDriver';
@@ -177,5 +179,41 @@ describe('deleting', () => {
     await pressControl('Excluir');
 
     expect(screen.getByText('Nenhum cálculo salvo')).toBeVisible();
+  });
+});
+
+describe('a duplicate', () => {
+  async function duplicateOnALaterDay() {
+    const adapters = await launchWithSavedDuty();
+    adapters.clock.nowUtc = '2027-03-15T23:00:00.000Z';
+    await pressControl('Histórico');
+    await pressControl(DUTY_ROW);
+    await pressControl('Duplicar');
+  }
+
+  it('moves to today with one chip', async () => {
+    await duplicateOnALaterDay();
+    await pressControl('Mudar a data para Hoje, 15 mar');
+
+    expect(screen.getByLabelText('Data de Último corte: Hoje, 15 mar')).toBeVisible();
+  });
+
+  it('leaves the remembered choices unchanged', async () => {
+    await duplicateOnALaterDay();
+    await pressControl('Voo internacional');
+    await pressControl('Voltar');
+    await pressControl('Cálculos');
+    await pressControl('Jornada realizada');
+
+    expect(screen.getByRole('switch', { name: 'Voo internacional' })).not.toBeChecked();
+  });
+
+  it('counts the zones to a new cut-off zone', async () => {
+    await duplicateOnALaterDay();
+    await pressControl('Regulamento: Escolher');
+    await pressControl('Apêndice B');
+    await selectZone('Fuso de Último corte: Brasília', 'Paris');
+
+    expect(getStat('Repouso mín.')).toHaveTextContent(/16:00$/);
   });
 });

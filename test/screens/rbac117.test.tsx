@@ -127,3 +127,43 @@ it('gives two pilots 14 h under Appendix D', async () => {
 
   expect(getHeadline()).toHaveTextContent('19:18');
 });
+
+it('has no Appendix C limit for a crew acclimatised 3 zones away', async () => {
+  await openAppendix('C', '0800');
+  await selectZone('Fuso de Apresentação: Brasília', 'Lisboa');
+  await pressControl('Brasília');
+
+  expect(screen.getByText('Sem limite tabelado para esta combinação')).toBeVisible();
+});
+
+describe('applicableRegulation', () => {
+  it('selects the appendix after a change in Ajustes', async () => {
+    await openAppendix('B', '0900');
+    await pressControl('Voltar');
+    await pressControl('Ajustes');
+    await pressControl('Regulamento: Apêndice B');
+    await pressControl('Apêndice A');
+    await pressControl('Cálculos');
+    await pressControl(TILE);
+    await typeInto('Apresentação', '0900');
+
+    expect(getHeadline()).toHaveTextContent('17:30');
+  });
+
+  it.each([
+    [null, 'Regulamento: Apêndice A'],
+    ['law', 'Regulamento: Lei 13.475'],
+  ])(
+    'from %s, after a change of appendix in the form, reads "%s"',
+    async (applicableRegulation, expectedRow) => {
+      await launchApp({ settings: { applicableRegulation } });
+      await pressControl(TILE);
+      await pressControl('Apêndice B');
+      await pressControl('A');
+      await pressControl('Voltar');
+      await pressControl('Ajustes');
+
+      expect(screen.getByLabelText(expectedRow)).toBeVisible();
+    },
+  );
+});

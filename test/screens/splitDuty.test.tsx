@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import {
   getFigure,
   getHeadline,
+  getResultCardQueries,
   getStat,
   launchApp,
   pressControl,
-  withinResultCard,
 } from '@test/app/appDriver';
 import { fillSplitDuty } from '@test/app/forms';
 
@@ -24,7 +24,7 @@ it('breaks down a duty that exceeds the limit', async () => {
   expect(getHeadline()).toHaveTextContent('13:26');
   expect(screen.getByText('Excedida em 2:26')).toBeVisible();
   expect(getFigure('Trabalho diurno')).toHaveTextContent(/7:00$/);
-  expect(getFigure('Trabalho noturno, 3:00 convertidas')).toHaveTextContent(/3:26$/);
+  expect(getFigure('Trabalho noturno (3:00), convertido')).toHaveTextContent(/3:26$/);
   expect(getFigure('Interrupção de 5:00, parte computada')).toHaveTextContent(/2:30$/);
 });
 
@@ -67,7 +67,7 @@ it.each([
   await launchApp();
   await fillSplitDuty(...times);
 
-  expect(withinResultCard().getByText(expectedMessage)).toBeVisible();
+  expect(getResultCardQueries().getByText(expectedMessage)).toBeVisible();
   expect(getHeadline()).toHaveTextContent('--:--');
 });
 
@@ -80,4 +80,11 @@ it('accepts exactly 3 h only under the operator profile', async () => {
 
   expect(getHeadline()).toHaveTextContent('20:00');
   expect(screen.getByText('Pela Lei 13.475, o corte é até 16:30 Brasília.')).toBeVisible();
+});
+
+it('takes a report as the next occurrence once no split duty could still be running', async () => {
+  await launchApp();
+  await fillSplitDuty('2200', '0100', '0500');
+
+  expect(screen.getByLabelText('Data de Apresentação: Hoje, 10 mar')).toBeVisible();
 });

@@ -145,3 +145,26 @@ it('pins a one-line result while the keyboard is open', async () => {
   expect(screen.getByTestId('pinned-result')).toHaveTextContent(/^16:30corte até/);
   keyboardState.mockImplementation(closedKeyboard);
 });
+
+it('asks whether a bare "18" means hours or minutes', async () => {
+  await openAirTaxi();
+  await typeInto('Apresentação', '18');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Horas ou minutos? Digite 1800 ou 0018.');
+  expect(getHeadline()).toHaveTextContent('--:--');
+});
+
+it('reads a bare "45" as 00:45', async () => {
+  await openAirTaxi();
+  await typeInto('Apresentação', '45');
+
+  expect(screen.getByLabelText('Apresentação')).toHaveDisplayValue('00:45');
+});
+
+it('keeps the instant of "Agora" when the zone changes', async () => {
+  await openAirTaxi();
+  await pressControl('Agora: Apresentação');
+  await selectZone('Fuso de Apresentação: Brasília', 'UTC');
+
+  expect(screen.getByLabelText('Apresentação')).toHaveDisplayValue('19:29');
+});

@@ -3,8 +3,9 @@ import type { CardLabels } from '@/components/results/PendingCard';
 import { ResultCard, ResultHeadline, ResultStats } from '@/components/results/ResultCard';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
 import { formatDuration } from '@/domain/time/typedTime';
-import { useCalculationClock } from '@/hooks/time/useClockDisplay';
+import { useCalculationClock, useClockDisplay } from '@/hooks/time/useClockDisplay';
 import type { CalculationOf } from '@/models/calculationRecord';
+import { getDutyEndTimeZone } from '@/models/calculationTimes';
 import { DutyTimeline } from './DutyTimeline';
 import { createRestStat } from './LimitCard';
 
@@ -21,6 +22,7 @@ export function CrewDutyCard({
   calculation: CalculationOf<'duty'>;
 }): ReactElement {
   const clock = useCalculationClock(calculation);
+  const endClock = useClockDisplay(getDutyEndTimeZone(calculation), calculation.inputs.reportUtc);
   const { dutyMin, postFlightMin, dutyEndUtc, countedDuty, minimumRest } = calculation.outputs;
   const stats = [
     countedDuty
@@ -29,7 +31,9 @@ export function CrewDutyCard({
     createRestStat(minimumRest),
     {
       label: nextReport,
-      value: minimumRest ? clock.formatTime(minimumRest.earliestReportUtc) : '–',
+      value: minimumRest ? endClock.formatTime(minimumRest.earliestReportUtc) : '–',
+      detail:
+        minimumRest && endClock.zoneLabel !== clock.zoneLabel ? endClock.zoneLabel : undefined,
     },
   ];
   return (

@@ -4,10 +4,11 @@ import { Stepper } from '@/components/forms/Stepper';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { TimeField, type TimeFieldProps } from '@/components/forms/TimeField';
 import { ZoneChip } from '@/components/forms/ZoneChip';
+import { Banner } from '@/components/primitives/Banner';
 import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { TIME_STRINGS } from '@/constants/strings/time';
-import { getTimeZoneLabel } from '@/constants/timeZones';
+import { getTimeZoneLabel, isForeignTimeZone } from '@/constants/timeZones';
 import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import type { EntryZone } from '@/hooks/time/useEntryZone';
 import {
@@ -55,19 +56,29 @@ export function CrewTypeField(props: FieldProps<CrewType>): ReactElement {
   );
 }
 
-/** `isLocked` holds the switch on, for a double crew. */
-export function InternationalField(
-  props: FieldProps<boolean> & { isLocked?: boolean },
-): ReactElement {
-  const { value, onChange, isLocked = false } = props;
+interface InternationalFieldProps extends FieldProps<boolean> {
+  /** The local zones of the duty. One outside Brazil prompts a check of the switch. */
+  timeZones: readonly string[];
+  /** Holds the switch on, for a double crew. */
+  isLocked?: boolean;
+}
+
+export function InternationalField(props: InternationalFieldProps): ReactElement {
+  const { timeZones, onChange, isLocked = false } = props;
+  const isInternational = props.value || isLocked;
   return (
-    <SwitchRow
-      label={DUTY_FORM_STRINGS.international}
-      hint={isLocked ? DUTY_FORM_STRINGS.internationalLocked : undefined}
-      value={value || isLocked}
-      disabled={isLocked}
-      onChange={onChange}
-    />
+    <>
+      <SwitchRow
+        label={DUTY_FORM_STRINGS.international}
+        hint={isLocked ? DUTY_FORM_STRINGS.internationalLocked : undefined}
+        value={isInternational}
+        disabled={isLocked}
+        onChange={onChange}
+      />
+      {!isInternational && timeZones.some(isForeignTimeZone) && (
+        <Banner tone="warning" message={DUTY_FORM_STRINGS.internationalAbroad} />
+      )}
+    </>
   );
 }
 

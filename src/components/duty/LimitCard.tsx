@@ -79,7 +79,7 @@ export function LimitCard({ calculation, isLive }: LimitCardProps): ReactElement
           <Banner tone="error" message={DUTY_RESULT_STRINGS.noFlightAfterBreak} />
         </>
       )}
-      <DutyAlerts calculation={calculation} />
+      <DutyAlerts calculation={calculation} isLive={isLive} />
       <DutyTimeline calculation={calculation} hasNowMarker={isLive} />
       <ResultStats stats={stats} />
     </ResultCard>

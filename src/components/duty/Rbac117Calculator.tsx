@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
 import { ZoneChip } from '@/components/forms/ZoneChip';
 import { Section } from '@/components/layouts/Section';
@@ -10,8 +11,12 @@ import { SettingChips } from '@/components/settings/SettingControls';
 import type { CitationId } from '@/constants/citations';
 import { DUTY_FORM_STRINGS as LABELS } from '@/constants/strings/duty';
 import { getTimeZoneLabel } from '@/constants/timeZones';
-import { convertsNightTime } from '@/domain/duty/dutyNight';
-import { type Rbac117Choices, type Rbac117Form, useRbac117Form } from '@/hooks/duty/useRbac117Form';
+import {
+  type Rbac117Choices,
+  type Rbac117Form,
+  useRbac117Form,
+  usesAcclimatisation,
+} from '@/hooks/duty/useRbac117Form';
 import { useSettings } from '@/hooks/settings/useSettings';
 import {
   type Appendix,
@@ -40,7 +45,6 @@ export function Rbac117Calculator(props: Rbac117Choices & { draft?: Rbac117Input
   const { choices, updateChoices, draft } = props;
   const { appendix, crewType } = choices;
   const form = useRbac117Form(choices, draft);
-  const dependsOnBase = convertsNightTime(appendix);
   return (
     <LimitScreen
       title={LABELS.formatAppendixTitle(appendix)}
@@ -48,7 +52,7 @@ export function Rbac117Calculator(props: Rbac117Choices & { draft?: Rbac117Input
       regulation={appendix}
       form={form}
     >
-      {dependsOnBase && <BaseZonePrompt />}
+      <BaseZonePrompt />
       {form.needsAcclimatisationZone && <AcclimatisationQuestion form={form} />}
       <Section>
         <LocalTimeField
@@ -75,34 +79,12 @@ export function Rbac117Calculator(props: Rbac117Choices & { draft?: Rbac117Input
           />
         )}
         <InternationalField
+          timeZones={[form.zone.localTimeZone]}
           value={choices.international}
           isLocked={crewType === 'double'}
           onChange={(international) => updateChoices({ international })}
         />
-        {!dependsOnBase && (
-          <AcclimatisedField
-            value={choices.acclimatised}
-            onChange={(acclimatised) => updateChoices({ acclimatised })}
-          />
-        )}
-        {appendix === 'B' && (
-          <ChipRow>
-            <ZoneChip
-              icon="sleep"
-              title={LABELS.acclimatisationZone}
-              label={
-                form.needsAcclimatisationZone
-                  ? LABELS.acclimatisationZone
-                  : LABELS.formatAcclimatisationZone(
-                      getTimeZoneLabel(form.acclimatisationZone),
-                      choices.acclimatised,
-                    )
-              }
-              timeZone={form.acclimatisationZone}
-              onChange={form.setAcclimatisationZone}
-            />
-          </ChipRow>
-        )}
+        {usesAcclimatisation(appendix) && <AcclimatisationFields {...props} form={form} />}
         <SegmentedChoice
           isLabelVisible
           label={LABELS.appendix}
@@ -112,7 +94,11 @@ export function Rbac117Calculator(props: Rbac117Choices & { draft?: Rbac117Input
           hint={LABELS.appendixHints[appendix]}
           onChange={(value) => updateChoices({ appendix: value })}
         />
-        {dependsOnBase && <SettingChips names={['baseTimeZone', 'aircraftCategory']} />}
+        <SettingChips
+          names={
+            usesAcclimatisation(appendix) ? ['baseTimeZone'] : ['baseTimeZone', 'aircraftCategory']
+          }
+        />
       </Section>
     </LimitScreen>
   );
@@ -137,6 +123,32 @@ function RestFacilityFields({ choices, updateChoices }: Rbac117Choices): ReactEl
         onChange={(restClass) => updateChoices({ restClass })}
       />
     </>
+  );
+}
+
+function AcclimatisationFields(props: Rbac117Choices & { form: Rbac117Form }): ReactElement {
+  const { choices, updateChoices, form } = props;
+  const zoneLabel = getTimeZoneLabel(form.acclimatisationZone);
+  return (
+    <View>
+      <AcclimatisedField
+        value={choices.acclimatised}
+        onChange={(acclimatised) => updateChoices({ acclimatised })}
+      />
+      <ChipRow>
+        <ZoneChip
+          icon="sleep"
+          title={LABELS.acclimatisationZone}
+          label={
+            form.needsAcclimatisationZone
+              ? LABELS.acclimatisationZone
+              : LABELS.formatAcclimatisationZone(zoneLabel, choices.acclimatised)
+          }
+          timeZone={form.acclimatisationZone}
+          onChange={form.setAcclimatisationZone}
+        />
+      </ChipRow>
+    </View>
   );
 }
 

@@ -42,7 +42,7 @@ export function SplitDutyCard({ calculation, isLive }: SplitDutyCardProps): Reac
         value={formatDuration(totalDutyMin)}
         caption={`${clock.formatDate(calculation.inputs.reportUtc)} · ${clock.zoneLabel}`}
       />
-      <DutyAlerts calculation={calculation} />
+      <DutyAlerts calculation={calculation} isLive={false} />
       <DutyTimeline calculation={calculation} hasNowMarker={isLive} />
       <ResultStats stats={stats} />
     </ResultCard>

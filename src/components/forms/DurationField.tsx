@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { TextInput } from 'react-native';
 import type { DurationFieldState } from '@/hooks/time/useDurationField';
 import { MaskedTimeInput } from './MaskedTimeInput';
 
@@ -6,14 +7,16 @@ interface DurationFieldProps {
   label: string;
   field: DurationFieldState;
   hint?: string;
+  inputRef?: Ref<TextInput>;
 }
 
-export function DurationField({ label, field, hint }: DurationFieldProps): ReactElement {
+export function DurationField({ label, field, hint, inputRef }: DurationFieldProps): ReactElement {
   return (
     <MaskedTimeInput
       format="duration"
       label={label}
       hint={hint}
+      ref={inputRef}
       value={field.text}
       error={field.error}
       onChangeText={field.setText}

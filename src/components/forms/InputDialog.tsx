@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { AppDialog } from '@/components/layouts/AppDialog';
+import { Portal } from 'react-native-paper';
+import { DialogWindow } from '@/components/layouts/AppDialog';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { isIntegerInRange, type NumberRange } from '@/models/settings';
 import { maskTime } from './maskTime';
@@ -27,6 +28,15 @@ export interface InputDialogProps<Value> extends SubmitProps<Value> {
 
 /** Edits one value. Invalid text outlines the field and keeps the dialog open. */
 export function InputDialog<Value>(props: InputDialogProps<Value>): ReactElement {
+  return (
+    <Portal>
+      <InputWindow {...props} />
+    </Portal>
+  );
+}
+
+/** Holds the text below the Portal, which passes props one commit late and would move the caret. */
+function InputWindow<Value>(props: InputDialogProps<Value>): ReactElement {
   const { title, label, format, parse, errorMessage, hint, onSubmit, onDismiss } = props;
   const [text, setText] = useState(props.initialText);
   const [isInvalid, setIsInvalid] = useState(false);
@@ -43,7 +53,7 @@ export function InputDialog<Value>(props: InputDialogProps<Value>): ReactElement
   }
 
   return (
-    <AppDialog
+    <DialogWindow
       title={title}
       onDismiss={onDismiss}
       action={{ label: props.submitLabel ?? COMMON_STRINGS.save, onPress: submitText }}
@@ -62,7 +72,7 @@ export function InputDialog<Value>(props: InputDialogProps<Value>): ReactElement
           onSubmitEditing={submitText}
         />
       </View>
-    </AppDialog>
+    </DialogWindow>
   );
 }
 

@@ -3,6 +3,7 @@ import { TIME_STRINGS } from '@/constants/strings/time';
 import {
   formatClockTime,
   formatDuration,
+  isAmbiguousTime,
   parseClockTime,
   parseDuration,
 } from '@/domain/time/typedTime';
@@ -20,6 +21,8 @@ export interface MaskedTimeInputProps extends Omit<TextFieldProps, 'value' | 'on
   format: keyof typeof TIME_FORMATS;
   value: string;
   onChangeText(text: string): void;
+  /** Reads "18" as 18 minutes. Otherwise a number that could be hours is an error. */
+  acceptsBareMinutes?: boolean;
   /** Called when four digits of a valid time have been typed. */
   onFilled?(): void;
 }
@@ -29,10 +32,14 @@ export interface MaskedTimeInputProps extends Omit<TextFieldProps, 'value' | 'on
  * becomes "06:30") and marks an unfinished one as an error.
  */
 export function MaskedTimeInput(props: MaskedTimeInputProps): ReactElement {
-  const { format, value, onChangeText, onFilled, error, ...fieldProps } = props;
+  const { format, value, onChangeText, acceptsBareMinutes, onFilled, error, ...fieldProps } = props;
   const [isFocused, setIsFocused] = useState(false);
   const timeFormat = TIME_FORMATS[format];
-  const minutes = timeFormat.parse(value);
+  const isAmbiguous = !acceptsBareMinutes && isAmbiguousTime(value);
+  const minutes = isAmbiguous ? null : timeFormat.parse(value);
+  const formatError = isAmbiguous
+    ? TIME_STRINGS.formatAmbiguousTime(Number(value))
+    : timeFormat.error;
   const isLeftInvalid = !isFocused && value.trim() !== '' && minutes === null;
 
   // An effect, so that a blur caused by onFilled completes the new value and not the previous one.
@@ -57,7 +64,7 @@ export function MaskedTimeInput(props: MaskedTimeInputProps): ReactElement {
       placeholder={TIME_STRINGS.placeholder}
       {...fieldProps}
       value={value}
-      error={error ?? (isLeftInvalid ? timeFormat.error : null)}
+      error={error ?? (isLeftInvalid ? formatError : null)}
       onChangeText={(text) => onChangeText(maskTime(text))}
       onFocus={() => setIsFocused(true)}
       onBlur={completeEntry}

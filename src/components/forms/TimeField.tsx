@@ -39,6 +39,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
   const { isCompact, hint, autoFocus, inputRef, nextInputRef } = props;
   const { clock, DateTimePicker } = useAdapters();
   const [picker, setPicker] = useState<{ mode: 'date' | 'time'; value: LocalTime } | null>(null);
+  const hasNowChip = !(isCompact && hasZoneChip);
   const dateText = formatRelativeDay(field.epochDay, field.todayEpochDay);
 
   function openPicker(mode: 'date' | 'time'): void {
@@ -56,8 +57,19 @@ export function TimeField(props: TimeFieldProps): ReactElement {
 
   function switchToUtc(): void {
     // The digits were local time, so they must not be read again as UTC.
-    field.reset();
-    onTimeZoneChange(UTC_TIME_ZONE);
+    field.clearEntry();
+    field.setIsUtcEntry(true);
+  }
+
+  function changeTimeZone(timeZone: string): void {
+    field.setIsUtcEntry(false);
+    onTimeZoneChange(timeZone);
+  }
+
+  /** Closing the keyboard after the last field uncovers the result and the action bar. */
+  function leaveField(): void {
+    if (nextInputRef?.current) nextInputRef.current.focus();
+    else Keyboard.dismiss();
   }
 
   return (
@@ -72,7 +84,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
         autoFocus={autoFocus}
         ref={inputRef}
         onChangeText={field.setText}
-        onFilled={() => nextInputRef?.current?.focus()}
+        onFilled={leaveField}
         trailing={
           <>
             {field.dayOffset !== 0 && <DayBadge dayOffset={field.dayOffset} />}
@@ -100,10 +112,12 @@ export function TimeField(props: TimeFieldProps): ReactElement {
             )}
             includesUtc
             timeZone={field.timeZone}
-            onChange={onTimeZoneChange}
+            onChange={changeTimeZone}
           />
         )}
-        {!(isCompact && hasZoneChip) && <ShortcutChip label={label} field={field} />}
+        {(hasNowChip || field.otherEpochDay !== null) && (
+          <ShortcutChip label={label} field={field} />
+        )}
         {field.needsUtcEntry && (
           <Chip icon="earth" label={TIME_STRINGS.enterInUtc} onPress={switchToUtc} />
         )}

@@ -7,6 +7,7 @@ import { Banner } from '@/components/primitives/Banner';
 import { CardText, ResultCard } from '@/components/results/ResultCard';
 import { ACTIVE_DUTY_STRINGS } from '@/constants/strings/home';
 import { type DutyDeadline, getDutyProgress } from '@/domain/duty/dutyDeadline';
+import { toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import { getDeadline } from '@/hooks/duty/getDeadline';
 import { useActiveDuty, useActiveDutyActions } from '@/hooks/duty/useActiveDuty';
@@ -19,8 +20,7 @@ import { getDutyEndTimeZone } from '@/models/calculationTimes';
 /** The tracked duty, at the top of Home. */
 export function ActiveDutyCard(): ReactElement | null {
   const activeDuty = useActiveDuty();
-  const navigation = useAppNavigation();
-  const { openCrewDuty, stopTracking } = useActiveDutyActions();
+  const { stopTracking } = useActiveDutyActions();
   const deadline = activeDuty && getDeadline(activeDuty.calculation);
   if (!activeDuty || !deadline) return null;
 
@@ -34,14 +34,9 @@ export function ActiveDutyCard(): ReactElement | null {
   }
   return (
     <CountdownCard calculation={calculation} deadline={deadline}>
-      <DutyAlerts calculation={calculation} />
+      <DutyAlerts isLive calculation={calculation} />
       <DutyTimeline calculation={calculation} hasNowMarker hasLabels={false} />
-      <CardActions
-        actions={[
-          { label: ACTIVE_DUTY_STRINGS.details, onPress: () => navigation.navigate('ActiveDuty') },
-          { label: ACTIVE_DUTY_STRINGS.finish, onPress: () => openCrewDuty(calculation) },
-        ]}
-      />
+      <TrackingActions calculation={calculation} />
     </CountdownCard>
   );
 }
@@ -76,6 +71,19 @@ function CountdownCard({ calculation, deadline, children }: CountdownCardProps):
       {children}
     </ResultCard>
   );
+}
+
+function TrackingActions({ calculation }: { calculation: LimitedCalculation }): ReactElement {
+  const navigation = useAppNavigation();
+  const { openCrewDuty, stopTracking } = useActiveDutyActions();
+  const hasStarted = useNowMin() >= toEpochMin(calculation.inputs.reportUtc);
+  const actions = [
+    { label: ACTIVE_DUTY_STRINGS.details, onPress: () => navigation.navigate('ActiveDuty') },
+    hasStarted
+      ? { label: ACTIVE_DUTY_STRINGS.finish, onPress: () => openCrewDuty(calculation) }
+      : { label: ACTIVE_DUTY_STRINGS.dismiss, onPress: stopTracking },
+  ];
+  return <CardActions actions={actions} />;
 }
 
 function FinishedCard(props: {

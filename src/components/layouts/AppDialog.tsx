@@ -18,37 +18,41 @@ interface AppDialogProps {
   children: ReactNode;
 }
 
-/**
- * A dialog that is open while mounted. Its content scrolls and stays above the keyboard. It is
- * built on Paper's Modal, because Paper's Dialog labels its backdrop in English.
- */
+/** A dialog that is open while mounted. Its content scrolls and stays above the keyboard. */
 export function AppDialog(props: AppDialogProps): ReactElement {
+  return (
+    <Portal>
+      <DialogWindow {...props} />
+    </Portal>
+  );
+}
+
+/** The dialog without its Portal. It is Paper's Modal, because Dialog's backdrop label is English. */
+export function DialogWindow(props: AppDialogProps): ReactElement {
   const { title, onDismiss, action, isDismissable, children } = props;
   const { dismissLabel = COMMON_STRINGS.cancel } = props;
   const colors = useColors();
   const keyboardHeight = useKeyboardHeight();
   return (
-    <Portal>
-      <Modal
-        visible
-        dismissable={isDismissable}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={COMMON_STRINGS.closeDialog}
-        style={{ paddingTop: 16, paddingBottom: keyboardHeight + 16 }}
-        contentContainerStyle={[styles.surface, { backgroundColor: colors.surface }]}
-      >
-        <AppText role="heading" variant="headlineSmall" className="px-6 pb-3 pt-6">
-          {title}
-        </AppText>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.content}>
-          {children}
-        </ScrollView>
-        <View className="flex-row flex-wrap justify-end gap-1 px-4 pb-3 pt-2">
-          <AppButton mode="text" label={dismissLabel} onPress={onDismiss} />
-          {action && <AppButton mode="text" {...action} />}
-        </View>
-      </Modal>
-    </Portal>
+    <Modal
+      visible
+      dismissable={isDismissable}
+      onDismiss={onDismiss}
+      overlayAccessibilityLabel={COMMON_STRINGS.closeDialog}
+      style={{ paddingTop: 16, paddingBottom: keyboardHeight + 16 }}
+      contentContainerStyle={[styles.surface, { backgroundColor: colors.surface }]}
+    >
+      <AppText role="heading" variant="headlineSmall" className="px-6 pb-3 pt-6">
+        {title}
+      </AppText>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.content}>
+        {children}
+      </ScrollView>
+      <View className="flex-row flex-wrap justify-end gap-1 px-4 pb-3 pt-2">
+        <AppButton mode="text" label={dismissLabel} onPress={onDismiss} />
+        {action && <AppButton mode="text" {...action} />}
+      </View>
+    </Modal>
   );
 }
 

@@ -6,7 +6,7 @@ import { AppBar, type AppBarProps } from '@/components/navigation/AppBar';
 import { CONTENT_MAX_WIDTH, SCREEN_PADDING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
-/** Room under the focused field for its chips or error, and for the keyboard toolbar. */
+/** Offset in dp under the focused field for its chips or error, and for the keyboard toolbar. */
 const FOCUSED_FIELD_OFFSET = 112;
 
 interface ScreenProps extends Omit<AppBarProps, 'onBack'> {

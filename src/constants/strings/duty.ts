@@ -19,7 +19,8 @@ export const DUTY_FORM_STRINGS = {
   crewType: 'Tripulação',
   crewTypes: { single: 'Simples', augmented: 'Composta', double: 'Revezamento' },
   international: 'Voo internacional',
-  internationalLocked: 'Revezamento só pode em voo internacional (art. 17).',
+  internationalLocked: 'Revezamento só é permitido em voo internacional (art. 17).',
+  internationalAbroad: 'O fuso escolhido fica fora do Brasil. Confira se o voo é internacional.',
   legCount: 'Etapas',
   legCountUnused: 'Ficam no registro, mas não mudam o limite.',
   zonesCrossed: 'Fusos cruzados',
@@ -76,6 +77,8 @@ export const DUTY_FORM_STRINGS = {
   splitScope:
     'Vale para a Lei 13.475 e o Apêndice A, exceto em instrução de voo. Os Apêndices B a E têm outros limites.',
 
+  formatTrackedRegulation: (regulation: string): string =>
+    `O repouso segue a regra da jornada acompanhada: ${regulation}.`,
   formatAppendixTitle: (appendix: string): string => `RBAC 117 · Apêndice\u00A0${appendix}`,
   formatAcclimatisationZone: (zone: string, isAcclimatised: boolean): string =>
     `${isAcclimatised ? 'Aclimatado em' : 'Última aclimatação'}: ${zone}`,

@@ -5,7 +5,7 @@ export const DUTY_RESULT_STRINGS = {
   duty: 'Jornada',
   maxDuty: 'Jornada máx.',
   maxFlight: 'Voo máx.',
-  noFlightLimit: 'Não há',
+  noFlightLimit: 'Sem limite',
   minimumRest: 'Repouso mín.',
   limit: 'Limite',
   cutoffBy: 'Corte até',
@@ -20,6 +20,8 @@ export const DUTY_RESULT_STRINGS = {
   formatWoclEndLabel: (time: string): string => `${time} fim da WOCL`,
   formatTimeline: (start: string, end: string): string => `Linha do tempo: de ${start} a ${end}`,
   formatStatutoryCutoff: (time: string): string => `Pela Lei 13.475, o corte é até ${time}.`,
+  formatStatutoryExpired: (time: string): string =>
+    `Pela Lei 13.475, o corte era até ${time}. Esse limite já passou.`,
   formatExcess: (duration: string): string => `Excedida em ${duration}`,
   formatMargin: (duration: string): string => `Margem de ${duration}`,
   atLimit: 'No limite',
@@ -36,7 +38,7 @@ export const DUTY_RESULT_STRINGS = {
     dayWork: 'Trabalho diurno',
     aboveLimit: 'Acima do limite',
     belowLimit: 'Abaixo do limite',
-    formatNightWork: (duration: string): string => `Trabalho noturno, ${duration} convertidas`,
+    formatNightWork: (duration: string): string => `Trabalho noturno (${duration}), convertido`,
     formatNightSupplement: (duration: string): string =>
       `Acréscimo por ${duration} de trabalho noturno`,
     postFlight: 'Após o corte',
@@ -52,13 +54,12 @@ export const DUTY_RESULT_STRINGS = {
   conditions: {
     domesticAugmentedCrew:
       'Tripulação composta em voo doméstico só vale para atraso por meteorologia ou manutenção, por acordo coletivo ou em missão humanitária (art. 16).',
-    domesticDoubleCrew: 'Tripulação de revezamento só pode em voo internacional (art. 17).',
+    domesticDoubleCrew: 'Tripulação de revezamento só é permitida em voo internacional (art. 17).',
     collectiveAgreement:
       'Jornada acima de 12 h com tripulação simples exige convenção ou acordo coletivo (art. 19, § 4º).',
     strictNightReading:
       'Cada hora de trabalho noturno tem 52 min 30 s. Sem os horários das etapas, vale a leitura mais restritiva: os primeiros 30 min e o tempo após o corte são em solo (22:00 a 05:00, hora local); o resto é noturno também de 18:00 a 06:00, na hora da base.',
-    extraLegNeedsRest:
-      'Esta etapa a mais exige 2 h a mais no repouso anterior à jornada (A117.13).',
+    extraLegNeedsRest: 'Esta etapa extra exige mais 2 h no repouso anterior à jornada (A117.13).',
     unknownAcclimatisation:
       'Em estado desconhecido de aclimatação, no máximo duas jornadas consecutivas (B117.9).',
     threeLegCap: 'Com 3 etapas, a jornada é limitada a 16 h e o voo a 14:30 (B117.13).',

@@ -10,7 +10,7 @@ export const SETTINGS_STRINGS = {
     operatorBreak: 'Interrupção',
   },
   baseTimeZone: 'Base contratual',
-  baseTimeZoneHint: 'Seu fuso define o voo noturno, a madrugada e a WOCL.',
+  baseTimeZoneHint: 'O fuso da base define o voo noturno, a madrugada e a WOCL.',
   baseTimeZoneTitle: 'Fuso da base contratual',
   confirmBase: 'Confirmar',
   changeBase: 'Alterar',

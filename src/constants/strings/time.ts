@@ -20,6 +20,10 @@ export const TIME_STRINGS = {
     endNotAfterStart: 'O horário final precisa ser depois do inicial.',
     spanTooLong: 'O período passa de 48 h. Confira as datas.',
   },
+  formatAmbiguousTime: (value: number): string => {
+    const digits = String(value).padStart(2, '0');
+    return `Horas ou minutos? Digite ${digits}00 ou 00${digits}.`;
+  },
   formatPickTime: (label: string): string => `Escolher no relógio: ${label}`,
   formatDateChip: (label: string, date: string): string => `Data de ${label}: ${date}`,
   formatZoneChip: (label: string, zone: string): string => `Fuso de ${label}: ${zone}`,

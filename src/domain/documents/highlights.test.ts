@@ -11,7 +11,7 @@ const highlight = {
 };
 
 describe('relocateHighlight', () => {
-  it('returns the same object while its line is in place', () => {
+  it('returns the same object while its line is at the same coordinates', () => {
     const index = createTextIndex([['Capa'], ['Jornada de 11 horas']]);
 
     expect(relocateHighlight(highlight, index)).toBe(highlight);

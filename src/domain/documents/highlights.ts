@@ -28,7 +28,7 @@ export function sortHighlights(highlights: readonly Highlight[]): Highlight[] {
 
 /**
  * Follows a highlight's text into a new edition of its document: to the occurrence on the nearest
- * page, or to no rectangle if there is none. Returns `highlight` itself while it is still in place.
+ * page, or to no rectangle if there is none. Returns `highlight` itself while its line is unchanged.
  */
 export function relocateHighlight(highlight: Highlight, index: TextIndex): Highlight {
   const page = Math.min(highlight.page, index.pageCount);

@@ -36,6 +36,15 @@ export function getBreakRangeMin(settings: AppSettings): NumberRange {
     : { min: settings.breakMinMin, max: settings.breakMaxMin };
 }
 
+/** Returns an upper bound on elapsed duty: the limit, half the longest break, and the extension. */
+export function getLongestSplitDutyMin(settings: AppSettings): number {
+  const limitMin =
+    settings.ruleProfile === 'statutory'
+      ? toMinutes(STATUTORY_LIMITS.single[0])
+      : settings.operatorDutyLimitsMin.single;
+  return limitMin + Math.ceil(getBreakRangeMin(settings).max / 2) + EXTENSION_MIN;
+}
+
 export function calculateSplitDuty(
   input: SplitDutyInput,
   settings: AppSettings,

@@ -2,7 +2,7 @@ import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import { PRE_FLIGHT_MIN } from './dutyNight';
 
-/** The times that a crew watches during a limited duty. */
+/** The bounds of a limited duty, for its countdown and latest departure. */
 export interface DutyDeadline {
   reportUtc: string;
   /** The end of the interruption, on a split duty. */

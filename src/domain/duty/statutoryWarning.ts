@@ -19,14 +19,23 @@ export function addStatutoryWarning<Output extends LimitedDuty>(
   const { extension } = output;
   return {
     ...output,
-    statutoryCutoffUtc: keepIfEarlier(statutory.latestCutoffUtc, output.latestCutoffUtc),
+    statutoryCutoffUtc: getEarlierStatutoryCutoff(
+      statutory.latestCutoffUtc,
+      output.latestCutoffUtc,
+    ),
     extension: {
       ...extension,
-      statutoryCutoffUtc: keepIfEarlier(statutory.extendedCutoffUtc, extension.latestCutoffUtc),
+      statutoryCutoffUtc: getEarlierStatutoryCutoff(
+        statutory.extendedCutoffUtc,
+        extension.latestCutoffUtc,
+      ),
     },
   };
 }
 
-function keepIfEarlier(statutoryUtc: string | null, operatorUtc: string | null): string | null {
+function getEarlierStatutoryCutoff(
+  statutoryUtc: string | null,
+  operatorUtc: string | null,
+): string | null {
   return statutoryUtc && operatorUtc && statutoryUtc < operatorUtc ? statutoryUtc : null;
 }

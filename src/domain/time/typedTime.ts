@@ -37,6 +37,11 @@ export function isPartialClockTime(text: string): boolean {
   return isPartialTime(text) && text.replace(/\D/g, '').length < 4;
 }
 
+/** Whether `text` is a bare number up to 23, which could mean hours as well as minutes. */
+export function isAmbiguousTime(text: string): boolean {
+  return /^\d{1,2}$/.test(text.trim()) && Number(text) < 24;
+}
+
 /** Formats minutes as "9:05", or as "09:05" with `hourDigitCount` 2. Negative values use U+2212. */
 export function formatDuration(minutes: number, hourDigitCount = 1): string {
   const magnitudeMin = Math.abs(minutes);

@@ -13,12 +13,12 @@ export function createMinuteCounter(intervals: readonly Interval[]): MinuteCount
     return { fromMin, toMin, runningTotalMin };
   });
 
-  function countBefore(epochMin: EpochMin): number {
+  function countMinutesBefore(epochMin: EpochMin): number {
     const startsBefore = (index: number): boolean =>
       (entries[index]?.fromMin ?? Infinity) < epochMin;
     const entry = entries[findLastAccepted(-1, entries.length - 1, startsBefore)];
     return entry ? entry.runningTotalMin - Math.max(0, entry.toMin - epochMin) : 0;
   }
 
-  return (range) => countBefore(range.toMin) - countBefore(range.fromMin);
+  return (range) => countMinutesBefore(range.toMin) - countMinutesBefore(range.fromMin);
 }

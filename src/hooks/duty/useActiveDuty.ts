@@ -47,7 +47,8 @@ export function useActiveDutyActions(): ActiveDutyActions {
     stopTracking: () => replaceDuty(null, ACTIVE_DUTY_STRINGS.removed),
     openCrewDuty(calculation) {
       const draft = createCrewDutyDraft(calculation, toEpochMin(clock.getNowMs()));
-      navigation.navigate('CrewDuty', { draft, endsActiveDuty: true });
+      const trackedRegulation = calculation.outputs.minimumRest?.regulation ?? 'law';
+      navigation.navigate('CrewDuty', { draft, trackedRegulation });
     },
     async finishDuty(performedDuty) {
       if (await update((duty) => duty && { ...duty, performedDuty })) returnHome();
@@ -57,14 +58,13 @@ export function useActiveDutyActions(): ActiveDutyActions {
 
 /** Suggests the current time as the cut-off only while the duty could still be running. */
 function createCrewDutyDraft(calculation: LimitedCalculation, nowMin: number): CrewDutyDraft {
-  const { inputs, outputs } = calculation;
+  const { kind, inputs, outputs } = calculation;
+  const enteredCutoffUtc = kind === 'split' ? inputs.lastCutoffUtc : undefined;
   const lastPlausibleMin = toEpochMin(outputs.dutyEndUtc) + outputs.extension.extensionMin;
   const isRunning = nowMin > toEpochMin(inputs.reportUtc) && nowMin <= lastPlausibleMin;
   return {
     ...inputs,
     timeZone: getDisplayTimeZone(calculation),
-    // Zero is the form's default, which would hide the zones between report and cut-off.
-    zonesCrossed: inputs.zonesCrossed || undefined,
-    lastCutoffUtc: isRunning ? toUtcIso(nowMin) : undefined,
+    lastCutoffUtc: enteredCutoffUtc ?? (isRunning ? toUtcIso(nowMin) : undefined),
   };
 }

@@ -17,6 +17,7 @@ import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedC
 import type { CalculationOf } from '@/models/calculationRecord';
 import type { CrewDutyInput } from '@/models/dutyInput';
 import type { CrewDutyDraft } from '@/models/routes';
+import type { Regulation } from '@/models/settings';
 
 /** The inputs that change only the minimum rest. */
 export type RestChoices = Required<
@@ -24,6 +25,7 @@ export type RestChoices = Required<
 >;
 
 export interface CrewDutyForm {
+  regulation: Regulation | null;
   zone: EntryZone;
   cutoffZone: EntryZone;
   report: TimeFieldState;
@@ -35,16 +37,32 @@ export interface CrewDutyForm {
   outcome: CalculatorOutcome<CalculationOf<'duty'>>;
 }
 
-export function useCrewDutyForm(draft?: CrewDutyDraft): CrewDutyForm {
-  const settings = useSettings();
+/** A tracked duty's rest follows the regulation it was planned under, whatever the setting says. */
+export function useCrewDutyForm(
+  draft?: CrewDutyDraft,
+  trackedRegulation?: Regulation,
+): CrewDutyForm {
+  const storedSettings = useSettings();
+  const regulation = trackedRegulation ?? storedSettings.applicableRegulation;
+  const settings = { ...storedSettings, applicableRegulation: regulation };
+  const isInitialInstantFixed = trackedRegulation !== undefined;
+  const [rbac117Choices] = useRememberedChoices('rbac117');
   const [{ international }, updateChoices] = useRememberedChoices('duty', draft);
-  const [restOverrides, setRestOverrides] = useState<Partial<RestChoices>>(draft ?? {});
+  const [restOverrides, setRestOverrides] = useState<Partial<RestChoices>>({
+    ...draft,
+    zonesCrossed: undefined,
+  });
   const zone = useEntryZone(draft?.timeZone);
   const cutoffZone = useCutoffZone(zone, draft?.cutoffTimeZone);
-  const report = useTimeField({ timeZone: zone.entryTimeZone, initialUtc: draft?.reportUtc });
+  const report = useTimeField({
+    timeZone: zone.entryTimeZone,
+    initialUtc: draft?.reportUtc,
+    isInitialInstantFixed,
+  });
   const cutoff = useTimeField({
     timeZone: cutoffZone.entryTimeZone,
     initialUtc: draft?.lastCutoffUtc,
+    isInitialInstantFixed,
     start: report,
   });
 
@@ -52,13 +70,15 @@ export function useCrewDutyForm(draft?: CrewDutyDraft): CrewDutyForm {
     ? countZonesBetween(toEpochMin(report.utc), zone.localTimeZone, cutoffZone.localTimeZone)
     : 0;
   const restChoices: RestChoices = {
-    zonesCrossed: restOverrides.zonesCrossed ?? zonesBetweenFields,
+    zonesCrossed:
+      restOverrides.zonesCrossed ?? Math.max(draft?.zonesCrossed ?? 0, zonesBetweenFields),
     crewType: restOverrides.crewType ?? 'single',
-    acclimatised: restOverrides.acclimatised ?? true,
+    acclimatised: restOverrides.acclimatised ?? rbac117Choices.acclimatised,
     isLongDuty: restOverrides.isLongDuty ?? false,
     usesLocalWocl: restOverrides.usesLocalWocl ?? false,
   };
   const form = {
+    regulation,
     zone,
     cutoffZone,
     report,

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { CREW_REST_STRINGS } from '@/constants/strings/crewRest';
 import { calculateCrewRest } from '@/domain/duty/calculateCrewRest';
+import { PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
+import { toMinutes } from '@/domain/duty/limitTables';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import {
   type CalculatorOutcome,
@@ -15,6 +17,12 @@ import { type TimeFieldState, useTimeField } from '@/hooks/time/useTimeField';
 import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedChoices';
 import type { CrewRestInput } from '@/models/dutyInput';
 import type { FormChoices } from '@/models/formChoices';
+import { POST_FLIGHT_RANGE_MIN } from '@/models/settings';
+
+/** Lei 13.475, art. 17: two pilots more than a single crew. */
+const DOUBLE_CREW_PILOT_COUNT = 4;
+/** RBAC 117, B117.13(c)(2): a longer duty has higher rest minimums. */
+const LONG_DUTY_THRESHOLD_MIN = toMinutes(16);
 
 export interface CrewRestForm {
   zone: EntryZone;
@@ -23,7 +31,10 @@ export interface CrewRestForm {
   choices: FormChoices['rest'];
   updateChoices: UpdateChoices<FormChoices['rest']>;
   setCrewCount(crewCount: number): void;
+  setCrewType(crewType: CrewRestInput['crewType']): void;
   isDutyAbove16Hours: boolean;
+  /** Whether the flight alone takes the duty above 16 h. */
+  isDutyLengthKnown: boolean;
   setIsDutyAbove16Hours(isDutyAbove16Hours: boolean): void;
   outcome: CalculatorOutcome;
 }
@@ -31,7 +42,9 @@ export interface CrewRestForm {
 export function useCrewRestForm(draft?: CrewRestInput): CrewRestForm {
   const settings = useSettings();
   const [choices, updateChoices] = useRememberedChoices('rest', draft);
-  const [isDutyAbove16Hours, setIsDutyAbove16Hours] = useState(draft?.isDutyAbove16Hours ?? false);
+  const [isMarkedAbove16Hours, setIsDutyAbove16Hours] = useState(
+    draft?.isDutyAbove16Hours ?? false,
+  );
   const zone = useEntryZone(draft?.timeZone);
   const flightTime = useDurationField(draft?.flightMin);
   const takeoff = useTimeField({
@@ -40,7 +53,17 @@ export function useCrewRestForm(draft?: CrewRestInput): CrewRestForm {
     getRunningUntilUtc: (pastUtc) => toUtcIso(toEpochMin(pastUtc) + (flightTime.minutes ?? 0)),
   });
 
+  const shortestDutyMin = PRE_FLIGHT_MIN + (flightTime.minutes ?? 0) + POST_FLIGHT_RANGE_MIN.min;
+  const isDutyLengthKnown = shortestDutyMin > LONG_DUTY_THRESHOLD_MIN;
+  const isDutyAbove16Hours = isMarkedAbove16Hours || isDutyLengthKnown;
+
   const form = {
+    isDutyLengthKnown,
+    setCrewType: (crewType: CrewRestInput['crewType']) =>
+      updateChoices({
+        crewType,
+        crewCount: Math.max(choices.crewCount, crewType === 'double' ? DOUBLE_CREW_PILOT_COUNT : 0),
+      }),
     zone,
     takeoff,
     flightTime,

@@ -1,26 +1,30 @@
 import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedChoices';
-import type { Appendix, Rbac117Input } from '@/models/dutyInput';
+import { appendixSchema, type Rbac117Input } from '@/models/dutyInput';
 import type { FormChoices } from '@/models/formChoices';
 
-export interface Rbac117ChoiceState {
-  choices: FormChoices['rbac117'];
-  updateChoices: UpdateChoices<FormChoices['rbac117']>;
-  /** Takes the answer to the first-use question. */
-  selectOperatorAppendix(appendix: Appendix): void;
-}
+type Choices = FormChoices['rbac117'];
 
-export function useRbac117Choices(draft?: Rbac117Input): Rbac117ChoiceState {
+/**
+ * The operator's appendix is one fact, so this form and applicableRegulation follow each other.
+ * They stay apart for a duplicated record, and for a user whose regulation is the law or E.
+ */
+export function useRbac117Choices(draft?: Rbac117Input): [Choices, UpdateChoices<Choices>] {
   const { applicableRegulation } = useSettings();
   const updateSettings = useUpdateSettings();
+  const settingAppendix = appendixSchema.options.find(
+    (appendix) => appendix === applicableRegulation,
+  );
+  const isLinkedToSetting =
+    !draft && (applicableRegulation === null || settingAppendix !== undefined);
   const [choices, updateChoices] = useRememberedChoices('rbac117', draft);
-  return {
-    choices,
-    updateChoices,
-    selectOperatorAppendix(appendix) {
-      updateChoices({ appendix });
-      // The same answer serves rest and totals, unless the user has chosen for those already.
-      if (!applicableRegulation) void updateSettings({ applicableRegulation: appendix });
-    },
-  };
+
+  function updateLinkedChoices(changes: Partial<Choices>): void {
+    updateChoices(changes);
+    if (changes.appendix) void updateSettings({ applicableRegulation: changes.appendix });
+  }
+
+  return isLinkedToSetting
+    ? [{ ...choices, appendix: settingAppendix ?? choices.appendix }, updateLinkedChoices]
+    : [choices, updateChoices];
 }

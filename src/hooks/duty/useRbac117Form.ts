@@ -19,11 +19,22 @@ export interface Rbac117Choices {
 }
 
 export interface Rbac117Form extends LimitForm {
-  /** The zone that selects Appendix B's row. */
+  /** The zone that selects Appendix B's row. Appendix C needs it to be near the local zone. */
   acclimatisationZone: string;
   setAcclimatisationZone(timeZone: string): void;
   /** True while the duty is too far from the base to assume either zone. There is no result then. */
   needsAcclimatisationZone: boolean;
+}
+
+export function usesAcclimatisation(appendix: Appendix): boolean {
+  return appendix === 'B' || appendix === 'C';
+}
+
+function areFarApart(utc: string, zoneA: string, zoneB: string): boolean {
+  return (
+    [zoneA, zoneB].every(isKnownTimeZone) &&
+    countZonesBetween(toEpochMin(utc), zoneA, zoneB) >= ACCLIMATISATION_ZONE_COUNT
+  );
 }
 
 export function useRbac117Form(
@@ -41,9 +52,13 @@ export function useRbac117Form(
     draft: draft && { ...draft, timeZone: draft.entryTimeZone ?? draft.timeZone },
     createInput(reportInput) {
       const input = { ...reportInput, ...choices, international: isInternational(choices) };
-      // Appendix C has no field for zones, so a count entered under another appendix is dropped.
-      if (choices.appendix === 'C') return { ...input, zonesCrossed: 0 };
       const timeZone = getAcclimatisationZone(input.timeZone);
+      if (choices.appendix === 'C') {
+        const acclimatised =
+          choices.acclimatised && !areFarApart(input.reportUtc, timeZone, input.timeZone);
+        // Appendix C has no field for zones, so a count entered under another appendix is dropped.
+        return { ...input, acclimatised, zonesCrossed: 0 };
+      }
       return choices.appendix === 'B' && timeZone !== input.timeZone
         ? { ...input, timeZone, entryTimeZone: input.timeZone }
         : input;
@@ -53,13 +68,11 @@ export function useRbac117Form(
 
   const { zone, report } = form;
   const needsAcclimatisationZone =
-    choices.appendix === 'B' &&
+    usesAcclimatisation(choices.appendix) &&
     choices.acclimatised &&
     !chosenZone &&
     report.utc !== null &&
-    isKnownTimeZone(baseTimeZone) &&
-    countZonesBetween(toEpochMin(report.utc), zone.localTimeZone, baseTimeZone) >=
-      ACCLIMATISATION_ZONE_COUNT;
+    areFarApart(report.utc, zone.localTimeZone, baseTimeZone);
   return {
     ...form,
     outcome: needsAcclimatisationZone

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { DUTY_ERROR_STRINGS, DUTY_FORM_STRINGS } from '@/constants/strings/duty';
-import { MINUTES_PER_HOUR } from '@/constants/time';
 import {
   calculateSplitDuty,
   getBreakRangeMin,
+  getLongestSplitDutyMin,
   type SplitDutyErrorCode,
 } from '@/domain/duty/calculateSplitDuty';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
@@ -22,9 +22,6 @@ import type { FormChoices } from '@/models/formChoices';
 import type { AppSettings } from '@/models/settings';
 import type { LimitForm } from './useLimitForm';
 
-/** The operator profile's default 13 h, half of a 10 h interruption, and the extension. */
-const LONGEST_SPLIT_DUTY_MIN = 19 * MINUTES_PER_HOUR;
-
 type FieldName = 'report' | 'breakStart' | 'breakEnd' | 'cutoff';
 type Fields = Record<FieldName, TimeFieldState>;
 
@@ -42,7 +39,8 @@ export function useSplitDutyForm(draft?: SplitDutyInput): SplitDutyForm {
   const report = useTimeField({
     timeZone,
     initialUtc: draft?.reportUtc,
-    getRunningUntilUtc: (pastUtc) => toUtcIso(toEpochMin(pastUtc) + LONGEST_SPLIT_DUTY_MIN),
+    getRunningUntilUtc: (pastUtc) =>
+      toUtcIso(toEpochMin(pastUtc) + getLongestSplitDutyMin(settings)),
   });
   const breakStart = useTimeField({ timeZone, initialUtc: draft?.breakStartUtc, start: report });
   const breakEnd = useTimeField({ timeZone, initialUtc: draft?.breakEndUtc, start: breakStart });

@@ -8,7 +8,7 @@ import { createId } from '@/services/createId';
 import { getDefaultTitle } from './summarizeCalculation';
 
 export interface SaveState {
-  /** Whether these very figures are the ones last saved from this screen. */
+  /** Whether the inputs and outputs equal those last saved from this screen. */
   isSaved: boolean;
   /** Resolves to true once the record is stored. A call during a save is ignored. */
   saveCalculation(): Promise<boolean>;
@@ -19,8 +19,8 @@ export function useSaveCalculation(calculation: Calculation | null): SaveState {
   const { history } = useStores();
   const showNotice = useShowNotice();
   const isSavingRef = useRef(false);
-  const [savedFigures, setSavedFigures] = useState<string>();
-  const figures = JSON.stringify([calculation?.inputs, calculation?.outputs]);
+  const [savedJson, setSavedJson] = useState<string>();
+  const calculationJson = JSON.stringify([calculation?.inputs, calculation?.outputs]);
 
   async function saveCalculation(): Promise<boolean> {
     if (!calculation || isSavingRef.current) return false;
@@ -33,12 +33,12 @@ export function useSaveCalculation(calculation: Calculation | null): SaveState {
       createdAt: new Date(clock.getNowMs()).toISOString(),
     });
     if (isStored) {
-      setSavedFigures(figures);
+      setSavedJson(calculationJson);
       showNotice({ message: RESULT_STRINGS.savedNotice });
     }
     isSavingRef.current = false;
     return isStored;
   }
 
-  return { isSaved: figures === savedFigures, saveCalculation };
+  return { isSaved: calculationJson === savedJson, saveCalculation };
 }

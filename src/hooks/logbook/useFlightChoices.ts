@@ -27,7 +27,7 @@ export function useFlightChoices(
   function updateChoices(changes: Partial<FlightChoices>): void {
     const nextChoices = { ...choices, ...changes };
     setChosen(nextChoices);
-    void update(() => ({ ...nextChoices, defaultSpeedKt, defaultSunType }));
+    if (!draft) void update(() => ({ ...nextChoices, defaultSpeedKt, defaultSunType }));
   }
   return [choices, updateChoices];
 }

@@ -40,8 +40,8 @@ export function useFlightTimes(draft?: FlightInput): FlightTimes {
 
   function advanceToNextLeg(): void {
     if (end.utc) setPreviousEnd(end);
-    start.reset();
-    end.reset();
+    start.clearEntry();
+    end.clearEntry();
   }
 
   // "+1" counts from the start of this leg, not from the previous one.
@@ -58,7 +58,8 @@ export function useFlightTimes(draft?: FlightInput): FlightTimes {
 function rewriteField(field: TimeFieldState, timeZone: string, isDated: boolean): void {
   if (!field.utc) return;
   const { epochDay, minuteOfDay } = toLocalTime(toEpochMin(field.utc), timeZone);
-  field.reset();
+  field.clearEntry();
+  field.setIsUtcEntry(false);
   field.setText(formatClockTime(minuteOfDay));
   if (isDated) field.setDay(epochDay);
 }

@@ -7,7 +7,7 @@ import { useRememberedChoices } from '@/hooks/useRememberedChoices';
 
 /**
  * Limits depend on local time, so typing in UTC must not make UTC the duty's zone: the form keeps
- * the zone of the place apart from the zone of the typed digits.
+ * localTimeZone apart from entryTimeZone.
  */
 export interface EntryZone {
   entryTimeZone: string;
@@ -38,7 +38,7 @@ export function useEntryZone(initialTimeZone?: string): EntryZone {
   };
 }
 
-/** A phone that is set to UTC says nothing about where its owner is. */
+/** UTC is never a localTimeZone, even when the device is set to it. */
 function isLocalTimeZone(timeZone: string | undefined): boolean {
   return timeZone !== undefined && timeZone !== UTC_TIME_ZONE && isKnownTimeZone(timeZone);
 }

@@ -14,16 +14,16 @@ export function useNowMin(): EpochMin {
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
-    function scheduleTick(): void {
-      timer = setTimeout(tick, MS_PER_MINUTE - (clock.getNowMs() % MS_PER_MINUTE));
+    function scheduleUpdate(): void {
+      timer = setTimeout(updateNowMin, MS_PER_MINUTE - (clock.getNowMs() % MS_PER_MINUTE));
     }
-    function tick(): void {
+    function updateNowMin(): void {
       clearTimeout(timer);
       setNowMin(toEpochMin(clock.getNowMs()));
-      scheduleTick();
+      scheduleUpdate();
     }
-    scheduleTick();
-    const subscription = AppState.addEventListener('change', tick);
+    scheduleUpdate();
+    const subscription = AppState.addEventListener('change', updateNowMin);
     return () => {
       clearTimeout(timer);
       subscription.remove();

@@ -1,15 +1,22 @@
 import { useState } from 'react';
 import { TIME_STRINGS } from '@/constants/strings/time';
+import { UTC_TIME_ZONE } from '@/constants/time';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
-import { findPastDay, findRolloverDay, resolveLocalTime } from '@/domain/time/rollover';
-import { formatClockTime, isPartialClockTime, parseClockTime } from '@/domain/time/typedTime';
+import { resolveLocalTime } from '@/domain/time/rollover';
+import {
+  createTimeEntry,
+  type EntryContext,
+  findAlternativeDay,
+  inferDay,
+  type TimeEntry,
+} from '@/domain/time/timeEntry';
+import { isPartialClockTime, parseClockTime } from '@/domain/time/typedTime';
 import { toLocalTime } from '@/domain/time/zone';
 import { useAdapters } from '@/hooks/appContext';
 
-/** What the user has entered. The date is inferred while `chosenDay` is null. */
-interface TimeEntry {
-  text: string;
-  chosenDay: number | null;
+interface FieldContent {
+  /** Typed digits keep their value when the zone changes. A UTC string keeps its instant. */
+  source: TimeEntry | string;
   /** Inference uses the time of the last edit, so that a result never changes date by itself. */
   editedAtMin: EpochMin;
 }
@@ -20,7 +27,7 @@ export interface TimeFieldState {
   /** The date shown: chosen, inferred, or today's while there is nothing to infer it from. */
   epochDay: number;
   todayEpochDay: number;
-  /** The other occurrence of an undated start, when the form allows for either. */
+  /** Another plausible date for a start, offered as a chip. */
   otherEpochDay: number | null;
   /** Days after the start's date, for the "+1" badge. */
   dayOffset: number;
@@ -32,50 +39,51 @@ export interface TimeFieldState {
   setText(text: string): void;
   setDay(epochDay: number): void;
   setNow(): void;
-  /** Replaces the entry with an instant, or clears it. */
-  reset(utc?: string): void;
+  /** Makes this field alone take UTC, or follow the form's zone again. */
+  setIsUtcEntry(isUtcEntry: boolean): void;
+  clearEntry(): void;
 }
 
-export interface TimeFieldOptions {
+interface TimeFieldOptions extends Pick<EntryContext, 'getRunningUntilUtc'> {
   /** A zone that the device knows. */
   timeZone: string;
   initialUtc?: string;
-  /** Makes this field an end: undated, it is the first occurrence at or after this start. */
+  /** Whether `initialUtc`, like "Agora", keeps its instant when the zone changes. */
+  isInitialInstantFixed?: boolean;
+  /** Makes this field an end. */
   start?: TimeFieldState;
-  /**
-   * An undated start is its most recent past occurrence. With this option it is so only until the
-   * instant returned for that occurrence, and the next occurrence afterwards.
-   */
-  getRunningUntilUtc?(pastUtc: string): string;
 }
 
 export function useTimeField(options: TimeFieldOptions): TimeFieldState {
-  const { timeZone, initialUtc, start, getRunningUntilUtc } = options;
+  const { initialUtc, isInitialInstantFixed, start, getRunningUntilUtc } = options;
   const { clock } = useAdapters();
+  const [isUtcEntry, setIsUtcEntry] = useState(false);
+  const timeZone = isUtcEntry ? UTC_TIME_ZONE : options.timeZone;
   const getNowMin = (): EpochMin => toEpochMin(clock.getNowMs());
+  const createContext = (nowMin: EpochMin): EntryContext => ({
+    timeZone,
+    nowMin,
+    startUtc: start?.utc,
+    getRunningUntilUtc,
+  });
 
-  function createEntry(utc?: string): TimeEntry {
-    const editedAtMin = getNowMin();
-    if (!utc) return { text: '', chosenDay: null, editedAtMin };
-    const { epochDay, minuteOfDay } = toLocalTime(toEpochMin(utc), timeZone);
-    const isInferable = inferDay(options, minuteOfDay, editedAtMin) === epochDay;
+  const [{ source, editedAtMin }, setContent] = useState((): FieldContent => {
+    const nowMin = getNowMin();
+    const fixedUtc = isInitialInstantFixed ? initialUtc : undefined;
     return {
-      text: formatClockTime(minuteOfDay),
-      chosenDay: isInferable ? null : epochDay,
-      editedAtMin,
+      source: fixedUtc ?? createTimeEntry(initialUtc, createContext(nowMin)),
+      editedAtMin: nowMin,
     };
-  }
-
-  const [entry, setEntry] = useState(() => createEntry(initialUtc));
-  const { text, chosenDay, editedAtMin } = entry;
+  });
+  const context = createContext(editedAtMin);
+  const { text, chosenDay } =
+    typeof source === 'string' ? createTimeEntry(source, context) : source;
   const isPartial = isPartialClockTime(text);
   const minuteOfDay = isPartial ? null : parseClockTime(text);
   const todayEpochDay = toLocalTime(editedAtMin, timeZone).epochDay;
   const epochDay =
     chosenDay ??
-    (minuteOfDay === null
-      ? (start?.epochDay ?? todayEpochDay)
-      : inferDay(options, minuteOfDay, editedAtMin));
+    (minuteOfDay === null ? (start?.epochDay ?? todayEpochDay) : inferDay(minuteOfDay, context));
   const instant =
     minuteOfDay === null ? null : resolveLocalTime({ epochDay, minuteOfDay }, timeZone);
 
@@ -84,11 +92,11 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
     return isPartial ? null : TIME_STRINGS.invalidClockTime;
   }
 
-  function getOtherDay(): number | null {
-    if (!getRunningUntilUtc || minuteOfDay === null) return null;
-    const pastDay = findPastDay(minuteOfDay, timeZone, editedAtMin);
-    if (epochDay === pastDay) return pastDay + 1;
-    return epochDay === pastDay + 1 ? pastDay : null;
+  function editEntry(changes: Partial<TimeEntry>): void {
+    setContent((current) => {
+      const entry = typeof current.source === 'string' ? { text, chosenDay } : current.source;
+      return { source: { ...entry, ...changes }, editedAtMin: getNowMin() };
+    });
   }
 
   return {
@@ -96,25 +104,15 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
     timeZone,
     epochDay,
     todayEpochDay,
-    otherEpochDay: getOtherDay(),
+    otherEpochDay: minuteOfDay === null ? null : findAlternativeDay(minuteOfDay, epochDay, context),
     dayOffset: start?.utc && instant ? epochDay - start.epochDay : 0,
     utc: instant?.ok ? toUtcIso(instant.value) : null,
     error: getError(),
     needsUtcEntry: instant?.ok === false,
-    setText: (nextText) =>
-      setEntry((current) => ({ ...current, text: nextText, editedAtMin: getNowMin() })),
-    setDay: (nextDay) => setEntry((current) => ({ ...current, chosenDay: nextDay })),
-    setNow: () => setEntry(createEntry(toUtcIso(getNowMin()))),
-    reset: (utc) => setEntry(createEntry(utc)),
+    setText: (nextText) => editEntry({ text: nextText }),
+    setDay: (nextDay) => editEntry({ chosenDay: nextDay }),
+    setNow: () => setContent({ source: toUtcIso(getNowMin()), editedAtMin: getNowMin() }),
+    setIsUtcEntry,
+    clearEntry: () => editEntry({ text: '', chosenDay: null }),
   };
-}
-
-function inferDay(options: TimeFieldOptions, minuteOfDay: number, nowMin: EpochMin): number {
-  const { timeZone, start, getRunningUntilUtc } = options;
-  if (start?.utc) return findRolloverDay(minuteOfDay, timeZone, toEpochMin(start.utc));
-
-  const pastDay = findPastDay(minuteOfDay, timeZone, nowMin);
-  const past = resolveLocalTime({ epochDay: pastDay, minuteOfDay }, timeZone);
-  if (!getRunningUntilUtc || !past.ok) return pastDay;
-  return nowMin <= toEpochMin(getRunningUntilUtc(toUtcIso(past.value))) ? pastDay : pastDay + 1;
 }
