@@ -47,7 +47,7 @@ export function CrewDutyScreen({ route }: ScreenProps<'CrewDuty'>): ReactElement
           nextInputRef={cutoffRef}
         />
         <LocalTimeField
-          label={LABELS.lastCutoff}
+          label={LABELS.finalCutoff}
           field={form.cutoff}
           zone={form.cutoffZone}
           inputRef={cutoffRef}

@@ -10,7 +10,7 @@ export async function fillAirTaxi(reportTime: string) {
 export async function fillCrewDuty(reportTime: string, cutoffTime: string) {
   await pressControl('Jornada realizada');
   await typeInto('Apresentação', reportTime);
-  await typeInto('Último corte', cutoffTime);
+  await typeInto('Corte final', cutoffTime);
 }
 
 export async function fillSplitDuty(

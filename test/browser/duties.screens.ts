@@ -26,7 +26,7 @@ test('Split Duty', async ({ page }) => {
 test('Crew Duty', async ({ page }) => {
   await pressControl(page, 'Jornada realizada');
   await typeInto(page, 'Apresentação', '2000');
-  await typeInto(page, 'Último corte', '0410');
+  await typeInto(page, 'Corte final', '0410');
   await captureScene(page, 'crew-duty-result');
   await pressControl(page, 'Regulamento: Escolher');
   await captureScene(page, 'regulation-dialog');
@@ -61,8 +61,7 @@ test('active duty', async ({ page }) => {
   await captureSceneAt('2027-03-10T22:35:00Z', 'home-active-near-limit');
   await captureSceneAt('2027-03-10T23:20:00Z', 'home-active-expired');
   await pressControl(page, 'Encerrar');
-  await pressControl(page, 'Regulamento: Escolher');
-  await pressControl(page, 'Lei 13.475');
+  await captureScene(page, 'crew-duty-from-active');
   await pressControl(page, 'Salvar');
   await captureScene(page, 'home-active-finished');
 });
@@ -80,7 +79,7 @@ test('History', async ({ page }) => {
   await page.clock.setSystemTime(new Date('2027-02-26T22:00:00Z'));
   await saveCalculatorResult('Descanso a bordo', { Decolagem: '2200', 'Tempo de voo': '1100' });
   await page.clock.setSystemTime(new Date('2027-03-06T22:00:00Z'));
-  await saveCalculatorResult('Jornada realizada', { Apresentação: '0800', 'Último corte': '1810' });
+  await saveCalculatorResult('Jornada realizada', { Apresentação: '0800', 'Corte final': '1810' });
   await page.clock.setSystemTime(new Date('2027-03-09T00:45:00Z'));
   await saveCalculatorResult('Interrupção de jornada', {
     Apresentação: '0600',

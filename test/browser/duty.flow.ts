@@ -12,7 +12,7 @@ import {
 async function fillCrewDuty(page: Page) {
   await pressControl(page, 'Jornada realizada');
   await typeInto(page, 'Apresentação', '0800');
-  await typeInto(page, 'Último corte', '1810');
+  await typeInto(page, 'Corte final', '1810');
 }
 
 async function fillAirTaxi(page: Page, reportTime: string) {

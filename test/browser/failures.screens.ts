@@ -1,6 +1,12 @@
-import { expect, test as unguardedTest } from '@playwright/test';
+import { expect, type Page, test as unguardedTest } from '@playwright/test';
 import { openConfiguredApp, pressControl, test } from './appFixture';
 import { captureScene } from './captureScene';
+
+async function openTotalsUnderLaw(page: Page) {
+  await pressControl(page, 'Totais');
+  await pressControl(page, 'Escolher regulamento');
+  await pressControl(page, 'Lei 13.475');
+}
 
 test('lists while loading', async ({ page }) => {
   await openConfiguredApp(page);
@@ -8,7 +14,7 @@ test('lists while loading', async ({ page }) => {
   await page.evaluate(() => Object.assign(IDBObjectStore.prototype, { getAllKeys: () => ({}) }));
   await pressControl(page, 'Histórico');
   await captureScene(page, 'history-loading');
-  await pressControl(page, 'Totais');
+  await openTotalsUnderLaw(page);
   await captureScene(page, 'totals-loading');
 });
 
@@ -21,7 +27,7 @@ test('lists after a failed read', async ({ page }) => {
   });
   await pressControl(page, 'Histórico');
   await captureScene(page, 'history-read-failed');
-  await pressControl(page, 'Totais');
+  await openTotalsUnderLaw(page);
   await captureScene(page, 'totals-read-failed');
 });
 

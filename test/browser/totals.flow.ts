@@ -7,7 +7,7 @@ test('a saved duty counts against the chosen regulation after a reload', async (
   await openApp(page);
   await pressControl(page, 'Jornada realizada');
   await typeInto(page, 'Apresentação', '0500');
-  await typeInto(page, 'Último corte', '1410');
+  await typeInto(page, 'Corte final', '1410');
   await pressControl(page, 'Salvar');
   await expect(page.getByText('Cálculo salvo no histórico')).toBeVisible();
 

@@ -102,7 +102,7 @@ describe('"Encerrar"', () => {
     await trackDuty();
     await pressControl('Encerrar');
 
-    expect(screen.getByLabelText('Último corte')).toHaveDisplayValue('16:29');
+    expect(screen.getByLabelText('Corte final')).toHaveDisplayValue('16:29');
     expect(getHeadline()).toHaveTextContent('6:59');
   });
 
@@ -111,7 +111,7 @@ describe('"Encerrar"', () => {
     adapters.clock.nowUtc = '2027-03-11T12:00:00.000Z';
     await pressControl('Encerrar');
 
-    expect(screen.getByLabelText('Último corte')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Corte final')).toHaveDisplayValue('');
   });
 
   it('shows the finished duty and the next report once saved', async () => {
@@ -147,9 +147,9 @@ describe('the Crew Duty form that "Encerrar" opens', () => {
   it('keeps the instant of the suggested cut-off when its zone changes', async () => {
     await trackDuty();
     await pressControl('Encerrar');
-    await selectZone('Fuso de Último corte: Brasília', 'Manaus');
+    await selectZone('Fuso de Corte final: Brasília', 'Manaus');
 
-    expect(screen.getByLabelText('Último corte')).toHaveDisplayValue('15:29');
+    expect(screen.getByLabelText('Corte final')).toHaveDisplayValue('15:29');
     expect(getHeadline()).toHaveTextContent('6:59');
   });
 
@@ -159,6 +159,6 @@ describe('the Crew Duty form that "Encerrar" opens', () => {
     await pressControl('Acompanhar');
     await pressControl('Encerrar');
 
-    expect(screen.getByLabelText('Último corte')).toHaveDisplayValue('16:00');
+    expect(screen.getByLabelText('Corte final')).toHaveDisplayValue('16:00');
   });
 });

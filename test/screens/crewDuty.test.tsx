@@ -30,7 +30,7 @@ it('rolls an earlier cut-off over to the next day', async () => {
 it('reads the cut-off in its own zone', async () => {
   await launchApp();
   await fillCrewDuty('0800', '1700');
-  await selectZone('Fuso de Último corte: Brasília', 'Rio Branco');
+  await selectZone('Fuso de Corte final: Brasília', 'Rio Branco');
 
   expect(getHeadline()).toHaveTextContent('11:30');
 });
@@ -40,7 +40,7 @@ it('rejects a cut-off equal to the report', async () => {
   await fillCrewDuty('0800', '0800');
 
   expect(
-    getResultCardQueries().getByText('O último corte precisa ser depois da apresentação.'),
+    getResultCardQueries().getByText('O corte final precisa ser depois da apresentação.'),
   ).toBeVisible();
   expect(getHeadline()).toHaveTextContent('--:--');
 });
@@ -74,7 +74,7 @@ describe('the minimum rest', () => {
   it('counts the zones between report and cut-off', async () => {
     await launchApp({ settings: { applicableRegulation: 'B' } });
     await fillCrewDuty('0800', '2100');
-    await selectZone('Fuso de Último corte: Brasília', 'Paris');
+    await selectZone('Fuso de Corte final: Brasília', 'Paris');
     await pressControl('Repouso após a jornada');
 
     expect(getFigure('Acréscimo por fusos')).toHaveTextContent(/4:00$/);
@@ -90,7 +90,7 @@ it('keeps the report in local time when only the cut-off is typed in UTC', async
   await launchApp({ adapters });
   await fillCrewDuty('1900', '0230');
   await pressControl('Digitar em UTC');
-  await typeInto('Último corte', '0130');
+  await typeInto('Corte final', '0130');
 
   // 19:00 in Paris is 17:00 UTC.
   expect(getHeadline()).toHaveTextContent('9:00');
@@ -99,7 +99,7 @@ it('keeps the report in local time when only the cut-off is typed in UTC', async
 it('prompts for the international switch when a zone is outside Brazil', async () => {
   await launchApp();
   await fillCrewDuty('0800', '2100');
-  await selectZone('Fuso de Último corte: Brasília', 'Paris');
+  await selectZone('Fuso de Corte final: Brasília', 'Paris');
 
   expect(screen.getByText(/fica fora do Brasil/)).toBeVisible();
 });
@@ -107,7 +107,7 @@ it('prompts for the international switch when a zone is outside Brazil', async (
 it('shows the next report in the zone of the cut-off', async () => {
   await launchApp({ settings: { applicableRegulation: 'B' } });
   await fillCrewDuty('0800', '1500');
-  await selectZone('Fuso de Último corte: Brasília', 'Manaus');
+  await selectZone('Fuso de Corte final: Brasília', 'Manaus');
 
   expect(getStat('Reapresentação')).toHaveTextContent(/03:30 \+1Manaus$/);
 });

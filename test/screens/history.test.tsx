@@ -195,7 +195,7 @@ describe('a duplicate', () => {
     await duplicateOnALaterDay();
     await pressControl('Mudar a data para Hoje, 15 mar');
 
-    expect(screen.getByLabelText('Data de Último corte: Hoje, 15 mar')).toBeVisible();
+    expect(screen.getByLabelText('Data de Corte final: Hoje, 15 mar')).toBeVisible();
   });
 
   it('leaves the remembered choices unchanged', async () => {
@@ -212,7 +212,7 @@ describe('a duplicate', () => {
     await duplicateOnALaterDay();
     await pressControl('Regulamento: Escolher');
     await pressControl('Apêndice B');
-    await selectZone('Fuso de Último corte: Brasília', 'Paris');
+    await selectZone('Fuso de Corte final: Brasília', 'Paris');
 
     expect(getStat('Repouso mín.')).toHaveTextContent(/16:00$/);
   });

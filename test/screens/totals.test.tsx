@@ -46,7 +46,7 @@ it('totals a duty saved in the calculator', async () => {
   await launchWithRecords([]);
   await pressControl('Jornada realizada');
   await typeInto('Apresentação', '0800');
-  await typeInto('Último corte', '1410');
+  await typeInto('Corte final', '1410');
   await pressControl('Salvar');
   await pressControl('Voltar');
 
@@ -153,7 +153,7 @@ it('offers to record a duty when nothing is saved', async () => {
 
   await pressControl('Registrar uma jornada');
 
-  expect(screen.getByLabelText('Último corte')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Corte final')).toBeOnTheScreen();
 });
 
 it('explains that an unfinished duty is not counted yet', async () => {

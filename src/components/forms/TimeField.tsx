@@ -87,7 +87,9 @@ export function TimeField(props: TimeFieldProps): ReactElement {
         onFilled={leaveField}
         trailing={
           <>
-            {field.dayOffset !== 0 && <DayBadge dayOffset={field.dayOffset} />}
+            {field.dayOffset !== 0 && (
+              <DayBadge dayOffset={field.dayOffset} isOnOutline={isCompact} />
+            )}
             <IconAction
               icon="clock-outline"
               label={TIME_STRINGS.formatPickTime(label)}
@@ -135,9 +137,18 @@ export function TimeField(props: TimeFieldProps): ReactElement {
   );
 }
 
-function DayBadge({ dayOffset }: { dayOffset: number }): ReactElement {
+/** In half a row the badge sits on the field's outline, since it would cover the digits. */
+function DayBadge({
+  dayOffset,
+  isOnOutline,
+}: {
+  dayOffset: number;
+  isOnOutline?: boolean;
+}): ReactElement {
   return (
-    <View className="rounded-md bg-primaryContainer px-1.5 py-0.5">
+    <View
+      className={`rounded-md bg-primaryContainer px-1.5 ${isOnOutline ? 'absolute -top-3 right-2 z-10' : 'py-0.5'}`}
+    >
       <AppText variant="titleSmall" color="onPrimaryContainer">
         {formatDayCount(dayOffset)}
       </AppText>

@@ -32,6 +32,7 @@ export function createInputRows(
   }
 
   const regulation = calculation.outputs.minimumRest?.regulation;
+  const lastCutoffUtc = kind === 'split' || kind === 'duty' ? inputs.lastCutoffUtc : undefined;
   const hasProfile = kind === 'taxi' || kind === 'split';
   return toRows([
     [LABELS.report, formatInstant(inputs.reportUtc)],
@@ -39,11 +40,7 @@ export function createInputRows(
     [LABELS.breakEnd, kind === 'split' && formatInstant(inputs.breakEndUtc)],
     [
       LABELS.finalCutoff,
-      kind === 'split' && inputs.lastCutoffUtc && formatInstant(inputs.lastCutoffUtc),
-    ],
-    [
-      LABELS.lastCutoff,
-      kind === 'duty' && formatInstant(inputs.lastCutoffUtc, getDutyEndTimeZone(calculation)),
+      lastCutoffUtc && formatInstant(lastCutoffUtc, getDutyEndTimeZone(calculation)),
     ],
     [LABELS.serviceType, kind === 'split' && LABELS.serviceTypes[inputs.serviceType]],
     [LABELS.crewType, kind !== 'split' && kind !== 'duty' && LABELS.crewTypes[inputs.crewType]],

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DutyAlerts } from '@/components/duty/DutyAlerts';
 import { DutyTimeline } from '@/components/duty/DutyTimeline';
@@ -7,7 +7,6 @@ import { Banner } from '@/components/primitives/Banner';
 import { CardText, ResultCard } from '@/components/results/ResultCard';
 import { ACTIVE_DUTY_STRINGS } from '@/constants/strings/home';
 import { type DutyDeadline, getDutyProgress } from '@/domain/duty/dutyDeadline';
-import { toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import { getDeadline } from '@/hooks/duty/getDeadline';
 import { useActiveDuty, useActiveDutyActions } from '@/hooks/duty/useActiveDuty';
@@ -36,7 +35,6 @@ export function ActiveDutyCard(): ReactElement | null {
     <CountdownCard calculation={calculation} deadline={deadline}>
       <DutyAlerts isLive calculation={calculation} />
       <DutyTimeline calculation={calculation} hasNowMarker hasLabels={false} />
-      <TrackingActions calculation={calculation} />
     </CountdownCard>
   );
 }
@@ -69,14 +67,22 @@ function CountdownCard({ calculation, deadline, children }: CountdownCardProps):
       )}
       {phase === 'expired' && <Banner tone="error" message={ACTIVE_DUTY_STRINGS.expiredError} />}
       {children}
+      <TrackingActions calculation={calculation} hasStarted={phase !== 'notStarted'} />
     </ResultCard>
   );
 }
 
-function TrackingActions({ calculation }: { calculation: LimitedCalculation }): ReactElement {
+interface TrackingActionsProps {
+  calculation: LimitedCalculation;
+  hasStarted: boolean;
+}
+
+const TrackingActions = memo(function TrackingActions({
+  calculation,
+  hasStarted,
+}: TrackingActionsProps): ReactElement {
   const navigation = useAppNavigation();
   const { openCrewDuty, stopTracking } = useActiveDutyActions();
-  const hasStarted = useNowMin() >= toEpochMin(calculation.inputs.reportUtc);
   const actions = [
     { label: ACTIVE_DUTY_STRINGS.details, onPress: () => navigation.navigate('ActiveDuty') },
     hasStarted
@@ -84,7 +90,7 @@ function TrackingActions({ calculation }: { calculation: LimitedCalculation }): 
       : { label: ACTIVE_DUTY_STRINGS.dismiss, onPress: stopTracking },
   ];
   return <CardActions actions={actions} />;
-}
+});
 
 function FinishedCard(props: {
   performedDuty: CalculationOf<'duty'>;

@@ -14,8 +14,7 @@ export const CALCULATOR_TITLES = {
 export const DUTY_FORM_STRINGS = {
   report: 'Apresentação',
   reportPrompt: 'Informe a hora da apresentação.',
-  lastCutoff: 'Último corte',
-  lastCutoffPrompt: 'Informe a hora do último corte.',
+  lastCutoffPrompt: 'Informe a hora do corte final.',
   crewType: 'Tripulação',
   crewTypes: { single: 'Simples', augmented: 'Composta', double: 'Revezamento' },
   international: 'Voo internacional',
@@ -90,7 +89,7 @@ export const DUTY_ERROR_STRINGS = {
   legCountOutOfRange: 'Informe de 1 a 10 etapas.',
   noLimitRow: 'Sem limite tabelado para esta combinação',
   operatorNotAuthorised: 'Confirme que o operador tem treinamento e autorização.',
-  endNotAfterStart: 'O último corte precisa ser depois da apresentação.',
+  endNotAfterStart: 'O corte final precisa ser depois da apresentação.',
   formatNotAfter: (field: string, bound: string, time: string): string =>
     `${field}: precisa ser depois ${bound}, às ${time}.`,
   reportBound: 'da apresentação',
