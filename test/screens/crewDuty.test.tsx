@@ -111,3 +111,13 @@ it('shows the next report in the zone of the cut-off', async () => {
 
   expect(getStat('Reapresentação')).toHaveTextContent(/03:30 \+1Manaus$/);
 });
+
+it('takes the unknown state of acclimatisation from the RBAC 117 form', async () => {
+  await launchApp({ settings: { applicableRegulation: 'B' } });
+  await pressControl('RBAC 117 Jornada máx.');
+  await pressControl('Aclimatado');
+  await pressControl('Voltar');
+  await fillCrewDuty('0800', '1800');
+
+  expect(getStat('Repouso mín.')).toHaveTextContent(/14:00$/);
+});

@@ -59,7 +59,6 @@ export function PageOverlay({
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, mixBlendMode: 'multiply' },
-  // Translucent as well, because Android 9 and older have no blend modes.
   highlight: { opacity: 0.7 },
   match: { backgroundColor: PAGE_COLORS.primary, opacity: 0.25, borderRadius: 2 },
   outline: {
