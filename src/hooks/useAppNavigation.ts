@@ -14,3 +14,8 @@ export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProp
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }
+
+/** Whether the screen of `navigation` is pushed on the stack, as opposed to being a tab. */
+export function isInStack(navigation: AppNavigation): boolean {
+  return navigation.getState().type === 'stack';
+}

@@ -36,7 +36,7 @@ function LoadedForm({ title, airport }: { title: string; airport?: Airport }): R
           isFlexible
           icon="content-save-outline"
           label={COMMON_STRINGS.save}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
       }
     >

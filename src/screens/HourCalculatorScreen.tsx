@@ -9,12 +9,14 @@ import { AppButton } from '@/components/primitives/AppButton';
 import { HOUR_CALCULATOR_STRINGS } from '@/constants/strings/hours';
 import { useHourCalculator } from '@/hooks/logbook/useHourCalculator';
 import { useHourOperations } from '@/hooks/logbook/useHourOperations';
+import { useDeviceTimeZone } from '@/hooks/time/useDeviceTimeZone';
 import type { HourOperation } from '@/models/hourOperation';
 
 export function HourCalculatorScreen(): ReactElement {
   const { operations, isLoading, addOperation, deleteOperation, clearOperations } =
     useHourOperations();
   const { state, pressKey, reuseOperation } = useHourCalculator(addOperation);
+  const deviceTimeZone = useDeviceTimeZone();
   const listRef = useRef<FlatList<HourOperation>>(null);
   const reuseAndScrollToTop = useCallback(
     (operation: HourOperation) => {
@@ -53,7 +55,12 @@ export function HourCalculatorScreen(): ReactElement {
           isLoading ? null : <Footnote>{HOUR_CALCULATOR_STRINGS.emptyHistory}</Footnote>
         }
         renderItem={({ item }) => (
-          <OperationRow operation={item} onReuse={reuseAndScrollToTop} onDelete={deleteOperation} />
+          <OperationRow
+            operation={item}
+            timeZone={deviceTimeZone}
+            onReuse={reuseAndScrollToTop}
+            onDelete={deleteOperation}
+          />
         )}
       />
     </Screen>

@@ -26,7 +26,7 @@ function TotalsContent(): ReactElement {
     case 'loading':
       return <LoadingState />;
     case 'failed':
-      return <LoadFailedState onRetry={state.retry} />;
+      return <LoadFailedState onRetry={state.retryLoad} />;
     case 'needsRegulation':
       return <RegulationPrompt />;
     case 'empty':

@@ -8,11 +8,9 @@ import { CitationLinks } from '@/components/results/CitationLinks';
 import { FigureRows } from '@/components/results/FigureRows';
 import { CREW_REST_STRINGS } from '@/constants/strings/crewRest';
 import { RESULT_STRINGS } from '@/constants/strings/results';
-import type { ZoneClock } from '@/domain/time/clockDisplay';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useCalculationClock } from '@/hooks/time/useClockDisplay';
 import type { CalculationOf } from '@/models/calculationRecord';
-import type { Period } from '@/models/time';
 
 interface CrewRestDetailsProps {
   calculation: CalculationOf<'rest'>;
@@ -78,22 +76,14 @@ function RestSlots({ calculation }: CrewRestDetailsProps): ReactElement {
           <View className="max-w-[70%] items-end gap-0.5">
             <View className="rounded-lg bg-primaryContainer px-2.5 py-1">
               <AppText variant="titleSmall" color="onPrimaryContainer">
-                {formatPeriod(slot, clock)}
+                {clock.formatPeriod(slot)}
               </AppText>
             </View>
-            {clock.otherClock && <Footnote>{formatPeriod(slot, clock.otherClock)}</Footnote>}
+            {clock.otherClock && <Footnote>{clock.otherClock.formatPeriod(slot)}</Footnote>}
           </View>
         </View>
       ))}
     </Section>
-  );
-}
-
-function formatPeriod({ fromUtc, toUtc }: Period, clock: ZoneClock): string {
-  return CREW_REST_STRINGS.formatRange(
-    clock.formatTime(fromUtc),
-    clock.formatTime(toUtc),
-    clock.zoneLabel,
   );
 }
 

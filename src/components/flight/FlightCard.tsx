@@ -27,8 +27,6 @@ const MAX_END_LABEL_LENGTH = '00:00 UTC'.length;
 
 interface Transition extends TimelineTick {
   isNight: boolean;
-  /** The elapsed share of the flight, from 0 to 1. */
-  share: number;
 }
 
 export function FlightCard({
@@ -41,7 +39,6 @@ export function FlightCard({
   const clock = useClockDisplay(inputs.timeZone, inputs.startUtc);
   const endLabel = clock.formatZonedTime(inputs.endUtc);
   const transitions = segments.slice(1).map(({ fromUtc, isNight }) => ({
-    utc: fromUtc,
     label: clock.formatTime(fromUtc),
     isNight,
     share: (toEpochMin(fromUtc) - toEpochMin(inputs.startUtc)) / totalMin,
@@ -100,12 +97,12 @@ export function FlightCard({
 function labelTransitions(
   transitions: readonly Transition[],
   endLabel: string,
-): Pick<TimelineProps, 'ticks' | 'legend'> {
+): Pick<TimelineProps, 'tick' | 'legend'> {
   const fitsOnBar =
     transitions.length === 1 &&
     endLabel.length <= MAX_END_LABEL_LENGTH &&
     transitions.every(({ share }) => Math.abs(share - 0.5) <= MAX_TICK_OFFSET);
-  if (fitsOnBar) return { ticks: transitions };
+  if (fitsOnBar) return { tick: transitions[0] };
   return {
     legend: transitions.map(({ isNight, label }) =>
       isNight

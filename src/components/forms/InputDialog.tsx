@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { DialogWindow } from '@/components/layouts/AppDialog';
 import { COMMON_STRINGS } from '@/constants/strings/common';
-import { isIntegerInRange, type NumberRange } from '@/models/settings';
+import { parseInteger } from '@/domain/text/parseInteger';
+import { type NumberRange } from '@/models/settings';
 import { maskTime } from './maskTime';
 import { TextField } from './TextField';
 
@@ -92,9 +93,7 @@ export function IntegerDialog({ unit, range, value, ...props }: IntegerDialogPro
       {...props}
       format="integer"
       initialText={String(value)}
-      parse={(text) =>
-        /^\s*\d+\s*$/.test(text) && isIntegerInRange(Number(text), range) ? Number(text) : null
-      }
+      parse={(text) => parseInteger(text, range)}
       errorMessage={rangeMessage}
     />
   );

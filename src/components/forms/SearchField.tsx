@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Icon } from '@/components/primitives/Icon';
 import { IconAction } from '@/components/primitives/IconAction';
+import { MAX_QUERY_LENGTH } from '@/constants/documents';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
-
-const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps extends Pick<
   TextInputProps,

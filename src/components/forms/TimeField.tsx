@@ -8,11 +8,11 @@ import { UTC_TIME_ZONE } from '@/constants/time';
 import { getTimeZoneLabel } from '@/constants/timeZones';
 import { formatRelativeDay, formatShortDay } from '@/domain/time/calendarDay';
 import { formatDayCount } from '@/domain/time/clockDisplay';
-import { toEpochMin } from '@/domain/time/instant';
 import { formatClockTime, parseClockTime } from '@/domain/time/typedTime';
 import { type LocalTime, toLocalTime } from '@/domain/time/zone';
 import { useAdapters } from '@/hooks/appContext';
 import type { TimeFieldState } from '@/hooks/time/useTimeField';
+import { getNowMin } from '@/services/clock';
 import { MaskedTimeInput } from './MaskedTimeInput';
 import { ZoneChip } from './ZoneChip';
 
@@ -44,7 +44,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
 
   function openPicker(mode: 'date' | 'time'): void {
     Keyboard.dismiss();
-    const now = toLocalTime(toEpochMin(clock.getNowMs()), field.timeZone);
+    const now = toLocalTime(getNowMin(clock), field.timeZone);
     const minuteOfDay = parseClockTime(field.text) ?? now.minuteOfDay;
     setPicker({ mode, value: { epochDay: field.epochDay, minuteOfDay } });
   }

@@ -11,20 +11,21 @@ import { formatClockTime } from '@/domain/time/typedTime';
 import { toLocalTime } from '@/domain/time/zone';
 import { useAdapters } from '@/hooks/appContext';
 import type { HourOperation } from '@/models/hourOperation';
+import { getNowMin } from '@/services/clock';
 
 interface OperationRowProps {
   operation: HourOperation;
+  timeZone: string;
   onReuse(operation: HourOperation): void;
   onDelete(operation: HourOperation): void;
 }
 
 /** Memoised, so that a key press does not render the history again. */
 export const OperationRow = memo(function OperationRow(props: OperationRowProps): ReactElement {
-  const { operation, onReuse, onDelete } = props;
+  const { operation, timeZone, onReuse, onDelete } = props;
   const { clock } = useAdapters();
-  const timeZone = clock.getDeviceTimeZone();
   const created = toLocalTime(toEpochMin(operation.createdAt), timeZone);
-  const today = toLocalTime(toEpochMin(clock.getNowMs()), timeZone);
+  const today = toLocalTime(getNowMin(clock), timeZone);
   const expression = formatTerms(operation.sequence);
   const result = formatHours(operation.resultMin);
   return (

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar, type AppBarProps } from '@/components/navigation/AppBar';
 import { CONTENT_MAX_WIDTH, SCREEN_PADDING } from '@/constants/layout';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { isInStack, useAppNavigation } from '@/hooks/useAppNavigation';
 
 /** Offset in dp under the focused field for its chips or error, and for the keyboard toolbar. */
 const FOCUSED_FIELD_OFFSET = 112;
@@ -25,12 +25,12 @@ export function Screen(props: ScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   // A tab has no back arrow, and the tab bar below it takes the bottom inset.
-  const isInStack = navigation.getState().type === 'stack';
-  const bottomInset = isInStack ? insets.bottom : 0;
+  const isStackScreen = isInStack(navigation);
+  const bottomInset = isStackScreen ? insets.bottom : 0;
 
   return (
     <View className="flex-1 bg-background">
-      <AppBar {...appBarProps} onBack={isInStack ? navigation.goBack : undefined} />
+      <AppBar {...appBarProps} onBack={isStackScreen ? navigation.goBack : undefined} />
       <View
         className="flex-1"
         style={{

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useStores } from '@/hooks/appContext';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { isInStack, useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColors } from '@/hooks/useColors';
 
 interface AddButtonProps {
@@ -18,7 +18,7 @@ export function AddButton(props: AddButtonProps): ReactElement {
   const isSnackbarShown = useStore(useStores().notices, ({ notice }) => notice !== null);
   const colors = useColors();
   // The snackbar floats above the tab bar. In the stack there is none, and it clears the button.
-  const isInTab = useAppNavigation().getState().type !== 'stack';
+  const isInTab = !isInStack(useAppNavigation());
   return (
     <View className={`absolute right-4 ${isSnackbarShown && isInTab ? 'bottom-24' : 'bottom-4'}`}>
       <FAB

@@ -66,7 +66,7 @@ export function DocumentReader({ document, target }: DocumentReaderProps): React
       icon="file-alert-outline"
       title={READER_STRINGS.openFailedTitle}
       message={READER_STRINGS.openFailedMessage}
-      action={{ label: COMMON_STRINGS.retry, onPress: opened.retry }}
+      action={{ label: COMMON_STRINGS.retry, onPress: opened.retryLoad }}
     />
   );
 }

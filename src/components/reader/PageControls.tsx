@@ -6,6 +6,7 @@ import { IconAction } from '@/components/primitives/IconAction';
 import { Touchable } from '@/components/primitives/Touchable';
 import { ROW_RADIUS } from '@/constants/layout';
 import { READER_STRINGS } from '@/constants/strings/library';
+import { parseInteger } from '@/domain/text/parseInteger';
 
 interface PageControlsProps {
   page: number;
@@ -17,11 +18,6 @@ export function PageControls({ page, pageCount, onPageChange }: PageControlsProp
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const position = READER_STRINGS.formatPosition(page, pageCount);
   const rangeMessage = READER_STRINGS.formatPageRange(pageCount);
-
-  function parsePage(text: string): number | null {
-    const typedPage = Number(text);
-    return /^\s*\d+\s*$/.test(text) && typedPage >= 1 && typedPage <= pageCount ? typedPage : null;
-  }
 
   function submitPage(typedPage: number): boolean {
     onPageChange(typedPage);
@@ -61,7 +57,7 @@ export function PageControls({ page, pageCount, onPageChange }: PageControlsProp
           initialText={String(page)}
           hint={rangeMessage}
           errorMessage={rangeMessage}
-          parse={parsePage}
+          parse={(text) => parseInteger(text, { min: 1, max: pageCount })}
           onSubmit={submitPage}
           onDismiss={() => setIsDialogOpen(false)}
         />

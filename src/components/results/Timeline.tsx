@@ -8,15 +8,13 @@ import { useColors } from '@/hooks/useColors';
 import type { Period } from '@/models/time';
 import { CardText } from './ResultCard';
 
-/** A tick's label needs this share of the width between itself and any other label. */
-const MIN_TICK_SPACING = 0.26;
-
 export interface TimelineSegment extends Period {
   color: ColorToken;
 }
 
 export interface TimelineTick {
-  utc: string;
+  /** The position along the bar, from 0 to 1. */
+  share: number;
   label: string;
 }
 
@@ -26,15 +24,15 @@ export interface TimelineProps {
   accessibilityLabel: string;
   startLabel?: string;
   endLabel?: string;
-  /** Labels under the bar. One that would overlap another is left out. */
-  ticks?: readonly TimelineTick[];
+  /** A label under the bar. The caller checks that it clears startLabel and endLabel. */
+  tick?: TimelineTick;
   legend?: readonly { color: ColorToken; label: string }[];
   hasNowMarker?: boolean;
 }
 
 /** Draws duty, day and night, or rest as one bar on the result card. */
 export function Timeline(props: TimelineProps): ReactElement {
-  const { segments, accessibilityLabel, startLabel, endLabel, ticks = [], legend = [] } = props;
+  const { segments, accessibilityLabel, startLabel, endLabel, tick, legend = [] } = props;
   const colors = useColors();
   const range = {
     fromMin: Math.min(...segments.map((segment) => toEpochMin(segment.fromUtc))),
@@ -61,13 +59,13 @@ export function Timeline(props: TimelineProps): ReactElement {
           <CardText variant="bodySmall" className="shrink">
             {startLabel}
           </CardText>
-          {selectTicks(ticks, range).map(({ label, share }) => (
-            <View key={share} className="absolute -ml-10 w-20" style={{ left: toPercent(share) }}>
+          {tick && (
+            <View className="absolute -ml-10 w-20" style={{ left: toPercent(tick.share) }}>
               <CardText variant="bodySmall" className="text-center">
-                {label}
+                {tick.label}
               </CardText>
             </View>
-          ))}
+          )}
           <CardText variant="bodySmall" className="shrink text-right">
             {endLabel}
           </CardText>
@@ -88,7 +86,7 @@ export function Timeline(props: TimelineProps): ReactElement {
 }
 
 function NowMarker({ range }: { range: Interval }): ReactElement | null {
-  const share = getShare(useNowMin(), range);
+  const share = (useNowMin() - range.fromMin) / (range.toMin - range.fromMin);
   if (share < 0 || share > 1) return null;
   return (
     <View
@@ -97,25 +95,6 @@ function NowMarker({ range }: { range: Interval }): ReactElement | null {
       style={{ left: toPercent(share) }}
     />
   );
-}
-
-function selectTicks(
-  ticks: readonly TimelineTick[],
-  range: Interval,
-): { label: string; share: number }[] {
-  const selectedTicks = [];
-  let previousShare = 0;
-  for (const { utc, label } of ticks) {
-    const share = getShare(toEpochMin(utc), range);
-    if (share - previousShare < MIN_TICK_SPACING || 1 - share < MIN_TICK_SPACING) continue;
-    selectedTicks.push({ label, share });
-    previousShare = share;
-  }
-  return selectedTicks;
-}
-
-function getShare(epochMin: number, range: Interval): number {
-  return (epochMin - range.fromMin) / (range.toMin - range.fromMin);
 }
 
 function toPercent(share: number): DimensionValue {

@@ -1,3 +1,5 @@
+import { COMMON_STRINGS } from './common';
+
 export const CREW_REST_STRINGS = {
   takeoff: 'Decolagem',
   takeoffPrompt: 'Informe a hora da decolagem.',
@@ -32,8 +34,7 @@ export const CREW_REST_STRINGS = {
   formatLandingLabel: (time: string): string => `${time} pouso`,
   formatSlotName: (slotNumber: number): string => `${slotNumber}º turno`,
   formatMemberCount: (count: number): string =>
-    `${count} ${count === 1 ? 'tripulante' : 'tripulantes'}`,
-  formatRange: (from: string, to: string, zone: string): string => `${from} a ${to} ${zone}`,
+    COMMON_STRINGS.formatCount(count, 'tripulante', 'tripulantes'),
   formatSlotDivision: (slotCount: number): string => `Dividido em ${slotCount} turnos`,
   formatMinimumMet: (who: string, minimum: string): string =>
     `${who}: atende ao mínimo de ${minimum}.`,

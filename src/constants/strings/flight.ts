@@ -56,7 +56,6 @@ export const FLIGHT_STRINGS = {
     `Altura do sol: ${startDeg}° no início e ${endDeg}° no fim`,
   formatNightfall: (time: string): string => `anoitece ${time}`,
   formatDaybreak: (time: string): string => `amanhece ${time}`,
-  formatPeriod: (from: string, to: string): string => `${from} a ${to}`,
   formatSunZone: (zone: string): string => `Fuso dos horários: ${zone}`,
   formatConverted: (zone: string): string => `Horários convertidos para o fuso da origem: ${zone}`,
   formatCustomAirportNote: (code: string): string => `${code} usa os dados que você cadastrou.`,

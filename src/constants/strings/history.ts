@@ -30,6 +30,5 @@ export const HISTORY_STRINGS = {
   perPerson: 'por pessoa',
   formatLawCutoff: (time: string): string => `Pela lei: ${time}`,
   formatReport: (time: string): string => `início ${time}`,
-  formatSpan: (from: string, to: string): string => `${from} a ${to}`,
   formatNight: (duration: string): string => `${duration} noturno`,
 };

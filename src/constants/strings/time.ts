@@ -24,6 +24,7 @@ export const TIME_STRINGS = {
     const digits = String(value).padStart(2, '0');
     return `Horas ou minutos? Digite ${digits}00 ou 00${digits}.`;
   },
+  formatPeriod: (from: string, to: string): string => `${from} a ${to}`,
   formatPickTime: (label: string): string => `Escolher no relógio: ${label}`,
   formatDateChip: (label: string, date: string): string => `Data de ${label}: ${date}`,
   formatZoneChip: (label: string, zone: string): string => `Fuso de ${label}: ${zone}`,

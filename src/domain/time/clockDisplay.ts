@@ -1,6 +1,8 @@
+import { TIME_STRINGS } from '@/constants/strings/time';
 import { UTC_TIME_ZONE } from '@/constants/time';
 import { getTimeZoneLabel } from '@/constants/timeZones';
 import type { AppSettings } from '@/models/settings';
+import type { Period } from '@/models/time';
 import { formatDay } from './calendarDay';
 import { type EpochMin, toEpochMin } from './instant';
 import { formatClockTime, formatDuration } from './typedTime';
@@ -17,6 +19,8 @@ export interface ZoneClock {
   formatTime(utc: string): string;
   /** "01:30 +1 Brasília" */
   formatZonedTime(utc: string): string;
+  /** "22:30 a 01:30 +1 Brasília" */
+  formatPeriod(period: Period): string;
   /** "11 mar" */
   formatDate(utc: string): string;
   /** "11 mar, 01:30 Brasília" */
@@ -54,6 +58,8 @@ export function createZoneClock(timeZone: string, referenceUtc: string): ZoneClo
     formatDayCount(toLocalTime(toEpochMin(utc), timeZone).epochDay - referenceDay);
   const formatTime = (utc: string): string => `${formatDigits(utc)} ${formatDayOffset(utc)}`.trim();
   const formatZonedTime = (utc: string): string => `${formatTime(utc)} ${zoneLabel}`;
+  const formatPeriod = ({ fromUtc, toUtc }: Period): string =>
+    TIME_STRINGS.formatPeriod(formatTime(fromUtc), formatZonedTime(toUtc));
   const formatDate = (utc: string): string =>
     formatDay(toLocalTime(toEpochMin(utc), timeZone).epochDay, 'd MMM');
   const formatDateTime = (utc: string): string =>
@@ -65,6 +71,7 @@ export function createZoneClock(timeZone: string, referenceUtc: string): ZoneClo
     formatDayOffset,
     formatTime,
     formatZonedTime,
+    formatPeriod,
     formatDate,
     formatDateTime,
   };

@@ -46,11 +46,10 @@ export function createTimeEntry(utc: string | undefined, context: EntryContext):
  */
 export function findAlternativeDay(
   minuteOfDay: number,
-  epochDay: number,
+  { epochDay, inferredDay }: { epochDay: number; inferredDay: number },
   context: EntryContext,
 ): number | null {
   if (context.startUtc) return null;
-  const inferredDay = inferDay(minuteOfDay, context);
   if (epochDay !== inferredDay) return inferredDay;
   if (!context.getRunningUntilUtc) return null;
   const pastDay = findPastDay(minuteOfDay, context.timeZone, context.nowMin);

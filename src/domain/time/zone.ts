@@ -41,6 +41,13 @@ export function findInstants(localTime: LocalTime, timeZone: string): EpochMin[]
     .filter((epochMin) => epochMin + getUtcOffsetMin(epochMin, timeZone) === wallClockMin);
 }
 
+export function findDayStartMin(epochDay: number, timeZone: string): EpochMin {
+  const [midnightMin] = findInstants({ epochDay, minuteOfDay: 0 }, timeZone);
+  // Where daylight saving skips midnight, the day starts at midnight in the earlier offset.
+  const wallClockMin = epochDay * MINUTES_PER_DAY;
+  return midnightMin ?? wallClockMin - getUtcOffsetMin(wallClockMin - MINUTES_PER_DAY, timeZone);
+}
+
 /**
  * Returns the hours between two zones, the short way round, rounded up. RBAC 117, 117.3(h)
  * disregards daylight saving.

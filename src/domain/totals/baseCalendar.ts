@@ -2,7 +2,7 @@ import { MINUTES_PER_DAY } from '@/constants/time';
 import { getMonthStartDay } from '@/domain/time/calendarDay';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
-import { findInstants, getUtcOffsetMin } from '@/domain/time/zone';
+import { findDayStartMin } from '@/domain/time/zone';
 import type { LimitPeriod } from './cumulativeLimits';
 
 const MAX_DAYS_PER_MONTH = 31;
@@ -27,13 +27,6 @@ export function createDayRangeResolver(timeZone: string): DayRangeResolver {
     fromMin: getDayStartMin(days.fromDay),
     toMin: getDayStartMin(days.toDay + 1),
   });
-}
-
-function findDayStartMin(epochDay: number, timeZone: string): EpochMin {
-  const [midnightMin] = findInstants({ epochDay, minuteOfDay: 0 }, timeZone);
-  // Where daylight saving skips midnight, the day starts at midnight in the earlier offset.
-  const wallClockMin = epochDay * MINUTES_PER_DAY;
-  return midnightMin ?? wallClockMin - getUtcOffsetMin(wallClockMin - MINUTES_PER_DAY, timeZone);
 }
 
 export function getMonthDays(epochDay: number): DayRange {

@@ -2,11 +2,12 @@ import { useStore } from 'zustand';
 import { ACTIVE_DUTY_STRINGS } from '@/constants/strings/home';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import { useAdapters, useStores } from '@/hooks/appContext';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { isInStack, useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOfferUndo } from '@/hooks/useOfferUndo';
 import type { ActiveDuty, CalculationOf, LimitedCalculation } from '@/models/calculationRecord';
 import { getDisplayTimeZone } from '@/models/calculationTimes';
 import type { CrewDutyDraft } from '@/models/routes';
+import { getNowMin } from '@/services/clock';
 
 export interface ActiveDutyActions {
   /** Pins a limit to Home, and goes there. */
@@ -38,7 +39,7 @@ export function useActiveDutyActions(): ActiveDutyActions {
   }
 
   function returnHome(): void {
-    if (navigation.getState().type === 'stack') navigation.popTo('Tabs', { screen: 'Home' });
+    if (isInStack(navigation)) navigation.popTo('Tabs', { screen: 'Home' });
   }
 
   return {
@@ -46,7 +47,7 @@ export function useActiveDutyActions(): ActiveDutyActions {
       replaceDuty({ calculation, performedDuty: null }, ACTIVE_DUTY_STRINGS.replaced),
     stopTracking: () => replaceDuty(null, ACTIVE_DUTY_STRINGS.removed),
     openCrewDuty(calculation) {
-      const draft = createCrewDutyDraft(calculation, toEpochMin(clock.getNowMs()));
+      const draft = createCrewDutyDraft(calculation, getNowMin(clock));
       const trackedRegulation = calculation.outputs.minimumRest?.regulation ?? 'law';
       navigation.navigate('CrewDuty', { draft, trackedRegulation });
     },

@@ -36,8 +36,7 @@ export function summarizeCalculation(
 ): CalculationSummary {
   const startUtc = getStartUtc(calculation);
   const clock = createClockDisplay(getDisplayTimeZone(calculation), startUtc, timeDisplay);
-  const describeSpan = (endUtc: string): string =>
-    HISTORY_STRINGS.formatSpan(clock.formatTime(startUtc), clock.formatZonedTime(endUtc));
+  const describeSpan = (toUtc: string): string => clock.formatPeriod({ fromUtc: startUtc, toUtc });
 
   switch (calculation.kind) {
     case 'rbac117':

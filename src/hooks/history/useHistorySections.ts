@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { MINUTES_PER_DAY } from '@/constants/time';
 import { formatMonth, getMonthStartDay } from '@/domain/time/calendarDay';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
-import { getUtcOffsetMin, toLocalTime } from '@/domain/time/zone';
+import { findDayStartMin, toLocalTime } from '@/domain/time/zone';
 import type { CalculationKind, CalculationRecord } from '@/models/calculationRecord';
 
 export const HISTORY_FILTERS = ['all', 'limits', 'duties', 'flights', 'rests'] as const;
@@ -50,8 +49,7 @@ function groupByMonth(
       continue;
     }
     const { epochDay } = toLocalTime(toEpochMin(record.createdAt), timeZone);
-    const midnightMin = getMonthStartDay(epochDay) * MINUTES_PER_DAY;
-    const startUtc = toUtcIso(midnightMin - getUtcOffsetMin(midnightMin, timeZone));
+    const startUtc = toUtcIso(findDayStartMin(getMonthStartDay(epochDay), timeZone));
     sections.push({ title: formatMonth(epochDay), startUtc, data: [record] });
   }
   return sections;

@@ -4,6 +4,7 @@ import { RESULT_STRINGS } from '@/constants/strings/results';
 import { useAdapters, useStores } from '@/hooks/appContext';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import type { Calculation } from '@/models/calculationRecord';
+import { createTimestamp } from '@/services/clock';
 import { createId } from '@/services/createId';
 import { getDefaultTitle } from './summarizeCalculation';
 
@@ -30,7 +31,7 @@ export function useSaveCalculation(calculation: Calculation | null): SaveState {
       id: createId(clock),
       title: getDefaultTitle(calculation),
       ruleEdition: RULE_EDITION,
-      createdAt: new Date(clock.getNowMs()).toISOString(),
+      createdAt: createTimestamp(clock),
     });
     if (isStored) {
       setSavedJson(calculationJson);

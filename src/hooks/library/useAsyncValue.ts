@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 type Outcome<Value> = { status: 'loading' | 'failed' } | { status: 'loaded'; value: Value };
-export type AsyncValue<Value> = Outcome<Value> & { retry(): void };
+export type AsyncValue<Value> = Outcome<Value> & { retryLoad(): void };
 
 /** Runs the memoised `load` whenever it changes. The last outcome stays until the next arrives. */
 export function useAsyncValue<Value>(
@@ -20,10 +20,10 @@ export function useAsyncValue<Value>(
     return () => controller.abort();
   }, [load, attemptCount]);
 
-  function retry(): void {
+  function retryLoad(): void {
     setOutcome({ status: 'loading' });
     setAttemptCount(attemptCount + 1);
   }
 
-  return { ...outcome, retry };
+  return { ...outcome, retryLoad };
 }

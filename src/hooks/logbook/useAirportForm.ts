@@ -27,7 +27,7 @@ export interface AirportFormField {
 export interface AirportForm {
   getField(name: FieldName): AirportFormField;
   /** Stores the airport and leaves the screen, or shows every error. */
-  submit(): Promise<void>;
+  submitForm(): Promise<void>;
 }
 
 /** The zone has no default: a wrong one would go unnoticed. */
@@ -76,7 +76,7 @@ export function useAirportForm(airport: Airport | undefined): AirportForm {
         },
       };
     },
-    async submit() {
+    async submitForm() {
       setValidatedFields(Object.keys(draft));
       if (!parsed.airport || !(await save({ ...parsed.airport, id }))) return;
       showNotice({ message: AIRPORT_STRINGS.saved });

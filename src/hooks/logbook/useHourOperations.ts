@@ -9,6 +9,7 @@ import {
   type HourTerm,
   MAX_HOUR_OPERATION_COUNT,
 } from '@/models/hourOperation';
+import { createTimestamp } from '@/services/clock';
 import { createId } from '@/services/createId';
 
 export interface HourOperations {
@@ -38,7 +39,7 @@ export function useHourOperations(): HourOperations {
     operations,
     isLoading: status === 'loading',
     addOperation(sequence) {
-      const createdAt = new Date(clock.getNowMs()).toISOString();
+      const createdAt = createTimestamp(clock);
       const operation = { id: createId(clock), sequence, resultMin: sumTerms(sequence), createdAt };
       return update((current) => [operation, ...current].slice(0, MAX_HOUR_OPERATION_COUNT));
     },

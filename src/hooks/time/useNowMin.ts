@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { MS_PER_MINUTE } from '@/constants/time';
-import { type EpochMin, toEpochMin } from '@/domain/time/instant';
+import { type EpochMin } from '@/domain/time/instant';
 import { useAdapters } from '@/hooks/appContext';
+import { getNowMin } from '@/services/clock';
 
 /**
  * Returns the current minute, and re-renders the caller when it changes or the app returns to the
@@ -10,7 +11,7 @@ import { useAdapters } from '@/hooks/appContext';
  */
 export function useNowMin(): EpochMin {
   const { clock } = useAdapters();
-  const [nowMin, setNowMin] = useState(() => toEpochMin(clock.getNowMs()));
+  const [nowMin, setNowMin] = useState(() => getNowMin(clock));
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -19,7 +20,7 @@ export function useNowMin(): EpochMin {
     }
     function updateNowMin(): void {
       clearTimeout(timer);
-      setNowMin(toEpochMin(clock.getNowMs()));
+      setNowMin(getNowMin(clock));
       scheduleUpdate();
     }
     scheduleUpdate();

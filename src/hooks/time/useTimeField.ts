@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { UTC_TIME_ZONE } from '@/constants/time';
-import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { type EpochMin, toUtcIso } from '@/domain/time/instant';
 import { resolveLocalTime } from '@/domain/time/rollover';
 import {
   createTimeEntry,
@@ -13,6 +13,7 @@ import {
 import { isPartialClockTime, parseClockTime } from '@/domain/time/typedTime';
 import { toLocalTime } from '@/domain/time/zone';
 import { useAdapters } from '@/hooks/appContext';
+import { getNowMin } from '@/services/clock';
 
 interface FieldContent {
   /** Typed digits keep their value when the zone changes. A UTC string keeps its instant. */
@@ -59,7 +60,6 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
   const { clock } = useAdapters();
   const [isUtcEntry, setIsUtcEntry] = useState(false);
   const timeZone = isUtcEntry ? UTC_TIME_ZONE : options.timeZone;
-  const getNowMin = (): EpochMin => toEpochMin(clock.getNowMs());
   const createContext = (nowMin: EpochMin): EntryContext => ({
     timeZone,
     nowMin,
@@ -68,7 +68,7 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
   });
 
   const [{ source, editedAtMin }, setContent] = useState((): FieldContent => {
-    const nowMin = getNowMin();
+    const nowMin = getNowMin(clock);
     const fixedUtc = isInitialInstantFixed ? initialUtc : undefined;
     return {
       source: fixedUtc ?? createTimeEntry(initialUtc, createContext(nowMin)),
@@ -81,9 +81,9 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
   const isPartial = isPartialClockTime(text);
   const minuteOfDay = isPartial ? null : parseClockTime(text);
   const todayEpochDay = toLocalTime(editedAtMin, timeZone).epochDay;
-  const epochDay =
-    chosenDay ??
-    (minuteOfDay === null ? (start?.epochDay ?? todayEpochDay) : inferDay(minuteOfDay, context));
+  const inferredDay =
+    minuteOfDay === null ? (start?.epochDay ?? todayEpochDay) : inferDay(minuteOfDay, context);
+  const epochDay = chosenDay ?? inferredDay;
   const instant =
     minuteOfDay === null ? null : resolveLocalTime({ epochDay, minuteOfDay }, timeZone);
 
@@ -95,7 +95,7 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
   function editEntry(changes: Partial<TimeEntry>): void {
     setContent((current) => {
       const entry = typeof current.source === 'string' ? { text, chosenDay } : current.source;
-      return { source: { ...entry, ...changes }, editedAtMin: getNowMin() };
+      return { source: { ...entry, ...changes }, editedAtMin: getNowMin(clock) };
     });
   }
 
@@ -104,14 +104,17 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
     timeZone,
     epochDay,
     todayEpochDay,
-    otherEpochDay: minuteOfDay === null ? null : findAlternativeDay(minuteOfDay, epochDay, context),
+    otherEpochDay:
+      minuteOfDay === null
+        ? null
+        : findAlternativeDay(minuteOfDay, { epochDay, inferredDay }, context),
     dayOffset: start?.utc && instant ? epochDay - start.epochDay : 0,
     utc: instant?.ok ? toUtcIso(instant.value) : null,
     error: getError(),
     needsUtcEntry: instant?.ok === false,
     setText: (nextText) => editEntry({ text: nextText }),
     setDay: (nextDay) => editEntry({ chosenDay: nextDay }),
-    setNow: () => setContent({ source: toUtcIso(getNowMin()), editedAtMin: getNowMin() }),
+    setNow: () => setContent({ source: toUtcIso(getNowMin(clock)), editedAtMin: getNowMin(clock) }),
     setIsUtcEntry,
     clearEntry: () => editEntry({ text: '', chosenDay: null }),
   };

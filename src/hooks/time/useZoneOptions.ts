@@ -3,10 +3,10 @@ import { UTC_TIME_ZONE } from '@/constants/time';
 import { TIME_ZONES } from '@/constants/timeZones';
 import { normalizeText } from '@/domain/text/normalizeText';
 import { formatUtcOffset } from '@/domain/time/clockDisplay';
-import { toEpochMin } from '@/domain/time/instant';
 import { isKnownTimeZone } from '@/domain/time/zone';
 import { useAdapters } from '@/hooks/appContext';
 import { useAirportZoneOptions } from '@/hooks/logbook/useAirportZoneOptions';
+import { getNowMin } from '@/services/clock';
 
 export interface ZoneOption {
   key: string;
@@ -21,7 +21,7 @@ export function useZoneOptions(
   includesUtc: boolean,
 ): (ZoneOption & { offsetText: string })[] {
   const { clock } = useAdapters();
-  const [nowMin] = useState(() => toEpochMin(clock.getNowMs()));
+  const [nowMin] = useState(() => getNowMin(clock));
   const airportOptions = useAirportZoneOptions(query);
   const normalizedQuery = normalizeText(query);
   const listedOptions = TIME_ZONES.filter((fields) =>

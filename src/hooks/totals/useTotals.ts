@@ -20,7 +20,7 @@ export interface TotalsMonth {
 export type TotalsState =
   | TotalsMonth
   | { status: 'loading' | 'needsRegulation' | 'unknownTimeZone' }
-  | { status: 'failed'; retry(): void }
+  | { status: 'failed'; retryLoad(): void }
   | { status: 'empty'; unfinishedCount: number };
 
 export function useTotals(): TotalsState {
@@ -38,7 +38,7 @@ export function useTotals(): TotalsState {
 
   if (!regulation) return { status: 'needsRegulation' };
   if (status === 'loading') return { status };
-  if (status === 'failed') return { status, retry: () => void load() };
+  if (status === 'failed') return { status, retryLoad: () => void load() };
   if (!totals) return { status: 'unknownTimeZone' };
 
   const { firstWorkDay, monthDays, isCurrentMonth, unfinishedCount } = totals;

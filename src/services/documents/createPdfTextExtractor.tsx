@@ -35,7 +35,7 @@ export function createPdfTextExtractor(
     const html = await fileStore.readText(await bundledAssets.resolveUri(EXTRACTOR_PAGE_FILE_NAME));
     const ref = createRef<ExtractorViewHandle>();
     const connection = createExtractorConnection((script) => ref.current?.injectJavaScript(script));
-    const onCrash = (): void => connection.close('extractorStopped');
+    const onCrash = (): void => connection.closeConnection('extractorStopped');
     const readBase64 = (offset: number, length: number): Promise<string> =>
       fileStore.readBase64(uri, offset, length);
 

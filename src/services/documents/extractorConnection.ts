@@ -22,14 +22,14 @@ export class ExtractionError extends Error {
 
 /** The app's end of the conversation with one load of the extractor page. */
 export interface ExtractorConnection {
-  /** Rejects with an `ExtractionError` on any other reply, on a timeout and after `close`. */
+  /** Rejects with an `ExtractionError` on any other reply, on a timeout and after `closeConnection`. */
   waitForReply<Type extends ReplyType>(type: Type): Promise<ReplyOf<Type>>;
   sendCommand<Type extends ReplyType>(
     command: ExtractorCommand,
     replyType: Type,
   ): Promise<ReplyOf<Type>>;
   receiveMessage(message: string): void;
-  close(errorCode: StopCode): void;
+  closeConnection(errorCode: StopCode): void;
 }
 
 function parseReply(message: string): ExtractorReply | ExtractionError {
@@ -47,7 +47,7 @@ export function createExtractorConnection(
   let settlePendingReply: ((outcome: ExtractorReply | ExtractionError) => void) | undefined;
   let closeError: ExtractionError | undefined;
 
-  function close(errorCode: StopCode): void {
+  function closeConnection(errorCode: StopCode): void {
     closeError ??= new ExtractionError(errorCode);
     settlePendingReply?.(closeError);
   }
@@ -57,7 +57,7 @@ export function createExtractorConnection(
     let elapsedMs = 0;
     const timer = setInterval(() => {
       elapsedMs += TIMEOUT_TICK_MS;
-      if (elapsedMs >= REPLY_TIMEOUT_MS) close('extractorStopped');
+      if (elapsedMs >= REPLY_TIMEOUT_MS) closeConnection('extractorStopped');
     }, TIMEOUT_TICK_MS);
     const outcome = await new Promise<ExtractorReply | ExtractionError>((resolve) => {
       settlePendingReply = resolve;
@@ -77,6 +77,6 @@ export function createExtractorConnection(
       return reply;
     },
     receiveMessage: (message) => settlePendingReply?.(parseReply(message)),
-    close,
+    closeConnection,
   };
 }

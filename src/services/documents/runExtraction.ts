@@ -59,7 +59,7 @@ export async function runExtraction(
   { signal, onProgress }: ExtractionOptions,
 ): Promise<ExtractionResult> {
   if (signal.aborted) return createFailure('cancelled');
-  signal.addEventListener('abort', () => connection.close('cancelled'));
+  signal.addEventListener('abort', () => connection.closeConnection('cancelled'));
   try {
     await connection.waitForReply('ready');
     await transferFile(connection, source, onProgress);

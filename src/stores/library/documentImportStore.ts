@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import type { ImportErrorCode } from '@/models/document';
 import type { Adapters } from '@/services/adapters';
+import { createTimestamp } from '@/services/clock';
 import { createId } from '@/services/createId';
 import type { ExtractionProgress, PickedFile } from '@/services/documents/documentAdapters';
 import { stageImport } from '@/services/documents/stageImport';
@@ -43,7 +44,7 @@ export function createDocumentImportStore(
       const staged = await stageImport(adapters, pickedFile, documentId, { signal, onProgress });
       if (signal.aborted) return createFailure('cancelled');
       if (!staged.ok) return staged;
-      const importedAt = new Date(adapters.clock.getNowMs()).toISOString();
+      const importedAt = createTimestamp(adapters.clock);
       const isAdded = await documentActions.addDocument({ ...staged.value, importedAt });
       return isAdded ? createSuccess({ documentId }) : createFailure('storageFailed');
     }

@@ -4,6 +4,7 @@ import { getHighlightText, isOnLine, relocateHighlight } from '@/domain/document
 import type { TextIndex } from '@/domain/documents/textIndex';
 import type { TextLine } from '@/models/documentText';
 import type { Highlight, HighlightColor } from '@/models/highlight';
+import { createTimestamp } from '@/services/clock';
 import { createId } from '@/services/createId';
 import type { StoreDependencies } from '@/stores/storeDependencies';
 import type { LibraryCollections } from './libraryCollections';
@@ -53,7 +54,7 @@ export function createHighlightActions(
           rects: [line.rect],
           text: getHighlightText(line),
           color,
-          createdAt: new Date(adapters.clock.getNowMs()).toISOString(),
+          createdAt: createTimestamp(adapters.clock),
         });
       }),
 
