@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { asyncStorage } from '@/adapters/asyncStorage';
 import { confirmWithAlert } from '@/adapters/confirmWithAlert';
 import { createNativeDocumentAdapters } from '@/adapters/documents/createNativeDocumentAdapters';
+import { expoClipboard } from '@/adapters/expoClipboard';
 import { NativeDateTimePicker } from '@/adapters/NativeDateTimePicker';
 import { App } from '@/App';
 import type { Adapters } from '@/services/adapters';
@@ -11,6 +12,7 @@ import { systemClock } from '@/services/clock';
 const adapters: Adapters = {
   storage: asyncStorage,
   clock: systemClock,
+  clipboard: expoClipboard,
   confirm: confirmWithAlert,
   DateTimePicker: NativeDateTimePicker,
   ...createNativeDocumentAdapters(),

@@ -10,6 +10,7 @@ import { previewStorage } from './previewStorage';
 const adapters: Adapters = {
   storage: previewStorage,
   clock: systemClock,
+  clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
   confirm: confirmWithDialog,
   DateTimePicker: PreviewDateTimePicker,
   ...createPreviewDocumentAdapters(),

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { Confirm } from './confirm';
 import type { DateTimePickerProps } from './dateTimePicker';
@@ -9,6 +10,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 export interface Adapters extends DocumentAdapters {
   storage: KeyValueStorage;
   clock: Clock;
+  clipboard: Clipboard;
   confirm: Confirm;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -22,6 +22,7 @@ export function createFakeAdapters() {
   return {
     storage: createMemoryStorage(),
     clock,
+    clipboard: { copyText: jest.fn<Promise<void>, [string]>().mockResolvedValue() },
     confirm: jest.fn<ReturnType<Confirm>, Parameters<Confirm>>().mockResolvedValue(true),
     DateTimePicker: FakeDateTimePicker,
     ...createFakeDocumentAdapters(),
