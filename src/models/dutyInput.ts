@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { NumberRange } from './settings';
+import { crewRoleSchema, type NumberRange } from './settings';
 import { minutesSchema, timeZoneSchema, utcInstantSchema } from './time';
 
 export const LEG_COUNT_RANGE: NumberRange = { min: 1, max: 10 };
@@ -8,9 +8,6 @@ export const CREW_COUNT_RANGE: NumberRange = { min: 2, max: 30 };
 
 export const crewTypeSchema = z.enum(['single', 'augmented', 'double']);
 export type CrewType = z.infer<typeof crewTypeSchema>;
-
-export const crewRoleSchema = z.enum(['flight', 'cabin']);
-export type CrewRole = z.infer<typeof crewRoleSchema>;
 
 export const restClassSchema = z.literal([1, 2, 3]);
 export type RestClass = z.infer<typeof restClassSchema>;

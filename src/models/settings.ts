@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { airportSchema } from './airport';
+import { ownAgreementSchema } from './ownAgreement';
+import { priorHoursSchema } from './priorHours';
 import { clockTimeSchema, timeZoneSchema } from './time';
 
 export interface NumberRange {
@@ -29,6 +32,9 @@ export type SunType = z.infer<typeof sunTypeSchema>;
 
 export const ruleProfileSchema = z.enum(['statutory', 'operator']);
 
+export const crewRoleSchema = z.enum(['flight', 'cabin']);
+export type CrewRole = z.infer<typeof crewRoleSchema>;
+
 export const aircraftCategorySchema = z.enum(['jet', 'turboprop', 'piston', 'helicopter']);
 export type AircraftCategory = z.infer<typeof aircraftCategorySchema>;
 
@@ -44,6 +50,16 @@ export const appSettingsSchema = z.object({
   isBaseTimeZoneConfirmed: z.boolean(),
   aircraftCategory: aircraftCategorySchema,
   applicableRegulation: regulationSchema.nullable(),
+  /** Null until chosen. Its zone is `baseTimeZone`. */
+  baseAirport: airportSchema.nullable().default(null),
+  crewRole: crewRoleSchema.default('flight'),
+  /** Decides only under Appendices B and C. */
+  isAirline: z.boolean().default(true),
+  /** Lei 13.475, art. 19 §4. Null until answered. */
+  hasAgreementAbove12Hours: z.boolean().nullable().default(null),
+  isProfilePromptDismissed: z.boolean().default(false),
+  ownAgreement: ownAgreementSchema.default({}),
+  priorHours: priorHoursSchema.default({}),
   postFlightDomesticMin: createIntegerSchema(POST_FLIGHT_RANGE_MIN),
   postFlightIntlMin: createIntegerSchema(POST_FLIGHT_RANGE_MIN),
 
@@ -73,6 +89,13 @@ export const DEFAULT_SETTINGS: AppSettings = {
   isBaseTimeZoneConfirmed: false,
   aircraftCategory: 'jet',
   applicableRegulation: null,
+  baseAirport: null,
+  crewRole: 'flight',
+  isAirline: true,
+  hasAgreementAbove12Hours: null,
+  isProfilePromptDismissed: false,
+  ownAgreement: {},
+  priorHours: {},
   postFlightDomesticMin: 30,
   postFlightIntlMin: STATUTORY_POST_FLIGHT_INTL_MIN,
   operatorDutyLimitsMin: { single: 780, augmented: 960, double: 1200 },

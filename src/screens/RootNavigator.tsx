@@ -1,37 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { TabBar } from '@/components/navigation/TabBar';
 import { createNavigationTheme } from '@/components/theme/themes';
 import { useAppColorScheme } from '@/hooks/settings/useAppColorScheme';
-import type { StackRoutes, TabRoutes } from '@/models/routes';
-import { AboutScreen } from './AboutScreen';
-import { ActiveDutyScreen } from './ActiveDutyScreen';
-import { AirportFormScreen } from './AirportFormScreen';
-import { AirportScreen } from './AirportScreen';
-import { AirportsScreen } from './AirportsScreen';
-import { AirTaxiScreen } from './AirTaxiScreen';
-import { AppendixEScreen } from './AppendixEScreen';
-import { ConverterScreen } from './ConverterScreen';
-import { CrewDutyScreen } from './CrewDutyScreen';
-import { CrewRestScreen } from './CrewRestScreen';
-import { FlightTimeScreen } from './FlightTimeScreen';
-import { HighlightsScreen } from './HighlightsScreen';
+import type { TabRoutes } from '@/models/routes';
+import { CALCULATOR_SCREENS } from './groups/calculatorScreens';
+import { HISTORY_SCREENS } from './groups/historyScreens';
+import { LIBRARY_SCREENS } from './groups/libraryScreens';
+import { LOGBOOK_SCREENS } from './groups/logbookScreens';
+import { ROSTER_SCREENS } from './groups/rosterScreens';
+import { SETTINGS_SCREENS } from './groups/settingsScreens';
+import { Stack } from './groups/stack';
+import { TOTALS_SCREENS } from './groups/totalsScreens';
+import { TRANSFER_SCREENS } from './groups/transferScreens';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
-import { HourCalculatorScreen } from './HourCalculatorScreen';
 import { LibraryScreen } from './LibraryScreen';
-import { OperatorProfileScreen } from './OperatorProfileScreen';
-import { Rbac117Screen } from './Rbac117Screen';
-import { ReaderScreen } from './ReaderScreen';
-import { RecordScreen } from './RecordScreen';
 import { SettingsScreen } from './SettingsScreen';
-import { SplitDutyScreen } from './SplitDutyScreen';
-import { TotalsScreen } from './TotalsScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** Each screen draws its own app bar. */
 const SCREEN_OPTIONS = { headerShown: false };
@@ -55,25 +43,14 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Rbac117" component={Rbac117Screen} />
-        <Stack.Screen name="AppendixE" component={AppendixEScreen} />
-        <Stack.Screen name="AirTaxi" component={AirTaxiScreen} />
-        <Stack.Screen name="SplitDuty" component={SplitDutyScreen} />
-        <Stack.Screen name="CrewDuty" component={CrewDutyScreen} />
-        <Stack.Screen name="CrewRest" component={CrewRestScreen} />
-        <Stack.Screen name="FlightTime" component={FlightTimeScreen} />
-        <Stack.Screen name="Converter" component={ConverterScreen} />
-        <Stack.Screen name="HourCalculator" component={HourCalculatorScreen} />
-        <Stack.Screen name="ActiveDuty" component={ActiveDutyScreen} />
-        <Stack.Screen name="Record" component={RecordScreen} />
-        <Stack.Screen name="Totals" component={TotalsScreen} />
-        <Stack.Screen name="Reader" component={ReaderScreen} />
-        <Stack.Screen name="Highlights" component={HighlightsScreen} />
-        <Stack.Screen name="OperatorProfile" component={OperatorProfileScreen} />
-        <Stack.Screen name="Airports" component={AirportsScreen} />
-        <Stack.Screen name="Airport" component={AirportScreen} />
-        <Stack.Screen name="AirportForm" component={AirportFormScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        {CALCULATOR_SCREENS}
+        {ROSTER_SCREENS}
+        {TOTALS_SCREENS}
+        {LOGBOOK_SCREENS}
+        {LIBRARY_SCREENS}
+        {TRANSFER_SCREENS}
+        {HISTORY_SCREENS}
+        {SETTINGS_SCREENS}
       </Stack.Navigator>
     </NavigationContainer>
   );

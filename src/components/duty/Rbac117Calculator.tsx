@@ -18,12 +18,8 @@ import {
   usesAcclimatisation,
 } from '@/hooks/duty/useRbac117Form';
 import { useSettings } from '@/hooks/settings/useSettings';
-import {
-  type Appendix,
-  appendixSchema,
-  crewRoleSchema,
-  type Rbac117Input,
-} from '@/models/dutyInput';
+import { type Appendix, appendixSchema, type Rbac117Input } from '@/models/dutyInput';
+import { crewRoleSchema } from '@/models/settings';
 import {
   AcclimatisedField,
   CrewTypeField,

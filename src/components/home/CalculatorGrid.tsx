@@ -6,7 +6,7 @@ import { IconCircle, type IconName } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
 import { HOME_STRINGS } from '@/constants/strings/home';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { CalculatorRoutes } from '@/models/routes';
+import type { CalculatorRoutes } from '@/models/routes/calculatorRoutes';
 
 /** Below this width, at the user's font scale, three titles do not fit side by side. */
 const MIN_GRID_WIDTH = 355;

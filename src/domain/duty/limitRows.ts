@@ -2,7 +2,8 @@ import type { CitationId } from '@/constants/citations';
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { isInDailyWindow } from '@/domain/time/dailyWindow';
 import { toMinuteOfDay } from '@/domain/time/typedTime';
-import type { CrewRole, CrewType, RestClass } from '@/models/dutyInput';
+import type { CrewType, RestClass } from '@/models/dutyInput';
+import type { CrewRole } from '@/models/settings';
 import {
   AUGMENTED_MAX_LEG_COUNT,
   LEG_COLUMNS,

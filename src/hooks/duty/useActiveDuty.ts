@@ -6,7 +6,7 @@ import { isInStack, useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOfferUndo } from '@/hooks/useOfferUndo';
 import type { ActiveDuty, CalculationOf, LimitedCalculation } from '@/models/calculationRecord';
 import { getDisplayTimeZone } from '@/models/calculationTimes';
-import type { CrewDutyDraft } from '@/models/routes';
+import type { CrewDutyDraft } from '@/models/routes/calculatorRoutes';
 import { getNowMin } from '@/services/clock';
 
 export interface ActiveDutyActions {

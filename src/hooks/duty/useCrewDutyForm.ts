@@ -16,7 +16,7 @@ import { type TimeFieldState, useTimeField } from '@/hooks/time/useTimeField';
 import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedChoices';
 import type { CalculationOf } from '@/models/calculationRecord';
 import type { CrewDutyInput } from '@/models/dutyInput';
-import type { CrewDutyDraft } from '@/models/routes';
+import type { CrewDutyDraft } from '@/models/routes/calculatorRoutes';
 import type { Regulation } from '@/models/settings';
 
 /** The inputs that change only the minimum rest. */

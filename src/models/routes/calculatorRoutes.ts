@@ -1,0 +1,28 @@
+import type {
+  AirTaxiInput,
+  AppendixEInput,
+  CrewDutyInput,
+  CrewRestInput,
+  Rbac117Input,
+  SplitDutyInput,
+} from '@/models/dutyInput';
+import type { FlightInput } from '@/models/flight';
+import type { Regulation } from '@/models/settings';
+
+/** A calculator opens empty, or filled in from `draft`. */
+type CalculatorParams<Input> = { draft: Input } | undefined;
+
+export type CrewDutyDraft = Omit<CrewDutyInput, 'lastCutoffUtc'> & { lastCutoffUtc?: string };
+
+export type CalculatorRoutes = {
+  Rbac117: CalculatorParams<Rbac117Input>;
+  AppendixE: CalculatorParams<AppendixEInput>;
+  AirTaxi: CalculatorParams<AirTaxiInput>;
+  SplitDuty: CalculatorParams<SplitDutyInput>;
+  /** `trackedRegulation` is that of the active duty, when this screen ends it. */
+  CrewDuty: { draft: CrewDutyDraft; trackedRegulation?: Regulation } | undefined;
+  CrewRest: CalculatorParams<CrewRestInput>;
+  FlightTime: CalculatorParams<FlightInput>;
+  Converter: undefined;
+  HourCalculator: undefined;
+};

@@ -1,0 +1,4 @@
+export type HistoryRoutes = {
+  Record: { recordId: string };
+  Backup: undefined;
+};

@@ -1,0 +1,24 @@
+import type { CalculatorRoutes } from './calculatorRoutes';
+import type { HistoryRoutes } from './historyRoutes';
+import type { LibraryRoutes } from './libraryRoutes';
+import type { LogbookRoutes } from './logbookRoutes';
+import type { RosterRoutes } from './rosterRoutes';
+import type { SettingsRoutes } from './settingsRoutes';
+import type { TotalsRoutes } from './totalsRoutes';
+import type { TransferRoutes } from './transferRoutes';
+
+export type TabRoutes = {
+  Home: undefined;
+  History: undefined;
+  Library: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = HistoryRoutes &
+  CalculatorRoutes &
+  LibraryRoutes &
+  LogbookRoutes &
+  RosterRoutes &
+  SettingsRoutes &
+  TotalsRoutes &
+  TransferRoutes & { Tabs: { screen: keyof TabRoutes } | undefined };

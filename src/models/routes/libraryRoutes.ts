@@ -1,0 +1,6 @@
+import type { ReaderTarget } from '@/models/readerTarget';
+
+export type LibraryRoutes = {
+  Reader: ReaderTarget;
+  Highlights: { documentId: string };
+};

@@ -1,0 +1,5 @@
+export type SettingsRoutes = {
+  Profile: undefined;
+  OperatorProfile: undefined;
+  About: undefined;
+};
