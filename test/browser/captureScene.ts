@@ -7,6 +7,9 @@ const VIEWPORTS = {
   tablet: { width: 820, height: 1180 },
 };
 
+/** SCENE_VIEWPORTS=phone,small captures only those sizes. */
+const VIEWPORT_NAMES = (process.env.SCENE_VIEWPORTS ?? 'tablet,small,phone').split(',');
+
 /** Expo's development indicator is not part of the app. */
 const HIDE_DEV_OVERLAY = '.__expo_fast_refresh { display: none !important; }';
 
@@ -22,7 +25,7 @@ export async function captureScene(page: Page, name: string, options: { scrollTo
   await page.mouse.move(0, 0);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    for (const viewportName of ['tablet', 'small', 'phone'] as const) {
+    for (const viewportName of VIEWPORT_NAMES) {
       await page.setViewportSize(VIEWPORTS[viewportName]);
       if (options.scrollTo) {
         await page
@@ -40,6 +43,7 @@ export async function captureScene(page: Page, name: string, options: { scrollTo
         style: HIDE_DEV_OVERLAY,
       });
     }
+    await page.setViewportSize(VIEWPORTS.phone);
     expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
   }
 }
