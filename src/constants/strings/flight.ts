@@ -50,6 +50,10 @@ export const FLIGHT_STRINGS = {
   },
   formatSpeed: (speedKt: number): string => `${speedKt} kt`,
   formatDistance: (distanceNm: number): string => `${distanceNm} NM`,
+  formatTooLong: (duration: string, distanceNm: number | undefined): string =>
+    distanceNm === undefined
+      ? `${duration} é tempo demais para uma etapa. Confira os horários.`
+      : `${duration} é tempo demais para ${distanceNm} NM. Confira os horários.`,
   formatRoute: (origin: string, destination: string): string => `De ${origin} para ${destination}`,
   formatCurveLabel: (threshold: string): string => `altura do sol · ${threshold}`,
   formatCurveDescription: (startDeg: number, endDeg: number): string =>

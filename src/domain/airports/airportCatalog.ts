@@ -79,7 +79,7 @@ export function decodeAirport(catalog: AirportCatalog, rowIndex: number): Airpor
 }
 
 /** Returns the airport whose ICAO, IATA or former code is the upper-case `code`. */
-export function findAirportByCode(catalog: AirportCatalog, code: string): Airport | undefined {
+export function findCatalogAirport(catalog: AirportCatalog, code: string): Airport | undefined {
   const { codes } = catalog;
   const paddedCode = code.padEnd(CODE_WIDTH);
   const readCode = (entryIndex: number): string =>

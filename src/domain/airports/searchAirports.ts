@@ -1,5 +1,5 @@
 import type { Airport } from '@/models/airport';
-import { type AirportCatalog, findAirportByCode, findAirportsByWords } from './airportCatalog';
+import { type AirportCatalog, findAirportsByWords, findCatalogAirport } from './airportCatalog';
 import { createKeywordMatcher, createKeywords, parseQuery } from './searchWords';
 
 export const MAX_RESULT_COUNT = 30;
@@ -20,7 +20,7 @@ export function searchAirports(
   const customByCode = new Map(customAirports.map((airport) => [airport.icao, airport]));
   const matches = [
     customByCode.get(code),
-    findAirportByCode(catalog, code),
+    findCatalogAirport(catalog, code),
     ...customAirports.filter((airport) => isMatch(createKeywords(airport))),
     ...findAirportsByWords(catalog, queryWords, MAX_RESULT_COUNT),
   ];
@@ -33,7 +33,7 @@ export function searchAirports(
 
 /** Returns the bundled airport whose current code is `icao`. */
 export function findBundledAirport(catalog: AirportCatalog, icao: string): Airport | undefined {
-  const airport = findAirportByCode(catalog, icao);
+  const airport = findCatalogAirport(catalog, icao);
   return airport?.icao === icao ? airport : undefined;
 }
 

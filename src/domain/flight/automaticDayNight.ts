@@ -4,12 +4,10 @@ import type { Interval } from '@/domain/time/interval';
 import type { FlightInput, FlightRoute } from '@/models/flight';
 import { SPEED_RANGE_KT, type SunType } from '@/models/settings';
 import { createSunTrack, getElevationDeg } from './solarElevation';
-import { createGreatCircleArc, RADIANS_PER_DEGREE } from './sphere';
+import { createGreatCircleArc, EARTH_RADIUS_NM, RADIANS_PER_DEGREE } from './sphere';
 
 /** A minute is night below this elevation. -0.833° includes refraction and the sun's radius. */
 export const NIGHT_THRESHOLDS_DEG: Record<SunType, number> = { exact: -0.833, civil: -6 };
-
-const EARTH_RADIUS_NM = 3440.065;
 
 /** Airports within 1 NM of being antipodes have no usable great circle. */
 const MAX_DISTANCE_NM = Math.PI * EARTH_RADIUS_NM - 1;

@@ -1,4 +1,5 @@
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const EARTH_RADIUS_NM = 3440.065;
 
 export interface Coordinates {
   lat: number;
@@ -58,4 +59,8 @@ export function createGreatCircleArc(from: Coordinates, to: Coordinates): GreatC
   }
 
   return { angleRad, getPoint };
+}
+
+export function getDistanceNm(from: Coordinates, to: Coordinates): number {
+  return createGreatCircleArc(from, to).angleRad * EARTH_RADIUS_NM;
 }
