@@ -29,6 +29,7 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement | null {
               </ErrorBoundary>
               <AppKeyboardToolbar />
               <AppSnackbar />
+              <adapters.pdfTextExtractor.Host />
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

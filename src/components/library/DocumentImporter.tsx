@@ -6,7 +6,6 @@ import { AddButton } from '@/components/primitives/AddButton';
 import { AppText } from '@/components/primitives/AppText';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { LIBRARY_STRINGS, READER_STRINGS } from '@/constants/strings/library';
-import { useAdapters } from '@/hooks/appContext';
 import { useDocumentImport } from '@/hooks/library/useDocumentImport';
 import type { ImportJob } from '@/stores/library/documentImportStore';
 
@@ -32,16 +31,14 @@ function ImportProgress({ fileName, progress: { fraction, pages } }: ImportJob):
   );
 }
 
-/** The import button, with the dialogs and the hidden extractor of an import in progress. */
+/** The import button, with the dialogs of an import in progress. */
 export function DocumentImporter(): ReactElement {
   const { isBusy, job, errorCode, startImport, cancelImport, dismissError } = useDocumentImport();
-  const { Host: ExtractorHost } = useAdapters().pdfTextExtractor;
   const error = errorCode && LIBRARY_STRINGS.importErrors[errorCode];
 
   return (
     <>
       <AddButton label={LIBRARY_STRINGS.importAction} visible={!isBusy} onPress={startImport} />
-      <ExtractorHost />
       {job && (
         <AppDialog
           title={LIBRARY_STRINGS.importTitle}

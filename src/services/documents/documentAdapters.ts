@@ -69,7 +69,7 @@ export interface ExtractionOptions {
 export type ExtractionResult = Result<string[], ExtractionErrorCode | 'cancelled'>;
 
 export interface PdfTextExtractor {
-  /** Must be mounted while `extractText` runs. It is invisible, and empty at other times. */
+  /** Mounted once, at the root of the app. It is invisible, and empty unless `extractText` runs. */
   Host: ComponentType;
   /** Rejects only when a file cannot be read. */
   extractText(file: StagedFile, options: ExtractionOptions): Promise<ExtractionResult>;

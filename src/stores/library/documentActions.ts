@@ -1,3 +1,4 @@
+import { listDocumentFileNames } from '@/domain/documents/documentFiles';
 import type { ImportedDocument } from '@/models/document';
 import type { FileStore } from '@/services/documents/documentAdapters';
 import type { LibraryCollections } from './libraryCollections';
@@ -37,9 +38,10 @@ export function createDocumentActions(
   }
 
   /** Removes the record last, so that the next run retries after a failure. */
-  async function purgeDocument({ id, fileName, textFileName }: ImportedDocument): Promise<void> {
+  async function purgeDocument(document: ImportedDocument): Promise<void> {
+    const { id } = document;
     const fileDeletions = await Promise.allSettled(
-      [fileName, textFileName].map((name) => fileStore.deleteDocumentFile(name)),
+      listDocumentFileNames(document).map((name) => fileStore.deleteDocumentFile(name)),
     );
     const isPurged =
       fileDeletions.every(({ status }) => status === 'fulfilled') &&
@@ -54,9 +56,9 @@ export function createDocumentActions(
     await Promise.allSettled([fileStore.clearStaging(), ...unlisted.map(purgeDocument)]);
   }
 
-  async function commitFiles({ fileName, textFileName }: ImportedDocument): Promise<boolean> {
+  async function commitFiles(document: ImportedDocument): Promise<boolean> {
     const moves = await Promise.allSettled(
-      [fileName, textFileName].map((name) => fileStore.commitStagedFile(name)),
+      listDocumentFileNames(document).map((name) => fileStore.commitStagedFile(name)),
     );
     return moves.every(({ status }) => status === 'fulfilled');
   }
