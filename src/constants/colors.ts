@@ -27,6 +27,10 @@ const LIGHT_COLORS = {
   error: '#B3261E',
   onError: '#FFFFFF',
   errorContainer: '#FBE0DD',
+  standby: '#5B3FA8',
+  standbyContainer: '#EAE1FB',
+  ground: '#33434F',
+  groundContainer: '#DAE3EB',
   day: '#F6BE4F',
   night: '#16245C',
   timelineWork: '#D6E9FF',
@@ -65,6 +69,10 @@ const DARK_COLORS: ColorTokens = {
   error: '#FFB4AB',
   onError: '#5A1712',
   errorContainer: '#5A1712',
+  standby: '#D3C2FF',
+  standbyContainer: '#382A63',
+  ground: '#D2DDE6',
+  groundContainer: '#31424F',
   night: '#5C6FD0',
 };
 

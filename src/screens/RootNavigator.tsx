@@ -17,6 +17,7 @@ import { TRANSFER_SCREENS } from './groups/transferScreens';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
 import { LibraryScreen } from './LibraryScreen';
+import { RosterScreen } from './RosterScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -29,6 +30,7 @@ function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Roster" component={RosterScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -66,8 +66,14 @@ export function MaskedTimeInput(props: MaskedTimeInputProps): ReactElement {
       value={value}
       error={error ?? (isLeftInvalid ? formatError : null)}
       onChangeText={(text) => onChangeText(maskTime(text))}
-      onFocus={() => setIsFocused(true)}
-      onBlur={completeEntry}
+      onFocus={(event) => {
+        setIsFocused(true);
+        props.onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        completeEntry();
+        props.onBlur?.(event);
+      }}
     />
   );
 }

@@ -9,10 +9,15 @@ import type { TabRoutes } from '@/models/routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'calculator-variant',
+  Roster: 'calendar-month',
   History: 'history',
   Library: 'bookshelf',
   Settings: 'cog-outline',
 };
+
+/** At this size and scale "Biblioteca" fits a fifth of 320 dp. */
+const LABEL_STYLE = { fontSize: 12 };
+const MAX_LABEL_SCALE = 1.1;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
@@ -34,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 className="items-center gap-1 py-2.5"
               >
                 <View
-                  className={`h-8 w-16 items-center justify-center overflow-hidden rounded-2xl ${isSelected ? 'bg-primaryContainer' : 'bg-transparent'}`}
+                  className={`h-8 w-14 items-center justify-center overflow-hidden rounded-2xl ${isSelected ? 'bg-primaryContainer' : 'bg-transparent'}`}
                 >
                   <Icon
                     name={TAB_ICONS[name]}
@@ -44,7 +49,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 <AppText
                   variant="bodySmall"
                   color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-                  maxFontSizeMultiplier={1.2}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                  style={LABEL_STYLE}
                 >
                   {COMMON_STRINGS.tabs[name]}
                 </AppText>

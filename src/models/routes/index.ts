@@ -9,10 +9,14 @@ import type { TransferRoutes } from './transferRoutes';
 
 export type TabRoutes = {
   Home: undefined;
+  /** `month` is "YYYY-MM", and defaults to the current month. */
+  Roster: { month: string } | undefined;
   History: undefined;
   Library: undefined;
   Settings: undefined;
 };
+
+type TabTarget = { screen: keyof TabRoutes } | { screen: 'Roster'; params: TabRoutes['Roster'] };
 
 export type StackRoutes = HistoryRoutes &
   CalculatorRoutes &
@@ -21,4 +25,4 @@ export type StackRoutes = HistoryRoutes &
   RosterRoutes &
   SettingsRoutes &
   TotalsRoutes &
-  TransferRoutes & { Tabs: { screen: keyof TabRoutes } | undefined };
+  TransferRoutes & { Tabs: TabTarget | undefined };
