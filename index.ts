@@ -5,6 +5,7 @@ import { confirmWithAlert } from '@/adapters/confirmWithAlert';
 import { createNativeDocumentAdapters } from '@/adapters/documents/createNativeDocumentAdapters';
 import { expoClipboard } from '@/adapters/expoClipboard';
 import { NativeDateTimePicker } from '@/adapters/NativeDateTimePicker';
+import { nativeFileTransfer } from '@/adapters/nativeFileTransfer';
 import { App } from '@/App';
 import type { Adapters } from '@/services/adapters';
 import { systemClock } from '@/services/clock';
@@ -14,6 +15,7 @@ const adapters: Adapters = {
   clock: systemClock,
   clipboard: expoClipboard,
   confirm: confirmWithAlert,
+  fileTransfer: nativeFileTransfer,
   DateTimePicker: NativeDateTimePicker,
   ...createNativeDocumentAdapters(),
 };

@@ -5,6 +5,7 @@ import { systemClock } from '@/services/clock';
 import { confirmWithDialog } from './confirmWithDialog';
 import { createPreviewDocumentAdapters } from './documents/createPreviewDocumentAdapters';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
+import { previewFileTransfer } from './previewFileTransfer';
 import { previewStorage } from './previewStorage';
 
 const adapters: Adapters = {
@@ -12,6 +13,7 @@ const adapters: Adapters = {
   clock: systemClock,
   clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
   confirm: confirmWithDialog,
+  fileTransfer: previewFileTransfer,
   DateTimePicker: PreviewDateTimePicker,
   ...createPreviewDocumentAdapters(),
 };

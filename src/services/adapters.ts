@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Confirm } from './confirm';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { DocumentAdapters } from './documents/documentAdapters';
+import type { FileTransfer } from './files/fileTransfer';
 import type { KeyValueStorage } from './keyValueStorage';
 
 /** Everything that differs off the phone. Each entry point passes its own to <App>. */
@@ -12,5 +13,6 @@ export interface Adapters extends DocumentAdapters {
   clock: Clock;
   clipboard: Clipboard;
   confirm: Confirm;
+  fileTransfer: FileTransfer;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

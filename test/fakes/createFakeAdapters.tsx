@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import type { Confirm } from '@/services/confirm';
 import type { DateTimePickerProps } from '@/services/dateTimePicker';
 import { createFakeDocumentAdapters } from './createFakeDocumentAdapters';
+import { createFakeFileTransfer } from './createFakeFileTransfer';
 import { createMemoryStorage } from './createMemoryStorage';
 
 /** Wednesday 10 March 2027, 16:29 in Brasília. */
@@ -19,13 +20,15 @@ export function createFakeAdapters() {
     getNowMs: () => Date.parse(clock.nowUtc),
     getDeviceTimeZone: () => clock.deviceTimeZone,
   };
+  const documentAdapters = createFakeDocumentAdapters();
   return {
     storage: createMemoryStorage(),
     clock,
     clipboard: { copyText: jest.fn<Promise<void>, [string]>().mockResolvedValue() },
     confirm: jest.fn<ReturnType<Confirm>, Parameters<Confirm>>().mockResolvedValue(true),
     DateTimePicker: FakeDateTimePicker,
-    ...createFakeDocumentAdapters(),
+    fileTransfer: createFakeFileTransfer(documentAdapters.fileStore),
+    ...documentAdapters,
   };
 }
 

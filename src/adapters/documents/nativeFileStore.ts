@@ -11,6 +11,9 @@ function createFileIn(directory: Directory, fileName: string): File {
   return new File(directory, fileName);
 }
 
+export const getStagedFile = (fileName: string): File =>
+  createFileIn(getStagingDirectory(), fileName);
+
 /** expo-file-system throws when it deletes a path that does not exist. */
 export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -26,12 +29,12 @@ export const nativeFileStore: FileStore = {
     readAsStringAsync(uri, { encoding: 'base64', position, length }),
 
   async stageCopy(sourceUri, fileName) {
-    const stagedFile = createFileIn(getStagingDirectory(), fileName);
+    const stagedFile = getStagedFile(fileName);
     await new File(sourceUri).copy(stagedFile);
     return { uri: stagedFile.uri, byteCount: stagedFile.size };
   },
 
-  stageText: async (text, fileName) => createFileIn(getStagingDirectory(), fileName).write(text),
+  stageText: async (text, fileName) => getStagedFile(fileName).write(text),
 
   commitStagedFile: async (fileName) =>
     new File(getStagingDirectory(), fileName).move(createFileIn(getDocumentDirectory(), fileName)),

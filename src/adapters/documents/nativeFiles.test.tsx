@@ -83,7 +83,7 @@ describe('nativeDocumentPicker', () => {
   it('asks for a PDF without a cache copy', async () => {
     expect(await pickAsset(8)).toMatchObject({ uri: PICKED_URI, name: 'MGO 1.pdf', byteCount: 8 });
     expect(getDocumentAsync).toHaveBeenCalledWith({
-      type: 'application/pdf',
+      type: ['application/pdf'],
       copyToCacheDirectory: false,
     });
   });
