@@ -5,7 +5,7 @@ import {
   type CalculationRecord,
   calculationRecordSchema,
 } from '@/models/calculationRecord';
-import { DEFAULT_FORM_CHOICES, type FormChoices, formChoicesSchema } from '@/models/formChoices';
+import { type RememberedChoices, rememberedChoicesSchema } from '@/models/formChoices';
 import { type AppSettings, appSettingsSchema, DEFAULT_SETTINGS } from '@/models/settings';
 import type { Adapters } from '@/services/adapters';
 import { type CollectionStore, createCollectionStore } from './collectionStore';
@@ -17,7 +17,7 @@ import { createValueStore, type ValueStore } from './valueStore';
 export interface Stores extends LogbookStores, LibraryStores {
   notices: StoreApi<NoticeState>;
   settings: ValueStore<AppSettings>;
-  formChoices: ValueStore<FormChoices>;
+  formChoices: ValueStore<RememberedChoices>;
   activeDuty: ValueStore<ActiveDuty | null>;
   history: CollectionStore<CalculationRecord>;
 }
@@ -33,7 +33,7 @@ export function createStores(adapters: Adapters): Stores {
       dependencies,
     ),
     formChoices: createValueStore(
-      { key: 'formChoices', schema: formChoicesSchema, defaultValue: DEFAULT_FORM_CHOICES },
+      { key: 'formChoices', schema: rememberedChoicesSchema, defaultValue: {} },
       dependencies,
     ),
     activeDuty: createValueStore(

@@ -20,6 +20,7 @@ export function Stepper({ label, value, range, onChange, hint }: StepperProps): 
       <FieldLabel label={label} hint={hint} />
       <View className="flex-row items-center rounded-3xl border border-outline">
         <IconAction
+          isRepeatable
           icon="minus"
           label={COMMON_STRINGS.formatDecrease(label)}
           disabled={value <= range.min}
@@ -29,6 +30,7 @@ export function Stepper({ label, value, range, onChange, hint }: StepperProps): 
           {value}
         </AppText>
         <IconAction
+          isRepeatable
           icon="plus"
           label={COMMON_STRINGS.formatIncrease(label)}
           disabled={value >= range.max}

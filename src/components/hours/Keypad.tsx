@@ -41,6 +41,7 @@ export function Keypad({ onPressKey }: { onPressKey(key: CalculatorKey): void })
             return (
               <View key={key} className={`flex-1 overflow-hidden rounded-xl ${className}`}>
                 <Touchable
+                  isRepeatable
                   accessibilityLabel={KEY_LABELS[key] ?? key}
                   onPress={() => onPressKey(key)}
                   className="h-[54px] items-center justify-center"

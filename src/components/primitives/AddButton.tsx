@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useStores } from '@/hooks/appContext';
 import { isInStack, useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColors } from '@/hooks/useColors';
+import { guardPress } from './guardPress';
 
 interface AddButtonProps {
   label: string;
@@ -23,6 +24,7 @@ export function AddButton(props: AddButtonProps): ReactElement {
     <View className={`absolute right-4 ${isSnackbarShown && isInTab ? 'bottom-24' : 'bottom-4'}`}>
       <FAB
         {...props}
+        onPress={guardPress(props.onPress)}
         icon="plus"
         color={colors.onPrimary}
         style={{ backgroundColor: colors.primary }}

@@ -4,6 +4,7 @@ import { Button } from 'react-native-paper';
 import type { ColorToken } from '@/constants/colors';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/hooks/useColors';
+import { guardPress } from './guardPress';
 import type { IconName } from './Icon';
 
 export interface AppButtonProps {
@@ -27,7 +28,7 @@ export function AppButton(props: AppButtonProps): ReactElement {
       icon={icon}
       compact={isFlexible}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={guardPress(onPress)}
       accessibilityLabel={label}
       textColor={color && colors[color]}
       maxFontSizeMultiplier={1.3}

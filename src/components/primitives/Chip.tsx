@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from './AppText';
+import { guardPress } from './guardPress';
 import { Icon, type IconName } from './Icon';
 
 export interface ChipProps {
@@ -27,7 +28,7 @@ export function Chip(props: ChipProps): ReactElement {
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       accessibilityLabel={accessibilityLabel}
-      onPress={onPress}
+      onPress={guardPress(onPress)}
       className="min-h-12 min-w-12 max-w-full justify-center active:opacity-60"
     >
       <View

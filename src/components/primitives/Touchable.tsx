@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { guardPress } from './guardPress';
 
 type AccessibilityProps = Pick<
   PressableProps,
@@ -18,6 +19,8 @@ export interface TouchableProps extends AccessibilityProps {
   onPress(): void;
   onLongPress?(): void;
   disabled?: boolean;
+  /** Whether quick taps all count, as on a key or a stepper. Otherwise a double tap counts once. */
+  isRepeatable?: boolean;
   /** Clips the ripple. */
   borderRadius?: number;
   /** Whether it fills the free space of its parent. */
@@ -31,14 +34,17 @@ export interface TouchableProps extends AccessibilityProps {
 /** A pressable area of at least 48 dp with the platform's press feedback. */
 export function Touchable(props: TouchableProps): ReactElement {
   const { borderRadius, isFlexible, className = '', children, role = 'button', ...rest } = props;
+  const { onPress, isRepeatable, ...rippleProps } = rest;
   return (
     <TouchableRipple
-      {...rest}
+      {...rippleProps}
+      onPress={guardPress(onPress, isRepeatable)}
       role={role}
       borderless
       style={{ borderRadius, flexGrow: isFlexible ? 1 : 0, flexShrink: isFlexible ? 1 : 0 }}
     >
-      <View className={`min-h-12 grow ${className}`}>{children}</View>
+      {/* Under Yoga a growing child also stretches a parent that is sized by its content. */}
+      <View className={`min-h-12 ${isFlexible ? 'grow' : 'grow-0'} ${className}`}>{children}</View>
     </TouchableRipple>
   );
 }

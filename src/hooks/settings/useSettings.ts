@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { useAdapters, useStores } from '@/hooks/appContext';
+import { removeOverriddenChoices } from '@/models/formChoices';
 import { type AppSettings, STATUTORY_POST_FLIGHT_INTL_MIN } from '@/models/settings';
 
 /** Resolves to false when the user declined a confirmation or the write failed. */
@@ -12,11 +13,17 @@ export function useSettings(): AppSettings {
 
 export function useUpdateSettings(): UpdateSettings {
   const { confirm } = useAdapters();
-  const { update } = useStores().settings.getState();
+  const stores = useStores();
   return async (changes) => {
     const needsSgrf = (changes.postFlightIntlMin ?? Infinity) < STATUTORY_POST_FLIGHT_INTL_MIN;
     const { sgrfTitle: title, sgrfMessage: message, sgrfConfirm: confirmLabel } = SETTINGS_STRINGS;
     if (needsSgrf && !(await confirm({ title, message, confirmLabel }))) return false;
-    return update((settings) => ({ ...settings, ...changes }));
+    const isStored = await stores.settings
+      .getState()
+      .update((settings) => ({ ...settings, ...changes }));
+    if (!isStored) return false;
+    const { value: choices, update: updateChoices } = stores.formChoices.getState();
+    if (removeOverriddenChoices(choices, changes) === choices) return true;
+    return updateChoices((stored) => removeOverriddenChoices(stored, changes));
   };
 }
