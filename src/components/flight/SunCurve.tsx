@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Polyline } from 'react-native-svg';
 import { CardText } from '@/components/results/ResultCard';
 import { FLIGHT_STRINGS } from '@/constants/strings/flight';
-import { NIGHT_THRESHOLDS_DEG } from '@/domain/flight/automaticDayNight';
+import { NIGHT_THRESHOLDS_DEG } from '@/domain/flight/elevationProfile';
 import { useColors } from '@/hooks/useColors';
 import type { SunType } from '@/models/settings';
 

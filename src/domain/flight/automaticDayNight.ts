@@ -1,13 +1,16 @@
-import { MINUTES_PER_HOUR } from '@/constants/time';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import type { Interval } from '@/domain/time/interval';
 import type { FlightInput, FlightRoute } from '@/models/flight';
-import { SPEED_RANGE_KT, type SunType } from '@/models/settings';
-import { createSunTrack, getElevationDeg } from './solarElevation';
-import { createGreatCircleArc, EARTH_RADIUS_NM, RADIANS_PER_DEGREE } from './sphere';
-
-/** A minute is night below this elevation. -0.833° includes refraction and the sun's radius. */
-export const NIGHT_THRESHOLDS_DEG: Record<SunType, number> = { exact: -0.833, civil: -6 };
+import { SPEED_RANGE_KT } from '@/models/settings';
+import {
+  centerAirInterval,
+  createElevationProfile,
+  type ElevationProfile,
+  estimateAirMin,
+  findDayIntervals,
+  NIGHT_THRESHOLDS_DEG,
+} from './elevationProfile';
+import { createGreatCircleArc, EARTH_RADIUS_NM } from './sphere';
 
 /** Airports within 1 NM of being antipodes have no usable great circle. */
 const MAX_DISTANCE_NM = Math.PI * EARTH_RADIUS_NM - 1;
@@ -21,13 +24,6 @@ export interface DayNightSplit {
   /** Sorted and disjoint. */
   dayIntervals: Interval[];
   route?: FlightRoute;
-}
-
-/** The sun's elevation at the aircraft, over the minutes elapsed since the start. */
-interface ElevationProfile {
-  /** An upper bound on the rate of change of the elevation. */
-  maxDegPerMin: number;
-  getElevationDeg(elapsedMin: number): number;
 }
 
 /** Finds the daylight along the great circle between the airports of `input`. */
@@ -45,60 +41,21 @@ export function splitByElevation(
   if (distanceNm > MAX_DISTANCE_NM) return createFailure('antipodalAirports');
 
   const totalMin = flight.toMin - flight.fromMin;
-  const estimatedAirMin = (distanceNm / speedKt) * MINUTES_PER_HOUR;
-  const airMin = input.basis === 'block' ? Math.min(estimatedAirMin, totalMin) : totalMin;
-  const takeoffMin = (totalMin - airMin) / 2;
-  const fractionPerMin = airMin > 0 ? 1 / airMin : 0;
-  const sunTrack = createSunTrack(flight.fromMin, totalMin);
-  const profile: ElevationProfile = {
-    maxDegPerMin: sunTrack.maxDegPerMin + (arc.angleRad / RADIANS_PER_DEGREE) * fractionPerMin,
-    getElevationDeg(elapsedMin) {
-      const fraction = Math.max(0, Math.min((elapsedMin - takeoffMin) * fractionPerMin, 1));
-      return getElevationDeg(arc.getPoint(fraction), sunTrack.getPoint(elapsedMin));
-    },
-  };
-
+  const estimatedAirMin = estimateAirMin(arc, speedKt);
+  const air = input.basis === 'block' ? centerAirInterval(flight, estimatedAirMin) : flight;
+  const profile = createElevationProfile(arc, flight, air);
   const dayIntervals = findDayIntervals(profile, NIGHT_THRESHOLDS_DEG[input.sunType], flight);
   return createSuccess({
     dayIntervals,
     route: {
       distanceNm: Math.round(distanceNm),
-      groundMin: Math.round(totalMin - airMin),
+      groundMin: Math.round(totalMin - (air.toMin - air.fromMin)),
       isTimeBelowEstimate: totalMin < estimatedAirMin,
       isDepartureAtNight: dayIntervals[0]?.fromMin !== flight.fromMin,
       isArrivalAtNight: dayIntervals[dayIntervals.length - 1]?.toMin !== flight.toMin,
       sunElevationsDeg: sampleCurve(profile, totalMin),
     },
   });
-}
-
-/**
- * Classifies each minute by the elevation at its midpoint. The minutes during which the elevation
- * cannot reach `thresholdDeg` at `maxDegPerMin` are classified without being evaluated.
- */
-function findDayIntervals(
-  profile: ElevationProfile,
-  thresholdDeg: number,
-  flight: Interval,
-): Interval[] {
-  const dayIntervals: Interval[] = [];
-  let currentDay: Interval | null = null;
-  let fromMin = flight.fromMin;
-  while (fromMin < flight.toMin) {
-    const marginDeg = profile.getElevationDeg(fromMin - flight.fromMin + 0.5) - thresholdDeg;
-    const stepMin = Math.max(Math.ceil(Math.abs(marginDeg) / profile.maxDegPerMin), 1);
-    const toMin = Math.min(fromMin + stepMin, flight.toMin);
-    if (marginDeg < 0) {
-      currentDay = null;
-    } else if (currentDay) {
-      currentDay.toMin = toMin;
-    } else {
-      currentDay = { fromMin, toMin };
-      dayIntervals.push(currentDay);
-    }
-    fromMin = toMin;
-  }
-  return dayIntervals;
 }
 
 function sampleCurve(profile: ElevationProfile, totalMin: number): number[] {
