@@ -20,6 +20,10 @@ export type Appendix = z.infer<typeof appendixSchema>;
 
 export const serviceTypeSchema = z.enum(['taxi', 'specialised', 'private']);
 
+/** RBAC 117, 117.5. In the unknown state, `timeZone` is that of the last acclimatisation. */
+export const acclimatisationSchema = z.object({ timeZone: timeZoneSchema, isKnown: z.boolean() });
+export type Acclimatisation = z.infer<typeof acclimatisationSchema>;
+
 const dutyStartSchema = z.object({
   reportUtc: utcInstantSchema,
   timeZone: timeZoneSchema,

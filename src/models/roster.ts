@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { airportSchema } from './airport';
-import { crewTypeSchema, restClassSchema } from './dutyInput';
+import { acclimatisationSchema, crewTypeSchema, restClassSchema } from './dutyInput';
 import { legLogSchema } from './legLog';
-import { regulationSchema, ruleProfileSchema } from './settings';
-import { periodSchema, timeZoneSchema, utcInstantSchema } from './time';
+import { crewRoleSchema, regulationSchema, ruleProfileSchema } from './settings';
+import { minutesSchema, periodSchema, timeZoneSchema, utcInstantSchema } from './time';
 
 const spanSchema = z.object({ startUtc: utcInstantSchema, endUtc: utcInstantSchema });
 
@@ -34,7 +34,7 @@ export type Activity = z.infer<typeof activitySchema>;
 
 /** What is known of a flying duty whose legs are not all entered. */
 export const dutySummarySchema = z.object({
-  /** The zone of the place of the report. */
+  /** The zone in which the member reports. */
   timeZone: timeZoneSchema,
   /** The last engine cut-off. Absent while a tracked duty has not ended. */
   cutoffUtc: utcInstantSchema.optional(),
@@ -42,6 +42,17 @@ export const dutySummarySchema = z.object({
   cutoffTimeZone: timeZoneSchema.optional(),
   isInternational: z.boolean(),
   legCount: z.int().positive().optional(),
+  /** Defaults to `timeZone`. */
+  interruptionTimeZone: timeZoneSchema.optional(),
+
+  // What the user told a calculator. Where the roster knows better, the stricter of both applies.
+  crewRole: crewRoleSchema.optional(),
+  acclimatisation: acclimatisationSchema.optional(),
+  usesLocalWocl: z.boolean().optional(),
+  zonesCrossed: z.int().nonnegative().optional(),
+  endsAtBase: z.boolean().optional(),
+  /** The standby from which the member was called. */
+  standbyMin: minutesSchema.optional(),
 });
 export type DutySummary = z.infer<typeof dutySummarySchema>;
 
