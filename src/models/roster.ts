@@ -67,6 +67,8 @@ export const dutyEntrySchema = z.object({
   /** A published end of duty. */
   releaseUtc: utcInstantSchema.optional(),
   interruption: periodSchema.optional(),
+  /** The interruption was started on Home and has not been ended, so `toUtc` is an estimate. */
+  isInterruptionOpen: z.boolean().optional(),
   /** The report before a delay that was notified in time. */
   originalReportUtc: utcInstantSchema.optional(),
   /** Defaults to 3. */
