@@ -13,6 +13,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'nativewind',
   'standard-navigation',
+  '@exodus/bytes',
 ];
 
 function createPlatformProject(platform) {
@@ -44,6 +45,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       moduleNameMapper,
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/propertyTests.ts'],
     },
     createPlatformProject('android'),
