@@ -51,9 +51,9 @@ export function getEarliestOffBlockMin(
   const previousLeg = duty.activities.slice(0, legIndex).filter(isLeg).at(-1);
   let readyMin = previousLeg ? getEndMin(previousLeg) : toEpochMin(duty.reportUtc) + PRE_FLIGHT_MIN;
   if (duty.interruption && findActivityAfterInterruption(duty) === legIndex) {
-    const toMin = toEpochMin(duty.interruption.toUtc);
-    if (duty.isInterruptionOpen) return Math.max(readyMin, nowMin + PRE_FLIGHT_MIN);
-    readyMin = Math.max(readyMin, Math.min(toMin, nowMin) + PRE_FLIGHT_MIN);
+    const { fromUtc, toUtc } = duty.interruption;
+    if (duty.isInterruptionOpen) return Math.max(nowMin, toEpochMin(fromUtc) + 1) + PRE_FLIGHT_MIN;
+    readyMin = Math.max(readyMin, Math.min(toEpochMin(toUtc), nowMin) + PRE_FLIGHT_MIN);
   }
   return Math.max(nowMin, Math.min(readyMin, getStartMin(getLeg(duty, legIndex))));
 }

@@ -23,9 +23,11 @@ export function moveOffBlock(
   const movedDuty = replaceLegTimes(duty, legIndex, startMin, getEndMin(leg) + shiftMin);
   if (!duty.interruption || findActivityAfterInterruption(duty) !== legIndex) return movedDuty;
 
+  const preFlightStartMin = startMin - PRE_FLIGHT_MIN;
+  if (duty.isInterruptionOpen) return setInterruptionEnd(movedDuty, preFlightStartMin);
   const extensionMin = isInterruptionPending(duty, nowMin) ? shiftMin : 0;
   const toMin = toEpochMin(duty.interruption.toUtc) + extensionMin;
-  return setInterruptionEnd(movedDuty, Math.min(toMin, startMin - PRE_FLIGHT_MIN));
+  return setInterruptionEnd(movedDuty, Math.min(toMin, preFlightStartMin));
 }
 
 /** Moves the on-block of the leg at `legIndex` to `endMin`, at least a minute after its off-block. */
