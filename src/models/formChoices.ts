@@ -9,6 +9,7 @@ import {
   splitDutyInputSchema,
 } from './dutyInput';
 import { flightInputSchema } from './flight';
+import { rosterChoicesSchema } from './rosterChoices';
 import type { AppSettings } from './settings';
 
 const CREW_FIELDS = { crewType: true, international: true } as const;
@@ -49,6 +50,7 @@ export const rememberedChoicesSchema = z
       .pick({ basis: true, mode: true, speedKt: true, sunType: true })
       .extend({ isUtcEntry: z.boolean() })
       .partial(),
+    roster: rosterChoicesSchema.partial(),
     timeEntry: z.object({ isUtc: z.boolean() }).partial(),
   })
   .partial();
@@ -91,6 +93,7 @@ export function createDefaultChoices(settings: AppSettings): FormChoices {
       sunType: settings.defaultSunType,
       isUtcEntry: true,
     },
+    roster: { clock: settings.timeDisplay, airportCodeKind: 'iata' },
     timeEntry: { isUtc: false },
   };
 }
@@ -108,6 +111,7 @@ const SETTING_LINKS: SettingLink[] = [
   { setting: 'crewRole', form: 'rbac117', choice: 'crewRole' },
   { setting: 'defaultSpeedKt', form: 'flight', choice: 'speedKt' },
   { setting: 'defaultSunType', form: 'flight', choice: 'sunType' },
+  { setting: 'timeDisplay', form: 'roster', choice: 'clock' },
 ];
 
 /**
