@@ -53,5 +53,7 @@ export function translateBrazilianName(name: string): string {
   return name
     .replace(/\bGovernor\b/, 'Governador')
     .replace(/\bPresident\b/, 'Presidente')
-    .replace(/ State$/, '');
+    .replace(/ State$/, '')
+    .replace(/^([^/]+) (Air Force Base|Air ?base)$/i, 'Base Aérea de $1')
+    .replace(/^(.+?) (Platform )?Heli(port|pad|stop|deck)\.?$/, 'Heliponto $1');
 }

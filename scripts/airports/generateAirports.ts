@@ -12,6 +12,7 @@ const INPUT_FILES = [
   'scripts/airports/corrections.ts',
   'scripts/airports/generateAirports.ts',
   'scripts/airports/selectAirports.ts',
+  'scripts/airports/usualNames.ts',
   'src/domain/airports/airportCatalog.ts',
   'src/domain/airports/searchWords.ts',
   'src/domain/text/normalizeText.ts',

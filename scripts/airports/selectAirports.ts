@@ -6,6 +6,7 @@ import {
   TIME_ZONES_BY_CODE,
   translateBrazilianName,
 } from './corrections';
+import { USUAL_NAMES } from './usualNames';
 
 /** A row of the source's `airports` table. */
 export interface SourceRow {
@@ -22,20 +23,21 @@ export interface SourceRow {
   longitude: number;
 }
 
-/** The site types that are kept, largest first. */
-const SITE_TYPES = ['large_airport', 'medium_airport', 'small_airport', 'seaplane_base'];
+/** The site types that are kept, largest first. Heliports are kept only in Brazil. */
+const SITE_TYPES = ['large_airport', 'medium_airport', 'small_airport', 'seaplane_base', 'heliport'];
 const CODE = /^[A-Z][A-Z0-9]{3}$/;
 const IATA_CODE = /^[A-Z0-9]{3}$/;
 const WITHDRAWN_NAME = /[({?](duplicate|closed\))/i;
 const GENERIC_NAME_SUFFIX = / (International )?Airport$/;
 
-/** Returns the open airports that have a code, Brazilian and larger ones first. */
+/** Returns the open airports that have a code, Brazilian and larger ones first, heliports last. */
 export function selectAirports(
   sourceRows: readonly SourceRow[],
   findTimeZone: (lat: number, lon: number) => string,
 ): CatalogEntry[] {
   const rankedRows = sourceRows
     .filter((row) => SITE_TYPES.includes(row.type) && !WITHDRAWN_NAME.test(row.name))
+    .filter((row) => isBrazilian(row) || !isHeliport(row))
     .filter((row) => !EXCLUDED_CODES.includes(row.faa ?? row.icao))
     .sort(compareRows);
   const rowsByCode = new Map<string, SourceRow>();
@@ -48,24 +50,27 @@ export function selectAirports(
     rowsByCode.set(code, row);
   }
 
+  checkUsualNames(rowsByCode);
+
   return [...rowsByCode].map(([code, row]) => {
     const timeZone = TIME_ZONES_BY_CODE[code] ?? findTimeZone(row.latitude, row.longitude);
+    const usualNames = USUAL_NAMES[code];
     const sourceCity = collapseSpaces(row.city ?? '');
     // The source appends districts and regions: "Paris (Orly, Val-de-Marne)", "London, Essex".
     const city = sourceCity.replace(/ ?[(,].*/, '');
     return {
-      alias: sourceCity,
+      alias: [sourceCity, usualNames?.aliases].join(' '),
       airport: {
         id: code,
         icao: code,
         iata: row.iata && IATA_CODE.test(row.iata) ? row.iata : undefined,
         formerIcao: CODE.test(row.icao) && !rowsByCode.has(row.icao) ? row.icao : undefined,
-        name: getDisplayName(row),
+        name: getDisplayName(row, usualNames?.name),
         city: PORTUGUESE_CITY_NAMES[`${row.country_code} ${city}`] ?? (city || undefined),
         country: row.country_code,
         lat: Number(row.latitude.toFixed(4)),
         lon: Number(row.longitude.toFixed(4)),
-        tz: COMPATIBLE_TIME_ZONES[timeZone] ?? timeZone,
+        tz: correctTimeZone(row, timeZone),
         custom: false,
       },
     };
@@ -76,8 +81,28 @@ function isBrazilian(row: SourceRow): boolean {
   return row.country_code === 'BR';
 }
 
+function isHeliport(row: SourceRow): boolean {
+  return row.type === 'heliport';
+}
+
+function checkUsualNames(rowsByCode: ReadonlyMap<string, SourceRow>): void {
+  for (const [code, { city }] of Object.entries(USUAL_NAMES)) {
+    const sourceCity = rowsByCode.get(code)?.city;
+    if (sourceCity !== city) {
+      throw new Error(`USUAL_NAMES.${code}.city is "${city}", but the source has "${sourceCity}"`);
+    }
+  }
+}
+
+/** geo-tz gives an offshore platform a nautical zone, but Brazil's keep the coast's clock. */
+function correctTimeZone(row: SourceRow, timeZone: string): string {
+  if (isBrazilian(row) && timeZone.startsWith('Etc/')) return 'America/Sao_Paulo';
+  return COMPATIBLE_TIME_ZONES[timeZone] ?? timeZone;
+}
+
 function compareRows(a: SourceRow, b: SourceRow): number {
   return (
+    Number(isHeliport(a)) - Number(isHeliport(b)) ||
     Number(isBrazilian(b)) - Number(isBrazilian(a)) ||
     SITE_TYPES.indexOf(a.type) - SITE_TYPES.indexOf(b.type) ||
     Number(b.iata !== null) - Number(a.iata !== null) ||
@@ -87,14 +112,16 @@ function compareRows(a: SourceRow, b: SourceRow): number {
 
 /** A Brazilian site keeps `code` against a foreign one. Otherwise the current code wins. */
 function hasBetterClaim(row: SourceRow, holder: SourceRow, code: string): boolean {
-  return isBrazilian(row) === isBrazilian(holder) && row.faa === code;
+  return isBrazilian(row) === isBrazilian(holder) ? row.faa === code : isBrazilian(row);
 }
 
 function collapseSpaces(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-function getDisplayName(row: SourceRow): string {
-  const name = collapseSpaces(row.name).replace(GENERIC_NAME_SUFFIX, '');
-  return row.country_code === 'BR' ? translateBrazilianName(name) : name;
+function getDisplayName(row: SourceRow, usualName: string | undefined): string {
+  const sourceName = collapseSpaces(row.name).replace(GENERIC_NAME_SUFFIX, '');
+  if (!isBrazilian(row)) return sourceName;
+  const name = translateBrazilianName(sourceName);
+  return usualName ? `${usualName} - ${name}` : name;
 }

@@ -33,12 +33,30 @@ it.each([
   ['nova york kennedy', 'KJFK'],
   ['new york kennedy', 'KJFK'],
   ['tromso', 'ENTC'],
+  ['Confins', 'SBCF'],
+  ['Cumbica', 'SBGR'],
+  ['Zona da Mata', 'SBZM'],
+  ['Afonsos', 'SBAF'],
+  ['Jericoacoara', 'SBJE'],
+  ['balneario camboriu', 'SBNF'],
+  ['SBFS', 'SBFS'],
+  ['farol de sao tome', 'SBFS'],
 ])('ranks first for %j the airport %s', (query, expectedCode) => {
   expect(searchCodes(query)[0]).toBe(expectedCode);
 });
 
 it('ranks larger airports before smaller ones', () => {
   expect(searchCodes('sao paulo').slice(0, 2).sort()).toEqual(['SBGR', 'SBSP']);
+});
+
+it('finds both the airport that lies in a town and the one that serves it', () => {
+  expect(searchCodes('Búzios').slice(0, 2)).toEqual(['SSBZ', 'SBCB']);
+});
+
+it('ranks heliports after every airport', () => {
+  const codes = searchCodes('campos goytacazes');
+
+  expect(codes.indexOf('SBFS')).toBeGreaterThan(codes.indexOf('SBCP'));
 });
 
 it('ranks Brazilian airports before foreign ones', () => {

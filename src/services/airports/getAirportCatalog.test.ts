@@ -22,6 +22,10 @@ it('has over 25,000 airports, over 4,300 of them Brazilian', () => {
   expect(airports.filter(({ country }) => country === 'BR').length).toBeGreaterThan(4300);
 });
 
+it('gives an offshore platform the zone of the coast', () => {
+  expect(findBundledAirport(catalog, 'SBMM').tz).toBe('America/Sao_Paulo');
+});
+
 it('has only airports that a saved record accepts', () => {
   expect(airports.filter((airport) => !airportSchema.safeParse(airport).success)).toEqual([]);
 });
