@@ -24,7 +24,13 @@ export interface SourceRow {
 }
 
 /** The site types that are kept, largest first. Heliports are kept only in Brazil. */
-const SITE_TYPES = ['large_airport', 'medium_airport', 'small_airport', 'seaplane_base', 'heliport'];
+const SITE_TYPES = [
+  'large_airport',
+  'medium_airport',
+  'small_airport',
+  'seaplane_base',
+  'heliport',
+];
 const CODE = /^[A-Z][A-Z0-9]{3}$/;
 const IATA_CODE = /^[A-Z0-9]{3}$/;
 const WITHDRAWN_NAME = /[({?](duplicate|closed\))/i;

@@ -1,26 +1,27 @@
 import { UTC_TIME_ZONE } from './time';
 
-type ZoneListing = readonly [timeZone: string, label: string, region: string];
+/** `offsetText` is listed where it is constant, which saves the picker an Intl formatter. */
+type ZoneListing = readonly [timeZone: string, label: string, region: string, offsetText?: string];
 
 /** Brazil's zones, with UTC near the top, where the picker shows it. */
 const HOME_ZONES: readonly ZoneListing[] = [
-  ['America/Sao_Paulo', 'Brasília', 'DF, São Paulo, Rio de Janeiro, MG, ES, GO e Sul'],
-  [UTC_TIME_ZONE, 'UTC', 'Hora Zulu'],
-  ['America/Manaus', 'Manaus', 'Amazonas'],
-  ['America/Cuiaba', 'Cuiabá', 'Mato Grosso'],
-  ['America/Campo_Grande', 'Campo Grande', 'Mato Grosso do Sul'],
-  ['America/Porto_Velho', 'Porto Velho', 'Rondônia'],
-  ['America/Boa_Vista', 'Boa Vista', 'Roraima'],
-  ['America/Rio_Branco', 'Rio Branco', 'Acre'],
-  ['America/Eirunepe', 'Eirunepé', 'Oeste do Amazonas e Tabatinga'],
-  ['America/Noronha', 'Noronha', 'Fernando de Noronha'],
-  ['America/Belem', 'Belém', 'Amapá e leste do Pará'],
-  ['America/Santarem', 'Santarém', 'Oeste do Pará'],
-  ['America/Fortaleza', 'Fortaleza', 'CE, MA, PB, PI e RN'],
-  ['America/Recife', 'Recife', 'Pernambuco'],
-  ['America/Maceio', 'Maceió', 'Alagoas e Sergipe'],
-  ['America/Bahia', 'Salvador', 'Bahia'],
-  ['America/Araguaina', 'Araguaína', 'Tocantins'],
+  ['America/Sao_Paulo', 'Brasília', 'DF, São Paulo, Rio de Janeiro, MG, ES, GO e Sul', 'UTC−3'],
+  [UTC_TIME_ZONE, 'UTC', 'Hora Zulu', 'UTC+0'],
+  ['America/Manaus', 'Manaus', 'Amazonas', 'UTC−4'],
+  ['America/Cuiaba', 'Cuiabá', 'Mato Grosso', 'UTC−4'],
+  ['America/Campo_Grande', 'Campo Grande', 'Mato Grosso do Sul', 'UTC−4'],
+  ['America/Porto_Velho', 'Porto Velho', 'Rondônia', 'UTC−4'],
+  ['America/Boa_Vista', 'Boa Vista', 'Roraima', 'UTC−4'],
+  ['America/Rio_Branco', 'Rio Branco', 'Acre', 'UTC−5'],
+  ['America/Eirunepe', 'Eirunepé', 'Oeste do Amazonas e Tabatinga', 'UTC−5'],
+  ['America/Noronha', 'Noronha', 'Fernando de Noronha', 'UTC−2'],
+  ['America/Belem', 'Belém', 'Amapá e leste do Pará', 'UTC−3'],
+  ['America/Santarem', 'Santarém', 'Oeste do Pará', 'UTC−3'],
+  ['America/Fortaleza', 'Fortaleza', 'CE, MA, PB, PI e RN', 'UTC−3'],
+  ['America/Recife', 'Recife', 'Pernambuco', 'UTC−3'],
+  ['America/Maceio', 'Maceió', 'Alagoas e Sergipe', 'UTC−3'],
+  ['America/Bahia', 'Salvador', 'Bahia', 'UTC−3'],
+  ['America/Araguaina', 'Araguaína', 'Tocantins', 'UTC−3'],
 ];
 
 /** The zones that the picker lists. */
@@ -83,6 +84,10 @@ export const TIME_ZONES: readonly ZoneListing[] = [
 ];
 
 const LABELS_BY_TIME_ZONE = new Map(TIME_ZONES.map(([timeZone, label]) => [timeZone, label]));
+
+export function findConstantOffsetText(timeZone: string): string | undefined {
+  return HOME_ZONES.find(([homeZone]) => homeZone === timeZone)?.[3];
+}
 
 export function isForeignTimeZone(timeZone: string): boolean {
   return !HOME_ZONES.some(([homeZone]) => homeZone === timeZone);

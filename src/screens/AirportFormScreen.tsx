@@ -11,6 +11,7 @@ import { useAirportForm } from '@/hooks/logbook/useAirportForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useLoadedStore } from '@/hooks/useLoadedStore';
 import type { Airport } from '@/models/airport';
+import type { NewAirport } from '@/models/routes/logbookRoutes';
 
 export function AirportFormScreen({ route }: ScreenProps<'AirportForm'>): ReactElement {
   const airportId = route.params?.airportId;
@@ -18,7 +19,8 @@ export function AirportFormScreen({ route }: ScreenProps<'AirportForm'>): ReactE
   const { status, load } = useLoadedStore(useStores().customAirports);
   const title = airportId ? AIRPORT_STRINGS.editTitle : AIRPORT_STRINGS.newTitle;
   // A duplicate code cannot be detected until the custom airports have been read.
-  if (status === 'loaded') return <LoadedForm title={title} airport={airport} />;
+  if (status === 'loaded')
+    return <LoadedForm title={title} airport={airport} newAirport={route.params?.newAirport} />;
   return (
     <Screen title={title}>
       {status === 'failed' ? <LoadFailedState onRetry={load} /> : <LoadingState />}
@@ -26,8 +28,14 @@ export function AirportFormScreen({ route }: ScreenProps<'AirportForm'>): ReactE
   );
 }
 
-function LoadedForm({ title, airport }: { title: string; airport?: Airport }): ReactElement {
-  const form = useAirportForm(airport);
+interface LoadedFormProps {
+  title: string;
+  airport?: Airport;
+  newAirport?: NewAirport;
+}
+
+function LoadedForm({ title, airport, newAirport }: LoadedFormProps): ReactElement {
+  const form = useAirportForm(airport, newAirport);
   return (
     <Screen
       title={title}

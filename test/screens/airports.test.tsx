@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal, TextInput } from 'react-native';
 import {
   flushUpdates,
   getFigure,
@@ -176,4 +177,82 @@ it('offers a retry instead of the form while custom airports cannot be read', as
   await flushUpdates();
 
   expect(screen.getByLabelText('Código')).toBeOnTheScreen();
+});
+
+describe('the airport picker', () => {
+  async function openFormFromPicker(query: string) {
+    await openTool(/^Tempo de voo/);
+    await pressControl(/^Origem: /);
+    await searchAirports(query);
+    await pressControl('Cadastrar aeródromo');
+  }
+
+  it('selects an airport added from it, under the typed code', async () => {
+    await openFormFromPicker('zz07');
+    await typeInto('Nome', 'Pista do Sítio');
+    await typeInto('Latitude', '0030S');
+    await typeInto('Longitude', '04628W');
+    await chooseZoneByAirport(/^Fuso horário: /, 'SBBE');
+
+    await pressControl('Salvar');
+
+    expect(screen.getByLabelText('Origem: ZZ07')).toBeOnTheScreen();
+  });
+
+  it('starts the name of a new airport from a longer query', async () => {
+    await openFormFromPicker('Sítio Qqq');
+
+    expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Sítio Qqq');
+  });
+
+  it('returns with its query when the form is left', async () => {
+    await openFormFromPicker('zz07');
+
+    await pressControl('Voltar');
+
+    expect(screen.getByLabelText('Código, nome ou cidade')).toHaveDisplayValue('zz07');
+  });
+
+  it('focuses the search once its window is shown', async () => {
+    await openTool(/^Tempo de voo/);
+    await pressControl(/^Origem: /);
+    const searchInput = screen.UNSAFE_getByType(Modal).findByType(TextInput).instance;
+    searchInput.focus = jest.fn();
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+
+    expect(searchInput.focus).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the zone picker', () => {
+  it('announces the missing zone of a new airport', async () => {
+    await openAirports();
+    await pressControl('Cadastrar aeródromo');
+
+    await pressControl('Salvar');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Escolha o fuso.');
+  });
+
+  it('constructs no Intl formatter when it opens', async () => {
+    await openAirports();
+    await pressControl('Cadastrar aeródromo');
+    const constructorSpy = jest.spyOn(Intl, 'DateTimeFormat');
+
+    await pressControl(/^Fuso horário: /);
+
+    expect(constructorSpy).not.toHaveBeenCalled();
+    constructorSpy.mockRestore();
+  });
+
+  it("lists a state's zone before airports with a similar name", async () => {
+    await openAirports();
+    await pressControl('Cadastrar aeródromo');
+    await pressControl(/^Fuso horário: /);
+
+    await typeInto('Cidade, estado ou aeródromo', 'parana');
+
+    expect(screen.getAllByLabelText(/: UTC/)[0]).toHaveAccessibleName('Brasília: UTC−3');
+  });
 });

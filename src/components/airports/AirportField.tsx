@@ -1,14 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { SearchPicker } from '@/components/forms/SearchPicker';
-import { AppButton } from '@/components/primitives/AppButton';
 import { AppText } from '@/components/primitives/AppText';
-import { AIRPORT_STRINGS } from '@/constants/strings/airports';
-import { useAirportList, useRememberAirport } from '@/hooks/logbook/useAirportList';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Airport } from '@/models/airport';
-import { AirportListEmpty, TruncationNote } from './AirportListNotes';
-import { AirportRow } from './AirportRow';
+import { AirportPicker } from './AirportPicker';
 import { PickerField } from './PickerField';
 
 interface AirportFieldProps {
@@ -21,7 +15,7 @@ interface AirportFieldProps {
 
 /** The chosen airport, which opens the airport picker. */
 export function AirportField(props: AirportFieldProps): ReactElement {
-  const { label, airport } = props;
+  const { label, airport, isOptional, onChange } = props;
   const [isOpen, setIsOpen] = useState(false);
 
   function openPicker(): void {
@@ -39,56 +33,14 @@ export function AirportField(props: AirportFieldProps): ReactElement {
           {airport?.city ?? airport?.name}
         </AppText>
       </PickerField>
-      {isOpen && <AirportPicker {...props} onDismiss={() => setIsOpen(false)} />}
-    </View>
-  );
-}
-
-function AirportPicker(props: AirportFieldProps & { onDismiss(): void }): ReactElement {
-  const { label, isOptional, onChange, onDismiss } = props;
-  const navigation = useAppNavigation();
-  const [query, setQuery] = useState('');
-  const items = useAirportList(query);
-  const rememberAirport = useRememberAirport();
-
-  function selectAirport(airport?: Airport): void {
-    if (airport) void rememberAirport(airport);
-    onChange(airport);
-    onDismiss();
-  }
-
-  function openAirportForm(): void {
-    onDismiss();
-    navigation.navigate('AirportForm');
-  }
-
-  return (
-    <SearchPicker
-      autoFocus
-      title={label}
-      searchLabel={AIRPORT_STRINGS.searchLabel}
-      query={query}
-      onQueryChange={setQuery}
-      onDismiss={onDismiss}
-      data={items}
-      keyExtractor={(item) => item.airport.id}
-      renderItem={({ item }) => (
-        <View className="px-4">
-          <AirportRow {...item} onPress={selectAirport} />
-        </View>
+      {isOpen && (
+        <AirportPicker
+          title={label}
+          onChange={onChange}
+          onClear={isOptional && airport ? () => onChange(undefined) : undefined}
+          onDismiss={() => setIsOpen(false)}
+        />
       )}
-      ListHeaderComponent={
-        isOptional && props.airport ? (
-          <AppButton
-            mode="text"
-            icon="close"
-            label={AIRPORT_STRINGS.clearChoice}
-            onPress={selectAirport}
-          />
-        ) : null
-      }
-      ListEmptyComponent={<AirportListEmpty query={query} onAdd={openAirportForm} />}
-      ListFooterComponent={<TruncationNote query={query} itemCount={items.length} />}
-    />
+    </View>
   );
 }

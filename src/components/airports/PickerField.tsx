@@ -4,6 +4,7 @@ import { AppText } from '@/components/primitives/AppText';
 import { Icon } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
 import { AIRPORT_STRINGS } from '@/constants/strings/airports';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface PickerFieldProps {
   label: string;
@@ -23,6 +24,7 @@ export function PickerField({
   onPress,
   children,
 }: PickerFieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View className="grow gap-1 pt-1.5">
       <View
@@ -31,6 +33,7 @@ export function PickerField({
         <Touchable
           isFlexible
           accessibilityLabel={`${label}: ${valueText ?? AIRPORT_STRINGS.choose}`}
+          accessibilityHint={error}
           onPress={onPress}
           className="min-h-14 justify-center px-3 py-2"
         >

@@ -11,7 +11,8 @@ import {
 } from '@/components/results/ResultCard';
 import { Timeline, type TimelineProps, type TimelineTick } from '@/components/results/Timeline';
 import { FLIGHT_STRINGS } from '@/constants/strings/flight';
-import { formatDecimalLabel } from '@/domain/time/decimalHours';
+import { describeExcessiveDuration } from '@/domain/flight/excessiveDuration';
+import { formatDecimalLabel, formatDecimalRemainder } from '@/domain/time/decimalHours';
 import { toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useClockDisplay } from '@/hooks/time/useClockDisplay';
@@ -43,12 +44,21 @@ export function FlightCard({
     isNight,
     share: (toEpochMin(fromUtc) - toEpochMin(inputs.startUtc)) / totalMin,
   }));
-  const createStat = (label: string, icon: ResultStat['icon'], minutes: number): ResultStat => ({
-    label,
-    icon,
-    value: formatDuration(minutes),
-    detail: formatDecimalLabel(minutes, settings.decimalPlaces),
-  });
+  const stats: ResultStat[] = [
+    {
+      label: FLIGHT_STRINGS.day,
+      icon: 'white-balance-sunny',
+      value: formatDuration(dayMin),
+      detail: formatDecimalRemainder(totalMin, nightMin, settings.decimalPlaces),
+    },
+    {
+      label: FLIGHT_STRINGS.night,
+      icon: 'weather-night',
+      value: formatDuration(nightMin),
+      detail: formatDecimalLabel(nightMin, settings.decimalPlaces),
+    },
+  ];
+  const durationWarning = describeExcessiveDuration(totalMin, inputs.origin, inputs.destination);
 
   return (
     <ResultCard
@@ -80,12 +90,8 @@ export function FlightCard({
         endLabel={endLabel}
         {...labelTransitions(transitions, endLabel)}
       />
-      <ResultStats
-        stats={[
-          createStat(FLIGHT_STRINGS.day, 'white-balance-sunny', dayMin),
-          createStat(FLIGHT_STRINGS.night, 'weather-night', nightMin),
-        ]}
-      />
+      <ResultStats stats={stats} />
+      {durationWarning && <Banner tone="warning" message={durationWarning} />}
       {route?.isTimeBelowEstimate && (
         <Banner tone="warning" message={FLIGHT_STRINGS.timeBelowEstimate} />
       )}

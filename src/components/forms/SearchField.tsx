@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Icon } from '@/components/primitives/Icon';
 import { IconAction } from '@/components/primitives/IconAction';
@@ -16,6 +16,7 @@ interface SearchFieldProps extends Pick<
   onQueryChange(query: string): void;
   /** Shown before the clear button, such as a match count. */
   accessory?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 /** A search pill, for use on a surface. */

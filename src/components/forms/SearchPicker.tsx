@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { FlatList, type FlatListProps, Modal, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { FlatList, type FlatListProps, Modal, type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar } from '@/components/navigation/AppBar';
 import { ThemedRoot } from '@/components/theme/ThemedRoot';
@@ -21,15 +21,19 @@ interface SearchPickerProps<Item> extends ListProps<Item> {
   searchLabel: string;
   query: string;
   autoFocus?: boolean;
+  /** Shown under the search field, wherever the list is scrolled to. */
+  banner?: ReactNode;
   onQueryChange(query: string): void;
   onDismiss(): void;
 }
 
 /** A full-screen searchable list that is open while mounted. */
 export function SearchPicker<Item>(props: SearchPickerProps<Item>): ReactElement {
-  const { title, searchLabel, query, autoFocus, onQueryChange, onDismiss, ...listProps } = props;
+  const { title, searchLabel, query, autoFocus, banner, onQueryChange, onDismiss, ...listProps } =
+    props;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const inputRef = useRef<TextInput>(null);
   return (
     <Modal
       animationType="fade"
@@ -37,18 +41,21 @@ export function SearchPicker<Item>(props: SearchPickerProps<Item>): ReactElement
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      // On Android, a focus requested before the Modal's window is shown opens no keyboard.
+      onShow={autoFocus ? () => inputRef.current?.focus() : undefined}
       onRequestClose={onDismiss}
     >
       <ThemedRoot>
         <AppBar title={title} onBack={onDismiss} />
         <View className="w-full max-w-content flex-1 self-center bg-surface">
-          <View className="px-4 py-3">
+          <View className="gap-3 px-4 py-3">
             <SearchField
               label={searchLabel}
               query={query}
-              autoFocus={autoFocus}
+              ref={inputRef}
               onQueryChange={onQueryChange}
             />
+            {banner}
           </View>
           <FlatList
             {...listProps}

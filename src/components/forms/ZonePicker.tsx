@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { EmptyState } from '@/components/layouts/EmptyState';
 import { ListRow } from '@/components/lists/ListRow';
+import { Banner } from '@/components/primitives/Banner';
 import { TIME_STRINGS } from '@/constants/strings/time';
+import { isKnownTimeZone } from '@/domain/time/zone';
 import { useZoneOptions } from '@/hooks/time/useZoneOptions';
 import { SearchPicker } from './SearchPicker';
 
@@ -19,6 +21,14 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
   const { title = TIME_STRINGS.zonePickerTitle, includesUtc = false, onChange, onDismiss } = props;
   const [query, setQuery] = useState('');
   const options = useZoneOptions(query, includesUtc);
+  const [isZoneUnknown, setIsZoneUnknown] = useState(false);
+
+  function selectZone(timeZone: string): void {
+    if (!isKnownTimeZone(timeZone)) return setIsZoneUnknown(true);
+    onChange(timeZone);
+    onDismiss();
+  }
+
   return (
     <SearchPicker
       title={title}
@@ -34,12 +44,12 @@ export function ZonePicker(props: ZonePickerProps): ReactElement {
           description={option.description}
           value={option.offsetText}
           isSelected={option.key === props.timeZone}
-          onPress={() => {
-            onChange(option.timeZone);
-            onDismiss();
-          }}
+          onPress={() => selectZone(option.timeZone)}
         />
       )}
+      banner={
+        isZoneUnknown && <Banner tone="error" message={TIME_STRINGS.errors.unknownTimeZone} />
+      }
       ListEmptyComponent={
         <EmptyState
           icon="earth"

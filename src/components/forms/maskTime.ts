@@ -6,6 +6,8 @@ import { mask } from 'react-native-mask-text';
  * not a time is left for the parser to reject.
  */
 export function maskTime(text: string): string {
+  // In "99:99:" the first separator is the mask's and the second is typed.
+  if (/^\d+:\d\d:$/.test(text)) return text.replace(':', '');
   const hasTrailingMinutes = /^\d+:\d{0,2}$/.test(text);
   if (hasTrailingMinutes || !/^\d+:?\d*$/.test(text)) return text;
   const digits = text.replace(':', '');

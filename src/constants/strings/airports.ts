@@ -35,8 +35,8 @@ export const AIRPORT_STRINGS = {
   localTime: 'Hora local',
   axisLabels: { lat: 'Latitude', lon: 'Longitude' },
   axisHints: {
-    lat: 'Como no ROTAER (23 26 08S) ou em graus (-23,4356).',
-    lon: 'Como no ROTAER (046 28 23W) ou em graus (-46,4731).',
+    lat: 'Como no ROTAER (23 26 08S), no plano de voo (2326S) ou em graus (-23,4356).',
+    lon: 'Como no ROTAER (046 28 23W), no plano de voo (04628W) ou em graus (-46,4731).',
   },
   hemispheres: {
     lat: { positive: 'ao norte do Equador', negative: 'ao sul do Equador' },
@@ -44,11 +44,6 @@ export const AIRPORT_STRINGS = {
   },
   saved: 'Aeródromo salvo',
   deleted: 'Aeródromo excluído',
-  discardChanges: {
-    title: 'Descartar as alterações?',
-    message: 'Os dados deste aeródromo ainda não foram salvos.',
-    confirmLabel: 'Descartar',
-  },
   errors: {
     code: {
       required: 'Digite o código.',

@@ -19,10 +19,13 @@ const UNIT_SYMBOLS = /[°º˚'’′"”″:]/g;
 const MINUS_SIGNS = /[−–]/g;
 /** A direction (sign or hemisphere), one to three numbers of which the last may have a fraction, a hemisphere. */
 const COORDINATE = /^([-+NSELWO]?) ?((?:\d+ ){0,2}\d+(?:\.\d+)?) ?([NSELWO]?)$/;
-/** Degrees, minutes and seconds without separators: 232608 or 0462823. */
-const PACKED_SEXAGESIMAL = /^(\d{2,3})(\d{2})(\d{2}(?:\.\d+)?)$/;
+/** Without separators: 232608 or 0462823 with seconds, and 2326 or 04628 as in a flight plan. */
+const PACKED_SECONDS = /^(\d{2,3})(\d{2})(\d{2}(?:\.\d+)?)$/;
+const PACKED_MINUTES = /^(\d{2,3})(\d{2}(?:\.\d+)?)$/;
+/** A latitude such as 030 or 00302 has lost or gained a digit, and has two readings. */
+const AMBIGUOUS_LATITUDE = /^0(\d{2}|\d{4})(\.\d+)?$/;
 
-/** Returns the signed degrees of "-23.4356", "-23,4356", "23 26 08S", "23°26'08"S" or "232608S". */
+/** Returns the signed degrees of "-23,4356", "23 26 08S", "23°26'08"S", "232608S" or "2326S". */
 export function parseCoordinate(text: string, axis: Axis): Result<number, CoordinateErrorCode> {
   if (text.length > MAX_COORDINATE_LENGTH) return createFailure('invalidFormat');
   const match = COORDINATE.exec(
@@ -41,7 +44,9 @@ export function parseCoordinate(text: string, axis: Axis): Result<number, Coordi
   const direction = prefix || suffix;
   if (!`+-${positive}${negative}`.includes(direction)) return createFailure('wrongHemisphere');
 
-  const parts = PACKED_SEXAGESIMAL.exec(numbers)?.slice(1) ?? numbers.split(' ');
+  if (axis === 'lat' && AMBIGUOUS_LATITUDE.test(numbers)) return createFailure('invalidFormat');
+  const packed = PACKED_SECONDS.exec(numbers) ?? PACKED_MINUTES.exec(numbers);
+  const parts = packed?.slice(1) ?? numbers.split(' ');
   // Unsigned decimal degrees are positive by convention; the sexagesimal forms have no default.
   if (parts.length > 1 && !direction) return createFailure('missingHemisphere');
   const [degrees = 0, minutes = 0, seconds = 0] = parts.map(Number);

@@ -27,6 +27,14 @@ export function toAirportDraft({ icao, name, lat, lon, tz }: Airport): AirportDr
   return { code: icao, name, lat: String(lat), lon: String(lon), timeZone: tz };
 }
 
+/** Returns a draft with a search's `query` as its code or, if it is too long for one, its name. */
+export function createAirportDraft(query: string): AirportDraft {
+  const code = normalizeAirportCode(query);
+  // The zone has no default: a wrong one would go unnoticed.
+  const draft = { code: '', name: '', lat: '', lon: '', timeZone: '' };
+  return /^[A-Z0-9]{0,4}$/.test(code) ? { ...draft, code } : { ...draft, name: query.trim() };
+}
+
 /** Validates `draft`. `takenCodes` are the codes of the other custom airports. */
 export function parseAirportDraft(
   draft: AirportDraft,

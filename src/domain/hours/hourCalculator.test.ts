@@ -69,6 +69,17 @@ it.each([
   expect(formatExpression(reuseResult(pressKeys(keys), resultMin))).toBe(expression);
 });
 
+it.each([
+  ['', 45, '130', '01:30'],
+  ['', -75, '130', '01:30'],
+  ['200+', -75, '<30', '02:00 + 00:30'],
+  ['200+', 45, '+130', '02:00 + 00:45 + 01:30'],
+])('after %j and a reused %i, reads the keys %j as %j', (keys, resultMin, nextKeys, expression) => {
+  const state = pressKeys(nextKeys, reuseResult(pressKeys(keys), resultMin));
+
+  expect(formatExpression(state)).toBe(expression);
+});
+
 it('keeps the typed operator when a second reused result replaces a negative one', () => {
   const state = reuseResult(reuseResult(pressKeys('200+'), -75), 30);
 

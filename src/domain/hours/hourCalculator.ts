@@ -15,6 +15,8 @@ export interface CalculatorState {
   sign: HourTerm['sign'];
   /** The digits of the term being typed; the last two are its minutes. */
   digits: string;
+  /** Whether `digits` are a reused result, which the next digit or deletion replaces whole. */
+  isReused: boolean;
   /** Whether "=" has closed `terms`. */
   isEvaluated: boolean;
   /** Why the last key was refused. */
@@ -29,6 +31,7 @@ export const INITIAL_CALCULATOR_STATE: CalculatorState = {
   operator: '+',
   sign: '+',
   digits: '',
+  isReused: false,
   isEvaluated: false,
   errorCode: null,
 };
@@ -39,14 +42,15 @@ export function applyKey(previous: CalculatorState, key: CalculatorKey): Calcula
     case 'clear':
       return INITIAL_CALCULATOR_STATE;
     case 'backspace':
-      return deleteDigit(state);
+      return state.isReused ? clearEntry(state) : deleteDigit(state);
     case '=':
       return evaluateExpression(state);
     case '+':
     case '-':
       return applyOperator(state, key);
     default:
-      return appendDigits(state.isEvaluated ? INITIAL_CALCULATOR_STATE : state, key);
+      if (state.isEvaluated) return appendDigits(INITIAL_CALCULATOR_STATE, key);
+      return appendDigits(state.isReused ? clearEntry(state) : state, key);
   }
 }
 
@@ -55,7 +59,7 @@ export function reuseResult(previous: CalculatorState, resultMin: number): Calcu
   const state = previous.isEvaluated ? INITIAL_CALCULATOR_STATE : previous;
   const invertedSign = state.operator === '+' ? '-' : '+';
   const sign = resultMin < 0 ? invertedSign : state.operator;
-  return { ...state, sign, digits: toDigits(Math.abs(resultMin)), errorCode: null };
+  return { ...state, sign, digits: toDigits(Math.abs(resultMin)), isReused: true, errorCode: null };
 }
 
 /** Returns the total with the term being typed, or null while that term has minutes above 59. */
@@ -85,6 +89,10 @@ function toDigits(minutes: number): string {
   return stripLeadingZeros(formatHours(minutes).replace(':', ''));
 }
 
+function clearEntry(state: CalculatorState): CalculatorState {
+  return { ...state, sign: state.operator, digits: '', isReused: false };
+}
+
 function appendDigits(state: CalculatorState, key: DigitKey): CalculatorState {
   const digits = stripLeadingZeros(state.digits + key);
   if (digits.length > MAX_TYPED_DIGIT_COUNT) return { ...state, errorCode: 'entryTooLong' };
@@ -109,7 +117,7 @@ function completeEntry(state: CalculatorState): CalculatorState {
   if (!state.digits) return state;
   const entry = parseEntry(state);
   if (!entry) return { ...state, errorCode: 'invalidMinutes' };
-  return { ...state, terms: [...state.terms, entry], digits: '' };
+  return { ...state, terms: [...state.terms, entry], digits: '', isReused: false };
 }
 
 function applyOperator(previous: CalculatorState, sign: HourTerm['sign']): CalculatorState {

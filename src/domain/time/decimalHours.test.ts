@@ -4,6 +4,7 @@ import { MAX_DURATION_MIN } from '@/constants/time';
 import {
   formatDecimalHours,
   formatDecimalLabel,
+  formatDecimalRemainder,
   parseDecimalHours,
   TENTHS_TABLE,
 } from './decimalHours';
@@ -79,4 +80,21 @@ describe('formatDecimalLabel', () => {
   ])('labels %i minutes with %i places as %s', (minutes, decimalPlaces, expected) => {
     expect(formatDecimalLabel(minutes, decimalPlaces)).toBe(expected);
   });
+});
+
+it('leaves 0.6 h of a 1.3 h total after a 0.7 h part', () => {
+  expect(formatDecimalRemainder(80, 40, 1)).toBe('0.6 h');
+});
+
+it('shows a part and a remainder that add up to the total', () => {
+  fc.assert(
+    fc.property(fc.nat(1440), fc.nat(1440), fc.constantFrom(1, 2), (partMin, restMin, places) => {
+      const totalMin = partMin + restMin;
+      const sum =
+        Number(formatDecimalHours(partMin, places)) +
+        parseFloat(formatDecimalRemainder(totalMin, partMin, places));
+
+      expect(sum.toFixed(places)).toBe(formatDecimalHours(totalMin, places));
+    }),
+  );
 });

@@ -35,15 +35,34 @@ export function parseDecimalHours(text: string): number | null {
 
 /** Formats minutes as "1.75", or as "1.7" by TENTHS_TABLE. Negative values use U+2212. */
 export function formatDecimalHours(minutes: number, decimalPlaces: DecimalPlaces): string {
-  const magnitudeMin = Math.abs(minutes);
-  const scale = 10 ** decimalPlaces;
-  const scaledHours =
-    decimalPlaces === 1
-      ? Math.floor(magnitudeMin / MINUTES_PER_HOUR) * scale + findTenthsRow(magnitudeMin).tenths
-      : Math.round((magnitudeMin * scale) / MINUTES_PER_HOUR);
+  const scaledHours = toScaledHours(Math.abs(minutes), decimalPlaces);
   const sign = minutes < 0 && scaledHours > 0 ? '−' : '';
-  const fraction = String(scaledHours % scale).padStart(decimalPlaces, '0');
-  return `${sign}${Math.floor(scaledHours / scale)}.${fraction}`;
+  return sign + formatScaledHours(scaledHours, decimalPlaces);
+}
+
+/**
+ * Formats what is left of `totalMin` after `partMin`, as "0.6 h". It subtracts the rounded values,
+ * so that the part and the remainder add up to the total as shown.
+ */
+export function formatDecimalRemainder(
+  totalMin: number,
+  partMin: number,
+  decimalPlaces: DecimalPlaces,
+): string {
+  const scaledHours =
+    toScaledHours(totalMin, decimalPlaces) - toScaledHours(partMin, decimalPlaces);
+  return `${formatScaledHours(scaledHours, decimalPlaces)} h`;
+}
+
+/** Returns non-negative `minutes` in tenths or hundredths of an hour. */
+function toScaledHours(minutes: number, decimalPlaces: DecimalPlaces): number {
+  return decimalPlaces === 1
+    ? Math.floor(minutes / MINUTES_PER_HOUR) * 10 + findTenthsRow(minutes).tenths
+    : Math.round((minutes * 100) / MINUTES_PER_HOUR);
+}
+
+function formatScaledHours(scaledHours: number, decimalPlaces: DecimalPlaces): string {
+  return (scaledHours / 10 ** decimalPlaces).toFixed(decimalPlaces);
 }
 
 /** Returns the row of TENTHS_TABLE for the part of `minutes` past the whole hour. */

@@ -1,18 +1,20 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { AIRPORT_STRINGS } from '@/constants/strings/airports';
 import {
   type AirportDraft,
   type AirportErrorCode,
+  createAirportDraft,
   parseAirportDraft,
   toAirportDraft,
 } from '@/domain/airports/customAirport';
 import { useAdapters, useStores } from '@/hooks/appContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useConfirmLeave } from '@/hooks/useConfirmLeave';
 import { useLoadedStore } from '@/hooks/useLoadedStore';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import type { Airport } from '@/models/airport';
+import type { NewAirport } from '@/models/routes/logbookRoutes';
 import { createId } from '@/services/createId';
 
 type FieldName = keyof AirportDraft;
@@ -30,39 +32,28 @@ export interface AirportForm {
   submitForm(): Promise<void>;
 }
 
-/** The zone has no default: a wrong one would go unnoticed. */
-const EMPTY_DRAFT: AirportDraft = { code: '', name: '', lat: '', lon: '', timeZone: '' };
 const ERROR_MESSAGES: Record<
   FieldName,
   Partial<Record<AirportErrorCode, string>>
 > = AIRPORT_STRINGS.errors;
 
-/** Edits a custom `airport`, or creates one: empty, or from a bundled `airport`. */
-export function useAirportForm(airport: Airport | undefined): AirportForm {
-  const { clock, confirm } = useAdapters();
+/** Edits a custom `airport`, or creates one: from a bundled `airport`, or from a search. */
+export function useAirportForm(airport?: Airport, newAirport?: NewAirport): AirportForm {
+  const { clock } = useAdapters();
   const navigation = useAppNavigation();
   const showNotice = useShowNotice();
   const { items: customAirports, save } = useLoadedStore(useStores().customAirports);
   // The id is fixed on mount, so that a double tap on "Salvar" writes one airport.
-  const [id] = useState(() => (airport?.custom ? airport.id : createId(clock)));
-  const [initialDraft] = useState(airport ? toAirportDraft(airport) : EMPTY_DRAFT);
+  const [id] = useState(() => (airport?.custom ? airport.id : (newAirport?.id ?? createId(clock))));
+  const [initialDraft] = useState(
+    airport ? toAirportDraft(airport) : createAirportDraft(newAirport?.query ?? ''),
+  );
   const [draft, setDraft] = useState(initialDraft);
   const [validatedFields, setValidatedFields] = useState<string[]>([]);
-  const [isSaved, setIsSaved] = useState(false);
+  const allowLeave = useConfirmLeave(!shallow(draft, initialDraft));
 
   const takenCodes = customAirports.filter((other) => other.id !== id).map(({ icao }) => icao);
   const parsed = parseAirportDraft(draft, takenCodes);
-
-  usePreventRemove(!isSaved && !shallow(draft, initialDraft), async ({ data }) => {
-    if (await confirm({ ...AIRPORT_STRINGS.discardChanges, isDestructive: true })) {
-      navigation.dispatch(data.action);
-    }
-  });
-
-  // Leaving waits for the render in which usePreventRemove is off.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   return {
     getField(name) {
@@ -80,7 +71,8 @@ export function useAirportForm(airport: Airport | undefined): AirportForm {
       setValidatedFields(Object.keys(draft));
       if (!parsed.airport || !(await save({ ...parsed.airport, id }))) return;
       showNotice({ message: AIRPORT_STRINGS.saved });
-      setIsSaved(true);
+      allowLeave();
+      if (navigation.isFocused()) navigation.goBack();
     },
   };
 }

@@ -10,6 +10,7 @@ export interface ConverterField {
   value: string;
   error: string | null;
   onChangeText(text: string): void;
+  onBlur?(): void;
 }
 
 export interface Converter extends Record<ConverterUnit, ConverterField> {
@@ -19,11 +20,17 @@ export interface Converter extends Record<ConverterUnit, ConverterField> {
   minutes: number | null;
 }
 
+interface Entry {
+  unit: ConverterUnit;
+  text: string;
+  /** Whether the field has lost the focus, so that no digit will complete `text`. */
+  isFinal?: boolean;
+}
+
 const UNITS = {
   duration: {
     parse: parseDuration,
-    // Minutes above 59 are reported at once, although another digit could still make them valid.
-    isPartial: (text: string): boolean => isPartialTime(text) && !/:\d\d/.test(text),
+    isPartial: isPartialTime,
     error: CONVERTER_STRINGS.invalidDuration,
   },
   decimal: {
@@ -36,18 +43,17 @@ const UNITS = {
 /** Keeps only the text typed last and derives the other field, so typing is never rewritten. */
 export function useConverter(): Converter {
   const { decimalPlaces } = useSettings();
-  const [entry, setEntry] = useState<{ unit: ConverterUnit; text: string }>({
-    unit: 'duration',
-    text: '',
-  });
+  const [entry, setEntry] = useState<Entry>({ unit: 'duration', text: '' });
   const { parse, isPartial, error } = UNITS[entry.unit];
   const minutes = parse(entry.text);
-  const isInvalid = minutes === null && !isPartial(entry.text);
+  const isInvalid =
+    minutes === null && (entry.isFinal ? entry.text !== '' : !isPartial(entry.text));
 
   function createField(unit: ConverterUnit, format: (minutes: number) => string): ConverterField {
     const onChangeText = (text: string): void => setEntry({ unit, text });
+    const onBlur = (): void => setEntry((current) => ({ ...current, isFinal: true }));
     return unit === entry.unit
-      ? { value: entry.text, error: isInvalid ? error : null, onChangeText }
+      ? { value: entry.text, error: isInvalid ? error : null, onChangeText, onBlur }
       : { value: minutes === null ? '' : format(minutes), error: null, onChangeText };
   }
 

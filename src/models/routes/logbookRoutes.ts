@@ -1,7 +1,22 @@
+import type { RosterEntryReference } from '@/models/roster';
+
+/** An airport that a search did not find. The picker selects it once `id` is stored. */
+export interface NewAirport {
+  id: string;
+  query: string;
+}
+
+/** Identifies a leg of a stored duty by its off-block time. */
+export interface LegReference extends RosterEntryReference {
+  legStartUtc: string;
+}
+
 export type LogbookRoutes = {
   /** `month` is "YYYY-MM", and defaults to the current month. */
   Logbook: { month: string } | undefined;
   Airports: undefined;
   Airport: { airportId: string };
-  AirportForm: { airportId?: string } | undefined;
+  /** Edits `airportId`, or adds an airport, for a picker as `newAirport`. */
+  AirportForm: { airportId?: string; newAirport?: NewAirport } | undefined;
+  LegLog: LegReference;
 };

@@ -1,0 +1,32 @@
+type StateListing = readonly [code: string, name: string, ...timeZones: string[]];
+
+/** The 26 states and the Federal District, each with its zones, the capital's first. */
+export const BRAZILIAN_STATES: readonly StateListing[] = [
+  ['AC', 'Acre', 'America/Rio_Branco'],
+  ['AL', 'Alagoas', 'America/Maceio'],
+  ['AP', 'Amapá', 'America/Belem'],
+  ['AM', 'Amazonas', 'America/Manaus', 'America/Eirunepe'],
+  ['BA', 'Bahia', 'America/Bahia'],
+  ['CE', 'Ceará', 'America/Fortaleza'],
+  ['DF', 'Distrito Federal', 'America/Sao_Paulo'],
+  ['ES', 'Espírito Santo', 'America/Sao_Paulo'],
+  ['GO', 'Goiás', 'America/Sao_Paulo'],
+  ['MA', 'Maranhão', 'America/Fortaleza'],
+  ['MT', 'Mato Grosso', 'America/Cuiaba'],
+  ['MS', 'Mato Grosso do Sul', 'America/Campo_Grande'],
+  ['MG', 'Minas Gerais', 'America/Sao_Paulo'],
+  ['PA', 'Pará', 'America/Belem', 'America/Santarem'],
+  ['PB', 'Paraíba', 'America/Fortaleza'],
+  ['PR', 'Paraná', 'America/Sao_Paulo'],
+  ['PE', 'Pernambuco', 'America/Recife', 'America/Noronha'],
+  ['PI', 'Piauí', 'America/Fortaleza'],
+  ['RJ', 'Rio de Janeiro', 'America/Sao_Paulo'],
+  ['RN', 'Rio Grande do Norte', 'America/Fortaleza'],
+  ['RS', 'Rio Grande do Sul', 'America/Sao_Paulo'],
+  ['RO', 'Rondônia', 'America/Porto_Velho'],
+  ['RR', 'Roraima', 'America/Boa_Vista'],
+  ['SC', 'Santa Catarina', 'America/Sao_Paulo'],
+  ['SP', 'São Paulo', 'America/Sao_Paulo'],
+  ['SE', 'Sergipe', 'America/Maceio'],
+  ['TO', 'Tocantins', 'America/Araguaina'],
+];
