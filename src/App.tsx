@@ -1,11 +1,13 @@
 import './global.css';
 import { type ReactElement, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppKeyboardToolbar } from '@/components/layouts/AppKeyboardToolbar';
 import { AppSnackbar } from '@/components/layouts/AppSnackbar';
-import { ErrorBoundary } from '@/components/layouts/ErrorBoundary';
+import { ErrorFallback } from '@/components/layouts/ErrorFallback';
 import { ThemeProvider } from '@/components/theme/ThemeProvider';
 import { AppContext } from '@/hooks/appContext';
 import { useStartup } from '@/hooks/useStartup';
@@ -24,9 +26,12 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement | null {
         <SafeAreaProvider>
           <KeyboardProvider>
             <ThemeProvider>
-              <ErrorBoundary>
-                <RootNavigator />
-              </ErrorBoundary>
+              {/* Dialogs open in this host, so the keyboard toolbar lies above their backdrop. */}
+              <Portal.Host>
+                <ErrorBoundary FallbackComponent={ErrorFallback}>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </Portal.Host>
               <AppKeyboardToolbar />
               <AppSnackbar />
               <adapters.pdfTextExtractor.Host />

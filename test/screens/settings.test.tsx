@@ -111,6 +111,12 @@ describe('the operator profile', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/não podem ser iguais/);
   });
 
+  it('asks whether a bare "22" for the night means hours or minutes', async () => {
+    await editSetting('Início: 21:00', 'Horário local', '22');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Horas ou minutos? Digite 2200 ou 0022.');
+  });
+
   it('stores the counted share as a ratio', async () => {
     await editSetting('Parte computada: 50 %', 'Porcentagem', '55');
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getHeadline, launchApp, pressControl, selectZone, typeInto } from '@test/app/appDriver';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
@@ -10,6 +11,7 @@ async function openAirTaxi(clock: { nowUtc?: string; deviceTimeZone?: string } =
   Object.assign(adapters.clock, clock);
   await launchApp({ adapters, settings: { baseTimeZone: 'America/Sao_Paulo' } });
   await pressControl('Táxi aéreo e executiva');
+  return adapters;
 }
 
 describe('typing', () => {
@@ -53,18 +55,40 @@ describe('typing', () => {
 });
 
 describe('the date, at 16:29', () => {
-  it('is today while that duty could still be running', async () => {
+  it('is today for a time that passed less than 12 h ago', async () => {
     await openAirTaxi();
     await typeInto('Apresentação', '0600');
 
     expect(screen.getByLabelText('Data de Apresentação: Hoje, 10 mar')).toBeVisible();
   });
 
-  it('is tomorrow once that duty has ended', async () => {
+  it('is tomorrow for a time that is nearer then', async () => {
     await openAirTaxi();
     await typeInto('Apresentação', '0400');
 
     expect(screen.getByLabelText('Data de Apresentação: Amanhã, 11 mar')).toBeVisible();
+  });
+
+  it('does not change with the crew type', async () => {
+    await openAirTaxi();
+    await typeInto('Apresentação', '0400');
+    await pressControl('Revezamento');
+
+    expect(screen.getByLabelText('Data de Apresentação: Amanhã, 11 mar')).toBeVisible();
+  });
+
+  it('is renamed "Ontem" after midnight, without an edit', async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    const adapters = await openAirTaxi();
+    await typeInto('Apresentação', '1500');
+    adapters.clock.nowUtc = '2027-03-11T03:01:00.000Z';
+    act(() => {
+      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+        listener('active');
+      }
+    });
+
+    expect(screen.getByLabelText('Data de Apresentação: Ontem, 10 mar')).toBeVisible();
   });
 
   it('switches to the other occurrence with one chip', async () => {

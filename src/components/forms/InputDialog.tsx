@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { DialogWindow } from '@/components/layouts/AppDialog';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { TIME_STRINGS } from '@/constants/strings/time';
 import { parseInteger } from '@/domain/text/parseInteger';
+import { isAmbiguousTime } from '@/domain/time/typedTime';
 import { type NumberRange } from '@/models/settings';
 import { maskTime } from './maskTime';
 import { TextField } from './TextField';
@@ -40,16 +42,18 @@ export function InputDialog<Value>(props: InputDialogProps<Value>): ReactElement
 function InputWindow<Value>(props: InputDialogProps<Value>): ReactElement {
   const { title, label, format, parse, errorMessage, hint, onSubmit, onDismiss } = props;
   const [text, setText] = useState(props.initialText);
-  const [isInvalid, setIsInvalid] = useState(false);
+  const [error, setError] = useState<string | null>(null);
 
   function changeText(nextText: string): void {
     setText(format === 'time' ? maskTime(nextText) : nextText);
-    setIsInvalid(false);
+    setError(null);
   }
 
   async function submitText(): Promise<void> {
     const value = parse(text);
-    if (value === null) setIsInvalid(true);
+    const isAmbiguous = format === 'time' && isAmbiguousTime(text);
+    if (isAmbiguous) setError(TIME_STRINGS.formatAmbiguousTime(Number(text)));
+    else if (value === null) setError(errorMessage);
     else if (await onSubmit(value)) onDismiss();
   }
 
@@ -66,7 +70,7 @@ function InputWindow<Value>(props: InputDialogProps<Value>): ReactElement {
           label={label}
           value={text}
           hint={hint}
-          error={isInvalid ? errorMessage : null}
+          error={error}
           isFigure={format !== 'text'}
           keyboardType={format === 'text' ? 'default' : 'number-pad'}
           onChangeText={changeText}

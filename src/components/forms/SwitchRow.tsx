@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Touchable } from '@/components/primitives/Touchable';
+import { Pressable } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { guardPress } from '@/components/primitives/guardPress';
+import { useColors } from '@/hooks/useColors';
 import { FieldLabel } from './FieldLabel';
 
 interface SwitchRowProps {
@@ -11,34 +13,30 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
-/** A Material 3 switch whose whole row is the touch target. */
-export function SwitchRow({
-  label,
-  value,
-  onChange,
-  hint,
-  disabled,
-}: SwitchRowProps): ReactElement {
-  const trackClassName = value
-    ? 'items-end border-primary bg-primary px-0.5'
-    : 'items-start border-outline bg-transparent px-1.5';
-  const thumbClassName = value ? 'h-6 w-6 bg-onPrimary' : 'h-4 w-4 bg-outline';
+/** A switch whose whole row is the touch target. Screen readers focus the switch itself. */
+export function SwitchRow(props: SwitchRowProps): ReactElement {
+  const { label, value, onChange, hint, disabled } = props;
+  const colors = useColors();
   return (
-    <Touchable
-      role="switch"
-      aria-checked={value}
-      accessibilityLabel={label}
-      accessibilityHint={hint}
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
       disabled={disabled}
-      onPress={() => onChange(!value)}
-      className="flex-row items-center gap-3"
+      onPress={guardPress(() => onChange(!value))}
+      className="min-h-12 flex-row items-center gap-3 active:opacity-60"
     >
       <FieldLabel label={label} hint={hint} />
-      <View
-        className={`h-8 w-[52px] justify-center rounded-2xl border-2 ${trackClassName} ${disabled ? 'opacity-50' : 'opacity-100'}`}
-      >
-        <View className={`rounded-xl ${thumbClassName}`} />
-      </View>
-    </Touchable>
+      <Switch
+        accessible
+        accessibilityState={{ checked: value, disabled }}
+        accessibilityLabel={label}
+        accessibilityHint={hint}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        // Paper's track has a contrast below 3 while the switch is off.
+        {...(!value && { trackColor: { false: colors.outline } })}
+      />
+    </Pressable>
   );
 }

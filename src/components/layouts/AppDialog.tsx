@@ -1,11 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppButton } from '@/components/primitives/AppButton';
 import { AppText } from '@/components/primitives/AppText';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useColors } from '@/hooks/useColors';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { KEYBOARD_TOOLBAR_HEIGHT } from './AppKeyboardToolbar';
+
+const MAX_WIDTH = 420;
+const MARGIN = 16;
 
 interface AppDialogProps {
   title: string;
@@ -33,14 +38,23 @@ export function DialogWindow(props: AppDialogProps): ReactElement {
   const { dismissLabel = COMMON_STRINGS.cancel } = props;
   const colors = useColors();
   const keyboardHeight = useKeyboardHeight();
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const coveredHeight = keyboardHeight > 0 ? keyboardHeight + KEYBOARD_TOOLBAR_HEIGHT : 0;
+  // On iOS, Paper's Surface gives width and flexShrink to its outer layer and maxWidth and
+  // maxHeight to its inner one. A fixed width and a maxHeight size both layers alike.
+  const size = {
+    width: Math.min(MAX_WIDTH, windowSize.width - 2 * MARGIN),
+    maxHeight: windowSize.height - insets.top - insets.bottom - coveredHeight - 2 * MARGIN,
+  };
   return (
     <Modal
       visible
       dismissable={isDismissable}
       onDismiss={onDismiss}
       overlayAccessibilityLabel={COMMON_STRINGS.closeDialog}
-      style={{ paddingTop: 16, paddingBottom: keyboardHeight + 16 }}
-      contentContainerStyle={[styles.surface, { backgroundColor: colors.surface }]}
+      style={{ paddingBottom: coveredHeight }}
+      contentContainerStyle={[styles.surface, size, { backgroundColor: colors.surface }]}
     >
       <AppText role="heading" variant="headlineSmall" className="px-6 pb-3 pt-6">
         {title}
@@ -57,6 +71,6 @@ export function DialogWindow(props: AppDialogProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  surface: { width: '88%', maxWidth: 420, flexShrink: 1, alignSelf: 'center', borderRadius: 28 },
+  surface: { alignSelf: 'center', borderRadius: 28 },
   content: { flexGrow: 0 },
 });

@@ -4,6 +4,9 @@ import { KeyboardToolbar } from 'react-native-keyboard-controller';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { useColors } from '@/hooks/useColors';
 
+/** The height that the toolbar adds to the keyboard. */
+export const KEYBOARD_TOOLBAR_HEIGHT = Platform.OS === 'ios' ? 42 : 0;
+
 type ToolbarButtonProps = Pick<PressableProps, 'children' | 'onPress' | 'disabled' | 'style'>;
 
 /** The library's own buttons have English accessibility labels. */

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { AppButton, type AppButtonProps } from '@/components/primitives/AppButton';
 import { CalculationCard } from '@/components/results/CalculationCard';
 import { CalculationDetails } from '@/components/results/CalculationDetails';
@@ -36,6 +36,9 @@ export function CalculatorScreen(props: CalculatorScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const calculation = outcome.status === 'ready' ? outcome.calculation : null;
   const { isSaved, saveCalculation } = useSaveCalculation(calculation);
+  // While a time is retyped the details are hidden, not unmounted, so that open sections stay.
+  const [lastCalculation, setLastCalculation] = useState(calculation);
+  if (calculation && calculation !== lastCalculation) setLastCalculation(calculation);
 
   async function saveResult(): Promise<void> {
     Keyboard.dismiss();
@@ -75,7 +78,11 @@ export function CalculatorScreen(props: CalculatorScreenProps): ReactElement {
         <PendingCard {...cardLabels} outcome={outcome} />
       )}
       {children}
-      {calculation && <CalculationDetails calculation={calculation} restFields={restFields} />}
+      {lastCalculation && (
+        <View className="gap-3" style={{ display: calculation ? 'flex' : 'none' }}>
+          <CalculationDetails calculation={lastCalculation} restFields={restFields} />
+        </View>
+      )}
     </Screen>
   );
 }

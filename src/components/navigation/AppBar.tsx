@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Appbar } from 'react-native-paper';
 import { AppText } from '@/components/primitives/AppText';
 import { IconAction, type IconActionProps } from '@/components/primitives/IconAction';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useColors } from '@/hooks/useColors';
 
 export type AppBarAction = Omit<IconActionProps, 'color'>;
 
@@ -16,38 +16,31 @@ export interface AppBarProps {
 }
 
 export function AppBar({ title, onBack, actions = [], accessory }: AppBarProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const colors = useColors();
   return (
-    <View
-      className="bg-appBar"
-      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
-    >
-      <View className="min-h-14 flex-row items-center px-1">
-        {onBack && (
-          <View>
-            <IconAction
-              icon="arrow-left"
-              label={COMMON_STRINGS.back}
-              color="onAppBar"
-              onPress={onBack}
-            />
-          </View>
-        )}
-        <AppText
-          role="heading"
-          variant="titleLarge"
+    <Appbar.Header mode="small" style={{ backgroundColor: colors.appBar }}>
+      {onBack && (
+        <IconAction
+          icon="arrow-left"
+          label={COMMON_STRINGS.back}
           color="onAppBar"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          className={onBack ? 'flex-1 px-1' : 'flex-1 px-3'}
-        >
-          {title}
-        </AppText>
-        {accessory}
-        {actions.map((action) => (
-          <IconAction key={action.label} {...action} color="onAppBar" />
-        ))}
-      </View>
-    </View>
+          onPress={onBack}
+        />
+      )}
+      <AppText
+        role="heading"
+        variant="titleLarge"
+        color="onAppBar"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        className={onBack ? 'flex-1 px-1' : 'flex-1 px-3'}
+      >
+        {title}
+      </AppText>
+      {accessory}
+      {actions.map((action) => (
+        <IconAction key={action.label} {...action} color="onAppBar" />
+      ))}
+    </Appbar.Header>
   );
 }

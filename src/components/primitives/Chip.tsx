@@ -1,52 +1,63 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText } from './AppText';
+import { StyleSheet, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
+import { TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { TYPE_SCALE } from '@/constants/typography';
+import { useColors } from '@/hooks/useColors';
 import { guardPress } from './guardPress';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 
 export interface ChipProps {
   label: string;
   icon?: IconName;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
-  /** Makes the chip one option of a single choice. */
+  /** Makes the chip one option of a choice. */
   isSelected?: boolean;
   /** Sets the label in the primary colour, for a chip that leads to another screen. */
   isLink?: boolean;
   onPress(): void;
 }
 
-/** A 32 dp chip inside a 48 dp touch target. */
+/** Paper's chip is the 48 dp touch target, and its 32 dp outline is drawn behind it. */
 export function Chip(props: ChipProps): ReactElement {
   const { label, icon, accessibilityLabel = label, isSelected, isLink, onPress } = props;
-  const labelColor = isLink ? 'primary' : 'onSurface';
+  const colors = useColors();
+  const labelColor = isLink ? colors.primary : colors.onSurface;
   const colorClassName = isSelected
     ? 'border-primaryContainer bg-primaryContainer'
     : 'border-outlineVariant bg-transparent';
   return (
-    <Pressable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-checked={isSelected}
-      accessibilityLabel={accessibilityLabel}
-      onPress={guardPress(onPress)}
-      className="min-h-12 min-w-12 max-w-full justify-center active:opacity-60"
-    >
-      <View
-        className={`min-h-8 flex-row items-center gap-1 rounded-lg border px-2.5 ${colorClassName}`}
+    <View className="min-w-12 max-w-full">
+      <View className={`absolute inset-x-0 inset-y-2 rounded-lg border ${colorClassName}`} />
+      <PaperChip
+        icon={icon}
+        selected={isSelected}
+        showSelectedCheck={false}
+        accessibilityLabel={accessibilityLabel}
+        onPress={guardPress(onPress)}
+        maxFontSizeMultiplier={1.3}
+        style={styles.chip}
+        textStyle={[
+          styles.label,
+          { marginLeft: icon ? 4 : 11, color: isSelected ? colors.onPrimaryContainer : labelColor },
+        ]}
       >
-        {icon && <Icon name={icon} size={16} color="primary" />}
-        <AppText
-          variant="labelMedium"
-          color={isSelected ? 'onPrimaryContainer' : labelColor}
-          className="shrink"
-        >
-          {label}
-        </AppText>
-      </View>
-    </Pressable>
+        {label}
+      </PaperChip>
+    </View>
   );
 }
 
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   return <View className="flex-row flex-wrap items-center gap-x-1.5">{children}</View>;
 }
+
+const styles = StyleSheet.create({
+  chip: { backgroundColor: 'transparent', borderWidth: 0 },
+  label: {
+    ...TYPE_SCALE.labelMedium,
+    marginVertical: (TOUCH_TARGET_SIZE - TYPE_SCALE.labelMedium.lineHeight) / 2,
+    marginRight: 11,
+  },
+});

@@ -3,7 +3,7 @@ import { UTC_TIME_ZONE } from '@/constants/time';
 import { getTimeZoneLabel } from '@/constants/timeZones';
 import type { AppSettings } from '@/models/settings';
 import type { Period } from '@/models/time';
-import { formatDay } from './calendarDay';
+import { formatShortDay } from './calendarDay';
 import { type EpochMin, toEpochMin } from './instant';
 import { formatClockTime, formatDuration } from './typedTime';
 import { getUtcOffsetMin, isKnownTimeZone, toLocalTime } from './zone';
@@ -21,7 +21,7 @@ export interface ZoneClock {
   formatZonedTime(utc: string): string;
   /** "22:30 a 01:30 +1 Brasília" */
   formatPeriod(period: Period): string;
-  /** "11 mar" */
+  /** "11 mar", or "11 mar 2026" outside the current year. */
   formatDate(utc: string): string;
   /** "11 mar, 01:30 Brasília" */
   formatDateTime(utc: string): string;
@@ -36,19 +36,25 @@ export function createClockDisplay(
   timeZone: string,
   referenceUtc: string,
   timeDisplay: AppSettings['timeDisplay'],
+  todayEpochDay?: number,
 ): ClockDisplay {
-  const utcClock = createZoneClock(UTC_TIME_ZONE, referenceUtc);
+  const utcClock = createZoneClock(UTC_TIME_ZONE, referenceUtc, todayEpochDay);
   // A record restored to another phone can name a zone which that phone lacks.
   if (timeZone === UTC_TIME_ZONE || !isKnownTimeZone(timeZone)) {
     return { ...utcClock, otherClock: null };
   }
-  const localClock = createZoneClock(timeZone, referenceUtc);
+  const localClock = createZoneClock(timeZone, referenceUtc, todayEpochDay);
   return timeDisplay === 'utc'
     ? { ...utcClock, otherClock: localClock }
     : { ...localClock, otherClock: utcClock };
 }
 
-export function createZoneClock(timeZone: string, referenceUtc: string): ZoneClock {
+/** Days are counted from `referenceUtc`. Without `todayEpochDay`, its year is the current one. */
+export function createZoneClock(
+  timeZone: string,
+  referenceUtc: string,
+  todayEpochDay?: number,
+): ZoneClock {
   const zoneLabel = getTimeZoneLabel(timeZone);
   const referenceDay = toLocalTime(toEpochMin(referenceUtc), timeZone).epochDay;
 
@@ -61,7 +67,7 @@ export function createZoneClock(timeZone: string, referenceUtc: string): ZoneClo
   const formatPeriod = ({ fromUtc, toUtc }: Period): string =>
     TIME_STRINGS.formatPeriod(formatTime(fromUtc), formatZonedTime(toUtc));
   const formatDate = (utc: string): string =>
-    formatDay(toLocalTime(toEpochMin(utc), timeZone).epochDay, 'd MMM');
+    formatShortDay(toLocalTime(toEpochMin(utc), timeZone).epochDay, todayEpochDay ?? referenceDay);
   const formatDateTime = (utc: string): string =>
     `${formatDate(utc)}, ${formatDigits(utc)} ${zoneLabel}`;
   return {

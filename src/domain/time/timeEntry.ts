@@ -1,5 +1,6 @@
-import { type EpochMin, toEpochMin, toUtcIso } from './instant';
-import { findPastDay, findRolloverDay, resolveLocalTime } from './rollover';
+import { MINUTES_PER_DAY } from '@/constants/time';
+import { type EpochMin, toEpochMin } from './instant';
+import { findPastDay, findRolloverDay } from './rollover';
 import { formatClockTime } from './typedTime';
 import { toLocalTime } from './zone';
 
@@ -15,29 +16,30 @@ export interface EntryContext {
   nowMin: EpochMin;
   /** Makes the entry an end: it is the first occurrence at or after this instant. */
   startUtc?: string | null;
-  /**
-   * An undated start is its most recent past occurrence. With this function it is so only until
-   * the instant returned for that occurrence, and the next occurrence afterwards.
-   */
-  getRunningUntilUtc?(pastUtc: string): string;
+  /** Which occurrence an undated start means. Defaults to the most recent past one. */
+  occurrence?: 'past' | 'nearest';
 }
 
 export function inferDay(minuteOfDay: number, context: EntryContext): number {
-  const { timeZone, nowMin, startUtc, getRunningUntilUtc } = context;
+  const { timeZone, nowMin, startUtc, occurrence } = context;
   if (startUtc) return findRolloverDay(minuteOfDay, timeZone, toEpochMin(startUtc));
 
   const pastDay = findPastDay(minuteOfDay, timeZone, nowMin);
-  const past = resolveLocalTime({ epochDay: pastDay, minuteOfDay }, timeZone);
-  if (!getRunningUntilUtc || !past.ok) return pastDay;
-  return nowMin <= toEpochMin(getRunningUntilUtc(toUtcIso(past.value))) ? pastDay : pastDay + 1;
+  if (occurrence !== 'nearest') return pastDay;
+  const now = toLocalTime(nowMin, timeZone);
+  const elapsedMin = (now.epochDay - pastDay) * MINUTES_PER_DAY + now.minuteOfDay - minuteOfDay;
+  return elapsedMin <= MINUTES_PER_DAY / 2 ? pastDay : pastDay + 1;
 }
 
-/** Returns the entry that resolves to `utc`, undated where inference gives the same day. */
+/**
+ * Returns the entry that resolves to `utc`. An end is undated where inference gives the same day,
+ * so that it still rolls over when edited. A start is dated, so that it keeps its day.
+ */
 export function createTimeEntry(utc: string | undefined, context: EntryContext): TimeEntry {
   if (!utc) return { text: '', chosenDay: null };
   const { epochDay, minuteOfDay } = toLocalTime(toEpochMin(utc), context.timeZone);
-  const chosenDay = inferDay(minuteOfDay, context) === epochDay ? null : epochDay;
-  return { text: formatClockTime(minuteOfDay), chosenDay };
+  const isInferred = context.startUtc && inferDay(minuteOfDay, context) === epochDay;
+  return { text: formatClockTime(minuteOfDay), chosenDay: isInferred ? null : epochDay };
 }
 
 /**
@@ -51,7 +53,7 @@ export function findAlternativeDay(
 ): number | null {
   if (context.startUtc) return null;
   if (epochDay !== inferredDay) return inferredDay;
-  if (!context.getRunningUntilUtc) return null;
+  if (context.occurrence !== 'nearest') return null;
   const pastDay = findPastDay(minuteOfDay, context.timeZone, context.nowMin);
   return epochDay === pastDay ? pastDay + 1 : pastDay;
 }

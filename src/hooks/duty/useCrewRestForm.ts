@@ -3,7 +3,6 @@ import { CREW_REST_STRINGS } from '@/constants/strings/crewRest';
 import { calculateCrewRest } from '@/domain/duty/calculateCrewRest';
 import { PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
 import { toMinutes } from '@/domain/duty/limitTables';
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import {
   type CalculatorOutcome,
   createInvalidOutcome,
@@ -50,7 +49,7 @@ export function useCrewRestForm(draft?: CrewRestInput): CrewRestForm {
   const takeoff = useTimeField({
     timeZone: zone.entryTimeZone,
     initialUtc: draft?.takeoffUtc,
-    getRunningUntilUtc: (pastUtc) => toUtcIso(toEpochMin(pastUtc) + (flightTime.minutes ?? 0)),
+    occurrence: 'nearest',
   });
 
   const shortestDutyMin = PRE_FLIGHT_MIN + (flightTime.minutes ?? 0) + POST_FLIGHT_RANGE_MIN.min;

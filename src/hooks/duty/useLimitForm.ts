@@ -3,7 +3,6 @@ import { DUTY_ERROR_STRINGS, DUTY_FORM_STRINGS } from '@/constants/strings/duty'
 import type { AppendixEErrorCode } from '@/domain/duty/calculateAppendixELimit';
 import type { Rbac117ErrorCode } from '@/domain/duty/calculateRbac117Limit';
 import type { Result } from '@/domain/result';
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import {
   type CalculatorOutcome,
   createInvalidOutcome,
@@ -62,12 +61,7 @@ export function useLimitForm<Kind extends LimitCalculation['kind']>(
   const report = useTimeField({
     timeZone: zone.entryTimeZone,
     initialUtc: draft?.reportUtc,
-    getRunningUntilUtc(pastUtc) {
-      const result = calculate(createInputAt(pastUtc), settings);
-      if (!result.ok) return pastUtc;
-      const { dutyEndUtc, extension } = result.value;
-      return toUtcIso(toEpochMin(dutyEndUtc) + extension.extensionMin);
-    },
+    occurrence: 'nearest',
   });
 
   function getOutcome(): LimitForm['outcome'] {

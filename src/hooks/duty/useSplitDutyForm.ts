@@ -3,10 +3,9 @@ import { DUTY_ERROR_STRINGS, DUTY_FORM_STRINGS } from '@/constants/strings/duty'
 import {
   calculateSplitDuty,
   getBreakRangeMin,
-  getLongestSplitDutyMin,
   type SplitDutyErrorCode,
 } from '@/domain/duty/calculateSplitDuty';
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import {
   createInvalidOutcome,
@@ -36,15 +35,27 @@ export function useSplitDutyForm(draft?: SplitDutyInput): SplitDutyForm {
   const [zonesCrossed, setZonesCrossed] = useState(draft?.zonesCrossed ?? 0);
   const zone = useEntryZone(draft?.timeZone);
   const timeZone = zone.entryTimeZone;
+  const [hasCutoff, setHasCutoff] = useState(false);
   const report = useTimeField({
     timeZone,
     initialUtc: draft?.reportUtc,
-    getRunningUntilUtc: (pastUtc) =>
-      toUtcIso(toEpochMin(pastUtc) + getLongestSplitDutyMin(settings)),
+    occurrence: hasCutoff ? 'past' : 'nearest',
   });
   const breakStart = useTimeField({ timeZone, initialUtc: draft?.breakStartUtc, start: report });
-  const breakEnd = useTimeField({ timeZone, initialUtc: draft?.breakEndUtc, start: breakStart });
-  const cutoff = useTimeField({ timeZone, initialUtc: draft?.lastCutoffUtc, start: breakEnd });
+  const breakEnd = useTimeField({
+    timeZone,
+    initialUtc: draft?.breakEndUtc,
+    start: breakStart,
+    dayOrigin: report,
+  });
+  const cutoff = useTimeField({
+    timeZone,
+    initialUtc: draft?.lastCutoffUtc,
+    start: breakEnd,
+    dayOrigin: report,
+  });
+  // The report's date depends on this field, which is resolved after it.
+  if (hasCutoff !== (cutoff.text !== '')) setHasCutoff(!hasCutoff);
   const fields = { report, breakStart, breakEnd, cutoff };
   const form = { ...fields, zone, choices, updateChoices, zonesCrossed, setZonesCrossed };
 

@@ -11,9 +11,9 @@ import {
   type TimeEntry,
 } from '@/domain/time/timeEntry';
 import { isPartialClockTime, parseClockTime } from '@/domain/time/typedTime';
-import { toLocalTime } from '@/domain/time/zone';
 import { useAdapters } from '@/hooks/appContext';
 import { getNowMin } from '@/services/clock';
+import { useTodayEpochDay } from './useNowMin';
 
 interface FieldContent {
   /** Typed digits keep their value when the zone changes. A UTC string keeps its instant. */
@@ -30,7 +30,7 @@ export interface TimeFieldState {
   todayEpochDay: number;
   /** Another plausible date for a start, offered as a chip. */
   otherEpochDay: number | null;
-  /** Days after the start's date, for the "+1" badge. */
+  /** Days after the date of `dayOrigin`, for the "+1" badge. */
   dayOffset: number;
   /** Null while the entry is empty, partial or invalid. */
   utc: string | null;
@@ -45,7 +45,7 @@ export interface TimeFieldState {
   clearEntry(): void;
 }
 
-interface TimeFieldOptions extends Pick<EntryContext, 'getRunningUntilUtc'> {
+interface TimeFieldOptions extends Pick<EntryContext, 'occurrence'> {
   /** A zone that the device knows. */
   timeZone: string;
   initialUtc?: string;
@@ -53,10 +53,12 @@ interface TimeFieldOptions extends Pick<EntryContext, 'getRunningUntilUtc'> {
   isInitialInstantFixed?: boolean;
   /** Makes this field an end. */
   start?: TimeFieldState;
+  /** The field that "+1" counts from. Defaults to `start`. */
+  dayOrigin?: TimeFieldState;
 }
 
 export function useTimeField(options: TimeFieldOptions): TimeFieldState {
-  const { initialUtc, isInitialInstantFixed, start, getRunningUntilUtc } = options;
+  const { initialUtc, isInitialInstantFixed, start, dayOrigin = start, occurrence } = options;
   const { clock } = useAdapters();
   const [isUtcEntry, setIsUtcEntry] = useState(false);
   const timeZone = isUtcEntry ? UTC_TIME_ZONE : options.timeZone;
@@ -64,7 +66,7 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
     timeZone,
     nowMin,
     startUtc: start?.utc,
-    getRunningUntilUtc,
+    occurrence,
   });
 
   const [{ source, editedAtMin }, setContent] = useState((): FieldContent => {
@@ -80,7 +82,7 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
     typeof source === 'string' ? createTimeEntry(source, context) : source;
   const isPartial = isPartialClockTime(text);
   const minuteOfDay = isPartial ? null : parseClockTime(text);
-  const todayEpochDay = toLocalTime(editedAtMin, timeZone).epochDay;
+  const todayEpochDay = useTodayEpochDay(timeZone);
   const inferredDay =
     minuteOfDay === null ? (start?.epochDay ?? todayEpochDay) : inferDay(minuteOfDay, context);
   const epochDay = chosenDay ?? inferredDay;
@@ -94,7 +96,8 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
 
   function editEntry(changes: Partial<TimeEntry>): void {
     setContent((current) => {
-      const entry = typeof current.source === 'string' ? { text, chosenDay } : current.source;
+      // A time typed over "Agora" has its date inferred again.
+      const entry = typeof current.source === 'string' ? { text, chosenDay: null } : current.source;
       return { source: { ...entry, ...changes }, editedAtMin: getNowMin(clock) };
     });
   }
@@ -108,7 +111,7 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
       minuteOfDay === null
         ? null
         : findAlternativeDay(minuteOfDay, { epochDay, inferredDay }, context),
-    dayOffset: start?.utc && instant ? epochDay - start.epochDay : 0,
+    dayOffset: dayOrigin?.utc && instant ? epochDay - dayOrigin.epochDay : 0,
     utc: instant?.ok ? toUtcIso(instant.value) : null,
     error: getError(),
     needsUtcEntry: instant?.ok === false,
