@@ -6,6 +6,7 @@ import {
   NIGHT_THRESHOLDS_DEG,
 } from '@/domain/flight/elevationProfile';
 import { createGreatCircleArc } from '@/domain/flight/sphere';
+import { isPlaceholderAirport } from '@/domain/roster/airports';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import { type Interval, sumIntervalMinutes } from '@/domain/time/interval';
 import type { Leg } from '@/models/roster';
@@ -51,6 +52,7 @@ export function getLegTimes(leg: Leg, settings: NightSettings): LegTimes {
 
 /** Computes the night figures from the sun's position, whatever the log's night fields hold. */
 export function computeLegNight(leg: Leg, settings: NightSettings): LegNight {
+  if (!hasKnownAirports(leg)) return { nightMin: 0, nightTakeoffCount: 0, nightLandingCount: 0 };
   const { block, takeoffMin, landingMin } = getLegInstants(leg);
   const arc = createGreatCircleArc(leg.origin, leg.destination);
   const air =
@@ -75,6 +77,10 @@ export function computeLegNight(leg: Leg, settings: NightSettings): LegNight {
     nightTakeoffCount: isTakeoffAtNight ? Math.min(takeoffCount, maxNightCount) : 0,
     nightLandingCount: isLandingAtNight ? Math.min(landingCount, maxNightCount) : 0,
   };
+}
+
+export function hasKnownAirports({ origin, destination }: Leg): boolean {
+  return !isPlaceholderAirport(origin) && !isPlaceholderAirport(destination);
 }
 
 export interface LegInstants {
