@@ -1,4 +1,5 @@
 import {
+  AIRLINE_SETTINGS,
   createDayTrip,
   createGroundDuty,
   createLeg,
@@ -114,7 +115,7 @@ describe('endDuty', () => {
 it('ends a standby at the call, and reports 90 min later', () => {
   const standby = createPeriodEntry('standby', '02:00', '14:00');
 
-  const call = callFromStandby(standby, toMin('09:30'), { id: 'call', timeZone: TIME_ZONE });
+  const call = callFromStandby(standby, toMin('09:30'), 'call', AIRLINE_SETTINGS);
 
   expect([call.standby.endUtc, call.duty.reportUtc]).toEqual([toUtc('09:30'), toUtc('11:00')]);
 });

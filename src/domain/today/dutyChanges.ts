@@ -1,3 +1,4 @@
+import type { BaseSettings } from '@/domain/roster/airports';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { Activity, DutyEntry, PeriodEntry } from '@/models/roster';
 import { listRemainingLegs, projectDuty } from './dutyProgress';
@@ -67,18 +68,19 @@ function dropUnfinishedInterruption(
 export function callFromStandby(
   standby: PeriodEntry,
   nowMin: EpochMin,
-  duty: { id: string; timeZone: string },
+  dutyId: string,
+  { baseTimeZone }: BaseSettings,
 ): { standby: PeriodEntry; duty: DutyEntry } {
   const callMin = Math.max(nowMin, getStartMin(standby) + 1);
   return {
     standby: { ...standby, endUtc: toUtcIso(callMin) },
     duty: {
       kind: 'duty',
-      id: duty.id,
+      id: dutyId,
       reportUtc: toUtcIso(callMin + CALL_TO_REPORT_MIN),
       crewType: 'single',
       activities: [],
-      summary: { timeZone: duty.timeZone, isInternational: false },
+      summary: { timeZone: baseTimeZone, isInternational: false },
     },
   };
 }

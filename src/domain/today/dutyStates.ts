@@ -1,0 +1,85 @@
+import { isOpenDuty } from '@/domain/roster/entries';
+import type { EpochMin } from '@/domain/time/instant';
+import type { DutyEntry } from '@/models/roster';
+import type { CallForecast, DutyForecast, DutyState, UpcomingState } from './dayState';
+import { callFromReserve } from './dutyChanges';
+import { findAssumedLeg, listRemainingLegs, projectDuty } from './dutyProgress';
+import { findLatestCutoff, type LatestCutoff } from './findLatestCutoff';
+import { isInterruptionRunning } from './interruptionChanges';
+import { closeAtLastLeg, createLimitChecker, type DutyChecker } from './limitChecker';
+import { planDeparture } from './planDeparture';
+import { getEndMin, getStartMin } from './spans';
+
+/** Returns the state of a duty that has started and has not finished at `nowMin`. */
+export function getDutyState(
+  entry: DutyEntry,
+  nowMin: EpochMin,
+  checkDuty: DutyChecker,
+): DutyState {
+  const dutyForecast = forecastDuty(entry, nowMin, checkDuty);
+  const { forecast, result } = dutyForecast;
+  const remainingLegs = listRemainingLegs(entry, nowMin);
+  const [currentLeg] = remainingLegs;
+
+  if (currentLeg) {
+    const { leg } = currentLeg;
+    const nextLeg = listRemainingLegs(forecast, nowMin).find(({ leg }) => !leg.progress);
+    const checkLimits = createLimitChecker(forecast, nowMin, checkDuty);
+    return {
+      ...dutyForecast,
+      phase: 'leg',
+      currentLeg,
+      isOverdue: (leg.progress ? getEndMin(leg) : getStartMin(leg)) < nowMin,
+      departure: nextLeg ? planDeparture(forecast, nextLeg.legIndex, nowMin, checkLimits) : null,
+      assumedLeg: findAssumedLeg(entry, nowMin),
+    };
+  }
+  if (entry.summary) {
+    return { ...dutyForecast, phase: 'open', ...solveCutoff(forecast, nowMin, checkDuty) };
+  }
+  const currentActivity = entry.activities.find((activity) => getEndMin(activity) > nowMin);
+  if (currentActivity?.kind !== 'reserve') return { ...dutyForecast, phase: 'ground' };
+  const calledDuty = callFromReserve(entry, nowMin, result.startTimeZone);
+  return { ...dutyForecast, phase: 'reserve', call: forecastCall(calledDuty, nowMin, checkDuty) };
+}
+
+export function getUpcomingState(
+  entry: DutyEntry,
+  nowMin: EpochMin,
+  checkDuty: DutyChecker,
+): UpcomingState {
+  const dutyForecast = forecastDuty(entry, nowMin, checkDuty);
+  const { latestCutoffUtc, lastLegFits } = dutyForecast.result;
+  const cutoff =
+    isOpenDuty(entry) && entry.activities.length === 0
+      ? solveCutoff(entry, nowMin, checkDuty)
+      : { cutoffUtc: lastLegFits ? latestCutoffUtc : null, bindingLimit: null };
+  return { ...dutyForecast, ...cutoff, phase: 'upcoming' };
+}
+
+export function forecastCall(
+  calledDuty: DutyEntry,
+  nowMin: EpochMin,
+  checkDuty: DutyChecker,
+): CallForecast {
+  return {
+    ...solveCutoff(calledDuty, nowMin, checkDuty),
+    reportUtc: calledDuty.reportUtc,
+    result: checkDuty(calledDuty).duty,
+  };
+}
+
+function forecastDuty(entry: DutyEntry, nowMin: EpochMin, checkDuty: DutyChecker): DutyForecast {
+  const forecast = projectDuty(entry, nowMin);
+  const hasRemainingLeg = listRemainingLegs(forecast, nowMin).length > 0;
+  return {
+    entry,
+    forecast,
+    result: checkDuty(hasRemainingLeg ? closeAtLastLeg(forecast) : forecast).duty,
+    isInterruptionRunning: isInterruptionRunning(forecast, nowMin),
+  };
+}
+
+function solveCutoff(duty: DutyEntry, nowMin: EpochMin, checkDuty: DutyChecker): LatestCutoff {
+  return findLatestCutoff(duty, checkDuty(duty).duty, createLimitChecker(duty, nowMin, checkDuty));
+}
