@@ -51,15 +51,15 @@ export const appSettingsSchema = z.object({
   aircraftCategory: aircraftCategorySchema,
   applicableRegulation: regulationSchema.nullable(),
   /** Null until chosen. Its zone is `baseTimeZone`. */
-  baseAirport: airportSchema.nullable().default(null),
-  crewRole: crewRoleSchema.default('flight'),
+  baseAirport: airportSchema.nullable(),
+  crewRole: crewRoleSchema,
   /** Decides only under Appendices B and C. */
-  isAirline: z.boolean().default(true),
+  isAirline: z.boolean(),
   /** Lei 13.475, art. 19 §4. Null until answered. */
-  hasAgreementAbove12Hours: z.boolean().nullable().default(null),
-  isProfilePromptDismissed: z.boolean().default(false),
-  ownAgreement: ownAgreementSchema.default({}),
-  priorHours: priorHoursSchema.default({}),
+  hasAgreementAbove12Hours: z.boolean().nullable(),
+  isProfilePromptDismissed: z.boolean(),
+  ownAgreement: ownAgreementSchema,
+  priorHours: priorHoursSchema,
   postFlightDomesticMin: createIntegerSchema(POST_FLIGHT_RANGE_MIN),
   postFlightIntlMin: createIntegerSchema(POST_FLIGHT_RANGE_MIN),
 

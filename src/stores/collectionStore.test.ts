@@ -9,7 +9,7 @@ function createItemStore() {
     'other:c': '{"version":1,"value":{"id":"c"}}',
   });
   const store = createCollectionStore(
-    { keyPrefix: 'item:', schema: z.object({ id: z.string() }) },
+    { keyPrefix: 'item:', version: 1, schema: z.object({ id: z.string() }) },
     { adapters: { storage }, showNotice: jest.fn() },
   );
   const getIds = () =>

@@ -1,26 +1,26 @@
-import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { splitIntoBatches } from '@/services/splitIntoBatches';
 import { listKeys, readEntries, updateEntry } from '@/services/storedEntries';
-import { createStorageQueue } from './storageQueue';
+import { createTaskQueue, reportWrite } from './storageQueue';
+import type { CollectionDefinition, CollectionItem } from './storeDefinition';
 import type { StoreDependencies } from './storeDependencies';
 
 /**
  * Batches keep the interface responsive during a long load, and the total time linear:
  * AsyncStorage's multiGet is quadratic in its keys.
  */
-const READ_BATCH_SIZE = 250;
-
-export interface CollectionItem {
-  id: string;
-}
+export const KEY_BATCH_SIZE = 250;
 
 /** Each write resolves to false, with a notice and no change to `items`, if storage rejected it. */
 export interface CollectionState<Item extends CollectionItem> {
   /** In no particular order. While a large collection loads, its newest items are here already. */
   items: Item[];
+  /** `failed`: the keys could not be listed, or none of the entries could be read. */
   status: 'loading' | 'loaded' | 'failed';
-  /** Reads the entries unless they have been read already. Call it again to retry after a failure. */
+  /** The number of stored items that `items` lacks after a load. */
+  unreadCount: number;
+  /** Reads the entries that have not been read. Call it again to retry after a failure. */
   load(): Promise<void>;
   save(item: Item): Promise<boolean>;
   update(id: string, getNextItem: (current: Item | undefined) => Item): Promise<boolean>;
@@ -29,24 +29,31 @@ export interface CollectionState<Item extends CollectionItem> {
 
 export type CollectionStore<Item extends CollectionItem> = StoreApi<CollectionState<Item>>;
 
-export interface CollectionStoreOptions<Item> {
-  keyPrefix: string;
-  schema: z.ZodType<Item>;
-}
-
 /** Creates a store that keeps each item under its own key, so that one bad entry hides no other. */
 export function createCollectionStore<Item extends CollectionItem>(
-  { keyPrefix, schema }: CollectionStoreOptions<Item>,
+  definition: CollectionDefinition<Item>,
   dependencies: StoreDependencies,
 ): CollectionStore<Item> {
+  const { keyPrefix } = definition;
   const { storage } = dependencies.adapters;
-  const { enqueueRead, enqueueWrite } = createStorageQueue(dependencies);
+  const enqueueLoad = createTaskQueue();
+  // A load enqueues one batch at a time, so a write waits for one batch at most.
+  const enqueueTask = createTaskQueue();
+  const itemsByKey = new Map<string, Item>();
+
+  /** Resolves to the number of entries that could not be read. */
+  async function loadBatch(keys: readonly string[]): Promise<number> {
+    let unreadCount = 0;
+    for (const [key, outcome] of await readEntries(storage, keys, definition)) {
+      if (outcome.status === 'loaded') itemsByKey.set(key, outcome.value);
+      else if (outcome.status !== 'absent') unreadCount++;
+    }
+    return unreadCount;
+  }
 
   return createStore<CollectionState<Item>>((set, get) => {
-    const getOtherItems = (id: string): Item[] => get().items.filter((item) => item.id !== id);
-
     async function loadItems(): Promise<void> {
-      if (get().status === 'loaded') return;
+      if (get().status === 'loaded' && get().unreadCount === 0) return;
       const keys = await listKeys(storage, keyPrefix).catch(() => null);
       if (!keys) {
         dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
@@ -54,36 +61,45 @@ export function createCollectionStore<Item extends CollectionItem>(
       }
 
       // Ids start with their creation time, so this order reads the newest items first.
-      keys.sort().reverse();
-      const newestFirst: Item[] = [];
-      for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
-        if (startIndex === READ_BATCH_SIZE) set({ items: [...newestFirst], status: 'loading' });
-        const batchKeys = keys.slice(startIndex, startIndex + READ_BATCH_SIZE);
-        for (const outcome of await readEntries(storage, batchKeys, schema)) {
-          if (outcome.status === 'loaded') newestFirst.push(outcome.value);
-        }
+      const newestFirst = keys
+        .filter((key) => !itemsByKey.has(key))
+        .sort()
+        .reverse();
+      let unreadCount = 0;
+      for (const [batchIndex, batch] of splitIntoBatches(newestFirst, KEY_BATCH_SIZE).entries()) {
+        if (batchIndex === 1) set({ items: [...itemsByKey.values()], status: 'loading' });
+        unreadCount += await enqueueTask(() => loadBatch(batch));
       }
-      if (newestFirst.length < keys.length)
-        dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
-      set({ items: newestFirst.reverse(), status: 'loaded' });
+      if (unreadCount > 0) dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
+      const status = unreadCount > 0 && itemsByKey.size === 0 ? 'failed' : 'loaded';
+      set({ items: [...itemsByKey.values()], status, unreadCount });
+    }
+
+    function enqueueWrite(write: () => Promise<void>): Promise<boolean> {
+      const task = enqueueTask(async () => {
+        await write();
+        set({ items: [...itemsByKey.values()] });
+      });
+      return reportWrite(task, dependencies);
     }
 
     return {
       items: [],
       status: 'loading',
-      load: () => enqueueRead(loadItems),
+      unreadCount: 0,
+      load: () => enqueueLoad(loadItems),
       save: (item) => get().update(item.id, () => item),
 
       update: (id, getNextItem) =>
         enqueueWrite(async () => {
-          const item = await updateEntry(storage, keyPrefix + id, schema, getNextItem);
-          set({ items: [...getOtherItems(id), item] });
+          const key = keyPrefix + id;
+          itemsByKey.set(key, await updateEntry(storage, key, definition, getNextItem));
         }),
 
       remove: (id) =>
         enqueueWrite(async () => {
           await storage.removeItem(keyPrefix + id);
-          set({ items: getOtherItems(id) });
+          itemsByKey.delete(keyPrefix + id);
         }),
     };
   });

@@ -1,51 +1,41 @@
 import type { StoreApi } from 'zustand/vanilla';
-import {
-  type ActiveDuty,
-  activeDutySchema,
-  type CalculationRecord,
-  calculationRecordSchema,
-} from '@/models/calculationRecord';
-import { type RememberedChoices, rememberedChoicesSchema } from '@/models/formChoices';
-import { type AppSettings, appSettingsSchema, DEFAULT_SETTINGS } from '@/models/settings';
+import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Adapters } from '@/services/adapters';
-import { type CollectionStore, createCollectionStore } from './collectionStore';
 import { createLibraryStores, type LibraryStores } from './library/createLibraryStores';
-import { createLogbookStores, type LogbookStores } from './logbook/createLogbookStores';
+import { runMigrations } from './migrationRunner';
 import { createNoticeStore, type NoticeState } from './noticeStore';
-import { createValueStore, type ValueStore } from './valueStore';
+import { ONE_TIME_MIGRATIONS } from './oneTimeMigrations';
+import { createRegisteredStores, type RegisteredStores, STORE_DEFINITIONS } from './registry';
+import { createRosterDatabase } from './roster/rosterDatabase';
+import { createRosterStore, type RosterStore } from './roster/rosterStore';
 
-export interface Stores extends LogbookStores, LibraryStores {
+export interface Stores extends RegisteredStores, LibraryStores {
   notices: StoreApi<NoticeState>;
-  settings: ValueStore<AppSettings>;
-  formChoices: ValueStore<RememberedChoices>;
-  activeDuty: ValueStore<ActiveDuty | null>;
-  history: CollectionStore<CalculationRecord>;
+  roster: RosterStore;
 }
 
 export function createStores(adapters: Adapters): Stores {
+  const { storage, clock } = adapters;
   const notices = createNoticeStore();
   const dependencies = { adapters, showNotice: notices.getState().showNotice };
-  const defaultSettings = { ...DEFAULT_SETTINGS, baseTimeZone: adapters.clock.getDeviceTimeZone() };
+  const defaultValue = { ...DEFAULT_SETTINGS, baseTimeZone: clock.getDeviceTimeZone() };
+  const stores = createRegisteredStores(
+    { ...STORE_DEFINITIONS, settings: { ...STORE_DEFINITIONS.settings, defaultValue } },
+    dependencies,
+  );
+  const database = createRosterDatabase(storage);
+  const migrate = (): Promise<void> =>
+    runMigrations(ONE_TIME_MIGRATIONS, {
+      storage,
+      database,
+      settings: stores.settings.getState().value,
+    });
+
   return {
+    ...stores,
+    ...createLibraryStores(stores, dependencies),
     notices,
-    settings: createValueStore(
-      { key: 'settings', schema: appSettingsSchema, defaultValue: defaultSettings },
-      dependencies,
-    ),
-    formChoices: createValueStore(
-      { key: 'formChoices', schema: rememberedChoicesSchema, defaultValue: {} },
-      dependencies,
-    ),
-    activeDuty: createValueStore(
-      { key: 'activeDuty', schema: activeDutySchema.nullable(), defaultValue: null },
-      dependencies,
-    ),
-    history: createCollectionStore(
-      { keyPrefix: 'calculation:', schema: calculationRecordSchema },
-      dependencies,
-    ),
-    ...createLogbookStores(dependencies),
-    ...createLibraryStores(dependencies),
+    roster: createRosterStore(database, migrate, dependencies),
   };
 }
 

@@ -1,31 +1,38 @@
+import { ZodError } from 'zod';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { STORAGE_STRINGS } from '@/constants/strings/storage';
 import type { StoreDependencies } from './storeDependencies';
+import { UnreadEntriesError } from './unreadEntriesError';
 
-export interface StorageQueue {
-  /** Runs `task` after every earlier one has settled. */
-  enqueueRead(task: () => Promise<void>): Promise<void>;
-  /** The same for a write. A rejection shows a notice and resolves to false. */
-  enqueueWrite(task: () => Promise<void>): Promise<boolean>;
-}
+/** Runs `task` after every earlier one has settled, and settles as it does. */
+export type EnqueueTask = <Value>(task: () => Promise<Value>) => Promise<Value>;
 
-export function createStorageQueue({ showNotice }: StoreDependencies): StorageQueue {
+export function createTaskQueue(): EnqueueTask {
   let lastTask: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
+  return (task) => {
     const queuedTask = lastTask.then(task);
     lastTask = Promise.allSettled([queuedTask]);
     return queuedTask;
-  }
+  };
+}
 
-  async function enqueueWrite(task: () => Promise<void>): Promise<boolean> {
-    try {
-      await enqueueTask(task);
-      return true;
-    } catch {
-      showNotice({ message: COMMON_STRINGS.writeFailed });
-      return false;
-    }
+/** Resolves to whether `write` succeeded. A rejection shows a notice. */
+export async function reportWrite(
+  write: Promise<unknown>,
+  { showNotice }: StoreDependencies,
+): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch (error) {
+    if (error instanceof ZodError) console.error('A value failed its schema; not stored', error);
+    showNotice({ message: describeWriteError(error) });
+    return false;
   }
+}
 
-  return { enqueueRead: enqueueTask, enqueueWrite };
+function describeWriteError(error: unknown): string {
+  if (error instanceof ZodError) return STORAGE_STRINGS.invalidData;
+  if (error instanceof UnreadEntriesError) return STORAGE_STRINGS.writeNeedsUnreadData;
+  return COMMON_STRINGS.writeFailed;
 }

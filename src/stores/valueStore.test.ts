@@ -6,7 +6,7 @@ function createListStore(storedText?: string) {
   const storage = createMemoryStorage(storedText === undefined ? {} : { list: storedText });
   const showNotice = jest.fn();
   const store = createValueStore(
-    { key: 'list', schema: z.array(z.int()), defaultValue: [] },
+    { key: 'list', version: 1, schema: z.array(z.int()), defaultValue: [] },
     { adapters: { storage }, showNotice },
   );
   return { store, storage, showNotice };
@@ -37,6 +37,7 @@ it('keeps the earlier value in memory when the write fails', async () => {
 });
 
 it('refuses to store a value that it could not read back', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   const { store, storage } = createListStore();
 
   expect(await store.getState().update(() => [Number.NaN])).toBe(false);
@@ -62,7 +63,7 @@ describe.each([
     const { store, showNotice } = createListStore(storedText);
     await store.getState().load();
 
-    expect(store.getState()).toMatchObject({ value: [], status: 'unreadable' });
+    expect(store.getState()).toMatchObject({ value: [], status: 'damaged' });
     expect(showNotice).toHaveBeenCalledTimes(1);
   });
 

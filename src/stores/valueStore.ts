@@ -1,15 +1,15 @@
-import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { readEntry, type ReadOutcome, updateEntry } from '@/services/storedEntries';
-import { createStorageQueue } from './storageQueue';
+import { createTaskQueue, reportWrite } from './storageQueue';
+import type { ValueDefinition } from './storeDefinition';
 import type { StoreDependencies } from './storeDependencies';
 
 export interface ValueState<Value> {
-  /** The default until loaded, and when the entry is absent or unreadable. */
+  /** The default until loaded, and when the entry is absent, unreadable or damaged. */
   value: Value;
   status: 'loading' | ReadOutcome<Value>['status'];
-  /** Reads the entry unless it has been read already. */
+  /** Reads the entry unless it has been read already. Call it again to retry after a failure. */
   load(): Promise<void>;
   /** Stores the next value, then shows it. Resolves to false, with a notice, if the write failed. */
   update(getNextValue: (current: Value) => Value): Promise<boolean>;
@@ -17,40 +17,41 @@ export interface ValueState<Value> {
 
 export type ValueStore<Value> = StoreApi<ValueState<Value>>;
 
-export interface ValueStoreOptions<Value> {
-  key: string;
-  schema: z.ZodType<Value>;
-  defaultValue: Value;
-}
-
-/** Creates a store for one value under one key. */
 export function createValueStore<Value>(
-  { key, schema, defaultValue }: ValueStoreOptions<Value>,
+  definition: ValueDefinition<Value>,
   dependencies: StoreDependencies,
 ): ValueStore<Value> {
+  const { key, defaultValue } = definition;
   const { storage } = dependencies.adapters;
-  const { enqueueRead, enqueueWrite } = createStorageQueue(dependencies);
+  const enqueueTask = createTaskQueue();
 
-  return createStore<ValueState<Value>>((set, get) => ({
-    value: defaultValue,
-    status: 'loading',
+  return createStore<ValueState<Value>>((set, get) => {
+    async function loadValue(): Promise<void> {
+      if (get().status === 'loaded' || get().status === 'absent') return;
+      let outcome = await readEntry(storage, key, definition);
+      if (outcome.status === 'unreadable') outcome = await readEntry(storage, key, definition);
+      if (outcome.status === 'unreadable' || outcome.status === 'damaged') {
+        dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
+      }
+      set(outcome);
+    }
 
-    load: () =>
-      enqueueRead(async () => {
-        if (get().status !== 'loading') return;
-        const outcome = await readEntry(storage, key, schema);
-        if (outcome.status === 'unreadable') {
-          dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
-        }
-        set(outcome);
-      }),
+    async function storeValue(getNextValue: (current: Value) => Value): Promise<void> {
+      const value = await updateEntry(storage, key, definition, (current = defaultValue) =>
+        getNextValue(current),
+      );
+      set({ value, status: 'loaded' });
+    }
 
-    update: (getNextValue) =>
-      enqueueWrite(async () => {
-        const value = await updateEntry(storage, key, schema, (current = defaultValue) =>
-          getNextValue(current),
-        );
-        set({ value, status: 'loaded' });
-      }),
-  }));
+    return {
+      value: defaultValue,
+      status: 'loading',
+      load: () => enqueueTask(loadValue),
+      update: (getNextValue) =>
+        reportWrite(
+          enqueueTask(() => storeValue(getNextValue)),
+          dependencies,
+        ),
+    };
+  });
 }

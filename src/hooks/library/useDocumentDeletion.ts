@@ -6,19 +6,19 @@ import type { ImportedDocument } from '@/models/document';
 
 /** Returns a function that deletes a document. Its files go once "Desfazer" has left the screen. */
 export function useDocumentDeletion(): (document: ImportedDocument) => Promise<void> {
-  const { documentActions, notices } = useStores();
+  const { documentActions } = useStores();
   const offerUndo = useOfferUndo();
 
   useEffect(() => {
     void documentActions.cleanUpOnce();
-    return notices.subscribe(({ notice }) => {
-      if (!notice) void documentActions.purgeDeletedDocuments();
-    });
-  }, [documentActions, notices]);
+  }, [documentActions]);
 
   return async (document) => {
-    if (await documentActions.deleteDocument(document)) {
-      offerUndo(LIBRARY_STRINGS.deleted, () => documentActions.restoreDocument(document));
-    }
+    if (!(await documentActions.deleteDocument(document))) return;
+    offerUndo(
+      LIBRARY_STRINGS.deleted,
+      () => documentActions.restoreDocument(document),
+      documentActions.purgeDeletedDocuments,
+    );
   };
 }

@@ -4,9 +4,9 @@ import type { StoreDependencies } from '@/stores/storeDependencies';
 import { createDocumentActions, type DocumentActions } from './documentActions';
 import { createDocumentImportStore, type DocumentImportState } from './documentImportStore';
 import { createHighlightActions, type HighlightActions } from './highlightActions';
-import { createLibraryCollections, type LibraryCollections } from './libraryCollections';
+import type { LibraryCollections } from './libraryCollections';
 
-export interface LibraryStores extends LibraryCollections {
+export interface LibraryStores {
   documentActions: DocumentActions;
   highlightActions: HighlightActions;
   documentImport: StoreApi<DocumentImportState>;
@@ -14,12 +14,13 @@ export interface LibraryStores extends LibraryCollections {
 }
 
 /** Reads nothing: each store loads when a screen first uses it. */
-export function createLibraryStores(dependencies: StoreDependencies): LibraryStores {
+export function createLibraryStores(
+  collections: LibraryCollections,
+  dependencies: StoreDependencies,
+): LibraryStores {
   const { adapters } = dependencies;
-  const collections = createLibraryCollections(dependencies);
   const documentActions = createDocumentActions(collections, adapters.fileStore);
   return {
-    ...collections,
     documentActions,
     highlightActions: createHighlightActions(collections, dependencies),
     documentImport: createDocumentImportStore(adapters, documentActions),

@@ -1,13 +1,15 @@
 import { createTextIndex } from '@test/documents/createTextIndex';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 import { MAX_HIGHLIGHT_COUNT, MAX_HIGHLIGHT_TEXT_LENGTH } from '@/constants/documents';
+import { createRegisteredStores, STORE_DEFINITIONS } from '@/stores/registry';
 import { createLibraryStores } from './createLibraryStores';
 
 const [line] = createTextIndex([['Jornada de 11 horas']]).getPage(1).lines;
 
 function createStores() {
   const dependencies = { adapters: createFakeAdapters(), showNotice: jest.fn() };
-  const stores = createLibraryStores(dependencies);
+  const collections = createRegisteredStores(STORE_DEFINITIONS, dependencies);
+  const stores = { ...collections, ...createLibraryStores(collections, dependencies) };
   const getHighlights = () => stores.highlights.getState().items[0].highlights;
   return { ...dependencies, ...stores, getHighlights };
 }

@@ -1,13 +1,9 @@
 import { injectFault } from '@test/documents/injectFault';
 import { createAdaptersWithStoredLibrary, STORED_DOCUMENT } from '@test/documents/storedLibrary';
+import { createStores } from '@/stores/createStores';
 import { createFixedPage } from '../../../dev/documents/fixedLinesExtractor';
-import { createLibraryStores } from './createLibraryStores';
 
 const NEW_LINE = createFixedPage(['Linha nova']).lines[0];
-
-function createStores(adapters) {
-  return createLibraryStores({ adapters, showNotice: () => {} });
-}
 
 /** Restarts, and returns each listed document as the user would find it, and every file's name. */
 async function readLibrary(adapters) {

@@ -1,0 +1,4 @@
+import type { OneTimeMigration } from './migrationRunner';
+
+/** In the order in which they run. The roster shows nothing until all have completed. */
+export const ONE_TIME_MIGRATIONS: readonly OneTimeMigration[] = [];
