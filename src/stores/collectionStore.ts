@@ -14,7 +14,7 @@ export const KEY_BATCH_SIZE = 250;
 
 /** Each write resolves to false, with a notice and no change to `items`, if storage rejected it. */
 export interface CollectionState<Item extends CollectionItem> {
-  /** In no particular order. While a large collection loads, its newest items are here already. */
+  /** Oldest first once loaded. While a large collection loads, its newest items are here already. */
   items: Item[];
   /** `failed`: the keys could not be listed, or none of the entries could be read. */
   status: 'loading' | 'loaded' | 'failed';
@@ -39,7 +39,7 @@ export function createCollectionStore<Item extends CollectionItem>(
   const enqueueLoad = createTaskQueue();
   // A load enqueues one batch at a time, so a write waits for one batch at most.
   const enqueueTask = createTaskQueue();
-  const itemsByKey = new Map<string, Item>();
+  let itemsByKey = new Map<string, Item>();
 
   /** Resolves to the number of entries that could not be read. */
   async function loadBatch(keys: readonly string[]): Promise<number> {
@@ -71,6 +71,7 @@ export function createCollectionStore<Item extends CollectionItem>(
         unreadCount += await enqueueTask(() => loadBatch(batch));
       }
       if (unreadCount > 0) dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
+      itemsByKey = new Map([...itemsByKey].sort(([keyA], [keyB]) => (keyA < keyB ? -1 : 1)));
       const status = unreadCount > 0 && itemsByKey.size === 0 ? 'failed' : 'loaded';
       set({ items: [...itemsByKey.values()], status, unreadCount });
     }
