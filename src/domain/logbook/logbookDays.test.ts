@@ -12,9 +12,11 @@ const DUTY = createDuty(
   createLeg('BSB-GRU', '2027-03-11 00:30', '2027-03-11 02:00'),
 );
 
-function listDayTotals(timeDisplay, now = '2027-03-12 00:00') {
+function listDayTotals(clock, now = '2027-03-12 00:00') {
   const legs = listFlownLegs([DUTY], DEFAULT_SETTINGS, toEpochMin(toUtc(now)));
-  return groupLegsByDay(legs, timeDisplay).map(({ totals }) => totals);
+  return groupLegsByDay(legs, { clock, baseTimeZone: 'America/Sao_Paulo' }).map(
+    ({ totals }) => totals,
+  );
 }
 
 it("sums the legs of a date at the origin's clock, with the air time of those that have it", () => {

@@ -1,12 +1,15 @@
-import { UTC_TIME_ZONE } from '@/constants/time';
+import { selectTimeZone } from '@/domain/rosterForm/fieldResolver';
 import { toEpochMin } from '@/domain/time/instant';
-import { isKnownTimeZone, toLocalTime } from '@/domain/time/zone';
+import { toLocalTime } from '@/domain/time/zone';
 import type { Airport } from '@/models/airport';
-import type { AppSettings } from '@/models/settings';
+import type { RosterClock } from '@/models/rosterChoices';
 import type { FlownLeg } from './flownLegs';
 import { addTotals, EMPTY_TOTALS, type LogTotals, toLogTotals } from './logTotals';
 
-export type TimeDisplay = AppSettings['timeDisplay'];
+export interface LogClock {
+  clock: RosterClock;
+  baseTimeZone: string;
+}
 
 export interface LogbookDay {
   epochDay: number;
@@ -16,19 +19,19 @@ export interface LogbookDay {
 }
 
 /** Returns the zone in which the logbook shows and takes the times at `airport`. */
-export function getLogTimeZone(airport: Airport, timeDisplay: TimeDisplay): string {
-  return timeDisplay === 'local' && isKnownTimeZone(airport.tz) ? airport.tz : UTC_TIME_ZONE;
+export function getLogTimeZone(airport: Airport, { clock, baseTimeZone }: LogClock): string {
+  return selectTimeZone(clock, airport.tz, baseTimeZone);
 }
 
 /** Groups `legs` by the date of their off-block, latest date first. A leg is never split. */
-export function groupLegsByDay(legs: readonly FlownLeg[], timeDisplay: TimeDisplay): LogbookDay[] {
+export function groupLegsByDay(legs: readonly FlownLeg[], logClock: LogClock): LogbookDay[] {
   const days = new Map<number, LogbookDay>();
   const sortedLegs = [...legs].sort(
     (a, b) => toEpochMin(a.leg.startUtc) - toEpochMin(b.leg.startUtc),
   );
   for (const flownLeg of sortedLegs) {
     const { startUtc, origin } = flownLeg.leg;
-    const { epochDay } = toLocalTime(toEpochMin(startUtc), getLogTimeZone(origin, timeDisplay));
+    const { epochDay } = toLocalTime(toEpochMin(startUtc), getLogTimeZone(origin, logClock));
     const day = days.get(epochDay) ?? { epochDay, legs: [], totals: EMPTY_TOTALS };
     day.legs.push(flownLeg);
     day.totals = addTotals(day.totals, toLogTotals(flownLeg.times));
