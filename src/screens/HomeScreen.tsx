@@ -3,14 +3,14 @@ import { ActiveDutyCard } from '@/components/home/ActiveDutyCard';
 import { CalculatorGrid } from '@/components/home/CalculatorGrid';
 import { HeaderClock } from '@/components/home/HeaderClock';
 import { Screen } from '@/components/layouts/Screen';
-import { BaseZonePrompt } from '@/components/settings/BaseZonePrompt';
+import { ProfilePrompt } from '@/components/settings/ProfilePrompt';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 
 export function HomeScreen(): ReactElement {
   return (
     <Screen title={COMMON_STRINGS.appName} accessory={<HeaderClock />}>
       <ActiveDutyCard />
-      <BaseZonePrompt />
+      <ProfilePrompt />
       <CalculatorGrid />
     </Screen>
   );

@@ -59,11 +59,15 @@ export function getHeadline(page: Page) {
   return page.getByTestId('result-headline').filter({ visible: true });
 }
 
-/** Opens the app for the first time and confirms the suggested base. */
+/** Opens the app for the first time and sets the base to Guarulhos. */
 export async function openConfiguredApp(page: Page) {
   await openApp(page);
-  await pressControl(page, 'Confirmar');
-  await expect(getControl(page, 'Confirmar')).toBeHidden();
+  await pressControl(page, 'Configurar');
+  await pressControl(page, /^Base contratual/);
+  await page.getByRole('textbox').fill('SBGR');
+  await pressControl(page, /^SBGR/);
+  await pressControl(page, 'Salvar');
+  await expect(getControl(page, 'Salvar')).toBeHidden();
 }
 
 export async function saveCalculation(page: Page) {

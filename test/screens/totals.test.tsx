@@ -38,6 +38,7 @@ it('asks for the regulation, then totals under the chosen one', async () => {
 
   await pressControl('Escolher regulamento');
   await pressControl('Apêndice B');
+  await pressControl('Salvar');
 
   expect(getUsage('flight-28 dias')).toHaveTextContent(/3:10de 90 h11 fev a 10 mar/);
 });

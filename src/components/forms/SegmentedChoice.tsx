@@ -10,7 +10,8 @@ interface SegmentedChoiceProps<Value extends string | number> {
   isLabelVisible?: boolean;
   values: readonly Value[];
   valueLabels: Record<Value, string>;
-  value: Value;
+  /** Null while no segment is chosen. */
+  value: Value | null;
   onChange(value: Value): void;
   hint?: string;
 }

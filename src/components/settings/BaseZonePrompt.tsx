@@ -7,7 +7,7 @@ import { getTimeZoneLabel } from '@/constants/timeZones';
 import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import { useSettingEditor } from './SettingControls';
 
-/** Asks for the contractual base until the user has confirmed it. */
+/** On a result that depends on the contractual base, asks for it until the user has confirmed it. */
 export function BaseZonePrompt(): ReactElement | null {
   const { baseTimeZone, isBaseTimeZoneConfirmed } = useSettings();
   const updateSettings = useUpdateSettings();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ListRow } from '@/components/lists/ListRow';
 import { Chip, ChipRow } from '@/components/primitives/Chip';
 import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { SETTING_DEFINITIONS, type SettingName } from './settingDefinitions';
 import type { SettingDefinition } from './settingFactories';
 
@@ -10,21 +11,21 @@ import type { SettingDefinition } from './settingFactories';
 export function useSettingEditor(name: SettingName): [ReactElement | null, () => void] {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
+  const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const editorProps = { settings, updateSettings, onDismiss: () => setIsOpen(false) };
-  return [
-    isOpen ? SETTING_DEFINITIONS[name].renderEditor(editorProps) : null,
-    () => setIsOpen(true),
-  ];
+  const { renderEditor }: SettingDefinition = SETTING_DEFINITIONS[name];
+  if (!renderEditor) return [null, () => navigation.navigate('Profile')];
+  return [isOpen ? renderEditor(editorProps) : null, () => setIsOpen(true)];
 }
 
 export function SettingRow({ name }: { name: SettingName }): ReactElement {
-  const { label, description, formatValue }: SettingDefinition = SETTING_DEFINITIONS[name];
+  const { label, formatValue }: SettingDefinition = SETTING_DEFINITIONS[name];
   const value = formatValue(useSettings());
   const [editor, openEditor] = useSettingEditor(name);
   return (
     <>
-      <ListRow title={label} description={description} value={value} onPress={openEditor} />
+      <ListRow title={label} value={value} onPress={openEditor} />
       {editor}
     </>
   );

@@ -1,15 +1,15 @@
-import { ZonePicker } from '@/components/forms/ZonePicker';
+import { AirportPicker } from '@/components/airports/AirportPicker';
 import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { SETTINGS_STRINGS as STRINGS } from '@/constants/strings/settings';
 import { getTimeZoneLabel } from '@/constants/timeZones';
 import type { CrewType } from '@/models/dutyInput';
 import {
   aircraftCategorySchema,
+  type AppSettings,
   BREAK_CREDIT_RATIO_RANGE,
   BREAK_RANGE_MIN,
   OPERATOR_DUTY_RANGE_MIN,
   POST_FLIGHT_RANGE_MIN,
-  regulationSchema,
   ruleProfileSchema,
   SPEED_RANGE_KT,
   sunTypeSchema,
@@ -46,36 +46,32 @@ function createOperatorDutySetting(crewType: CrewType): SettingDefinition {
   });
 }
 
+function formatBase({ baseAirport, baseTimeZone }: AppSettings): string {
+  return baseAirport?.icao ?? getTimeZoneLabel(baseTimeZone);
+}
+
 export const SETTING_DEFINITIONS = {
   baseTimeZone: {
     label: STRINGS.baseTimeZone,
-    description: STRINGS.baseTimeZoneHint,
     icon: 'home-clock-outline',
-    formatValue: (settings) => getTimeZoneLabel(settings.baseTimeZone),
-    formatChip: (settings) => STRINGS.formatBaseChip(getTimeZoneLabel(settings.baseTimeZone)),
-    renderEditor: ({ settings, updateSettings, onDismiss }) => (
-      <ZonePicker
-        title={STRINGS.baseTimeZoneTitle}
-        timeZone={settings.baseTimeZone}
-        onChange={(baseTimeZone) => updateSettings({ baseTimeZone, isBaseTimeZoneConfirmed: true })}
+    formatValue: formatBase,
+    formatChip: (settings) => STRINGS.formatBaseChip(formatBase(settings)),
+    renderEditor: ({ updateSettings, onDismiss }) => (
+      <AirportPicker
+        title={STRINGS.baseTimeZone}
+        onChange={(baseAirport) => updateSettings({ baseAirport })}
         onDismiss={onDismiss}
       />
     ),
   },
-  applicableRegulation: createChoiceSetting('applicableRegulation', {
+  applicableRegulation: {
     label: STRINGS.applicableRegulation,
-    description: STRINGS.applicableRegulationHint,
     icon: 'scale-balance',
+    formatValue: ({ applicableRegulation }) =>
+      applicableRegulation ? STRINGS.regulations[applicableRegulation] : STRINGS.notChosen,
     formatChip: ({ applicableRegulation }) =>
       applicableRegulation ? STRINGS.regulations[applicableRegulation] : STRINGS.chooseRegulation,
-    values: regulationSchema.options,
-    valueLabels: STRINGS.regulations,
-    valueHints: {
-      law: STRINGS.lawHint,
-      ...DUTY_FORM_STRINGS.appendixHints,
-      E: STRINGS.appendixEHint,
-    },
-  }),
+  },
   aircraftCategory: createChoiceSetting('aircraftCategory', {
     label: STRINGS.aircraftCategory,
     icon: 'airplane',

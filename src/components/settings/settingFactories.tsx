@@ -21,47 +21,38 @@ export interface EditorProps {
 /** How one setting is shown and edited, whether as a row in Ajustes or as a chip on a result. */
 export interface SettingDefinition {
   label: string;
-  description?: string;
   icon?: IconName;
   formatValue(settings: AppSettings): string;
   /** Defaults to `formatValue`. */
   formatChip?(settings: AppSettings): string;
-  renderEditor(props: EditorProps): ReactElement;
+  /** Absent for a setting that only the profile changes. */
+  renderEditor?(props: EditorProps): ReactElement;
 }
 
-type Appearance = Pick<SettingDefinition, 'label' | 'description' | 'icon' | 'formatChip'>;
+type Appearance = Pick<SettingDefinition, 'label' | 'icon' | 'formatChip'>;
 
 type ChoiceKey =
-  | 'ruleProfile'
-  | 'aircraftCategory'
-  | 'applicableRegulation'
-  | 'defaultSunType'
-  | 'decimalPlaces'
-  | 'timeDisplay'
-  | 'theme';
+  'ruleProfile' | 'aircraftCategory' | 'defaultSunType' | 'decimalPlaces' | 'timeDisplay' | 'theme';
 
 export function createChoiceSetting<Key extends ChoiceKey>(
   key: Key,
   options: Appearance & {
-    values: readonly NonNullable<AppSettings[Key]>[];
-    valueLabels: Record<NonNullable<AppSettings[Key]>, string>;
-    valueHints?: Record<NonNullable<AppSettings[Key]>, string>;
+    values: readonly AppSettings[Key][];
+    valueLabels: Record<AppSettings[Key], string>;
+    valueHints?: Record<AppSettings[Key], string>;
   },
 ): SettingDefinition {
   const { label, values, valueLabels, valueHints } = options;
   return {
     ...options,
-    formatValue(settings) {
-      const value = settings[key];
-      return value ? valueLabels[value] : SETTINGS_STRINGS.notChosen;
-    },
+    formatValue: (settings) => valueLabels[settings[key]],
     renderEditor: ({ settings, updateSettings, onDismiss }) => (
       <ChoiceDialog
         label={label}
         values={values}
         valueLabels={valueLabels}
         valueHints={valueHints}
-        value={settings[key] ?? null}
+        value={settings[key]}
         onChange={(value) => updateSettings({ [key]: value })}
         onDismiss={onDismiss}
       />

@@ -10,12 +10,10 @@ export const SETTINGS_STRINGS = {
     operatorBreak: 'Interrupção',
   },
   baseTimeZone: 'Base contratual',
-  baseTimeZoneHint: 'O fuso da base define o voo noturno, a madrugada e a WOCL.',
-  baseTimeZoneTitle: 'Fuso da base contratual',
   confirmBase: 'Confirmar',
   changeBase: 'Alterar',
-  chooseBase: 'Escolher o fuso',
-  baseUnknown: 'Qual é o fuso da sua base contratual? Ele muda os limites à noite.',
+  chooseBase: 'Escolher a base',
+  baseUnknown: 'Qual é a sua base contratual? Ela muda os limites à noite.',
   formatBaseQuestion: (zone: string): string =>
     `Sua base contratual fica no fuso de ${zone}? Isso muda os limites à noite.`,
   formatBaseChip: (zone: string): string => `Base: ${zone}`,
@@ -28,7 +26,6 @@ export const SETTINGS_STRINGS = {
     helicopter: 'Helicóptero',
   },
   applicableRegulation: 'Regulamento',
-  applicableRegulationHint: 'Usado no repouso e nos totais.',
   chooseRegulation: 'Escolher regulamento',
   notChosen: 'Escolher',
   regulations: {
@@ -39,8 +36,6 @@ export const SETTINGS_STRINGS = {
     D: 'Apêndice D',
     E: 'Apêndice E',
   },
-  lawHint: 'Táxi aéreo, executiva e serviços especializados, sem GRF.',
-  appendixEHint: 'Jatos da aviação geral, com dois pilotos ou mais.',
   ruleProfile: 'Limites do táxi aéreo',
   ruleProfiles: { statutory: 'Lei 13.475', operator: 'Operador' },
   ruleProfileHints: {
@@ -91,10 +86,10 @@ export const SETTINGS_STRINGS = {
   about: 'Sobre o Calço',
   aboutHint: 'Regras, privacidade e créditos',
   restoreDefaults: 'Restaurar padrões',
-  restoreHint: 'Só os ajustes. Seus dados continuam.',
+  restoreHint: 'Seu perfil e seus dados continuam.',
   restoreTitle: 'Restaurar padrões?',
   restoreMessage:
-    'Os ajustes voltam aos valores iniciais. A base contratual, os cálculos, os aeródromos e os documentos continuam.',
+    'Os ajustes voltam aos valores iniciais. Seu perfil, o acordo coletivo, a escala e os demais dados continuam.',
   restoreConfirm: 'Restaurar',
   restored: 'Padrões restaurados',
 };

@@ -1,30 +1,26 @@
-import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
+import { useState } from 'react';
+import { useSettings } from '@/hooks/settings/useSettings';
 import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedChoices';
-import { appendixSchema, type Rbac117Input } from '@/models/dutyInput';
+import { type Appendix, appendixSchema, type Rbac117Input } from '@/models/dutyInput';
 import type { FormChoices } from '@/models/formChoices';
 
 type Choices = FormChoices['rbac117'];
 
 /**
- * The operator's appendix is one fact, so this form and applicableRegulation follow each other.
- * They stay apart for a duplicated record, and for a user whose regulation is the law or E.
+ * The appendix starts from the profile's, and another one lasts only for this use. The form
+ * remembers an appendix only for a profile that has none.
  */
 export function useRbac117Choices(draft?: Rbac117Input): [Choices, UpdateChoices<Choices>] {
   const { applicableRegulation } = useSettings();
-  const updateSettings = useUpdateSettings();
-  const settingAppendix = appendixSchema.options.find(
-    (appendix) => appendix === applicableRegulation,
-  );
-  const isLinkedToSetting =
-    !draft && (applicableRegulation === null || settingAppendix !== undefined);
+  const profileAppendix = appendixSchema.safeParse(applicableRegulation).data;
   const [choices, updateChoices] = useRememberedChoices('rbac117', draft);
+  const [selectedAppendix, setSelectedAppendix] = useState<Appendix | undefined>(draft?.appendix);
 
-  function updateLinkedChoices(changes: Partial<Choices>): void {
+  function updateChoicesAndAppendix(changes: Partial<Choices>): void {
     updateChoices(changes);
-    if (changes.appendix) void updateSettings({ applicableRegulation: changes.appendix });
+    if (changes.appendix) setSelectedAppendix(changes.appendix);
   }
 
-  return isLinkedToSetting
-    ? [{ ...choices, appendix: settingAppendix ?? choices.appendix }, updateLinkedChoices]
-    : [choices, updateChoices];
+  const appendix = selectedAppendix ?? profileAppendix ?? choices.appendix;
+  return [{ ...choices, appendix }, updateChoicesAndAppendix];
 }

@@ -1,10 +1,29 @@
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { useAdapters } from '@/hooks/appContext';
 import { useShowNotice } from '@/hooks/useShowNotice';
-import { DEFAULT_SETTINGS } from '@/models/settings';
+import { appSettingsSchema, DEFAULT_SETTINGS } from '@/models/settings';
 import { useUpdateSettings } from './useSettings';
 
-/** Restores every setting except the base, which is a fact about the user and has no default. */
+/** The preferences. Every other setting is a fact about the member, which has no default. */
+const DEFAULT_PREFERENCES = appSettingsSchema
+  .pick({
+    ruleProfile: true,
+    postFlightDomesticMin: true,
+    postFlightIntlMin: true,
+    operatorDutyLimitsMin: true,
+    nightStart: true,
+    nightEnd: true,
+    breakCreditRatio: true,
+    breakMinMin: true,
+    breakMaxMin: true,
+    defaultSunType: true,
+    defaultSpeedKt: true,
+    decimalPlaces: true,
+    timeDisplay: true,
+    theme: true,
+  })
+  .parse(DEFAULT_SETTINGS);
+
 export function useRestoreDefaults(): () => Promise<void> {
   const { confirm } = useAdapters();
   const updateSettings = useUpdateSettings();
@@ -16,8 +35,7 @@ export function useRestoreDefaults(): () => Promise<void> {
       confirmLabel: SETTINGS_STRINGS.restoreConfirm,
       isDestructive: true,
     });
-    const { baseTimeZone, isBaseTimeZoneConfirmed, ...defaults } = DEFAULT_SETTINGS;
-    if (isConfirmed && (await updateSettings(defaults)))
+    if (isConfirmed && (await updateSettings(DEFAULT_PREFERENCES)))
       showNotice({ message: SETTINGS_STRINGS.restored });
   };
 }

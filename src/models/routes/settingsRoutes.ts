@@ -1,5 +1,6 @@
 export type SettingsRoutes = {
   Profile: undefined;
+  OwnAgreement: undefined;
   OperatorProfile: undefined;
   About: undefined;
 };
