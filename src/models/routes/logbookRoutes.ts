@@ -1,4 +1,5 @@
-import type { RosterEntryReference } from '@/models/roster';
+import type { LegLog } from '@/models/legLog';
+import type { Leg, RosterEntryReference } from '@/models/roster';
 
 /** An airport that a search did not find. The picker selects it once `id` is stored. */
 export interface NewAirport {
@@ -11,6 +12,12 @@ export interface LegReference extends RosterEntryReference {
   legStartUtc: string;
 }
 
+/** The param that `LegLogDraft` sets on the route that opened it. */
+export interface LegLogResult {
+  fieldId: string;
+  log: LegLog | undefined;
+}
+
 export type LogbookRoutes = {
   /** `month` is "YYYY-MM", and defaults to the current month. */
   Logbook: { month: string } | undefined;
@@ -19,4 +26,6 @@ export type LogbookRoutes = {
   /** Edits `airportId`, or adds an airport, for a picker as `newAirport`. */
   AirportForm: { airportId?: string; newAirport?: NewAirport } | undefined;
   LegLog: LegReference;
+  /** Edits the log of a leg that the form at `formRouteKey` has not stored yet. */
+  LegLogDraft: { leg: Leg; formRouteKey: string; fieldId: string };
 };
