@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppKeyboardToolbar } from '@/components/layouts/AppKeyboardToolbar';
 import { AppSnackbar } from '@/components/layouts/AppSnackbar';
 import { ErrorFallback } from '@/components/layouts/ErrorFallback';
+import { SettingsGate } from '@/components/storage/SettingsGate';
 import { ThemeProvider } from '@/components/theme/ThemeProvider';
 import { AppContext } from '@/hooks/appContext';
 import { useStartup } from '@/hooks/useStartup';
@@ -29,7 +30,9 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement | null {
               {/* Dialogs open in this host, so the keyboard toolbar lies above their backdrop. */}
               <Portal.Host>
                 <ErrorBoundary FallbackComponent={ErrorFallback}>
-                  <RootNavigator />
+                  <SettingsGate>
+                    <RootNavigator />
+                  </SettingsGate>
                 </ErrorBoundary>
               </Portal.Host>
               <AppKeyboardToolbar />

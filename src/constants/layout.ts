@@ -4,5 +4,3 @@ export const SCREEN_PADDING = 16;
 export const ROW_RADIUS = 12;
 /** On a tablet, content is a centred column of this width. */
 export const CONTENT_MAX_WIDTH = 640;
-/** The height of the tab bar and of the action bar, which the snackbar floats above. */
-export const BOTTOM_BAR_HEIGHT = 72;

@@ -6,21 +6,20 @@ import { EmptyState, LoadFailedState, LoadingState } from '@/components/layouts/
 import { Screen, SCREEN_STYLES } from '@/components/layouts/Screen';
 import { SectionTitle } from '@/components/layouts/Section';
 import { AppButton } from '@/components/primitives/AppButton';
+import { Banner } from '@/components/primitives/Banner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { HISTORY_STRINGS as STRINGS } from '@/constants/strings/history';
 import { useStores } from '@/hooks/appContext';
 import { type HistoryFilter, useHistorySections } from '@/hooks/history/useHistorySections';
 import { useRecordActions } from '@/hooks/history/useRecordActions';
-import { useDeviceTimeZone } from '@/hooks/time/useDeviceTimeZone';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLoadedStore } from '@/hooks/useLoadedStore';
 
 export function HistoryScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { items, status, load } = useLoadedStore(useStores().history);
+  const { items, status, unreadCount, load } = useLoadedStore(useStores().history);
   const [filter, setFilter] = useState<HistoryFilter>('all');
-  const deviceTimeZone = useDeviceTimeZone();
-  const sections = useHistorySections(items, filter, deviceTimeZone);
+  const sections = useHistorySections(items, filter);
   const actions = useRecordActions();
   const hasRecords = status !== 'failed' && items.length > 0;
 
@@ -67,9 +66,18 @@ export function HistoryScreen(): ReactElement {
       {hasRecords && <HistoryFilterBar filter={filter} onChange={setFilter} />}
       <SectionList
         sections={hasRecords ? sections : []}
-        keyExtractor={(record) => record.id}
+        keyExtractor={({ record }) => record.id}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={[SCREEN_STYLES.content, { paddingTop: 0 }]}
+        ListHeaderComponent={
+          hasRecords && unreadCount > 0 ? (
+            <View className="pb-2 pt-1">
+              <Banner tone="error" message={STRINGS.formatUnreadCount(unreadCount)}>
+                <AppButton mode="text" color="error" label={COMMON_STRINGS.retry} onPress={load} />
+              </Banner>
+            </View>
+          ) : null
+        }
         ListEmptyComponent={renderEmptyState()}
         ListFooterComponent={status === 'loading' && sections.length > 0 ? <LoadingState /> : null}
         renderSectionHeader={({ section }) => (
@@ -78,7 +86,7 @@ export function HistoryScreen(): ReactElement {
           </View>
         )}
         renderItem={({ item }) => (
-          <HistoryRow record={item} deviceTimeZone={deviceTimeZone} actions={actions} />
+          <HistoryRow record={item.record} epochDay={item.epochDay} actions={actions} />
         )}
       />
     </Screen>

@@ -17,6 +17,7 @@ import { useRecordActions } from '@/hooks/history/useRecordActions';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { useClockDisplay } from '@/hooks/time/useClockDisplay';
 import { useDeviceTimeZone } from '@/hooks/time/useDeviceTimeZone';
+import { useTodayEpochDay } from '@/hooks/time/useNowMin';
 import { type ScreenProps, useAppNavigation } from '@/hooks/useAppNavigation';
 import { type CalculationRecord, MAX_TITLE_LENGTH } from '@/models/calculationRecord';
 
@@ -39,12 +40,15 @@ export function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
 function RecordView({ record }: { record: CalculationRecord }): ReactElement {
   const navigation = useAppNavigation();
   const { timeDisplay } = useSettings();
-  const clock = useClockDisplay(useDeviceTimeZone(), record.createdAt);
+  const deviceTimeZone = useDeviceTimeZone();
+  const clock = useClockDisplay(deviceTimeZone, record.createdAt);
+  const todayEpochDay = useTodayEpochDay(deviceTimeZone);
   const { duplicateRecord, renameRecord, deleteRecord } = useRecordActions();
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function deleteAndClose(): Promise<void> {
-    if (await deleteRecord(record)) navigation.goBack();
+    // After a slow write the user may be on another screen, which must stay open.
+    if ((await deleteRecord(record)) && navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -70,7 +74,7 @@ function RecordView({ record }: { record: CalculationRecord }): ReactElement {
       <CalculationCard calculation={record} isLive={false} />
       {record.kind !== 'flight' && (
         <Section title={STRINGS.inputsTitle}>
-          <FigureRows rows={createInputRows(record, timeDisplay)} />
+          <FigureRows rows={createInputRows(record, timeDisplay, todayEpochDay)} />
         </Section>
       )}
       <CalculationDetails calculation={record} />

@@ -66,6 +66,27 @@ it('shows the newest items before a large collection has loaded', async () => {
   ]);
 });
 
+it('stores an item before a long load has ended', async () => {
+  const { store, storage } = createItemStore();
+  for (let index = 0; index < 1000; index++) storage.entries.set(`item:${index}`, '');
+  const getItems = jest.spyOn(storage, 'getItems');
+  void store.getState().load();
+  await new Promise((resolve) => store.subscribe(resolve));
+  await store.getState().save({ id: 'd' });
+
+  expect(getItems.mock.calls.length).toBeLessThan(4);
+});
+
+it('reads the missing rows on a second load', async () => {
+  const { store, storage, getIds } = createItemStore();
+  storage.shouldFail = (_method, key) => key === 'item:a';
+  await store.getState().load();
+  storage.shouldFail = () => false;
+  await store.getState().load();
+
+  expect([getIds(), store.getState().unreadCount]).toEqual([['a', 'b'], 0]);
+});
+
 it('reads a large collection in batches of at most 250 keys', async () => {
   const { store, storage } = createItemStore();
   for (let index = 0; index < 499; index++) storage.entries.set(`item:${index}`, '');

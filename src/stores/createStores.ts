@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Adapters } from '@/services/adapters';
+import { createHistoryActions, type HistoryActions } from './history/historyActions';
 import { createLibraryStores, type LibraryStores } from './library/createLibraryStores';
 import { runMigrations } from './migrationRunner';
 import { createNoticeStore, type NoticeState } from './noticeStore';
@@ -12,6 +13,7 @@ import { createRosterStore, type RosterStore } from './roster/rosterStore';
 export interface Stores extends RegisteredStores, LibraryStores {
   notices: StoreApi<NoticeState>;
   roster: RosterStore;
+  historyActions: HistoryActions;
 }
 
 export function createStores(adapters: Adapters): Stores {
@@ -30,12 +32,17 @@ export function createStores(adapters: Adapters): Stores {
       database,
       settings: stores.settings.getState().value,
     });
+  const roster = createRosterStore(database, migrate, dependencies);
 
   return {
     ...stores,
     ...createLibraryStores(stores, dependencies),
     notices,
-    roster: createRosterStore(database, migrate, dependencies),
+    roster,
+    historyActions: createHistoryActions(
+      { history: stores.history, roster, database },
+      dependencies,
+    ),
   };
 }
 

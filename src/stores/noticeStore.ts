@@ -19,6 +19,9 @@ export interface NoticeState {
   /** Counts the notices shown, so that each one restarts the snackbar's timer. */
   noticeCount: number;
   notice: Notice | null;
+  /** For each `SnackbarAnchor` in view, its distance in dp from the bottom of the window. */
+  anchorOffsets: Record<string, number>;
+  setAnchorOffset(anchorId: string, offset: number | null): void;
   showNotice(notice: Notice): void;
   dismissNotice(notice: Notice): void;
   /**
@@ -63,7 +66,15 @@ export function createNoticeStore(): StoreApi<NoticeState> {
     return {
       noticeCount: 0,
       notice: null,
+      anchorOffsets: {},
       showNotice,
+
+      setAnchorOffset(anchorId, offset) {
+        const { [anchorId]: previousOffset, ...otherOffsets } = get().anchorOffsets;
+        set({
+          anchorOffsets: offset === null ? otherOffsets : { ...otherOffsets, [anchorId]: offset },
+        });
+      },
 
       dismissNotice(notice) {
         if (get().notice !== notice) return;

@@ -1,4 +1,7 @@
+import { copyRecordsToRoster } from './history/copyRecordsToRoster';
 import type { OneTimeMigration } from './migrationRunner';
 
 /** In the order in which they run. The roster shows nothing until all have completed. */
-export const ONE_TIME_MIGRATIONS: readonly OneTimeMigration[] = [];
+export const ONE_TIME_MIGRATIONS: readonly OneTimeMigration[] = [
+  { id: 'records', run: copyRecordsToRoster },
+];

@@ -93,24 +93,34 @@ it('shows the statutory cut-off on an operator-profile row', async () => {
   expect(screen.getByText('Pela lei: 16:30')).toBeVisible();
 });
 
-it('lists the newest first, by month in the device zone', async () => {
-  const adapters = await launchWithSavedDuty();
-  adapters.clock.nowUtc = '2027-04-01T02:59:00.000Z';
-  await fillAirTaxi('1000');
+it('groups and sorts by the day of the duty, not of the save', async () => {
+  const adapters = await launchApp();
+  adapters.clock.nowUtc = '2027-04-01T11:00:00.000Z';
+  await fillAirTaxi('0700');
   await saveAndReturnHome();
-  adapters.clock.nowUtc = '2027-04-01T03:00:00.000Z';
-  await fillCrewRest('2200', '1100');
+  adapters.clock.nowUtc = '2027-04-01T12:00:00.000Z';
+  await fillCrewDuty('2200', '0400');
   await saveAndReturnHome();
   await pressControl('Histórico');
 
-  const texts = screen.getAllByText(/de 2027$|^(Táxi aéreo|Jornada realizada|Descanso a bordo)$/);
+  const texts = screen.getAllByText(/^(\S+ de 2027|Táxi aéreo|Jornada realizada)$/);
   expect(texts.map((text) => text.props.children)).toEqual([
     'Abril de 2027',
-    'Descanso a bordo',
-    'Março de 2027',
     'Táxi aéreo',
+    'Março de 2027',
     'Jornada realizada',
   ]);
+  expect(screen.getByLabelText(/^Jornada realizada, .*31 de março de 2027$/)).toBeVisible();
+});
+
+it('gives the year of a record from another year', async () => {
+  const adapters = await launchWithSavedDuty();
+  adapters.clock.nowUtc = '2028-01-05T12:00:00.000Z';
+  await restartApp(adapters);
+  await pressControl('Histórico');
+  await pressControl(DUTY_ROW);
+
+  expect(getFigure('Apresentação')).toHaveTextContent(/10 mar 2027, 08:00/);
 });
 
 it('filters by kind', async () => {
@@ -159,6 +169,18 @@ describe('deleting', () => {
     await pressControl('Histórico');
 
     expect(screen.getByLabelText(DUTY_ROW)).toBeVisible();
+  });
+
+  it('is undone for two records in a row by one "Desfazer"', async () => {
+    await launchWithSavedDuty();
+    await fillAirTaxi('1000');
+    await saveAndReturnHome();
+    await pressControl('Histórico');
+    await pressControl('Excluir Jornada realizada');
+    await pressControl('Excluir Táxi aéreo');
+    await pressText('Desfazer');
+
+    expect(screen.getAllByLabelText(/^Excluir /)).toHaveLength(2);
   });
 
   it('is available as an accessibility action', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import {
   flushUpdates,
   getHeadline,
@@ -11,9 +11,9 @@ import {
 } from '@test/app/appDriver';
 import { fillAirTaxi, fillCrewDuty, saveAndReturnHome } from '@test/app/forms';
 import type { FakeAdapters } from '@test/fakes/createFakeAdapters';
+import { App } from '@/App';
 
 const WRITE_FAILED = /^Não foi possível salvar/;
-const READ_FAILED = 'Parte dos dados salvos não pôde ser lida. Nada foi apagado.';
 
 let adapters: FakeAdapters;
 
@@ -125,15 +125,72 @@ it('shows the other records, and a message, beside a corrupt one', async () => {
   adapters.storage.entries.set('calculation:corrupt', '{"version":1,"val');
   await restartOnHistory();
 
-  expect(screen.getByText(READ_FAILED)).toBeOnTheScreen();
+  expect(screen.getByText('1 cálculo não pôde ser lido. Nada foi apagado.')).toBeOnTheScreen();
   expect(countRows()).toBe(1);
 });
 
-it('starts on the defaults, with a message, when the settings cannot be read', async () => {
-  const storedSettings = adapters.storage.entries.get('settings');
-  failCalls('getItem');
+it('does not call a history empty when none of its records can be read', async () => {
   await restartApp(adapters);
+  adapters.storage.shouldFail = (_method, key) => key?.startsWith('calculation:');
+  await pressControl('Histórico');
 
-  expect(screen.getByText(READ_FAILED)).toBeOnTheScreen();
-  expect(adapters.storage.entries.get('settings')).toBe(storedSettings);
+  expect(screen.getByText('Não foi possível ler os dados')).toBeVisible();
+});
+
+it('leaves another screen open when a slow deletion ends', async () => {
+  await pressControl('Histórico');
+  await pressControl(/^Jornada realizada, /);
+  let finishRemoval;
+  const removal = new Promise((resolve) => (finishRemoval = resolve));
+  jest.spyOn(adapters.storage, 'removeItem').mockReturnValueOnce(removal);
+  await pressControl('Excluir');
+  await pressControl('Voltar');
+  await pressControl('Cálculos');
+  await fillAirTaxi('1000');
+  finishRemoval();
+  await flushUpdates();
+
+  expect(getHeadline()).toHaveTextContent('20:02');
+});
+
+describe('the settings', () => {
+  async function restartOnFailure() {
+    screen.unmount();
+    render(<App adapters={adapters} />);
+    await screen.findByText('Não foi possível ler seus ajustes');
+  }
+
+  it('are read again after one failed read', async () => {
+    jest.spyOn(adapters.storage, 'getItem').mockRejectedValueOnce(new Error('database is locked'));
+    await restartApp(adapters);
+    await fillAirTaxi('1000');
+
+    expect(getHeadline()).toHaveTextContent('20:02');
+  });
+
+  it('hide every calculator while they are unread', async () => {
+    failCalls('getItem');
+    await restartOnFailure();
+
+    expect(screen.queryByLabelText('Táxi aéreo e executiva')).toBeNull();
+  });
+
+  it('apply once a retry has read them', async () => {
+    failCalls('getItem');
+    await restartOnFailure();
+    adapters.storage.shouldFail = () => false;
+    await pressControl('Tentar de novo');
+    await fillAirTaxi('1000');
+
+    expect(getHeadline()).toHaveTextContent('20:02');
+  });
+
+  it('can be reset when damaged, and their text is kept', async () => {
+    adapters.storage.entries.set('settings', '{"version":2,"val');
+    await restartOnFailure();
+    await pressControl('Recomeçar os ajustes');
+
+    expect(screen.getByLabelText('Táxi aéreo e executiva')).toBeVisible();
+    expect(adapters.storage.entries.get('unreadable:settings:0')).toBe('{"version":2,"val');
+  });
 });

@@ -4,47 +4,33 @@ import { DayColumn } from '@/components/lists/DayColumn';
 import { SwipeToDeleteRow } from '@/components/lists/SwipeToDeleteRow';
 import { AppText } from '@/components/primitives/AppText';
 import { formatDay } from '@/domain/time/calendarDay';
-import { createClockDisplay } from '@/domain/time/clockDisplay';
-import { toEpochMin } from '@/domain/time/instant';
-import { toLocalTime } from '@/domain/time/zone';
 import { summarizeCalculation } from '@/hooks/history/summarizeCalculation';
 import type { RecordActions } from '@/hooks/history/useRecordActions';
 import { useSettings } from '@/hooks/settings/useSettings';
 import type { CalculationRecord } from '@/models/calculationRecord';
-import { getDisplayTimeZone, getStartUtc } from '@/models/calculationTimes';
 
 interface HistoryRowProps {
   record: CalculationRecord;
-  deviceTimeZone: string;
+  epochDay: number;
   actions: RecordActions;
 }
 
 export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): ReactElement {
-  const { record, deviceTimeZone, actions } = props;
+  const { record, epochDay, actions } = props;
   const { timeDisplay } = useSettings();
   const { description, value, valueLabel, alert } = summarizeCalculation(record, timeDisplay);
-  const savedDay = toLocalTime(toEpochMin(record.createdAt), deviceTimeZone).epochDay;
-  const startUtc = getStartUtc(record);
-  const startDate = createClockDisplay(
-    getDisplayTimeZone(record),
-    startUtc,
-    timeDisplay,
-  ).formatDate(startUtc);
-  // The column shows the day it was saved, so a duty of another day names its own.
-  const subtitle =
-    startDate === formatDay(savedDay, 'd MMM') ? description : `${startDate} · ${description}`;
   const note = alert?.text ?? valueLabel;
 
   return (
     <View className="pb-2">
       <SwipeToDeleteRow
         name={record.title}
-        accessibilityLabel={`${record.title}, ${subtitle}, ${value}, ${note}`}
+        accessibilityLabel={`${record.title}, ${description}, ${value}, ${note}, ${formatDay(epochDay, 'PPP')}`}
         onPress={() => actions.openRecord(record)}
         onDelete={() => actions.deleteRecord(record)}
         className="flex-row items-center gap-3 py-3 pr-3.5"
       >
-        <DayColumn epochDay={savedDay} />
+        <DayColumn epochDay={epochDay} />
         <View className="flex-1">
           <View className="flex-row items-baseline gap-2">
             <AppText variant="labelLarge" numberOfLines={2} className="flex-1">
@@ -54,7 +40,7 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): Reac
           </View>
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
             <AppText variant="bodySmall" color="onSurfaceVariant" className="shrink">
-              {subtitle}
+              {description}
             </AppText>
             <AppText
               variant={alert ? 'titleSmall' : 'bodySmall'}

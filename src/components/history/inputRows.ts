@@ -17,9 +17,10 @@ type Line = readonly [label: string, value: string | false | undefined];
 export function createInputRows(
   calculation: Exclude<Calculation, CalculationOf<'flight'>>,
   timeDisplay: AppSettings['timeDisplay'],
+  todayEpochDay: number,
 ): FigureRow[] {
   const formatInstant = (utc: string, timeZone = getDisplayTimeZone(calculation)): string =>
-    createClockDisplay(timeZone, utc, timeDisplay).formatDateTime(utc);
+    createClockDisplay(timeZone, utc, timeDisplay, todayEpochDay).formatDateTime(utc);
   const { kind, inputs, settings } = calculation;
   if (kind === 'rest') {
     return toRows([

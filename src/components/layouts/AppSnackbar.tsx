@@ -1,20 +1,27 @@
 import type { ReactElement } from 'react';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { BOTTOM_BAR_HEIGHT, CONTENT_MAX_WIDTH } from '@/constants/layout';
+import { CONTENT_MAX_WIDTH } from '@/constants/layout';
 import { useStores } from '@/hooks/appContext';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { KEYBOARD_TOOLBAR_HEIGHT } from './AppKeyboardToolbar';
 
 const WRAPPER_STYLE = {
   maxWidth: CONTENT_MAX_WIDTH,
   alignSelf: 'center',
+  paddingBottom: 0,
 } as const;
 const SNACKBAR_STYLE = { borderRadius: 8, marginHorizontal: 16 };
 
 export function AppSnackbar(): ReactElement | null {
-  const { notice, noticeCount, dismissNotice } = useStore(useStores().notices);
+  const { notice, noticeCount, anchorOffsets, dismissNotice } = useStore(useStores().notices);
   const keyboardHeight = useKeyboardHeight();
+  const insets = useSafeAreaInsets();
   if (!notice) return null;
+
+  const keyboardOffset = keyboardHeight > 0 ? keyboardHeight + KEYBOARD_TOOLBAR_HEIGHT : 0;
+  const bottom = Math.max(insets.bottom, keyboardOffset, ...Object.values(anchorOffsets));
   return (
     // A new Portal is the topmost, so the notice also shows over an open dialog.
     <Portal key={noticeCount}>
@@ -23,7 +30,7 @@ export function AppSnackbar(): ReactElement | null {
         onDismiss={() => dismissNotice(notice)}
         action={notice.action}
         duration={notice.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-        wrapperStyle={[WRAPPER_STYLE, { bottom: Math.max(BOTTOM_BAR_HEIGHT, keyboardHeight) }]}
+        wrapperStyle={[WRAPPER_STYLE, { bottom }]}
         style={SNACKBAR_STYLE}
       >
         {notice.message}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar, type AppBarProps } from '@/components/navigation/AppBar';
 import { CONTENT_MAX_WIDTH, SCREEN_PADDING } from '@/constants/layout';
 import { isInStack, useAppNavigation } from '@/hooks/useAppNavigation';
+import { SnackbarAnchor } from './SnackbarAnchor';
 
 /** Offset in dp under the focused field for its chips or error, and for the keyboard toolbar. */
 const FOCUSED_FIELD_OFFSET = 112;
@@ -54,6 +55,7 @@ export function Screen(props: ScreenProps): ReactElement {
         )}
         {overlay}
       </View>
+      <SnackbarAnchor />
       {footer && (
         <View
           className="border-t border-outlineVariant bg-surface"

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { useStore } from 'zustand';
-import { useStores } from '@/hooks/appContext';
-import { isInStack, useAppNavigation } from '@/hooks/useAppNavigation';
+import { SnackbarAnchor } from '@/components/layouts/SnackbarAnchor';
 import { useColors } from '@/hooks/useColors';
 import { guardPress } from './guardPress';
 
@@ -14,14 +12,12 @@ interface AddButtonProps {
   onPress(): void;
 }
 
-/** The floating button of a list. It moves up while the snackbar is shown. */
+/** The floating button of a list. */
 export function AddButton(props: AddButtonProps): ReactElement {
-  const isSnackbarShown = useStore(useStores().notices, ({ notice }) => notice !== null);
   const colors = useColors();
-  // The snackbar floats above the tab bar. In the stack there is none, and it clears the button.
-  const isInTab = !isInStack(useAppNavigation());
   return (
-    <View className={`absolute right-4 ${isSnackbarShown && isInTab ? 'bottom-24' : 'bottom-4'}`}>
+    <View className="absolute bottom-4 right-4">
+      <SnackbarAnchor />
       <FAB
         {...props}
         onPress={guardPress(props.onPress)}

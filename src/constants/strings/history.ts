@@ -1,3 +1,5 @@
+import { COMMON_STRINGS } from './common';
+
 export const HISTORY_STRINGS = {
   totals: 'Totais',
   filterLabel: 'Filtrar por tipo',
@@ -13,6 +15,8 @@ export const HISTORY_STRINGS = {
   emptyAction: 'Fazer um cálculo',
   emptyFilterTitle: 'Nada deste tipo',
   emptyFilterMessage: 'Escolha outro filtro para ver os demais cálculos.',
+  formatUnreadCount: (count: number): string =>
+    `${COMMON_STRINGS.formatCount(count, 'cálculo não pôde ser lido', 'cálculos não puderam ser lidos')}. Nada foi apagado.`,
   deleted: 'Cálculo excluído',
   duplicate: 'Duplicar',
   recordTitle: 'Cálculo salvo',

@@ -13,21 +13,21 @@ export interface RecordActions {
 }
 
 export function useRecordActions(): RecordActions {
-  const { save, remove } = useStores().history.getState();
+  const { history, historyActions } = useStores();
   const navigation = useAppNavigation();
   const offerUndo = useOfferUndo();
   return useMemo(
     () => ({
       openRecord: (record) => navigation.navigate('Record', { recordId: record.id }),
       duplicateRecord: (record) => openCalculator(navigation, record),
-      renameRecord: (record, title) => save({ ...record, title }),
+      renameRecord: (record, title) => history.getState().save({ ...record, title }),
       async deleteRecord(record) {
-        const isRemoved = await remove(record.id);
-        if (isRemoved) offerUndo(HISTORY_STRINGS.deleted, () => save(record));
-        return isRemoved;
+        const undo = await historyActions.deleteRecord(record);
+        if (undo) offerUndo(HISTORY_STRINGS.deleted, undo);
+        return undo !== null;
       },
     }),
-    [navigation, offerUndo, save, remove],
+    [navigation, offerUndo, history, historyActions],
   );
 }
 

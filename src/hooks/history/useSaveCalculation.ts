@@ -3,43 +3,52 @@ import { RULE_EDITION } from '@/constants/citations';
 import { RESULT_STRINGS } from '@/constants/strings/results';
 import { useAdapters, useStores } from '@/hooks/appContext';
 import { useShowNotice } from '@/hooks/useShowNotice';
-import type { Calculation } from '@/models/calculationRecord';
+import type { Calculation, CalculationRecord } from '@/models/calculationRecord';
 import { createTimestamp } from '@/services/clock';
 import { createId } from '@/services/createId';
+import type { SavedRecord } from '@/stores/history/historyActions';
 import { getDefaultTitle } from './summarizeCalculation';
 
 export interface SaveState {
   /** Whether the inputs and outputs equal those last saved from this screen. */
   isSaved: boolean;
-  /** Resolves to true once the record is stored. A call during a save is ignored. */
-  saveCalculation(): Promise<boolean>;
+  /** What this screen saved last. */
+  lastSave: SavedRecord | null;
+  /** Resolves to null unless the record is stored. A call during a save is ignored. */
+  saveCalculation(replacedRecord?: CalculationRecord): Promise<SavedRecord | null>;
 }
 
 export function useSaveCalculation(calculation: Calculation | null): SaveState {
   const { clock } = useAdapters();
-  const { history } = useStores();
+  const { historyActions } = useStores();
   const showNotice = useShowNotice();
   const isSavingRef = useRef(false);
-  const [savedJson, setSavedJson] = useState<string>();
-  const calculationJson = JSON.stringify([calculation?.inputs, calculation?.outputs]);
+  const [lastSave, setLastSave] = useState<SavedRecord | null>(null);
 
-  async function saveCalculation(): Promise<boolean> {
-    if (!calculation || isSavingRef.current) return false;
+  async function saveCalculation(replacedRecord?: CalculationRecord): Promise<SavedRecord | null> {
+    if (!calculation || isSavingRef.current) return null;
     isSavingRef.current = true;
-    const isStored = await history.getState().save({
+    const record = {
       ...calculation,
       id: createId(clock),
       title: getDefaultTitle(calculation),
       ruleEdition: RULE_EDITION,
       createdAt: createTimestamp(clock),
-    });
-    if (isStored) {
-      setSavedJson(calculationJson);
+    };
+    const saved = await historyActions.saveRecord(record, replacedRecord);
+    if (saved) {
+      setLastSave(saved);
       showNotice({ message: RESULT_STRINGS.savedNotice });
     }
     isSavingRef.current = false;
-    return isStored;
+    return saved;
   }
 
-  return { isSaved: calculationJson === savedJson, saveCalculation };
+  const isSaved =
+    calculation !== null && lastSave !== null && hasSameFigures(calculation, lastSave.record);
+  return { isSaved, lastSave, saveCalculation };
+}
+
+function hasSameFigures(a: Calculation, b: Calculation): boolean {
+  return JSON.stringify([a.inputs, a.outputs]) === JSON.stringify([b.inputs, b.outputs]);
 }

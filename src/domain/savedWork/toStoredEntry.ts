@@ -1,0 +1,38 @@
+import { UTC_TIME_ZONE } from '@/constants/time';
+import { PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
+import { createFlightLegLog } from '@/domain/logbook/legLog';
+import { createPlaceholderAirport } from '@/domain/roster/airports';
+import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import type { CalculationRecord } from '@/models/calculationRecord';
+import type { DutyEntry, Leg } from '@/models/roster';
+import type { StoredEntry } from '@/models/storedRoster';
+
+/** Returns the roster's copy of a record of work done, or null for a look-up. */
+export function toStoredEntry(record: CalculationRecord): StoredEntry | null {
+  const savedAt = record.createdAt;
+  if (record.kind === 'flight') {
+    return { ...toFlightDuty(record), source: { kind: 'flight', savedAt } };
+  }
+  return null;
+}
+
+/** The shortest duty that the flight can have been part of. */
+function toFlightDuty(record: Extract<CalculationRecord, { kind: 'flight' }>): DutyEntry {
+  const { startUtc, endUtc, timeZone, origin, destination } = record.inputs;
+  // Times typed in UTC say nothing of where the flight was.
+  const enteredZone = timeZone === UTC_TIME_ZONE ? record.settings.baseTimeZone : timeZone;
+  const unknownAirport = createPlaceholderAirport((origin ?? destination)?.tz ?? enteredZone);
+  const isFlown = toEpochMin(endUtc) <= toEpochMin(record.createdAt);
+  const leg: Leg = {
+    kind: 'leg',
+    startUtc,
+    endUtc,
+    origin: origin ?? unknownAirport,
+    destination: destination ?? unknownAirport,
+    isPositioning: false,
+    ...(isFlown && { progress: 'arrived' }),
+    log: createFlightLegLog(record),
+  };
+  const reportUtc = toUtcIso(toEpochMin(startUtc) - PRE_FLIGHT_MIN);
+  return { kind: 'duty', id: record.id, reportUtc, crewType: 'single', activities: [leg] };
+}
