@@ -82,7 +82,8 @@ export function ResultBadge({ text, icon, tone }: ResultBadgeProps): ReactElemen
 
 export interface ResultStat {
   label: string;
-  value: string;
+  /** A string is set as the figure. */
+  value: ReactNode;
   /** Smaller text after the value. */
   detail?: string;
   icon?: IconName;
@@ -102,7 +103,11 @@ export function ResultStats({ stats }: { stats: readonly ResultStat[] }): ReactE
           <View>
             <CardText variant="bodySmall">{label}</CardText>
             <View className="flex-row items-baseline gap-1">
-              <CardText variant="titleLarge">{value}</CardText>
+              {typeof value === 'string' ? (
+                <CardText variant="titleLarge">{value}</CardText>
+              ) : (
+                value
+              )}
               {detail ? <CardText variant="bodySmall">{detail}</CardText> : null}
             </View>
           </View>
