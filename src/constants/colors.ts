@@ -35,6 +35,8 @@ const LIGHT_COLORS = {
   night: '#16245C',
   timelineWork: '#D6E9FF',
   timelineBreak: '#7FDBA0',
+  timelineTrack: '#338CBE',
+  timelineExcess: '#FFB4AB',
   scrim: '#000000',
   highlightYellow: '#FFE566',
   highlightGreen: '#B5F0BD',
@@ -74,6 +76,7 @@ const DARK_COLORS: ColorTokens = {
   ground: '#D2DDE6',
   groundContainer: '#31424F',
   night: '#5C6FD0',
+  timelineTrack: '#326282',
 };
 
 export const COLORS: Record<'light' | 'dark', ColorTokens> = {

@@ -35,7 +35,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 role="tab"
                 aria-selected={isSelected}
                 accessibilityLabel={COMMON_STRINGS.tabs[name]}
-                onPress={() => navigation.navigate(name)}
+                // A tab keeps its parameters, and a tap on the selected one clears them.
+                onPress={() => navigation.navigate(name, isSelected ? undefined : route.params)}
                 className="items-center gap-1 py-2.5"
               >
                 <View

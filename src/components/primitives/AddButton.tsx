@@ -6,7 +6,8 @@ import { useColors } from '@/hooks/useColors';
 import { guardPress } from './guardPress';
 
 interface AddButtonProps {
-  label: string;
+  /** Without it the button is only its icon. */
+  label?: string;
   accessibilityLabel?: string;
   visible?: boolean;
   onPress(): void;

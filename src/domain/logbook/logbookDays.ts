@@ -1,4 +1,4 @@
-import { selectTimeZone } from '@/domain/rosterForm/fieldResolver';
+import { selectTimeZone } from '@/domain/rosterView/entryClock';
 import { toEpochMin } from '@/domain/time/instant';
 import { toLocalTime } from '@/domain/time/zone';
 import type { Airport } from '@/models/airport';
@@ -19,8 +19,8 @@ export interface LogbookDay {
 }
 
 /** Returns the zone in which the logbook shows and takes the times at `airport`. */
-export function getLogTimeZone(airport: Airport, { clock, baseTimeZone }: LogClock): string {
-  return selectTimeZone(clock, airport.tz, baseTimeZone);
+export function getLogTimeZone(airport: Airport, logClock: LogClock): string {
+  return selectTimeZone(logClock, airport.tz);
 }
 
 /** Groups `legs` by the date of their off-block, latest date first. A leg is never split. */

@@ -35,7 +35,8 @@ export interface AirportDraft {
   airport: Airport | null;
 }
 
-export type ActivityKind = 'leg' | 'positioning' | 'ground' | 'reserve';
+export const ACTIVITY_KINDS = ['leg', 'positioning', 'ground', 'reserve'] as const;
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
 export interface ActivityDraft {
   /** Unique in the draft, and stable when other activities are added or removed. */
@@ -107,4 +108,11 @@ export function hasTypedText(draft: EntryDraft, field: DraftField): boolean {
 /** A blank activity is left out of the entry. */
 export function isBlankActivity(draft: EntryDraft, activity: ActivityDraft): boolean {
   return !listActivityFields(activity).some((field) => hasTypedText(draft, field));
+}
+
+/** Whether leaving the form would lose input. A new entry holds none until a field is typed. */
+export function hasDraftChanged(initialDraft: EntryDraft, draft: EntryDraft): boolean {
+  if (draft.source) return JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  const fields = [...Object.keys(draft.times), ...Object.keys(draft.airports)] as DraftField[];
+  return fields.some((field) => hasTypedText(draft, field));
 }

@@ -1,8 +1,6 @@
-import { UTC_TIME_ZONE } from '@/constants/time';
+import { selectTimeZone } from '@/domain/rosterView/entryClock';
 import type { EpochMin } from '@/domain/time/instant';
-import { isKnownTimeZone } from '@/domain/time/zone';
 import type { Airport } from '@/models/airport';
-import type { RosterClock } from '@/models/rosterChoices';
 import { formatAirportCode, isFullLengthCode } from './airportCode';
 import {
   type AirportDraft,
@@ -48,16 +46,6 @@ export interface FieldResolver {
   readAirport(field: AirportField, fallback: Airport | null, isRequired: boolean): Airport | null;
 }
 
-/** Returns the zone in which `clock` shows a time at a location. UTC stands in for one that the device lacks. */
-export function selectTimeZone(
-  clock: RosterClock,
-  localTimeZone: string | undefined,
-  baseTimeZone: string,
-): string {
-  const zones = { local: localTimeZone ?? baseTimeZone, base: baseTimeZone, utc: UTC_TIME_ZONE };
-  return isKnownTimeZone(zones[clock]) ? zones[clock] : UTC_TIME_ZONE;
-}
-
 /** A field in `instants` shows that instant instead of its text in `draft`. */
 export function createFieldResolver(
   draft: EntryDraft,
@@ -68,7 +56,7 @@ export function createFieldResolver(
 
   function readTime(field: TimeField, options: TimeOptions): EpochMin | null {
     const { localTimeZone, isRequired, order, laterMin } = options;
-    const timeZone = selectTimeZone(draft.clock, localTimeZone, context.baseTimeZone);
+    const timeZone = selectTimeZone({ ...context, clock: draft.clock }, localTimeZone);
     const request = { timeZone, draftEpochDay: draft.epochDay, order, laterMin };
     const givenMin = instants[field];
     const timeDraft =

@@ -60,8 +60,9 @@ export function resolveDuty(
   });
   if (reportMin === null) return { duty: null, activities };
 
+  const source = draft.source?.kind === 'duty' ? draft.source : undefined;
   const duty: DutyEntry = {
-    ...(draft.source?.kind === 'duty' ? draft.source : {}),
+    ...source,
     ...draft.options,
     kind: 'duty',
     id: draft.id,
@@ -69,6 +70,9 @@ export function resolveDuty(
     activities: activityList,
     summary: summary ? { ...summary, cutoffUtc: toOptionalUtc(cutoffMin) } : undefined,
     interruption,
+    // A typed end replaces the estimate.
+    isInterruptionOpen:
+      interruption?.toUtc === source?.interruption?.toUtc ? source?.isInterruptionOpen : undefined,
     originalReportUtc: toOptionalUtc(originalReportMin),
     releaseUtc: toOptionalUtc(releaseMin),
   };

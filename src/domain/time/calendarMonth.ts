@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
-import { toEpochMin } from './instant';
+import { toEpochMin, toUtcIso } from './instant';
 
 /** A calendar month, as "YYYY-MM". Months sort as text. */
 export type CalendarMonth = string;
@@ -21,4 +21,8 @@ export function getUtcMonthStart(month: CalendarMonth): string {
 /** Returns the month's first day, in days since 1970-01-01. */
 export function getFirstEpochDay(month: CalendarMonth): number {
   return toEpochMin(getUtcMonthStart(month)) / MINUTES_PER_DAY;
+}
+
+export function getMonthOfDay(epochDay: number): CalendarMonth {
+  return getUtcMonth(toUtcIso(epochDay * MINUTES_PER_DAY));
 }

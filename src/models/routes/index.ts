@@ -9,8 +9,8 @@ import type { TransferRoutes } from './transferRoutes';
 
 export type TabRoutes = {
   Home: undefined;
-  /** `month` is "YYYY-MM", and defaults to the current month. */
-  Roster: { month: string } | undefined;
+  /** `month` is "YYYY-MM", and defaults to the current one. Rows from `epochDay` on are unfolded. */
+  Roster: { month: string; epochDay?: number } | undefined;
   History: undefined;
   Library: undefined;
   Settings: undefined;
