@@ -9,3 +9,5 @@ export { calculateFlightTime } from './flight/calculateFlightTime';
 export { formatDecimalHours, parseDecimalHours } from './time/decimalHours';
 export { parseClockTime, parseDuration } from './time/typedTime';
 export { DEFAULT_SETTINGS } from '@/models/settings';
+export { calculateMonthTotals } from './roster/calculateMonthTotals';
+export { checkRoster } from './roster/checkRoster';

@@ -48,6 +48,8 @@ export const dutySummarySchema = z.object({
   // What the user told a calculator. Where the roster knows better, the stricter of both applies.
   crewRole: crewRoleSchema.optional(),
   acclimatisation: acclimatisationSchema.optional(),
+  /** The report of the duty that left the zone of acclimatisation. */
+  tripStartUtc: utcInstantSchema.optional(),
   usesLocalWocl: z.boolean().optional(),
   zonesCrossed: z.int().nonnegative().optional(),
   endsAtBase: z.boolean().optional(),

@@ -1,4 +1,4 @@
-import { createGreatCircleArc } from '@/domain/flight/sphere';
+import { getDistanceNm } from '@/domain/flight/sphere';
 import type { EpochMin } from '@/domain/time/instant';
 import { countZonesBetween } from '@/domain/time/zone';
 import type { Airport } from '@/models/airport';
@@ -6,7 +6,7 @@ import type { AppSettings } from '@/models/settings';
 
 /** Lei 13.475, art. 25: an airport within this distance of the base's belongs to the base. */
 export const BASE_RADIUS_KM = 50;
-const EARTH_RADIUS_KM = 6371;
+const KM_PER_NM = 1.852;
 
 /** The ICAO code for an aerodrome that has none. */
 const PLACEHOLDER_CODE = 'ZZZZ';
@@ -44,9 +44,12 @@ export function isAtBase(airport: Airport, settings: BaseSettings, epochMin: Epo
   if (!baseAirport || isPlaceholderAirport(airport)) {
     return countZonesBetween(epochMin, airport.tz, baseTimeZone) === 0;
   }
-  return airport.id === baseAirport.id || getDistanceKm(airport, baseAirport) <= BASE_RADIUS_KM;
+  return getDistanceNm(airport, baseAirport) * KM_PER_NM <= BASE_RADIUS_KM;
 }
 
-export function getDistanceKm(from: Airport, to: Airport): number {
-  return createGreatCircleArc(from, to).angleRad * EARTH_RADIUS_KM;
+/** Whether `airport` belongs to the base without being its airport, as Congonhas to Guarulhos. */
+export function isOtherBaseAirport(airport: Airport, settings: BaseSettings, epochMin: EpochMin): boolean {
+  const { baseAirport } = settings;
+  if (!baseAirport || isPlaceholderAirport(airport)) return false;
+  return airport.icao !== baseAirport.icao && isAtBase(airport, settings, epochMin);
 }

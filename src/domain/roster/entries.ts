@@ -45,9 +45,12 @@ export function getCutoffMin(entry: DutyEntry): EpochMin | null {
 /** Lei 13.475, art. 35 §4: the last leg decides. */
 export function getPostFlightMin(entry: DutyEntry, settings: PostFlightSettings): number {
   const lastLeg = listLegs(entry).at(-1);
-  const isInternational =
-    entry.summary?.isInternational || (lastLeg !== undefined && isInternationalLeg(lastLeg));
-  return isInternational ? settings.postFlightIntlMin : settings.postFlightDomesticMin;
+  if (entry.summary?.isInternational) return settings.postFlightIntlMin;
+  return lastLeg ? getLegPostFlightMin(lastLeg, settings) : settings.postFlightDomesticMin;
+}
+
+export function getLegPostFlightMin(leg: Pick<Leg, 'origin' | 'destination'>, settings: PostFlightSettings): number {
+  return isInternationalLeg(leg) ? settings.postFlightIntlMin : settings.postFlightDomesticMin;
 }
 
 export function getOrigin(activity: Activity): Airport {

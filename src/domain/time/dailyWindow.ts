@@ -1,6 +1,7 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { clipIntervals, type Interval, mergeIntervals } from './interval';
 import { findLastAccepted } from './search';
+import { toMinuteOfDay } from './typedTime';
 import { getUtcOffsetMin } from './zone';
 
 /** The minutes of day [startMin, endMin). It wraps midnight when endMin is less than startMin. */
@@ -9,8 +10,16 @@ export interface DailyWindow {
   endMin: number;
 }
 
+export interface ZoneSpan extends Interval {
+  timeZone: string;
+}
+
 interface OffsetSpan extends Interval {
   offsetMin: number;
+}
+
+export function createDailyWindow(startTime: string, endTime: string): DailyWindow {
+  return { startMin: toMinuteOfDay(startTime), endMin: toMinuteOfDay(endTime) };
 }
 
 export function isInDailyWindow(minuteOfDay: number, dailyWindow: DailyWindow): boolean {
@@ -40,7 +49,12 @@ export function resolveDailyWindow(
   return mergeIntervals(intervals);
 }
 
-function getWindowLengthMin(dailyWindow: DailyWindow): number {
+/** Resolves `dailyWindow` on a clock that changes zone from one span to the next. */
+export function resolveZonedWindow(dailyWindow: DailyWindow, spans: readonly ZoneSpan[]): Interval[] {
+  return mergeIntervals(spans.flatMap((span) => resolveDailyWindow(dailyWindow, span.timeZone, span)));
+}
+
+export function getWindowLengthMin(dailyWindow: DailyWindow): number {
   return (dailyWindow.endMin - dailyWindow.startMin + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 

@@ -1,5 +1,5 @@
 import type { Period } from '@/models/time';
-import { type EpochMin, toUtcIso } from './instant';
+import { type EpochMin, toEpochMin, toUtcIso } from './instant';
 
 /** The half-open range [fromMin, toMin). */
 export interface Interval {
@@ -13,6 +13,14 @@ export interface IntervalPart extends Interval {
 
 export function toPeriod(interval: Interval): Period {
   return { fromUtc: toUtcIso(interval.fromMin), toUtc: toUtcIso(interval.toMin) };
+}
+
+export function toInterval(period: Period): Interval {
+  return { fromMin: toEpochMin(period.fromUtc), toMin: toEpochMin(period.toUtc) };
+}
+
+export function getLengthMin(interval: Interval): number {
+  return interval.toMin - interval.fromMin;
 }
 
 export function sumIntervalMinutes(intervals: readonly Interval[]): number {
@@ -38,6 +46,14 @@ export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
     else merged.push({ fromMin, toMin });
   }
   return merged;
+}
+
+/** Returns the parts of `intervals` that lie outside `removed`. */
+export function subtractInterval(intervals: readonly Interval[], removed: Interval): Interval[] {
+  return [
+    ...clipIntervals(intervals, { fromMin: -Infinity, toMin: removed.fromMin }),
+    ...clipIntervals(intervals, { fromMin: removed.toMin, toMin: Infinity }),
+  ];
 }
 
 /** Cuts `range` into consecutive parts inside and outside `intervals` (sorted and disjoint). */

@@ -9,15 +9,44 @@ export interface LocalTime {
   minuteOfDay: number;
 }
 
+/**
+ * Each Intl call crosses to native code on a phone, so offsets are read on a grid and cached. An
+ * offset that is equal at two adjacent points is taken as constant between them. The step, under
+ * 23 days, is shorter than any daylight-saving period in use: Morocco's is at least 28 days.
+ */
+const PROBE_STEP_MIN = 2 ** 15;
+const MINUTES_PER_YEAR = 365.2425 * MINUTES_PER_DAY;
+/** Mid-January and mid-July: daylight saving misses one of them in either hemisphere. */
+const SEASON_DAYS_OF_YEAR = [15, 196];
+
+const offsetsByZone = new Map<string, Map<EpochMin, number>>();
+
+/** Returns NaN for a zone that the device lacks. */
+function probeOffsetMin(epochMin: EpochMin, timeZone: string): number {
+  const offsets = offsetsByZone.get(timeZone) ?? new Map<EpochMin, number>();
+  const cachedOffsetMin = offsets.get(epochMin);
+  if (cachedOffsetMin !== undefined) return cachedOffsetMin;
+
+  const offsetMin = Math.round(tzOffset(timeZone, new Date(epochMin * MS_PER_MINUTE)));
+  if (!Number.isNaN(offsetMin)) offsetsByZone.set(timeZone, offsets.set(epochMin, offsetMin));
+  return offsetMin;
+}
+
 export function isKnownTimeZone(timeZone: string): boolean {
-  return !Number.isNaN(tzOffset(timeZone, new Date(0)));
+  return offsetsByZone.has(timeZone) || !Number.isNaN(probeOffsetMin(0, timeZone));
 }
 
 /** Throws a RangeError for a zone that the device lacks; callers check `isKnownTimeZone` first. */
 export function getUtcOffsetMin(epochMin: EpochMin, timeZone: string): number {
-  const offsetMin = tzOffset(timeZone, new Date(epochMin * MS_PER_MINUTE));
-  if (Number.isNaN(offsetMin)) throw new RangeError(`Unknown timeZone "${timeZone}"`);
-  return Math.round(offsetMin);
+  // Around a change of offset, the step halves until both points are on one side of it.
+  for (let stepMin = PROBE_STEP_MIN; ; stepMin /= 2) {
+    const earlierMin = Math.floor(epochMin / stepMin) * stepMin;
+    const offsetMin = probeOffsetMin(earlierMin, timeZone);
+    if (Number.isNaN(offsetMin)) throw new RangeError(`Unknown timeZone "${timeZone}"`);
+    if (epochMin - earlierMin < 1 || offsetMin === probeOffsetMin(earlierMin + stepMin, timeZone)) {
+      return offsetMin;
+    }
+  }
 }
 
 export function toLocalTime(epochMin: EpochMin, timeZone: string): LocalTime {
@@ -49,21 +78,28 @@ export function findDayStartMin(epochDay: number, timeZone: string): EpochMin {
 }
 
 /**
- * Returns the hours between two zones, the short way round, rounded up. RBAC 117, 117.3(h)
- * disregards daylight saving.
+ * Returns the hours from one zone to another, the short way round, rounded up: positive to the
+ * east. RBAC 117, 117.3(h) disregards daylight saving.
  */
-export function countZonesBetween(epochMin: EpochMin, zoneA: string, zoneB: string): number {
-  const differenceMin = Math.abs(
-    getStandardOffsetMin(epochMin, zoneA) - getStandardOffsetMin(epochMin, zoneB),
-  );
-  const shortestMin = Math.min(differenceMin, Math.abs(MINUTES_PER_DAY - differenceMin));
-  return Math.ceil(shortestMin / MINUTES_PER_HOUR);
+export function getZoneShift(epochMin: EpochMin, fromZone: string, toZone: string): number {
+  if (fromZone === toZone) return 0;
+  const differenceMin =
+    getStandardOffsetMin(epochMin, toZone) - getStandardOffsetMin(epochMin, fromZone);
+  const shortestMin =
+    differenceMin - MINUTES_PER_DAY * Math.ceil(differenceMin / MINUTES_PER_DAY - 0.5);
+  return Math.sign(shortestMin) * Math.ceil(Math.abs(shortestMin) / MINUTES_PER_HOUR);
 }
 
-/** Daylight saving only adds to the offset, and misses at least one of these seasons. */
+export function countZonesBetween(epochMin: EpochMin, zoneA: string, zoneB: string): number {
+  return Math.abs(getZoneShift(epochMin, zoneA, zoneB));
+}
+
+/** Daylight saving only adds to the offset, so the lower of the two seasons' is the standard. */
 function getStandardOffsetMin(epochMin: EpochMin, timeZone: string): number {
-  const seasonalOffsets = [-91, 0, 91, 182].map((dayCount) =>
-    getUtcOffsetMin(epochMin + dayCount * MINUTES_PER_DAY, timeZone),
-  );
+  const yearStartMin = Math.floor(epochMin / MINUTES_PER_YEAR) * MINUTES_PER_YEAR;
+  const seasonalOffsets = SEASON_DAYS_OF_YEAR.map((dayOfYear) => {
+    const gridIndex = Math.round((yearStartMin + dayOfYear * MINUTES_PER_DAY) / PROBE_STEP_MIN);
+    return getUtcOffsetMin(gridIndex * PROBE_STEP_MIN, timeZone);
+  });
   return Math.min(...seasonalOffsets);
 }

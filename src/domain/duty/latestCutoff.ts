@@ -1,0 +1,83 @@
+import { MAX_SPAN_MIN } from '@/constants/time';
+import { getLegPostFlightMin } from '@/domain/roster/entries';
+import type { EpochMin } from '@/domain/time/instant';
+import { findLastAccepted } from '@/domain/time/search';
+import type { AppSettings } from '@/models/settings';
+import type { Duty, DutyContext } from './duty';
+import { measureLimit } from './measureLimit';
+
+/** The leg whose on-block the cut-off limits. A summary's is the last of its unknown legs. */
+export interface FinalLeg {
+  offBlockMin: EpochMin;
+  onBlockMin: EpochMin;
+  /** Returns the duty with this leg on blocks at `cutoffMin`, and no activity after it. */
+  endDutyAt(cutoffMin: EpochMin): Duty;
+}
+
+/** Returns null for a duty without legs. */
+export function findFinalLeg(duty: Duty, settings: AppSettings): FinalLeg | null {
+  const { activities, unknownSpan, interruption } = duty;
+  const legs = activities.filter(({ kind }) => kind === 'leg');
+  if (unknownSpan) {
+    return {
+      offBlockMin: Math.max(unknownSpan.fromMin, interruption?.toMin ?? -Infinity, legs.at(-1)?.fromMin ?? -Infinity),
+      onBlockMin: unknownSpan.toMin,
+      endDutyAt: (cutoffMin) => ({
+        ...duty,
+        activities: activities
+          .filter(({ fromMin }) => fromMin < cutoffMin)
+          .map((activity) => ({ ...activity, toMin: Math.min(activity.toMin, cutoffMin) })),
+        unknownSpan: { ...unknownSpan, toMin: cutoffMin },
+        cutoffMin,
+        toMin: cutoffMin + duty.postFlightMin,
+      }),
+    };
+  }
+
+  const operatedLegs = duty.ruleSet.excludesTrailingPositioning ? legs.filter(({ isOperated }) => isOperated) : [];
+  const leg = operatedLegs.at(-1) ?? legs.at(-1);
+  if (!leg) return null;
+  const earlierActivities = activities.slice(0, activities.indexOf(leg));
+  const postFlightMin = getLegPostFlightMin(leg, settings);
+  const isInterruptedBefore = interruption !== null && interruption.fromMin < leg.fromMin;
+  return {
+    offBlockMin: leg.fromMin,
+    onBlockMin: leg.toMin,
+    endDutyAt: (cutoffMin) => ({
+      ...duty,
+      activities: [...earlierActivities, { ...leg, toMin: cutoffMin }],
+      hasValidInterruption: duty.hasValidInterruption && isInterruptedBefore,
+      endAirport: leg.destination,
+      cutoffMin,
+      postFlightMin,
+      toMin: cutoffMin + postFlightMin,
+    }),
+  };
+}
+
+/**
+ * Returns the last on-block of `finalLeg` that is within the limit plus `extensionMin`. When even
+ * the off-block is too late, that is the minute before it.
+ */
+export function findLatestCutoffMin(
+  finalLeg: FinalLeg,
+  context: DutyContext,
+  isLong: boolean,
+  extensionMin = 0,
+): EpochMin {
+  function getMarginMin(cutoffMin: EpochMin): number {
+    const measure = measureLimit(finalLeg.endDutyAt(cutoffMin), context, isLong);
+    return measure ? measure.limit.maxDutyMin + extensionMin - measure.lengthMin : -1;
+  }
+  const isWithinLimit = (cutoffMin: EpochMin): boolean => getMarginMin(cutoffMin) >= 0;
+
+  // A later on-block never returns to within the limit, so the boundary is unique. The estimate is
+  // that boundary unless night time or the WOCL begins before it.
+  const { offBlockMin } = finalLeg;
+  const offBlockMarginMin = getMarginMin(offBlockMin);
+  if (offBlockMarginMin < 0) return offBlockMin - 1;
+  const estimateMin = offBlockMin + offBlockMarginMin;
+  if (!isWithinLimit(estimateMin)) return findLastAccepted(offBlockMin, estimateMin, isWithinLimit);
+  if (!isWithinLimit(estimateMin + 1)) return estimateMin;
+  return findLastAccepted(estimateMin, estimateMin + MAX_SPAN_MIN, isWithinLimit);
+}

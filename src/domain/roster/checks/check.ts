@@ -1,0 +1,45 @@
+import type { Ledger } from '@/domain/roster/ledger';
+import type { RosterCheck, Severity } from '@/domain/roster/results';
+import type { RosterItem } from '@/domain/roster/rosterItem';
+import type { EpochMin } from '@/domain/time/instant';
+import type { AppSettings } from '@/models/settings';
+
+export interface CheckContext {
+  settings: AppSettings;
+  ledger: Ledger;
+}
+
+export interface CheckOutcome extends Omit<RosterCheck, 'entryId' | 'fixUtc' | 'timeZone'> {
+  fixMin?: EpochMin;
+  /** Defaults to the zone in which the entry starts. */
+  timeZone?: string;
+}
+
+/** Returns null where the rule says nothing about `item`. */
+export type CheckRule = (item: RosterItem, context: CheckContext) => CheckOutcome | null;
+
+type Comparison = Omit<CheckOutcome, 'bound' | 'excess' | 'severity'> & {
+  /** Makes a failure a warning instead of a violation. */
+  isWarning?: boolean;
+};
+
+export function compareToMax(comparison: Comparison): CheckOutcome {
+  return createOutcome(comparison, 'max', comparison.figure - comparison.limit);
+}
+
+export function compareToMin(comparison: Comparison): CheckOutcome {
+  return createOutcome(comparison, 'min', comparison.limit - comparison.figure);
+}
+
+const SEVERITY_RANKS: (Severity | null)[] = [null, 'warning', 'violation'];
+
+/** Returns the most severe of `outcomes`, and among those the one with the least margin. */
+export function selectWorst(outcomes: readonly CheckOutcome[]): CheckOutcome | null {
+  const getRank = ({ severity }: CheckOutcome): number => SEVERITY_RANKS.indexOf(severity);
+  return [...outcomes].sort((a, b) => getRank(b) - getRank(a) || b.excess - a.excess)[0] ?? null;
+}
+
+function createOutcome({ isWarning, ...comparison }: Comparison, bound: CheckOutcome['bound'], excess: number): CheckOutcome {
+  const failure = isWarning ? 'warning' : 'violation';
+  return { ...comparison, bound, excess, severity: excess > 0 ? failure : null };
+}

@@ -1,0 +1,173 @@
+import { meetsWocl } from '@/domain/duty/bodyClock';
+import type { Duty, DutyContext } from '@/domain/duty/duty';
+import { evaluateDuty } from '@/domain/duty/evaluateDuty';
+import type { FreePeriod } from '@/domain/duty/freePeriod';
+import { MAX_CALL_TO_REPORT_MIN, ROLLING_WEEK_MIN } from '@/domain/rules/figures';
+import { isAirlineOperation, type RuleSet } from '@/domain/rules/ruleSet';
+import type { EpochMin } from '@/domain/time/instant';
+import { getLengthMin } from '@/domain/time/interval';
+import type { AppSettings } from '@/models/settings';
+import {
+  type AcclimatisationState,
+  createAcclimatisedState,
+  deriveStateAtStart,
+  getStatedState,
+  moveToZone,
+} from './acclimatisation';
+import { countEarlyStarts, findEarlyMorning, restartsCount } from './earlyMornings';
+import { listRestDue, sumRestMin } from './restDue';
+import {
+  type DutyItem,
+  listWorkSince,
+  type Neighbours,
+  type Series,
+  type StandbyItem,
+  type TimedEntry,
+} from './rosterItem';
+import { advanceTrip, impliesReturnToBase, isDutyEndAtBase, isDutyStartAtBase, selectBodyClock } from './trip';
+
+export function createStandbyItem(timed: TimedEntry, neighbours: Neighbours, settings: AppSettings): StandbyItem {
+  const { entry, ruleSet, fromMin } = timed;
+  const { nextWorkEntry } = neighbours;
+  const reportMin = nextWorkEntry?.duty ? nextWorkEntry.fromMin : Infinity;
+  const isCalled = reportMin - timed.toMin <= MAX_CALL_TO_REPORT_MIN;
+  const toMin = Math.max(fromMin, Math.min(timed.toMin, reportMin));
+  const freePeriodBefore = createFreePeriod(fromMin, neighbours, settings);
+  return {
+    ...neighbours,
+    kind: 'standby',
+    entry,
+    ruleSet,
+    isAirline: isAirlineOperation(ruleSet, settings),
+    fromMin,
+    toMin,
+    isCalled,
+    freePeriodBefore,
+    freePeriodAfter: { ...freePeriodBefore, ...getBoundsAfter(toMin, neighbours) },
+    restEndMin: toMin + (isCalled ? 0 : ruleSet.standby.restAfterUncalledMin),
+    series: continueSeries(ruleSet, freePeriodBefore, neighbours),
+    countStartMin: getCountStartMin(ruleSet, freePeriodBefore, neighbours),
+  };
+}
+
+export function createDutyItem(
+  enteredDuty: Duty,
+  ruleSet: RuleSet,
+  neighbours: Neighbours,
+  settings: AppSettings,
+): DutyItem {
+  const { previous, previousDuty, nextEntry } = neighbours;
+  const { entry, originalReportMin, reportMin } = enteredDuty;
+  const freePeriodBefore = createFreePeriod(originalReportMin, neighbours, settings);
+  const startsAtBase = isDutyStartAtBase(enteredDuty, settings);
+  const endsAtBase = isDutyEndAtBase(enteredDuty, settings);
+  const trip = advanceTrip(enteredDuty, previousDuty, settings);
+  const acclimatisations = selectStates(
+    deriveStateAtStart(
+      previousDuty?.acclimatisationAtEnd ?? createAcclimatisedState(settings.baseTimeZone, -Infinity),
+      enteredDuty,
+      { freePeriodBefore, previous, startsAtBase },
+    ),
+    getStatedState(enteredDuty),
+  );
+  const recentDuties = listWorkSince(previous, reportMin - ROLLING_WEEK_MIN).filter((item) => item.kind === 'duty');
+  const calledStandbyMin = previous?.kind === 'standby' && previous.isCalled ? getLengthMin(previous) : 0;
+  const context: DutyContext = {
+    settings,
+    isAirline: isAirlineOperation(ruleSet, settings),
+    acclimatisations,
+    bodyClock: selectBodyClock(ruleSet, enteredDuty, { trip, acclimatisations }, settings.baseTimeZone),
+    freePeriodBefore,
+    calledStandbyMin: Math.max(calledStandbyMin, entry.summary?.standbyMin ?? 0),
+    isPreviousDutyLong: previousDuty?.isLong ?? false,
+    longDutyCountIn168Hours: recentDuties.filter(({ isLong }) => isLong).length,
+    hasInterruptionIn168Hours: recentDuties.some(({ duty }) => duty.hasValidInterruption),
+  };
+
+  const evaluation = evaluateDuty(enteredDuty, context);
+  const { duty, lengthMin, isLong } = evaluation;
+  const [acclimatisationAtStart] = acclimatisations;
+  const acclimatisationAtEnd = moveToZone(acclimatisationAtStart, duty.endAirport.tz, duty.toMin);
+  const endsTrip = endsAtBase || impliesReturnToBase(nextEntry, settings);
+  const restQuery = {
+    duty,
+    context,
+    lengthMin,
+    isLong,
+    isAcclimatised: [...acclimatisations, acclimatisationAtEnd].every(({ isKnown }) => isKnown),
+    endedTripZoneCount: endsTrip ? trip.zoneCount : 0,
+  };
+  const restParts = listRestDue(restQuery, endsTrip && !endsAtBase, nextEntry);
+  const earlyMorning = findEarlyMorning(ruleSet.earlyMornings, duty, context, previousDuty);
+  const series = continueSeries(ruleSet, freePeriodBefore, neighbours);
+  return {
+    ...neighbours,
+    ...evaluation,
+    kind: 'duty',
+    entry,
+    ruleSet,
+    context,
+    isAirline: context.isAirline,
+    fromMin: originalReportMin,
+    toMin: duty.toMin,
+    enteredEndMin: enteredDuty.toMin,
+    startsAtBase,
+    endsAtBase,
+    trip,
+    acclimatisationAtStart,
+    acclimatisationAtEnd,
+    unknownStateCount: acclimatisationAtStart.isKnown ? 0 : 1 + (previousDuty?.unknownStateCount ?? 0),
+    freePeriodBefore,
+    freePeriodAfter: { ...getBoundsAfter(duty.toMin, neighbours), timeZone: duty.endAirport.tz, isAtBase: endsAtBase },
+    restParts,
+    restEndMin: duty.toMin + sumRestMin(restParts),
+    series: {
+      ...series,
+      hasInternationalLeg: series.hasInternationalLeg || duty.isInternational,
+      woclDutyCount: series.woclDutyCount + Number(meetsWocl(duty, context)),
+    },
+    countStartMin: getCountStartMin(ruleSet, freePeriodBefore, neighbours),
+    earlyMorning,
+    lastEarlyMorning: earlyMorning ?? previousDuty?.lastEarlyMorning ?? null,
+    earlyStartCount: countEarlyStarts(duty, context, previousDuty),
+  };
+}
+
+/** A stated state replaces the roster's, unless the roster shows that the member is displaced. */
+function selectStates(
+  derived: AcclimatisationState,
+  stated: AcclimatisationState | null,
+): [AcclimatisationState, ...AcclimatisationState[]] {
+  if (!stated) return [derived];
+  return derived.farthestShift === 0 ? [stated] : [derived, stated];
+}
+
+/** Before the first entry the member is at the base, and rested. */
+function createFreePeriod(toMin: EpochMin, neighbours: Neighbours, settings: AppSettings): FreePeriod {
+  const { previous, previousDuty, dayOffBlock } = neighbours;
+  return {
+    fromMin: previous?.toMin ?? -Infinity,
+    toMin,
+    timeZone: previousDuty?.duty.endAirport.tz ?? settings.baseTimeZone,
+    isAtBase: previousDuty?.endsAtBase ?? true,
+    dayOffBlock,
+  };
+}
+
+function getBoundsAfter(
+  fromMin: EpochMin,
+  { nextWorkEntry }: Neighbours,
+): Pick<FreePeriod, 'fromMin' | 'toMin' | 'dayOffBlock'> {
+  return { fromMin, toMin: nextWorkEntry?.fromMin ?? Infinity, dayOffBlock: null };
+}
+
+function continueSeries(ruleSet: RuleSet, freePeriod: FreePeriod, { previous }: Neighbours): Series {
+  if (!previous || ruleSet.endsSeries(freePeriod, previous)) {
+    return { startMin: freePeriod.toMin, hasInternationalLeg: false, hasFreePeriodAway: false, woclDutyCount: 0 };
+  }
+  return { ...previous.series, hasFreePeriodAway: previous.series.hasFreePeriodAway || !freePeriod.isAtBase };
+}
+
+function getCountStartMin(ruleSet: RuleSet, freePeriod: FreePeriod, { previous }: Neighbours): EpochMin {
+  return !previous || restartsCount(freePeriod, ruleSet.earlyMornings) ? freePeriod.toMin : previous.countStartMin;
+}
