@@ -1,4 +1,7 @@
-import { COLLECTIVE_AGREEMENT_THRESHOLD_MIN, PRIVATE_ROOM_THRESHOLD_MIN } from '@/domain/rules/figures';
+import {
+  COLLECTIVE_AGREEMENT_THRESHOLD_MIN,
+  PRIVATE_ROOM_THRESHOLD_MIN,
+} from '@/domain/rules/figures';
 import { getLengthMin, type Interval } from '@/domain/time/interval';
 import type { ConditionCode } from '@/models/dutyOutput';
 import type { DutyEvaluation } from './evaluateDuty';
@@ -13,14 +16,19 @@ export function listConditions({ duty, limited }: DutyEvaluation): ConditionCode
   const { crewType } = duty.entry;
   const conditionCodes = [...limited.limit.conditionCodes];
   if (duty.interruption && duty.hasValidInterruption) {
-    conditionCodes.push(needsPrivateRoom(duty.interruption) ? 'breakNeedsPrivateRoom' : 'breakNeedsRestPlace');
+    conditionCodes.push(
+      needsPrivateRoom(duty.interruption) ? 'breakNeedsPrivateRoom' : 'breakNeedsRestPlace',
+    );
   }
   if (crewType !== 'single' && !duty.isInternational) {
     conditionCodes.push(crewType === 'augmented' ? 'domesticAugmentedCrew' : 'domesticDoubleCrew');
   }
   // The addition of art. 38 needs no agreement. That of an appendix does.
   const exemptMin = duty.ruleSet.needsAgreementAbove12Hours ? 0 : limited.additionMin;
-  if (crewType === 'single' && limited.limit.maxDutyMin - exemptMin > COLLECTIVE_AGREEMENT_THRESHOLD_MIN) {
+  if (
+    crewType === 'single' &&
+    limited.limit.maxDutyMin - exemptMin > COLLECTIVE_AGREEMENT_THRESHOLD_MIN
+  ) {
     conditionCodes.push('collectiveAgreement');
   }
   return conditionCodes;

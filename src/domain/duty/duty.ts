@@ -128,7 +128,8 @@ export function createDuty(entry: DutyEntry, ruleSet: RuleSet, settings: AppSett
     endAirport,
     timeZones: [...new Set(timeZones)],
     isInternational: summary?.isInternational || legs.some(isInternationalLeg),
-    aircraftCategories: categories.length > 0 ? [...new Set(categories)] : [settings.aircraftCategory],
+    aircraftCategories:
+      categories.length > 0 ? [...new Set(categories)] : [settings.aircraftCategory],
     flightMin: sumIntervalMinutes(operatedLegs),
     operatedLegCount: Math.max(operatedLegs.length, summary ? (summary.legCount ?? 1) : 0),
   };
@@ -140,7 +141,9 @@ function getStart(
   { delay }: RuleSet,
   firstMin: EpochMin,
 ): Pick<Duty, 'fromMin' | 'originalReportMin'> {
-  const originalReportMin = entry.originalReportUtc ? toEpochMin(entry.originalReportUtc) : firstMin;
+  const originalReportMin = entry.originalReportUtc
+    ? toEpochMin(entry.originalReportUtc)
+    : firstMin;
   const delayMin = firstMin - originalReportMin;
   if (!delay || delayMin <= 0 || delayMin >= delay.freshDutyMin) {
     return { fromMin: firstMin, originalReportMin: firstMin };

@@ -1,5 +1,10 @@
 import type { EpochMin } from '@/domain/time/instant';
-import { clipIntervals, type Interval, subtractInterval, sumIntervalMinutes } from '@/domain/time/interval';
+import {
+  clipIntervals,
+  type Interval,
+  subtractInterval,
+  sumIntervalMinutes,
+} from '@/domain/time/interval';
 import type { AppSettings } from '@/models/settings';
 import type { Duty } from './duty';
 
@@ -19,7 +24,11 @@ export function measureLength(duty: Duty, settings: AppSettings): DutyLength {
 }
 
 /** Returns the length from the duty's start to `toMin`. */
-export function measureLengthUntil(duty: Duty, nightIntervals: Interval[], toMin: EpochMin): number {
+export function measureLengthUntil(
+  duty: Duty,
+  nightIntervals: Interval[],
+  toMin: EpochMin,
+): number {
   const elapsed = { fromMin: duty.fromMin, toMin };
   const nightRawMin = sumIntervalMinutes(clipIntervals(nightIntervals, elapsed));
   const nightConvertedMin = duty.ruleSet.night?.convertMinutes(nightRawMin) ?? 0;

@@ -26,7 +26,8 @@ export interface DutyEvaluation extends DutyLength {
 /** Measures one duty against its rule set, after the entries that `context` stands for. */
 export function evaluateDuty(enteredDuty: Duty, context: DutyContext): DutyEvaluation {
   const { interruption, ruleSet, entry } = enteredDuty;
-  const interruptionRejection = interruption && findInterruptionRejection(interruption, enteredDuty, context);
+  const interruptionRejection =
+    interruption && findInterruptionRejection(interruption, enteredDuty, context);
   const hasValidInterruption = interruption !== null && interruptionRejection === null;
   const judgedDuty = { ...enteredDuty, hasValidInterruption };
   const isEndAssumed = isOpenDuty(entry);
@@ -34,19 +35,30 @@ export function evaluateDuty(enteredDuty: Duty, context: DutyContext): DutyEvalu
   const finalLeg = findFinalLeg(judgedDuty, context.settings);
   if (!finalLeg) {
     const length = measureLength(judgedDuty, context.settings);
-    return { ...length, duty: judgedDuty, isEndAssumed, isLong: false, interruptionRejection, limited: null };
+    return {
+      ...length,
+      duty: judgedDuty,
+      isEndAssumed,
+      isLong: false,
+      interruptionRejection,
+      limited: null,
+    };
   }
 
   const isLongDuty = (duty: Duty): boolean =>
     entry.crewType === 'single' && (ruleSet.isLongDuty?.(duty, context) ?? false);
-  const enteredPart = ruleSet.excludesTrailingPositioning ? finalLeg.endDutyAt(finalLeg.onBlockMin) : judgedDuty;
+  const enteredPart = ruleSet.excludesTrailingPositioning
+    ? finalLeg.endDutyAt(finalLeg.onBlockMin)
+    : judgedDuty;
   const isLongAsEntered = isLongDuty(enteredPart);
   const findCutoffMin = memoizeByExtension((extensionMin) =>
     findLatestCutoffMin(finalLeg, context, isLongAsEntered, extensionMin),
   );
 
   const assumedDuty =
-    isEndAssumed && findCutoffMin() > finalLeg.onBlockMin ? finalLeg.endDutyAt(findCutoffMin()) : null;
+    isEndAssumed && findCutoffMin() > finalLeg.onBlockMin
+      ? finalLeg.endDutyAt(findCutoffMin())
+      : null;
   const duty = assumedDuty ?? judgedDuty;
   const limitedPart = assumedDuty ?? enteredPart;
   const measure = measureLimit(limitedPart, context, isLongAsEntered);

@@ -35,7 +35,9 @@ export function holdsFreeTime(period: ZonedPeriod, requirement: FreeTimeRequirem
 export function holdsWholeNight(period: ZonedPeriod): boolean {
   if (getLengthMin(period) >= AMPLE_FREE_TIME_MIN) return true;
   const widened = { ...period, fromMin: period.fromMin - 1, toMin: period.toMin + 1 };
-  return listNightParts(widened).some((night) => night.fromMin >= period.fromMin && night.toMin <= period.toMin);
+  return listNightParts(widened).some(
+    (night) => night.fromMin >= period.fromMin && night.toMin <= period.toMin,
+  );
 }
 
 /** Returns the first instant at which a rest from `fromMin` has held a local night. */

@@ -36,7 +36,9 @@ export function findInterruptionRejection(
   if (rule.needsAwayFromBase && airport && isAtBase(airport, context.settings, duty.fromMin)) {
     return 'atBase';
   }
-  return rule.isLimitedToOneIn168Hours && context.hasInterruptionIn168Hours ? 'secondIn168Hours' : null;
+  return rule.isLimitedToOneIn168Hours && context.hasInterruptionIn168Hours
+    ? 'secondIn168Hours'
+    : null;
 }
 
 /** Returns null where a summary does not say. Its result then states the condition instead. */

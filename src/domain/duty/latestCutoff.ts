@@ -20,7 +20,11 @@ export function findFinalLeg(duty: Duty, settings: AppSettings): FinalLeg | null
   const legs = activities.filter(({ kind }) => kind === 'leg');
   if (unknownSpan) {
     return {
-      offBlockMin: Math.max(unknownSpan.fromMin, interruption?.toMin ?? -Infinity, legs.at(-1)?.fromMin ?? -Infinity),
+      offBlockMin: Math.max(
+        unknownSpan.fromMin,
+        interruption?.toMin ?? -Infinity,
+        legs.at(-1)?.fromMin ?? -Infinity,
+      ),
       onBlockMin: unknownSpan.toMin,
       endDutyAt: (cutoffMin) => ({
         ...duty,
@@ -34,7 +38,9 @@ export function findFinalLeg(duty: Duty, settings: AppSettings): FinalLeg | null
     };
   }
 
-  const operatedLegs = duty.ruleSet.excludesTrailingPositioning ? legs.filter(({ isOperated }) => isOperated) : [];
+  const operatedLegs = duty.ruleSet.excludesTrailingPositioning
+    ? legs.filter(({ isOperated }) => isOperated)
+    : [];
   const leg = operatedLegs.at(-1) ?? legs.at(-1);
   if (!leg) return null;
   const earlierActivities = activities.slice(0, activities.indexOf(leg));

@@ -14,7 +14,11 @@ export interface LimitMeasure extends DutyLength {
 }
 
 /** Returns null for a duty that its rule set does not cover. */
-export function measureLimit(duty: Duty, context: DutyContext, isLong: boolean): LimitMeasure | null {
+export function measureLimit(
+  duty: Duty,
+  context: DutyContext,
+  isLong: boolean,
+): LimitMeasure | null {
   const tableLimit = readDelayedTable(duty, context, isLong);
   if (!tableLimit) return null;
 
@@ -47,7 +51,14 @@ function readTable(
   return duty.aircraftCategories
     .flatMap((aircraftCategory) =>
       context.acclimatisations.map((acclimatisation) =>
-        duty.ruleSet.readTable({ duty, context, startMin, aircraftCategory, acclimatisation, isLong }),
+        duty.ruleSet.readTable({
+          duty,
+          context,
+          startMin,
+          aircraftCategory,
+          acclimatisation,
+          isLong,
+        }),
       ),
     )
     .reduce((lowest, limit) => lowest && limit && combineLimits(lowest, limit));

@@ -1,5 +1,10 @@
 import { WOCL_WINDOW } from '@/domain/rules/figures';
-import { type Interval, partitionInterval, subtractInterval, toPeriod } from '@/domain/time/interval';
+import {
+  type Interval,
+  partitionInterval,
+  subtractInterval,
+  toPeriod,
+} from '@/domain/time/interval';
 import type { DutySegment } from '@/models/dutyOutput';
 import { findBodyClockIntervals } from './bodyClock';
 import type { DutyContext } from './duty';
@@ -11,13 +16,16 @@ type SegmentKind = DutySegment['kind'];
 export function createTimeline(evaluation: DutyEvaluation, context: DutyContext): DutySegment[] {
   const { duty, nightIntervals } = evaluation;
   const { ruleSet, interruption, cutoffMin } = duty;
-  const woclIntervals = ruleSet.isLimitedByWocl ? findBodyClockIntervals(WOCL_WINDOW, duty, context) : [];
+  const woclIntervals = ruleSet.isLimitedByWocl
+    ? findBodyClockIntervals(WOCL_WINDOW, duty, context)
+    : [];
   const splitWork = (work: Interval): DutySegment[] =>
     ruleSet.night
       ? createSegments(work, nightIntervals, 'night', 'day')
       : createSegments(work, woclIntervals, 'wocl', 'work');
 
-  const postFlight = cutoffMin === null ? null : { fromMin: cutoffMin, toMin: cutoffMin + duty.postFlightMin };
+  const postFlight =
+    cutoffMin === null ? null : { fromMin: cutoffMin, toMin: cutoffMin + duty.postFlightMin };
   const beforeBreak = postFlight ? subtractInterval([duty], postFlight) : [duty];
   const work = interruption ? subtractInterval(beforeBreak, interruption) : beforeBreak;
   const segments = work.flatMap(splitWork);

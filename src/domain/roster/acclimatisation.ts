@@ -3,14 +3,17 @@ import { type FreePeriod, holdsFreeTime } from '@/domain/duty/freePeriod';
 import {
   ADAPTATION_REDUCTION_MIN,
   getAdaptationMin,
+  MAX_ADAPTATION_MIN,
   UNKNOWN_ACCLIMATISATION_AFTER_MIN,
 } from '@/domain/rules/acclimatisation';
 import { FAR_ZONE_COUNT } from '@/domain/rules/figures';
+import type { RuleSet } from '@/domain/rules/ruleSet';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import { getLengthMin } from '@/domain/time/interval';
 import { countZonesBetween, getZoneShift } from '@/domain/time/zone';
 import type { Acclimatisation } from '@/models/dutyInput';
-import type { WorkItem } from './rosterItem';
+import type { AppSettings } from '@/models/settings';
+import type { Neighbours } from './rosterItem';
 
 // RBAC 117, 117.5.
 
@@ -21,7 +24,10 @@ export interface AcclimatisationState extends Acclimatisation {
   farthestShift: number;
 }
 
-export function createAcclimatisedState(timeZone: string, departureMin: EpochMin): AcclimatisationState {
+export function createAcclimatisedState(
+  timeZone: string,
+  departureMin: EpochMin,
+): AcclimatisationState {
   return { timeZone, isKnown: true, departureMin, farthestShift: 0 };
 }
 
@@ -42,40 +48,73 @@ export function moveToZone(
   };
 }
 
-/** Returns the state at a report, after `creditedRestMin` of rest that counts as adaptation. */
+/** Returns the state at a report, after a rest that counts as `creditedRestMin` of adaptation. */
 export function reportInZone(
   state: AcclimatisationState,
   timeZone: string,
   reportMin: EpochMin,
-  creditedRestMin: (adaptationMin: number) => number,
+  creditedRestMin: number,
 ): AcclimatisationState {
   const moved = moveToZone(state, timeZone, reportMin);
-  const adaptationMin = getAdaptationMin(moved.farthestShift);
-  const isAcclimatised = moved.farthestShift === 0 || creditedRestMin(adaptationMin) >= adaptationMin;
+  const isAcclimatised =
+    !isDisplaced(moved) || creditedRestMin >= getAdaptationMin(moved.farthestShift);
   return isAcclimatised ? createAcclimatisedState(timeZone, reportMin) : moved;
 }
 
-/** Returns the state at the start of `duty` that follows from the entries before it. */
-export function deriveStateAtStart(
-  state: AcclimatisationState,
+export function usesAcclimatisation(ruleSet: RuleSet): boolean {
+  return ruleSet.bodyClock === 'acclimatisation';
+}
+
+interface Surroundings extends Pick<Neighbours, 'previous' | 'previousDuty'> {
+  freePeriodBefore: FreePeriod;
+  startsAtBase: boolean;
+}
+
+/**
+ * Returns the state at the start of `duty`. What a calculator was told replaces the roster's state,
+ * unless the roster shows that the member is displaced: then both apply, the roster's first.
+ */
+export function listStatesAtStart(
   duty: Duty,
-  surroundings: { freePeriodBefore: FreePeriod; previous: WorkItem | null; startsAtBase: boolean },
-): AcclimatisationState {
-  const { freePeriodBefore, previous, startsAtBase } = surroundings;
+  ruleSet: RuleSet,
+  surroundings: Surroundings,
+  settings: AppSettings,
+): [AcclimatisationState, ...AcclimatisationState[]] {
   const timeZone = duty.startAirport.tz;
-  return reportInZone(state, timeZone, duty.reportMin, (adaptationMin) => {
-    let restMin = getLengthMin(freePeriodBefore);
-    if (startsAtBase) return restMin;
-    for (let item = previous; item && restMin < adaptationMin; item = item.previous) {
-      if (!isNearbyNightRest(item.freePeriodBefore, timeZone)) break;
-      restMin += ADAPTATION_REDUCTION_MIN;
-    }
-    return restMin;
-  });
+  if (!usesAcclimatisation(ruleSet)) return [createAcclimatisedState(timeZone, duty.reportMin)];
+
+  const before =
+    surroundings.previousDuty?.acclimatisationAtEnd ??
+    createAcclimatisedState(settings.baseTimeZone, -Infinity);
+  const derived = reportInZone(
+    before,
+    timeZone,
+    duty.reportMin,
+    getCreditedRestMin(timeZone, surroundings),
+  );
+  const stated = getStatedState(duty);
+  if (!stated) return [derived];
+  return isDisplaced(derived) ? [derived, stated] : [stated];
+}
+
+function isDisplaced({ isKnown, farthestShift }: AcclimatisationState): boolean {
+  return !isKnown || farthestShift !== 0;
+}
+
+/** 117.5(e)(2): away from the base, each earlier night's rest nearby shortens the adaptation. */
+function getCreditedRestMin(timeZone: string, surroundings: Surroundings): number {
+  const { freePeriodBefore, previous, startsAtBase } = surroundings;
+  let restMin = getLengthMin(freePeriodBefore);
+  if (startsAtBase) return restMin;
+  for (let item = previous; item && restMin < MAX_ADAPTATION_MIN; item = item.previous) {
+    if (!isNearbyNightRest(item.freePeriodBefore, timeZone)) break;
+    restMin += ADAPTATION_REDUCTION_MIN;
+  }
+  return restMin;
 }
 
 /** Returns the state that a calculator was told, if any. */
-export function getStatedState({ entry, reportMin, startAirport }: Duty): AcclimatisationState | null {
+function getStatedState({ entry, reportMin, startAirport }: Duty): AcclimatisationState | null {
   const { acclimatisation, tripStartUtc } = entry.summary ?? {};
   if (!acclimatisation) return null;
   return {

@@ -48,7 +48,11 @@ export function isAtBase(airport: Airport, settings: BaseSettings, epochMin: Epo
 }
 
 /** Whether `airport` belongs to the base without being its airport, as Congonhas to Guarulhos. */
-export function isOtherBaseAirport(airport: Airport, settings: BaseSettings, epochMin: EpochMin): boolean {
+export function isOtherBaseAirport(
+  airport: Airport,
+  settings: BaseSettings,
+  epochMin: EpochMin,
+): boolean {
   const { baseAirport } = settings;
   if (!baseAirport || isPlaceholderAirport(airport)) return false;
   return airport.icao !== baseAirport.icao && isAtBase(airport, settings, epochMin);

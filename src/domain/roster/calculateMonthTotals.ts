@@ -3,9 +3,21 @@ import { MINUTES_PER_DAY } from '@/constants/time';
 import { AIRLINE_WEEKEND_START, DAY_OFF_MIN, MONTHLY_DAYS_OFF } from '@/domain/rules/figures';
 import { isAirlineOperation } from '@/domain/rules/ruleSet';
 import { getRosterRuleSet } from '@/domain/rules/ruleSets';
-import { type DayRange, getWeekStartDay, listDays, parseMonthDays, resolveDays } from '@/domain/time/calendarRange';
+import {
+  type DayRange,
+  getWeekStartDay,
+  listDays,
+  parseMonthDays,
+  resolveDays,
+} from '@/domain/time/calendarRange';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
-import { clipIntervals, getLengthMin, type Interval, mergeIntervals, sumIntervalMinutes } from '@/domain/time/interval';
+import {
+  clipIntervals,
+  getLengthMin,
+  type Interval,
+  mergeIntervals,
+  sumIntervalMinutes,
+} from '@/domain/time/interval';
 import { findDayStartMin } from '@/domain/time/zone';
 import type { PeriodEntry, RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
@@ -26,7 +38,11 @@ export interface MonthTotals {
 }
 
 /** Totals the "YYYY-MM" `month` at the base. Lei 13.475, arts. 33, 41, 51 and 52. */
-export function calculateMonthTotals(entries: readonly RosterEntry[], settings: AppSettings, month: string): MonthTotals {
+export function calculateMonthTotals(
+  entries: readonly RosterEntry[],
+  settings: AppSettings,
+  month: string,
+): MonthTotals {
   const days = parseMonthDays(month);
   const range = resolveDays(days, settings.baseTimeZone);
   const ledger = createLedger(entries, settings, { fromUtc: toUtcIso(range.fromMin) });
@@ -36,7 +52,12 @@ export function calculateMonthTotals(entries: readonly RosterEntry[], settings: 
     flightMin: ledger.countMinutes('flight', days),
     workMin: ledger.countMinutes('work', days),
     dayOffCount: daysOff.reduce((count, dayOff) => count + countDaysStartingIn(range, dayOff), 0),
-    minDayOffCount: getMinDayOffCount(isAirline, settings, days, clipIntervals(listPeriods(entries, 'leave'), range)),
+    minDayOffCount: getMinDayOffCount(
+      isAirline,
+      settings,
+      days,
+      clipIntervals(listPeriods(entries, 'leave'), range),
+    ),
     hasWeekendOff: hasWeekendOff(mergeIntervals(daysOff), days, isAirline, settings),
     dayOffCitationId: isAirline ? 'art51' : 'art52',
   };
@@ -44,29 +65,44 @@ export function calculateMonthTotals(entries: readonly RosterEntry[], settings: 
 
 function listPeriods(entries: readonly RosterEntry[], kind: PeriodEntry['kind']): Interval[] {
   return entries.flatMap((entry) =>
-    entry.kind === kind ? [{ fromMin: toEpochMin(entry.startUtc), toMin: toEpochMin(entry.endUtc) }] : [],
+    entry.kind === kind
+      ? [{ fromMin: toEpochMin(entry.startUtc), toMin: toEpochMin(entry.endUtc) }]
+      : [],
   );
 }
 
 /** Each whole 24 h of `dayOff` counts in the month where it starts. */
 function countDaysStartingIn(range: Interval, dayOff: Interval): number {
   const dayCount = Math.floor(getLengthMin(dayOff) / DAY_OFF_MIN);
-  return Array.from({ length: dayCount }, (_, dayIndex) => dayOff.fromMin + dayIndex * DAY_OFF_MIN).filter(
-    (startMin) => startMin >= range.fromMin && startMin < range.toMin,
-  ).length;
+  return Array.from(
+    { length: dayCount },
+    (_, dayIndex) => dayOff.fromMin + dayIndex * DAY_OFF_MIN,
+  ).filter((startMin) => startMin >= range.fromMin && startMin < range.toMin).length;
 }
 
 /** Art. 51 §2: in proportion to the days outside leave, rounded up. */
-function getMinDayOffCount(isAirline: boolean, settings: AppSettings, days: DayRange, leaves: Interval[]): number {
+function getMinDayOffCount(
+  isAirline: boolean,
+  settings: AppSettings,
+  days: DayRange,
+  leaves: Interval[],
+): number {
   const { airline, airlineByAgreement, other } = MONTHLY_DAYS_OFF;
   const airlineCount = settings.ownAgreement.hasNineDaysOff ? airlineByAgreement : airline;
   const monthDayCount = days.toDay - days.fromDay + 1;
   const leaveDayCount = Math.floor(sumIntervalMinutes(mergeIntervals(leaves)) / MINUTES_PER_DAY);
-  return Math.ceil(((isAirline ? airlineCount : other) * (monthDayCount - leaveDayCount)) / monthDayCount);
+  return Math.ceil(
+    ((isAirline ? airlineCount : other) * (monthDayCount - leaveDayCount)) / monthDayCount,
+  );
 }
 
 /** An airline's two days may start as late as noon on Saturday. Others' start by midnight. */
-function hasWeekendOff(daysOff: Interval[], days: DayRange, isAirline: boolean, settings: AppSettings): boolean {
+function hasWeekendOff(
+  daysOff: Interval[],
+  days: DayRange,
+  isAirline: boolean,
+  settings: AppSettings,
+): boolean {
   const { timeZone, minuteOfDay } = isAirline
     ? AIRLINE_WEEKEND_START
     : { timeZone: settings.baseTimeZone, minuteOfDay: 0 };
@@ -76,7 +112,8 @@ function hasWeekendOff(daysOff: Interval[], days: DayRange, isAirline: boolean, 
     .some((saturdayMin) =>
       daysOff.some(
         ({ fromMin, toMin }) =>
-          fromMin <= saturdayMin + minuteOfDay && toMin >= Math.max(fromMin, saturdayMin) + 2 * DAY_OFF_MIN,
+          fromMin <= saturdayMin + minuteOfDay &&
+          toMin >= Math.max(fromMin, saturdayMin) + 2 * DAY_OFF_MIN,
       ),
     );
 }

@@ -37,5 +37,10 @@ export function isFinding(check: RosterCheck): check is Finding {
 }
 
 function createStandbyResult({ entry, isCalled, toMin, restEndMin }: StandbyItem): StandbyResult {
-  return { entryId: entry.id, isCalled, endUtc: toUtcIso(toMin), earliestNextReportUtc: toUtcIso(restEndMin) };
+  return {
+    entryId: entry.id,
+    isCalled,
+    endUtc: toUtcIso(toMin),
+    earliestNextReportUtc: toUtcIso(restEndMin),
+  };
 }

@@ -22,14 +22,26 @@ export type DutyChecker = (candidate: DutyEntry) => CheckedDuty;
  * Returns a function that checks a changed version of the duty `entryId` against the other entries,
  * which are evaluated only once. A candidate keeps the duty's report.
  */
-export function createDutyChecker(entries: readonly RosterEntry[], entryId: string, settings: AppSettings): DutyChecker {
+export function createDutyChecker(
+  entries: readonly RosterEntry[],
+  entryId: string,
+  settings: AppSettings,
+): DutyChecker {
   const entry = entries.find(({ id }) => id === entryId);
   const sequence = createSequence(entries, settings, { fromUtc: entry && getEntryStartUtc(entry) });
   const original = sequence.items.find((item) => item.entry === entry);
   if (original?.kind !== 'duty') throw new RangeError(`entryId "${entryId}" is no duty of entries`);
 
-  const { previous, previousDuty, dayOffBlock, occupiedUntilMin, nextEntry, nextWorkEntry } = original;
-  const neighbours = { previous, previousDuty, dayOffBlock, occupiedUntilMin, nextEntry, nextWorkEntry };
+  const { previous, previousDuty, dayOffBlock, occupiedUntilMin, nextEntry, nextWorkEntry } =
+    original;
+  const neighbours = {
+    previous,
+    previousDuty,
+    dayOffBlock,
+    occupiedUntilMin,
+    nextEntry,
+    nextWorkEntry,
+  };
   const otherItems = sequence.items.filter((item) => item !== original);
   const otherCounters = createCounters({ ...sequence, items: otherItems }, settings);
   return (candidate) => {

@@ -3,13 +3,19 @@ import { type DutyEvaluation, evaluateDuty } from '@/domain/duty/evaluateDuty';
 import { createTimeline } from '@/domain/duty/timeline';
 import { createOperatorRuleSet } from '@/domain/rules/operator';
 import { toUtcIso } from '@/domain/time/instant';
+import { usesAcclimatisation } from './acclimatisation';
 import { listCountedEarlyMornings } from './earlyMornings';
 import type { DutyResult, InterruptionResult } from './results';
 import type { DutyItem } from './rosterItem';
 
 type CutoffFigures = Pick<
   DutyResult,
-  'latestCutoffUtc' | 'noCutoffReason' | 'lastLegFits' | 'marginMin' | 'operatorCutoffUtc' | 'extension'
+  | 'latestCutoffUtc'
+  | 'noCutoffReason'
+  | 'lastLegFits'
+  | 'marginMin'
+  | 'operatorCutoffUtc'
+  | 'extension'
 >;
 
 export function createDutyResult(item: DutyItem): DutyResult {
@@ -34,7 +40,7 @@ export function createDutyResult(item: DutyItem): DutyResult {
     operatedLegCount: duty.operatedLegCount,
     ...solveCutoffs(item),
     interruption: createInterruptionResult(item),
-    acclimatisation: item.ruleSet.bodyClock === 'acclimatisation' ? { timeZone, isKnown } : null,
+    acclimatisation: usesAcclimatisation(item.ruleSet) ? { timeZone, isKnown } : null,
     earlyMorning: earlyMorning && {
       epochDay: earlyMorning.epochDay,
       runLength: earlyMorning.runLength,
@@ -49,9 +55,16 @@ export function createDutyResult(item: DutyItem): DutyResult {
 }
 
 /** Returns the duty under the operator's own limits, if it uses that profile. */
-export function evaluateOperatorProfile({ entry, duty, limited, context }: DutyItem): DutyEvaluation | null {
+export function evaluateOperatorProfile({
+  entry,
+  duty,
+  limited,
+  context,
+}: DutyItem): DutyEvaluation | null {
   if (entry.ruleProfile !== 'operator' || !duty.ruleSet.inputs.ruleProfile || !limited) return null;
-  const enteredDuty = duty.unknownSpan ? limited.finalLeg.endDutyAt(limited.finalLeg.onBlockMin) : duty;
+  const enteredDuty = duty.unknownSpan
+    ? limited.finalLeg.endDutyAt(limited.finalLeg.onBlockMin)
+    : duty;
   const ruleSet = createOperatorRuleSet(context.settings, duty.interruption !== null);
   return evaluateDuty({ ...enteredDuty, ruleSet }, context);
 }
@@ -70,7 +83,10 @@ function solveCutoffs(item: DutyItem): CutoffFigures {
   }
   const operatorLimit = evaluateOperatorProfile(item)?.limited;
   const findCutoffMin = (extensionMin: number): number =>
-    Math.min(limited.findCutoffMin(extensionMin), operatorLimit?.findCutoffMin(extensionMin) ?? Infinity);
+    Math.min(
+      limited.findCutoffMin(extensionMin),
+      operatorLimit?.findCutoffMin(extensionMin) ?? Infinity,
+    );
   const cutoffMin = findCutoffMin(0);
   const { dutyMin, flightMin, citationId } = duty.ruleSet.getExtension(item.entry.crewType);
   return {
@@ -79,7 +95,12 @@ function solveCutoffs(item: DutyItem): CutoffFigures {
     lastLegFits: cutoffMin > limited.finalLeg.offBlockMin,
     marginMin: item.isEndAssumed ? null : cutoffMin - limited.finalLeg.onBlockMin,
     operatorCutoffUtc: operatorLimit ? toUtcIso(operatorLimit.findCutoffMin()) : null,
-    extension: { dutyMin, flightMin, citationId, latestCutoffUtc: toUtcIso(findCutoffMin(dutyMin)) },
+    extension: {
+      dutyMin,
+      flightMin,
+      citationId,
+      latestCutoffUtc: toUtcIso(findCutoffMin(dutyMin)),
+    },
   };
 }
 

@@ -34,7 +34,9 @@ export function findEarlyMorning(
   const continuesRun =
     previous !== null &&
     (epochDay - previous.epochDay <= 1 ||
-      (rule.runsAcrossFreeDay && previousDuty?.earlyMorning === previous && isSuccessive(previousDuty, duty)));
+      (rule.runsAcrossFreeDay &&
+        previousDuty?.earlyMorning === previous &&
+        isSuccessive(previousDuty, duty)));
   return {
     firstMin,
     epochDay,
@@ -46,11 +48,18 @@ export function findEarlyMorning(
 }
 
 /** Returns the duty's madrugada and those that count with it in 168 h, latest first. */
-export function listCountedEarlyMornings({ earlyMorning, countStartMin }: DutyItem): EarlyMorning[] {
+export function listCountedEarlyMornings({
+  earlyMorning,
+  countStartMin,
+}: DutyItem): EarlyMorning[] {
   if (!earlyMorning) return [];
   const afterMin = Math.max(earlyMorning.firstMin - ROLLING_WEEK_MIN, countStartMin - 1);
   const counted = [earlyMorning];
-  for (let earlier = earlyMorning.previous; earlier && earlier.reportMin > afterMin; earlier = earlier.previous) {
+  for (
+    let earlier = earlyMorning.previous;
+    earlier && earlier.reportMin > afterMin;
+    earlier = earlier.previous
+  ) {
     counted.push(earlier);
   }
   return counted;
@@ -63,7 +72,11 @@ export function restartsCount(freePeriod: FreePeriod, rule: EarlyMorningRule): b
   });
 }
 
-export function countEarlyStarts(duty: Duty, context: DutyContext, previousDuty: DutyItem | null): number {
+export function countEarlyStarts(
+  duty: Duty,
+  context: DutyContext,
+  previousDuty: DutyItem | null,
+): number {
   if (findBodyClockIntervals(EARLY_START_WINDOW, duty, context).length === 0) return 0;
   return 1 + (previousDuty && isSuccessive(previousDuty, duty) ? previousDuty.earlyStartCount : 0);
 }

@@ -49,7 +49,10 @@ export function getPostFlightMin(entry: DutyEntry, settings: PostFlightSettings)
   return lastLeg ? getLegPostFlightMin(lastLeg, settings) : settings.postFlightDomesticMin;
 }
 
-export function getLegPostFlightMin(leg: Pick<Leg, 'origin' | 'destination'>, settings: PostFlightSettings): number {
+export function getLegPostFlightMin(
+  leg: Pick<Leg, 'origin' | 'destination'>,
+  settings: PostFlightSettings,
+): number {
   return isInternationalLeg(leg) ? settings.postFlightIntlMin : settings.postFlightDomesticMin;
 }
 

@@ -3,7 +3,13 @@ import type { CumulativeLimit, LimitPeriod } from '@/domain/rules/cumulativeLimi
 import { STANDBY_WORK_DIVISOR } from '@/domain/rules/figures';
 import { toConvertedNightMin } from '@/domain/rules/statutoryNight';
 import { getMonthStartDay } from '@/domain/time/calendarDay';
-import { type DayRange, getWeekStartDay, getYearStartDay, parseMonthDays, resolveDays } from '@/domain/time/calendarRange';
+import {
+  type DayRange,
+  getWeekStartDay,
+  getYearStartDay,
+  parseMonthDays,
+  resolveDays,
+} from '@/domain/time/calendarRange';
 import { toMinutes } from '@/domain/time/duration';
 import type { EpochMin } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
@@ -44,14 +50,26 @@ export interface Counters {
 }
 
 /** With `fromUtc`, work is complete only for the periods that end from then on. */
-export function createLedger(entries: readonly RosterEntry[], settings: AppSettings, options?: RosterOptions): Ledger {
-  return combineCounters([createCounters(createSequence(entries, settings, options), settings)], settings);
+export function createLedger(
+  entries: readonly RosterEntry[],
+  settings: AppSettings,
+  options?: RosterOptions,
+): Ledger {
+  return combineCounters(
+    [createCounters(createSequence(entries, settings, options), settings)],
+    settings,
+  );
 }
 
-export function createCounters({ items, oldEntries }: RosterSequence, settings: AppSettings): Counters {
+export function createCounters(
+  { items, oldEntries }: RosterSequence,
+  settings: AppSettings,
+): Counters {
   const duties = items.filter((item) => item.kind === 'duty');
   const activities: TimedActivity[] = [
-    ...oldEntries.flatMap((entry) => (entry.kind === 'duty' ? entry.activities.map(toTimedActivity) : [])),
+    ...oldEntries.flatMap((entry) =>
+      entry.kind === 'duty' ? entry.activities.map(toTimedActivity) : [],
+    ),
     ...duties.flatMap(({ duty }) => duty.activities),
   ];
   const legsByCategory = new Map<AircraftCategory, Interval[]>();
@@ -62,7 +80,9 @@ export function createCounters({ items, oldEntries }: RosterSequence, settings: 
     legsByCategory.set(category, legs);
   }
   return {
-    flight: new Map([...legsByCategory].map(([category, legs]) => [category, createMinuteCounter(legs)])),
+    flight: new Map(
+      [...legsByCategory].map(([category, legs]) => [category, createMinuteCounter(legs)]),
+    ),
     duty: createMinuteCounter(duties.map(({ duty }) => duty)),
     night: createMinuteCounter(duties.flatMap(({ nightIntervals }) => nightIntervals)),
     standby: createMinuteCounter(items.flatMap(listStandbyIntervals)),
@@ -93,7 +113,10 @@ export function combineCounters(counterSets: readonly Counters[], settings: AppS
       sum(counterSets.map((counters) => counters[name](range)));
     const nightMin = count('night');
     const workMin =
-      count('duty') - nightMin + toConvertedNightMin(nightMin) + count('standby') / STANDBY_WORK_DIVISOR;
+      count('duty') -
+      nightMin +
+      toConvertedNightMin(nightMin) +
+      count('standby') / STANDBY_WORK_DIVISOR;
     // The exact sum is a multiple of 1/21, so the tolerance drops only floating-point error.
     return Math.max(0, Math.ceil(workMin - 1e-6));
   }
@@ -109,7 +132,9 @@ export function combineCounters(counterSets: readonly Counters[], settings: AppS
     measureLimit(limit, toDay, untilMin) {
       const fromDay = getPeriodStartDay(limit.period, toDay);
       const range = resolveRange({ fromDay, toDay }, untilMin);
-      const months = priorMonths.filter((month) => month.fromDay <= toDay && month.toDay >= fromDay);
+      const months = priorMonths.filter(
+        (month) => month.fromDay <= toDay && month.toDay >= fromDay,
+      );
       const priorMin = sumPriorMin(limit, months);
       // Lei 13.475, art. 33 §1, and B117.25(b): with mixed categories, the lowest limit applies.
       const aircraftCategory = flightCounters.reduce(
@@ -122,7 +147,10 @@ export function combineCounters(counterSets: readonly Counters[], settings: AppS
         toDay,
         totalMin: countRange(limit.measure, range) + priorMin,
         priorMin,
-        uncertainMin: sumPriorMin(limit, months.filter((month) => month.fromDay < fromDay)),
+        uncertainMin: sumPriorMin(
+          limit,
+          months.filter((month) => month.fromDay < fromDay),
+        ),
         limitMin: toMinutes(limit.maxHours[aircraftCategory]),
         aircraftCategory,
       };

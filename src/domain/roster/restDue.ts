@@ -1,7 +1,7 @@
+import type { Duty } from '@/domain/duty/duty';
 import { findLocalNightEndMin } from '@/domain/duty/freePeriod';
 import { TRIP_ENDED_AWAY_REST_MIN } from '@/domain/rules/figures';
 import type { RestQuery } from '@/domain/rules/ruleSet';
-import type { Duty } from '@/domain/duty/duty';
 import type { AppSettings } from '@/models/settings';
 import { isOtherBaseAirport } from './airports';
 import type { RestPart } from './results';
@@ -18,13 +18,20 @@ export function listRestDue(
   const nextDuty = nextEntry?.duty;
   const parts = ruleSet.listRestParts(query);
   if (endsTripAway) {
-    parts.push({ code: 'awayFromBase', durationMin: TRIP_ENDED_AWAY_REST_MIN, citationId: 'art25' });
+    parts.push({
+      code: 'awayFromBase',
+      durationMin: TRIP_ENDED_AWAY_REST_MIN,
+      citationId: 'art25',
+    });
   }
 
   const { otherBaseAirportRest } = ruleSet;
   if (otherBaseAirportRest) {
     const airportCount = countOtherBaseAirports(duty, nextEntry, context.settings);
-    parts.push({ ...otherBaseAirportRest, durationMin: airportCount * otherBaseAirportRest.durationMin });
+    parts.push({
+      ...otherBaseAirportRest,
+      durationMin: airportCount * otherBaseAirportRest.durationMin,
+    });
   }
 
   const restBeforeNextDuty = nextDuty?.ruleSet.getRestBefore?.(nextDuty);
@@ -39,7 +46,11 @@ export function listRestDue(
 }
 
 /** Returns how many ends of the rest after `duty` are at another airport of the base. */
-export function countOtherBaseAirports(duty: Duty, nextEntry: TimedEntry | null, settings: AppSettings): number {
+export function countOtherBaseAirports(
+  duty: Duty,
+  nextEntry: TimedEntry | null,
+  settings: AppSettings,
+): number {
   return [duty.endAirport, nextEntry?.duty?.startAirport].filter(
     (airport) => airport && isOtherBaseAirport(airport, settings, duty.toMin),
   ).length;

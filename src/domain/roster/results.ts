@@ -1,37 +1,11 @@
 import type { CitationId } from '@/constants/citations';
+import type { CHECK_STRINGS } from '@/constants/strings/rosterChecks';
 import type { LimitPeriod } from '@/domain/rules/cumulativeLimits';
 import type { Acclimatisation } from '@/models/dutyInput';
 import type { ConditionCode, DutySegment } from '@/models/dutyOutput';
 import type { Regulation } from '@/models/settings';
 
-export type RuleCode =
-  | 'overlap'
-  | 'dutyLimit'
-  | 'flightTimeLimit'
-  | 'landingLimit'
-  | 'regulationNotApplicable'
-  | 'travelToOtherAirport'
-  | 'reserveLength'
-  | 'standbyLength'
-  | 'standbyCount'
-  | 'unknownAcclimatisation'
-  | 'minimumRest'
-  | 'reducedRest'
-  | 'dayOffBeforeRestEnds'
-  | 'weeklyDayOff'
-  | 'singleDayOffReport'
-  | 'daysAwayFromBase'
-  | 'consecutiveEarlyMornings'
-  | 'earlyMorningsIn168Hours'
-  | 'reportAfterEarlyMornings'
-  | 'nightOffAroundEarlyMornings'
-  | 'consecutiveEarlyStarts'
-  | 'dutiesWithFourEarlyMornings'
-  | 'cumulativeFlightTime'
-  | 'cumulativeWork'
-  | 'agreementGroundTime'
-  | 'agreementRest'
-  | 'agreementSingleDaysOff';
+export type RuleCode = keyof typeof CHECK_STRINGS;
 
 /** A warning depends on something that the roster cannot know. */
 export type Severity = 'violation' | 'warning';
@@ -39,6 +13,7 @@ export type Severity = 'violation' | 'warning';
 /** One rule applied to one entry. An entry has at most one check of each `ruleCode`. */
 export interface RosterCheck {
   entryId: string;
+  entryStartUtc: string;
   ruleCode: RuleCode;
   /** Null when the check passed. */
   severity: Severity | null;
@@ -189,11 +164,11 @@ export interface RosterResult {
 
 /** What `describeCheck` returns. */
 export interface CheckDescription {
-  /** "Repouso antes da jornada" */
+  /** "Repouso anterior" */
   title: string;
-  /** "6:15 · mínimo de 12:00 · faltam 5:45" */
+  /** "6:15 · mínimo de 12:00 · 5:45 a menos" */
   figureText: string;
-  /** "Apresente-se a partir de 10:45." Null when the check passed. */
+  /** "Apresente-se a partir de 10:45 Brasília." Null when the check passed. */
   fixText: string | null;
   /** A condition or exemption that the roster cannot decide. */
   note: string | null;

@@ -91,7 +91,11 @@ export type RosterItem = WorkItem | FreeItem;
 /** Returns `item` and the work items before it that start after `afterMin`, latest first. */
 export function listWorkSince(item: WorkItem | null, afterMin: EpochMin): WorkItem[] {
   const items: WorkItem[] = [];
-  for (let current = item; current && getReportMin(current) > afterMin; current = current.previous) {
+  for (
+    let current = item;
+    current && getReportMin(current) > afterMin;
+    current = current.previous
+  ) {
     items.push(current);
   }
   return items;

@@ -48,7 +48,13 @@ export function createSequence(
 function toTimedEntry(entry: RosterEntry, settings: AppSettings): TimedEntry {
   const ruleSet = getEntryRuleSet(entry, settings);
   if (entry.kind !== 'duty') {
-    return { entry, ruleSet, duty: null, fromMin: toEpochMin(entry.startUtc), toMin: toEpochMin(entry.endUtc) };
+    return {
+      entry,
+      ruleSet,
+      duty: null,
+      fromMin: toEpochMin(entry.startUtc),
+      toMin: toEpochMin(entry.endUtc),
+    };
   }
   const duty = createDuty(entry, getDutyRuleSet(entry, settings), settings);
   return { entry, ruleSet, duty, fromMin: duty.originalReportMin, toMin: duty.toMin };
@@ -92,7 +98,16 @@ function createItems(timedEntries: TimedEntry[], settings: AppSettings): RosterI
       dayOffBlock ??= { fromMin, toMin };
       dayOffBlock.toMin = Math.max(dayOffBlock.toMin, toMin);
       const isAirline = isAirlineOperation(ruleSet, settings);
-      items.push({ ...neighbours, kind: 'free', entry, ruleSet, isAirline, fromMin, toMin, dayOffBlock });
+      items.push({
+        ...neighbours,
+        kind: 'free',
+        entry,
+        ruleSet,
+        isAirline,
+        fromMin,
+        toMin,
+        dayOffBlock,
+      });
       occupiedUntilMin = Math.max(occupiedUntilMin, toMin);
     }
   }

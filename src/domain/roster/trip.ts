@@ -23,7 +23,11 @@ export function isDutyEndAtBase(duty: Duty, settings: AppSettings): boolean {
   return stated ?? isAtBase(duty.endAirport, settings, duty.fromMin);
 }
 
-export function advanceTrip(duty: Duty, previousDuty: DutyItem | null, settings: AppSettings): Trip {
+export function advanceTrip(
+  duty: Duty,
+  previousDuty: DutyItem | null,
+  settings: AppSettings,
+): Trip {
   const zoneCount = countZonesFrom(settings.baseTimeZone, duty);
   // A summary may follow duties that were never entered, so an ended trip does not reach it.
   const startsTrip =
@@ -52,7 +56,10 @@ export function selectBodyClock(
     case 'base':
       return { timeZones: [baseTimeZone], followsLocalClock: false };
     case 'acclimatisation':
-      return { timeZones: state.acclimatisations.map(({ timeZone }) => timeZone), followsLocalClock: false };
+      return {
+        timeZones: state.acclimatisations.map(({ timeZone }) => timeZone),
+        followsLocalClock: false,
+      };
     case 'local':
       return { timeZones: [], followsLocalClock: true };
     case 'localOnLongTrip':

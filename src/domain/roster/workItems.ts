@@ -8,11 +8,10 @@ import type { EpochMin } from '@/domain/time/instant';
 import { getLengthMin } from '@/domain/time/interval';
 import type { AppSettings } from '@/models/settings';
 import {
-  type AcclimatisationState,
   createAcclimatisedState,
-  deriveStateAtStart,
-  getStatedState,
+  listStatesAtStart,
   moveToZone,
+  usesAcclimatisation,
 } from './acclimatisation';
 import { countEarlyStarts, findEarlyMorning, restartsCount } from './earlyMornings';
 import { listRestDue, sumRestMin } from './restDue';
@@ -24,9 +23,19 @@ import {
   type StandbyItem,
   type TimedEntry,
 } from './rosterItem';
-import { advanceTrip, impliesReturnToBase, isDutyEndAtBase, isDutyStartAtBase, selectBodyClock } from './trip';
+import {
+  advanceTrip,
+  impliesReturnToBase,
+  isDutyEndAtBase,
+  isDutyStartAtBase,
+  selectBodyClock,
+} from './trip';
 
-export function createStandbyItem(timed: TimedEntry, neighbours: Neighbours, settings: AppSettings): StandbyItem {
+export function createStandbyItem(
+  timed: TimedEntry,
+  neighbours: Neighbours,
+  settings: AppSettings,
+): StandbyItem {
   const { entry, ruleSet, fromMin } = timed;
   const { nextWorkEntry } = neighbours;
   const reportMin = nextWorkEntry?.duty ? nextWorkEntry.fromMin : Infinity;
@@ -62,21 +71,27 @@ export function createDutyItem(
   const startsAtBase = isDutyStartAtBase(enteredDuty, settings);
   const endsAtBase = isDutyEndAtBase(enteredDuty, settings);
   const trip = advanceTrip(enteredDuty, previousDuty, settings);
-  const acclimatisations = selectStates(
-    deriveStateAtStart(
-      previousDuty?.acclimatisationAtEnd ?? createAcclimatisedState(settings.baseTimeZone, -Infinity),
-      enteredDuty,
-      { freePeriodBefore, previous, startsAtBase },
-    ),
-    getStatedState(enteredDuty),
+  const acclimatisations = listStatesAtStart(
+    enteredDuty,
+    ruleSet,
+    { ...neighbours, freePeriodBefore, startsAtBase },
+    settings,
   );
-  const recentDuties = listWorkSince(previous, reportMin - ROLLING_WEEK_MIN).filter((item) => item.kind === 'duty');
-  const calledStandbyMin = previous?.kind === 'standby' && previous.isCalled ? getLengthMin(previous) : 0;
+  const recentDuties = listWorkSince(previous, reportMin - ROLLING_WEEK_MIN).filter(
+    (item) => item.kind === 'duty',
+  );
+  const calledStandbyMin =
+    previous?.kind === 'standby' && previous.isCalled ? getLengthMin(previous) : 0;
   const context: DutyContext = {
     settings,
     isAirline: isAirlineOperation(ruleSet, settings),
     acclimatisations,
-    bodyClock: selectBodyClock(ruleSet, enteredDuty, { trip, acclimatisations }, settings.baseTimeZone),
+    bodyClock: selectBodyClock(
+      ruleSet,
+      enteredDuty,
+      { trip, acclimatisations },
+      settings.baseTimeZone,
+    ),
     freePeriodBefore,
     calledStandbyMin: Math.max(calledStandbyMin, entry.summary?.standbyMin ?? 0),
     isPreviousDutyLong: previousDuty?.isLong ?? false,
@@ -87,7 +102,9 @@ export function createDutyItem(
   const evaluation = evaluateDuty(enteredDuty, context);
   const { duty, lengthMin, isLong } = evaluation;
   const [acclimatisationAtStart] = acclimatisations;
-  const acclimatisationAtEnd = moveToZone(acclimatisationAtStart, duty.endAirport.tz, duty.toMin);
+  const acclimatisationAtEnd = usesAcclimatisation(ruleSet)
+    ? moveToZone(acclimatisationAtStart, duty.endAirport.tz, duty.toMin)
+    : createAcclimatisedState(duty.endAirport.tz, reportMin);
   const endsTrip = endsAtBase || impliesReturnToBase(nextEntry, settings);
   const restQuery = {
     duty,
@@ -116,9 +133,15 @@ export function createDutyItem(
     trip,
     acclimatisationAtStart,
     acclimatisationAtEnd,
-    unknownStateCount: acclimatisationAtStart.isKnown ? 0 : 1 + (previousDuty?.unknownStateCount ?? 0),
+    unknownStateCount: acclimatisationAtStart.isKnown
+      ? 0
+      : 1 + (previousDuty?.unknownStateCount ?? 0),
     freePeriodBefore,
-    freePeriodAfter: { ...getBoundsAfter(duty.toMin, neighbours), timeZone: duty.endAirport.tz, isAtBase: endsAtBase },
+    freePeriodAfter: {
+      ...getBoundsAfter(duty.toMin, neighbours),
+      timeZone: duty.endAirport.tz,
+      isAtBase: endsAtBase,
+    },
     restParts,
     restEndMin: duty.toMin + sumRestMin(restParts),
     series: {
@@ -133,17 +156,12 @@ export function createDutyItem(
   };
 }
 
-/** A stated state replaces the roster's, unless the roster shows that the member is displaced. */
-function selectStates(
-  derived: AcclimatisationState,
-  stated: AcclimatisationState | null,
-): [AcclimatisationState, ...AcclimatisationState[]] {
-  if (!stated) return [derived];
-  return derived.farthestShift === 0 ? [stated] : [derived, stated];
-}
-
 /** Before the first entry the member is at the base, and rested. */
-function createFreePeriod(toMin: EpochMin, neighbours: Neighbours, settings: AppSettings): FreePeriod {
+function createFreePeriod(
+  toMin: EpochMin,
+  neighbours: Neighbours,
+  settings: AppSettings,
+): FreePeriod {
   const { previous, previousDuty, dayOffBlock } = neighbours;
   return {
     fromMin: previous?.toMin ?? -Infinity,
@@ -161,13 +179,31 @@ function getBoundsAfter(
   return { fromMin, toMin: nextWorkEntry?.fromMin ?? Infinity, dayOffBlock: null };
 }
 
-function continueSeries(ruleSet: RuleSet, freePeriod: FreePeriod, { previous }: Neighbours): Series {
+function continueSeries(
+  ruleSet: RuleSet,
+  freePeriod: FreePeriod,
+  { previous }: Neighbours,
+): Series {
   if (!previous || ruleSet.endsSeries(freePeriod, previous)) {
-    return { startMin: freePeriod.toMin, hasInternationalLeg: false, hasFreePeriodAway: false, woclDutyCount: 0 };
+    return {
+      startMin: freePeriod.toMin,
+      hasInternationalLeg: false,
+      hasFreePeriodAway: false,
+      woclDutyCount: 0,
+    };
   }
-  return { ...previous.series, hasFreePeriodAway: previous.series.hasFreePeriodAway || !freePeriod.isAtBase };
+  return {
+    ...previous.series,
+    hasFreePeriodAway: previous.series.hasFreePeriodAway || !freePeriod.isAtBase,
+  };
 }
 
-function getCountStartMin(ruleSet: RuleSet, freePeriod: FreePeriod, { previous }: Neighbours): EpochMin {
-  return !previous || restartsCount(freePeriod, ruleSet.earlyMornings) ? freePeriod.toMin : previous.countStartMin;
+function getCountStartMin(
+  ruleSet: RuleSet,
+  freePeriod: FreePeriod,
+  { previous }: Neighbours,
+): EpochMin {
+  return !previous || restartsCount(freePeriod, ruleSet.earlyMornings)
+    ? freePeriod.toMin
+    : previous.countStartMin;
 }

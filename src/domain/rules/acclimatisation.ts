@@ -14,6 +14,10 @@ export const ADAPTATION_PERIODS = [
   { maxZoneCount: 12, westHours: 96, eastHours: 120 },
 ];
 
+export const MAX_ADAPTATION_MIN = toMinutes(
+  Math.max(...ADAPTATION_PERIODS.map(({ eastHours }) => eastHours)),
+);
+
 /** `zoneShift` is positive to the east. */
 export function getAdaptationMin(zoneShift: number): number {
   const period = ADAPTATION_PERIODS.find(({ maxZoneCount }) => Math.abs(zoneShift) <= maxZoneCount);

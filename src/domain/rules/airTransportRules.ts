@@ -1,7 +1,11 @@
 import { checkReportAfterEarlyMornings } from '@/domain/roster/checks/reportAfterEarlyMornings';
 import { toMinutes } from '@/domain/time/duration';
 import { createCumulativeLimit } from './cumulativeLimits';
-import { createFatigueInterruption, createFatigueRuleSet, createFatigueWorkLimits } from './fatigueRules';
+import {
+  createFatigueInterruption,
+  createFatigueRuleSet,
+  createFatigueWorkLimits,
+} from './fatigueRules';
 import { ALL_CREWS, type InterruptionRule, type RuleSet } from './ruleSet';
 
 /** B117.23(a) and (c), and C117.23(a) and (c). */
@@ -23,7 +27,10 @@ export function getExcessDutyRestMin(lengthMin: number): number {
 /** Returns what Appendices B and C have in common. */
 export function createAirTransportRuleSet(appendix: 'B' | 'C'): RuleSet {
   const ruleSet = createFatigueRuleSet(appendix);
-  const interruption = { ...createFatigueInterruption(appendix), usesAcclimatisation: appendix === 'B' };
+  const interruption = {
+    ...createFatigueInterruption(appendix),
+    usesAcclimatisation: appendix === 'B',
+  };
   const airlineInterruption: InterruptionRule = {
     ...interruption,
     caps: interruption.caps && { ...interruption.caps, maxDutyMin: AIRLINE_MAX_SPLIT_DUTY_MIN },
@@ -44,11 +51,25 @@ export function createAirTransportRuleSet(appendix: 'B' | 'C'): RuleSet {
       citationId: `${appendix}117.15`,
     },
     getInterruptionRule: (isAirline) => (isAirline ? airlineInterruption : interruption),
-    otherBaseAirportRest: { code: 'otherBaseAirport', durationMin: toMinutes(1), citationId: `${appendix}117.21` },
+    otherBaseAirportRest: {
+      code: 'otherBaseAirport',
+      durationMin: toMinutes(1),
+      citationId: `${appendix}117.21`,
+    },
     allowsReducedRest: true,
     cumulativeLimits: [
-      createCumulativeLimit('flight', { unit: 'days', dayCount: 28 }, hoursIn28Days, flightCitationId),
-      createCumulativeLimit('flight', { unit: 'days', dayCount: 365 }, hoursIn365Days, flightCitationId),
+      createCumulativeLimit(
+        'flight',
+        { unit: 'days', dayCount: 28 },
+        hoursIn28Days,
+        flightCitationId,
+      ),
+      createCumulativeLimit(
+        'flight',
+        { unit: 'days', dayCount: 365 },
+        hoursIn365Days,
+        flightCitationId,
+      ),
       ...createFatigueWorkLimits(`${appendix}117.27`),
     ],
     checks: [...ruleSet.checks, checkReportAfterEarlyMornings],

@@ -1,7 +1,7 @@
+import type { Duty } from '@/domain/duty/duty';
 import { toMinutes } from '@/domain/time/duration';
 import type { CrewType } from '@/models/dutyInput';
 import type { AircraftCategory } from '@/models/settings';
-import type { Duty } from '@/domain/duty/duty';
 import { LAW } from './law';
 import { ALL_CREWS, type RuleSet, type TableQuery } from './ruleSet';
 import { createTableLimit, type LimitCell, type TableLimit } from './tableLimit';
@@ -29,7 +29,9 @@ function getOrdinaryLegCount(crewType: CrewType, aircraftCategory: AircraftCateg
 function hasExtraLanding({ entry, aircraftCategories, operatedLegCount }: Duty): boolean {
   return (
     entry.crewType === 'single' &&
-    aircraftCategories.some((category) => operatedLegCount > getOrdinaryLegCount('single', category))
+    aircraftCategories.some(
+      (category) => operatedLegCount > getOrdinaryLegCount('single', category),
+    )
   );
 }
 
@@ -42,7 +44,8 @@ function readTable({ duty, aircraftCategory }: TableQuery): TableLimit {
   if (aircraftCategory === 'helicopter') {
     return { ...limit, maxFlightMin: toMinutes(APPENDIX_A_HELICOPTER_FLIGHT_HOURS) };
   }
-  const maxCount = getOrdinaryLegCount(crewType, aircraftCategory) + (crewType === 'single' ? 1 : 0);
+  const maxCount =
+    getOrdinaryLegCount(crewType, aircraftCategory) + (crewType === 'single' ? 1 : 0);
   return { ...limit, landings: { maxCount, citationId: 'tableA1' } };
 }
 
@@ -56,5 +59,7 @@ export const APPENDIX_A: RuleSet = {
   scopeCitationId: 'tableA4',
   getInterruptionRule: () => null,
   getRestBefore: (duty) =>
-    hasExtraLanding(duty) ? { code: 'extraLanding', durationMin: EXTRA_LEG_REST_MIN, citationId: 'art31' } : null,
+    hasExtraLanding(duty)
+      ? { code: 'extraLanding', durationMin: EXTRA_LEG_REST_MIN, citationId: 'art31' }
+      : null,
 };

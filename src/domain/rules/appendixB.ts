@@ -3,7 +3,11 @@ import { checkUnknownAcclimatisation } from '@/domain/roster/checks/unknownAccli
 import type { RestPart } from '@/domain/roster/results';
 import { toMinutes } from '@/domain/time/duration';
 import { toLocalTime } from '@/domain/time/zone';
-import { AIR_TRANSPORT_REST, createAirTransportRuleSet, getExcessDutyRestMin } from './airTransportRules';
+import {
+  AIR_TRANSPORT_REST,
+  createAirTransportRuleSet,
+  getExcessDutyRestMin,
+} from './airTransportRules';
 import { createFatigueStandby } from './fatigueRules';
 import { FAR_ZONE_COUNT } from './figures';
 import { getLegColumnIndex, readReportTable, TABLE_B1, TABLE_B2, TABLE_B3 } from './reportTables';
@@ -49,7 +53,8 @@ function reduceForUnknownState(limit: TableLimit): TableLimit {
     maxDutyMin: limit.maxDutyMin - UNKNOWN_ACCLIMATISATION_REDUCTION_MIN,
     citationId: 'B117.9',
   });
-  const maxFlightMin = limit.maxFlightMin && limit.maxFlightMin - UNKNOWN_ACCLIMATISATION_REDUCTION_MIN;
+  const maxFlightMin =
+    limit.maxFlightMin && limit.maxFlightMin - UNKNOWN_ACCLIMATISATION_REDUCTION_MIN;
   return addCondition({ ...reduced, maxFlightMin }, 'unknownAcclimatisation');
 }
 
@@ -59,17 +64,27 @@ function readTable(query: TableQuery): TableLimit {
   const { legCount, dutyMin, flightMin } = THREE_LEG_CAP;
   if (query.duty.operatedLegCount < legCount || limit.maxDutyMin <= dutyMin) return limit;
 
-  const capped = applyLimitStep(limit, { code: 'threeLegCap', maxDutyMin: dutyMin, citationId: 'B117.13' });
+  const capped = applyLimitStep(limit, {
+    code: 'threeLegCap',
+    maxDutyMin: dutyMin,
+    citationId: 'B117.13',
+  });
   return addCondition({ ...capped, maxFlightMin: flightMin }, 'threeLegCap');
 }
 
 /** B117.23(a) and (c). An acclimatised member counts only the zones beyond the second. */
 function listRestParts({ duty, lengthMin, isAcclimatised }: RestQuery): RestPart[] {
-  const floorMin = isAcclimatised ? AIR_TRANSPORT_REST.floorMin : UNKNOWN_ACCLIMATISATION_REST_FLOOR_MIN;
+  const floorMin = isAcclimatised
+    ? AIR_TRANSPORT_REST.floorMin
+    : UNKNOWN_ACCLIMATISATION_REST_FLOOR_MIN;
   const crossedZoneCount = countZonesFrom(duty.startAirport.tz, duty);
   const zoneCount = Math.max(0, crossedZoneCount - (isAcclimatised ? FAR_ZONE_COUNT - 1 : 0));
   return [
-    { code: 'base', durationMin: floorMin + getExcessDutyRestMin(lengthMin), citationId: 'B117.23' },
+    {
+      code: 'base',
+      durationMin: floorMin + getExcessDutyRestMin(lengthMin),
+      citationId: 'B117.23',
+    },
     { code: 'zones', durationMin: zoneCount * REST_PER_ZONE_MIN, citationId: 'B117.23' },
   ];
 }

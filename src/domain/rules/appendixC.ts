@@ -1,6 +1,10 @@
 import { countZonesFrom } from '@/domain/duty/duty';
 import { toLocalTime } from '@/domain/time/zone';
-import { AIR_TRANSPORT_REST, createAirTransportRuleSet, getExcessDutyRestMin } from './airTransportRules';
+import {
+  AIR_TRANSPORT_REST,
+  createAirTransportRuleSet,
+  getExcessDutyRestMin,
+} from './airTransportRules';
 import { FAR_ZONE_COUNT } from './figures';
 import { getLegColumnIndex, readReportTable, TABLE_C1 } from './reportTables';
 import { createTripZoneRest } from './restParts';

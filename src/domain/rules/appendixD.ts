@@ -33,9 +33,14 @@ function readTable({ duty, context, aircraftCategory }: TableQuery): TableLimit 
   const cell: LimitCell = [dutyHours, isHelicopter ? HELICOPTER_FLIGHT_HOURS : flightHours];
   const limit = createTableLimit(cell, 'tableD2', { conditionCodes: ['aeromedicalLongDuty'] });
   const { thresholdMin, maxCountIn168Hours } = APPENDIX_D_LONG_DUTY;
-  const mayBeLong = !context.isPreviousDutyLong && context.longDutyCountIn168Hours < maxCountIn168Hours;
+  const mayBeLong =
+    !context.isPreviousDutyLong && context.longDutyCountIn168Hours < maxCountIn168Hours;
   if (mayBeLong) return limit;
-  return applyLimitStep(limit, { code: 'longDuty', maxDutyMin: thresholdMin, citationId: 'D117.7' });
+  return applyLimitStep(limit, {
+    code: 'longDuty',
+    maxDutyMin: thresholdMin,
+    citationId: 'D117.7',
+  });
 }
 
 const SHARED = createOnDemandRuleSet('D', ({ duty, context }) =>
@@ -45,7 +50,12 @@ const SHARED = createOnDemandRuleSet('D', ({ duty, context }) =>
 /** RBAC 117, Appendix D: aeromedical operations. */
 export const APPENDIX_D: RuleSet = {
   ...SHARED,
-  inputs: { ...SHARED.inputs, pilotCount: SINGLE_CREW, aircraftCategory: ALL_CREWS, standby: ALL_CREWS },
+  inputs: {
+    ...SHARED.inputs,
+    pilotCount: SINGLE_CREW,
+    aircraftCategory: ALL_CREWS,
+    standby: ALL_CREWS,
+  },
   night: STATUTORY_NIGHT,
   readTable,
   scopeCitationId: 'D117.13',

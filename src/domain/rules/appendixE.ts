@@ -6,7 +6,11 @@ import { toMinutes } from '@/domain/time/duration';
 import { getLengthMin } from '@/domain/time/interval';
 import { createCumulativeLimit } from './cumulativeLimits';
 import { createFatigueInterruption, createFatigueWorkLimits } from './fatigueRules';
-import { createOnDemandRuleSet, ON_DEMAND_EARLY_MORNING_WINDOW, REST_AFTER_NIGHT_MIN } from './onDemandRules';
+import {
+  createOnDemandRuleSet,
+  ON_DEMAND_EARLY_MORNING_WINDOW,
+  REST_AFTER_NIGHT_MIN,
+} from './onDemandRules';
 import { ALL_CREWS, type RestQuery, type RuleSet, SINGLE_CREW, type TableQuery } from './ruleSet';
 import { addCondition, createTableLimit, type LimitCell, type TableLimit } from './tableLimit';
 
@@ -55,7 +59,8 @@ function readTable({ duty, context, isLong }: TableQuery): TableLimit {
 
 /** E117.7(c)(3). */
 function isLongDuty(duty: Duty, context: DutyContext): boolean {
-  const [dutyHours, flightHours] = TABLE_E2.standard[meetsWocl(duty, context) ? 'inWocl' : 'outsideWocl'];
+  const [dutyHours, flightHours] =
+    TABLE_E2.standard[meetsWocl(duty, context) ? 'inWocl' : 'outsideWocl'];
   return (
     duty.entry.isLongDuty === true ||
     getLengthMin(duty) > toMinutes(dutyHours) ||

@@ -4,7 +4,13 @@ import { checkSingleDayOffReport } from '@/domain/roster/checks/singleDayOffRepo
 import { toMinutes } from '@/domain/time/duration';
 import { createCumulativeLimit, type CumulativeLimit } from './cumulativeLimits';
 import { LAW, MONTHLY_WORK_HOURS, STATUTORY_INTERRUPTION } from './law';
-import { ALL_CREWS, type InterruptionRule, type RuleSet, SINGLE_CREW, type StandbyRule } from './ruleSet';
+import {
+  ALL_CREWS,
+  type InterruptionRule,
+  type RuleSet,
+  SINGLE_CREW,
+  type StandbyRule,
+} from './ruleSet';
 
 /** The appendices that need fatigue risk management (GRF). They number their sections alike. */
 export type FatigueAppendix = 'B' | 'C' | 'D' | 'E';
@@ -35,7 +41,8 @@ export function createFatigueStandby(
     restAfterUncalledMin: toMinutes(10),
     limitDuty(maxDutyMin, standbyMin, { entry }) {
       if (entry.crewType === 'single') {
-        const maxTotalMin = options.getMaxTotalMin?.(entry.pilotCount ?? 1) ?? MAX_STANDBY_AND_DUTY_MIN;
+        const maxTotalMin =
+          options.getMaxTotalMin?.(entry.pilotCount ?? 1) ?? MAX_STANDBY_AND_DUTY_MIN;
         return Math.min(maxDutyMin, maxTotalMin - standbyMin);
       }
       const excessMin = Math.max(0, standbyMin - LARGER_CREW_FREE_STANDBY_MIN);
@@ -60,7 +67,12 @@ export function createFatigueRuleSet(appendix: FatigueAppendix): RuleSet {
   return {
     ...LAW,
     regulation: appendix,
-    inputs: { delay: ALL_CREWS, standby: SINGLE_CREW, interruption: SINGLE_CREW, agreement: SINGLE_CREW },
+    inputs: {
+      delay: ALL_CREWS,
+      standby: SINGLE_CREW,
+      interruption: SINGLE_CREW,
+      agreement: SINGLE_CREW,
+    },
     night: null,
     getInterruptionRule: () => interruption,
     standby: createFatigueStandby(appendix, { limitsLargerCrews: false }),

@@ -50,7 +50,12 @@ export function createStatutoryCumulativeLimits(
 ): CumulativeLimit[] {
   const monthlyHours = { jet: 80, turboprop: 85, piston: 100, helicopter: 90 };
   const yearlyHours = { jet: 800, turboprop: 850, piston: 960, helicopter: 930 };
-  const weeklyLimit = createCumulativeLimit('work', { unit: 'week' }, STATUTORY_WEEKLY_WORK_HOURS, workCitationId);
+  const weeklyLimit = createCumulativeLimit(
+    'work',
+    { unit: 'week' },
+    STATUTORY_WEEKLY_WORK_HOURS,
+    workCitationId,
+  );
   return [
     createCumulativeLimit('flight', { unit: 'month' }, monthlyHours, flightCitationId),
     createCumulativeLimit('flight', { unit: 'year' }, yearlyHours, flightCitationId),
@@ -93,10 +98,19 @@ export const LAW: RuleSet = {
   getInterruptionRule: () => STATUTORY_INTERRUPTION,
   standby: { restAfterUncalledMin: toMinutes(8), citationId: 'art43' },
   needsAgreementAbove12Hours: false,
-  getExtension: () => ({ dutyMin: 60, flightMin: 0, isBoundByCumulativeLimits: false, citationId: 'art40' }),
+  getExtension: () => ({
+    dutyMin: 60,
+    flightMin: 0,
+    isBoundByCumulativeLimits: false,
+    citationId: 'art40',
+  }),
 
   listRestParts: ({ lengthMin, endedTripZoneCount }) => [
-    { code: 'base', durationMin: findBandRestMin(STATUTORY_REST_BANDS, lengthMin), citationId: 'art48' },
+    {
+      code: 'base',
+      durationMin: findBandRestMin(STATUTORY_REST_BANDS, lengthMin),
+      citationId: 'art48',
+    },
     createTripZoneRest(endedTripZoneCount),
   ],
   restCitationId: 'art48',

@@ -9,7 +9,10 @@ import { ALL_CREWS, type RestQuery, type RuleSet, SINGLE_CREW } from './ruleSet'
 
 /** D117.23(a)(1) and E117.23(a)(1): the law's bands, and a longer rest beyond 18 h. */
 export const ON_DEMAND_REST_BANDS: readonly RestBand[] = [
-  ...STATUTORY_REST_BANDS.map((band) => ({ ...band, maxDutyHours: Math.min(band.maxDutyHours, 18) })),
+  ...STATUTORY_REST_BANDS.map((band) => ({
+    ...band,
+    maxDutyHours: Math.min(band.maxDutyHours, 18),
+  })),
   { maxDutyHours: Infinity, restHours: 30 },
 ];
 
@@ -17,7 +20,10 @@ export const ON_DEMAND_REST_BANDS: readonly RestBand[] = [
 export const REST_AFTER_NIGHT_MIN = toMinutes(15);
 
 /** Here 06:00 is in the madrugada, because the early start begins at 06:01 (117.3(m)-II). */
-export const ON_DEMAND_EARLY_MORNING_WINDOW = { ...EARLY_MORNING_WINDOW, endMin: EARLY_START_WINDOW.startMin };
+export const ON_DEMAND_EARLY_MORNING_WINDOW = {
+  ...EARLY_MORNING_WINDOW,
+  endMin: EARLY_START_WINDOW.startMin,
+};
 
 /**
  * Returns what Appendices D and E have in common. `getSingleCrewRestMin` gives the least rest after

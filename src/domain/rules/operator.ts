@@ -25,7 +25,13 @@ export function createOperatorRuleSet(settings: AppSettings, isSplitDuty: boolea
     readTable(query) {
       const limit = LAW.readTable(query);
       const maxDutyMin = settings.operatorDutyLimitsMin[query.duty.entry.crewType];
-      return limit && { ...limit, maxDutyMin, steps: [{ code: 'table', maxDutyMin, citationId: 'art37' }] };
+      return (
+        limit && {
+          ...limit,
+          maxDutyMin,
+          steps: [{ code: 'table', maxDutyMin, citationId: 'art37' }],
+        }
+      );
     },
     getInterruptionRule: () => ({
       ...STATUTORY_INTERRUPTION,

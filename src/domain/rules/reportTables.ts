@@ -68,7 +68,9 @@ export function readReportTable(
   const line = lines.find(({ window }) => isInDailyWindow(minuteOfDay, window));
   const cell = line?.cells[columnIndex];
   if (!cell) {
-    throw new RangeError(`${citationId} lacks columnIndex ${columnIndex} at minuteOfDay ${minuteOfDay}`);
+    throw new RangeError(
+      `${citationId} lacks columnIndex ${columnIndex} at minuteOfDay ${minuteOfDay}`,
+    );
   }
   const limit = createTableLimit(cell, citationId);
   const { reportFrom, reportTo } = line;

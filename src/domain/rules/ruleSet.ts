@@ -1,19 +1,14 @@
 import type { CitationId } from '@/constants/citations';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
+import type { FreePeriod } from '@/domain/duty/freePeriod';
 import type { CheckRule } from '@/domain/roster/checks/check';
 import type { RestPart } from '@/domain/roster/results';
 import type { WorkItem } from '@/domain/roster/rosterItem';
-import type { FreePeriod } from '@/domain/duty/freePeriod';
 import type { DailyWindow } from '@/domain/time/dailyWindow';
 import type { EpochMin } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
 import type { Acclimatisation, CrewType } from '@/models/dutyInput';
-import type {
-  AircraftCategory,
-  AppSettings,
-  NumberRange,
-  Regulation,
-} from '@/models/settings';
+import type { AircraftCategory, AppSettings, NumberRange, Regulation } from '@/models/settings';
 import type { CumulativeLimit } from './cumulativeLimits';
 import type { TableLimit } from './tableLimit';
 

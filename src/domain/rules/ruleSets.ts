@@ -42,6 +42,7 @@ export function getEntryRuleSet(entry: RosterEntry, settings: AppSettings): Rule
 /** Returns the rule set of a duty's length, limits and rest. RBAC 117, 117.11(c) and 117.15(c). */
 export function getDutyRuleSet(entry: DutyEntry, settings: AppSettings): RuleSet {
   const ruleSet = getEntryRuleSet(entry, settings);
-  const isTrainingFlight = entry.isTrainingFlight && hasInput(ruleSet, 'isTrainingFlight', entry.crewType);
+  const isTrainingFlight =
+    entry.isTrainingFlight && hasInput(ruleSet, 'isTrainingFlight', entry.crewType);
   return isTrainingFlight ? getBasicRuleSet(isAirlineOperation(ruleSet, settings)) : ruleSet;
 }

@@ -50,8 +50,13 @@ export function resolveDailyWindow(
 }
 
 /** Resolves `dailyWindow` on a clock that changes zone from one span to the next. */
-export function resolveZonedWindow(dailyWindow: DailyWindow, spans: readonly ZoneSpan[]): Interval[] {
-  return mergeIntervals(spans.flatMap((span) => resolveDailyWindow(dailyWindow, span.timeZone, span)));
+export function resolveZonedWindow(
+  dailyWindow: DailyWindow,
+  spans: readonly ZoneSpan[],
+): Interval[] {
+  return mergeIntervals(
+    spans.flatMap((span) => resolveDailyWindow(dailyWindow, span.timeZone, span)),
+  );
 }
 
 export function getWindowLengthMin(dailyWindow: DailyWindow): number {

@@ -5,7 +5,8 @@ import { type CheckRule, compareToMax, selectWorst } from './check';
 
 /** A stop with a minute of night at the base takes the night's limit. An interruption is no stop. */
 export const checkAgreementGroundTime: CheckRule = (item, { settings }) => {
-  const { maxGroundTimeByDayMin, maxGroundTimeByNightMin = maxGroundTimeByDayMin } = settings.ownAgreement;
+  const { maxGroundTimeByDayMin, maxGroundTimeByNightMin = maxGroundTimeByDayMin } =
+    settings.ownAgreement;
   if (item.kind !== 'duty' || maxGroundTimeByNightMin === undefined) return null;
 
   const { activities, interruption } = item.duty;
@@ -15,7 +16,8 @@ export const checkAgreementGroundTime: CheckRule = (item, { settings }) => {
     const stop = { fromMin: activity.toMin, toMin: next.fromMin };
     if (interruption && clipIntervals([interruption], stop).length > 0) return [];
 
-    const isAtNight = resolveDailyWindow(GROUND_NIGHT_WINDOW, settings.baseTimeZone, stop).length > 0;
+    const isAtNight =
+      resolveDailyWindow(GROUND_NIGHT_WINDOW, settings.baseTimeZone, stop).length > 0;
     const limit = isAtNight ? maxGroundTimeByNightMin : maxGroundTimeByDayMin;
     if (limit === undefined) return [];
     return compareToMax({

@@ -24,7 +24,9 @@ function getAgreedRestEndMin(item: WorkItem, settings: AppSettings): number {
   const { restAfterStandbyMin = 0, longDutyRest } = settings.ownAgreement;
   if (item.kind === 'standby') return item.toMin + (item.isCalled ? 0 : restAfterStandbyMin);
 
-  const isLong = item.entry.crewType === 'single' && item.lengthMin > (longDutyRest?.dutyThresholdMin ?? Infinity);
+  const isLong =
+    item.entry.crewType === 'single' &&
+    item.lengthMin > (longDutyRest?.dutyThresholdMin ?? Infinity);
   const longDutyRestMin = isLong ? (longDutyRest?.extraRestMin ?? 0) : 0;
   return item.restEndMin + longDutyRestMin + getOtherAirportRestMin(item, settings);
 }

@@ -12,7 +12,8 @@ export const checkAgreementSingleDaysOff: CheckRule = (item, { settings }) => {
 
   const afterMin = item.fromMin - SINGLE_DAYS_OFF_PERIOD_DAY_COUNT * MINUTES_PER_DAY;
   const earlier = listWorkSince(item.previous, afterMin).filter(
-    ({ dayOffBlock }) => dayOffBlock && dayOffBlock.fromMin > afterMin && isSingleDayOff(dayOffBlock),
+    ({ dayOffBlock }) =>
+      dayOffBlock && dayOffBlock.fromMin > afterMin && isSingleDayOff(dayOffBlock),
   );
   return compareToMax({
     ruleCode: 'agreementSingleDaysOff',

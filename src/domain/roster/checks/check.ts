@@ -9,7 +9,10 @@ export interface CheckContext {
   ledger: Ledger;
 }
 
-export interface CheckOutcome extends Omit<RosterCheck, 'entryId' | 'fixUtc' | 'timeZone'> {
+export interface CheckOutcome extends Omit<
+  RosterCheck,
+  'entryId' | 'entryStartUtc' | 'fixUtc' | 'timeZone'
+> {
   fixMin?: EpochMin;
   /** Defaults to the zone in which the entry starts. */
   timeZone?: string;
@@ -39,7 +42,11 @@ export function selectWorst(outcomes: readonly CheckOutcome[]): CheckOutcome | n
   return [...outcomes].sort((a, b) => getRank(b) - getRank(a) || b.excess - a.excess)[0] ?? null;
 }
 
-function createOutcome({ isWarning, ...comparison }: Comparison, bound: CheckOutcome['bound'], excess: number): CheckOutcome {
+function createOutcome(
+  { isWarning, ...comparison }: Comparison,
+  bound: CheckOutcome['bound'],
+  excess: number,
+): CheckOutcome {
   const failure = isWarning ? 'warning' : 'violation';
   return { ...comparison, bound, excess, severity: excess > 0 ? failure : null };
 }

@@ -5,7 +5,8 @@ export const checkConsecutiveEarlyMornings: CheckRule = (item) => {
   if (item.kind !== 'duty' || !item.earlyMorning) return null;
   const { activities, operatedLegCount } = item.duty;
   // Lei 13.475, art. 42 §1.
-  const isPositioningToBase = item.endsAtBase && operatedLegCount === 0 && activities.every(({ kind }) => kind === 'leg');
+  const isPositioningToBase =
+    item.endsAtBase && operatedLegCount === 0 && activities.every(({ kind }) => kind === 'leg');
   return compareToMax({
     ruleCode: 'consecutiveEarlyMornings',
     citationId: item.ruleSet.earlyMornings.citationId,

@@ -4,7 +4,13 @@ import { STATUTORY_WEEKLY_WORK_HOURS } from '@/domain/rules/figures';
 import { getCoveredDays, getWeekStartDay, listDays } from '@/domain/time/calendarRange';
 import { toMinutes } from '@/domain/time/duration';
 import { getLengthMin, type Interval } from '@/domain/time/interval';
-import { type CheckContext, type CheckOutcome, type CheckRule, compareToMax, selectWorst } from './check';
+import {
+  type CheckContext,
+  type CheckOutcome,
+  type CheckRule,
+  compareToMax,
+  selectWorst,
+} from './check';
 
 export const checkCumulativeFlightTime: CheckRule = (item, context) => {
   if (item.kind !== 'duty') return null;
@@ -26,6 +32,11 @@ export const checkCumulativeWork: CheckRule = (item, context) => {
   );
   return needsAgreement ? { ...outcome, variant: 'weekNeedsAgreement' } : outcome;
 };
+
+function getVariant(limit: CumulativeLimit, isUncertain: boolean): string | undefined {
+  if (isUncertain) return 'priorHours';
+  return limit.severity === 'warning' ? 'otherWeek' : undefined;
+}
 
 function listCoveredDays(intervals: readonly Interval[], { settings }: CheckContext): number[] {
   const days = intervals
@@ -53,8 +64,9 @@ function checkPeriods(
         figure: totalMin,
         limit: limitMin,
         period: limit.period,
-        isWarning: limit.severity === 'warning' || isUncertain || (measure === 'work' && isEndAssumed(item)),
-        variant: isUncertain ? 'priorHours' : undefined,
+        isWarning:
+          limit.severity === 'warning' || isUncertain || (measure === 'work' && isEndAssumed(item)),
+        variant: totalMin > limitMin ? getVariant(limit, isUncertain) : undefined,
       });
     }),
   );

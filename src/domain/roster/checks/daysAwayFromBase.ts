@@ -6,7 +6,10 @@ export const MAX_TRIP_DAY_COUNT = 21;
 
 export const checkDaysAwayFromBase: CheckRule = (item, { settings }) => {
   if (item.kind !== 'duty' || item.isAirline || item.startsAtBase) return null;
-  const { fromDay, toDay } = getCoveredDays({ fromMin: item.trip.startMin, toMin: item.toMin }, settings.baseTimeZone);
+  const { fromDay, toDay } = getCoveredDays(
+    { fromMin: item.trip.startMin, toMin: item.toMin },
+    settings.baseTimeZone,
+  );
   return compareToMax({
     ruleCode: 'daysAwayFromBase',
     citationId: 'art41',

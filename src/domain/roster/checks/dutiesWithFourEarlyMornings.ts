@@ -13,13 +13,19 @@ function isEarlyMorning(item: WorkItem): boolean {
 function isOtherWork(item: WorkItem): boolean {
   if (item.kind === 'standby') return !item.isCalled;
   const { operatedLegCount, activities } = item.duty;
-  return !item.earlyMorning && (operatedLegCount > 0 || activities.some(({ kind }) => kind === 'reserve'));
+  return (
+    !item.earlyMorning &&
+    (operatedLegCount > 0 || activities.some(({ kind }) => kind === 'reserve'))
+  );
 }
 
 /** A warning, because the operator decides where its periods of 168 h start. */
 export const checkDutiesWithFourEarlyMornings: CheckRule = (item) => {
   if (item.kind === 'free' || !(isEarlyMorning(item) || isOtherWork(item))) return null;
-  const period = listWorkSince(item, Math.max(getReportMin(item) - ROLLING_WEEK_MIN, item.countStartMin - 1));
+  const period = listWorkSince(
+    item,
+    Math.max(getReportMin(item) - ROLLING_WEEK_MIN, item.countStartMin - 1),
+  );
   if (period.filter(isEarlyMorning).length < EARLY_MORNING_LIMITS.maxCountIn168Hours) return null;
   return compareToMax({
     ruleCode: 'dutiesWithFourEarlyMornings',

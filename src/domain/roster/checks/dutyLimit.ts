@@ -21,5 +21,10 @@ export const checkDutyLimit: CheckRule = (item, context) => {
     else if (cutoffMin >= finalLeg.onBlockMin) outcome.variant = 'workAfterLastLeg';
     else outcome.fixMin = cutoffMin;
   }
-  return applyExtension(outcome, item.duty.ruleSet.getExtension(item.entry.crewType).dutyMin, item, context);
+  return applyExtension(
+    outcome,
+    item.duty.ruleSet.getExtension(item.entry.crewType).dutyMin,
+    item,
+    context,
+  );
 };

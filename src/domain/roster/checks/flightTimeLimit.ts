@@ -13,5 +13,10 @@ export const checkFlightTimeLimit: CheckRule = (item, context) => {
     figure: item.duty.flightMin,
     limit: maxFlightMin,
   });
-  return applyExtension(outcome, item.duty.ruleSet.getExtension(item.entry.crewType).flightMin, item, context);
+  return applyExtension(
+    outcome,
+    item.duty.ruleSet.getExtension(item.entry.crewType).flightMin,
+    item,
+    context,
+  );
 };

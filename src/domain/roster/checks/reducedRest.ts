@@ -21,9 +21,12 @@ export const LONG_REDUCED_REST = {
 /** Whether the rest before `item` meets the conditions of a reduced rest. */
 export function isReducedRest(item: WorkItem, context: CheckContext): boolean {
   const { previous } = item;
-  if (previous?.kind !== 'duty' || !previous.duty.ruleSet.allowsReducedRest || previous.endsAtBase) return false;
+  if (previous?.kind !== 'duty' || !previous.duty.ruleSet.allowsReducedRest || previous.endsAtBase)
+    return false;
   // Section 117.11(g).
-  const adjoinsSplitDuty = [previous, item].some((work) => work.kind === 'duty' && work.duty.hasValidInterruption);
+  const adjoinsSplitDuty = [previous, item].some(
+    (work) => work.kind === 'duty' && work.duty.hasValidInterruption,
+  );
   if (item.isAirline && adjoinsSplitDuty) return false;
   return isShortReducedRest(previous, item) || isLongReducedRest(previous, item, context);
 }
@@ -40,7 +43,8 @@ function isShortReducedRest(previous: DutyItem, item: WorkItem): boolean {
 }
 
 function isLongReducedRest(previous: DutyItem, item: WorkItem, context: CheckContext): boolean {
-  const acclimatisation = item.kind === 'duty' ? item.acclimatisationAtStart : previous.acclimatisationAtEnd;
+  const acclimatisation =
+    item.kind === 'duty' ? item.acclimatisationAtStart : previous.acclimatisationAtEnd;
   return (
     acclimatisation.isKnown &&
     !checkDutyLimit(previous, context)?.severity &&

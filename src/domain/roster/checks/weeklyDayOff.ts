@@ -12,7 +12,8 @@ export const checkWeeklyDayOff: CheckRule = (item) => {
 
   const { maxMin, internationalExtraMin } = SERIES_LENGTH;
   const figure = item.restEndMin - series.startMin;
-  const mayBeExtended = series.hasInternationalLeg && figure > maxMin && figure <= maxMin + internationalExtraMin;
+  const mayBeExtended =
+    series.hasInternationalLeg && figure > maxMin && figure <= maxMin + internationalExtraMin;
   return compareToMax({
     ruleCode: 'weeklyDayOff',
     citationId: ruleSet.series.citationId,
