@@ -51,6 +51,7 @@ export function OwnAgreementScreen(): ReactElement {
       <Section title={STRINGS.restGroup}>
         <View className="flex-row">{renderDurationField('restAfterStandbyMin')}</View>
         <View className="flex-row">{renderDurationField('otherBaseAirportExtraRestMin')}</View>
+        <Footnote>{STRINGS.restHint}</Footnote>
       </Section>
       <Section title={STRINGS.longDutyGroup}>
         <View className="flex-row flex-wrap gap-1.5">
@@ -64,6 +65,7 @@ export function OwnAgreementScreen(): ReactElement {
           isFigure
           keyboardType="number-pad"
           maxLength={2}
+          hint={STRINGS.countHint}
           label={STRINGS.labels.maxSingleDayOffCountIn30Days}
           value={form.texts.maxSingleDayOffCountIn30Days}
           error={form.getError('maxSingleDayOffCountIn30Days')}

@@ -133,7 +133,7 @@ describe('the own agreement', () => {
     await typeInto('De dia', '300');
     await typeInto('Jornada acima de', '1000');
     await typeInto('Repouso extra', '100');
-    await typeInto('Máximo de monofolgas em 30 dias', '0');
+    await typeInto('Monofolgas em 30 dias', '0');
     await pressControl('Salvar');
 
     expect((await readSettings(adapters)).ownAgreement).toEqual({
@@ -145,9 +145,9 @@ describe('the own agreement', () => {
 
   it.each([
     ['De dia', '3', 'Horas ou minutos? Digite 0300 ou 0003.'],
-    ['À noite', '4900', 'Digite uma duração de 0:01 a 48:00.'],
+    ['De noite', '4900', 'Digite uma duração de 0:01 a 48:00.'],
     ['Repouso extra', '100', 'Preencha os dois campos, ou nenhum.'],
-    ['Máximo de monofolgas em 30 dias', '40', 'Digite um número inteiro de 0 a 15 folgas.'],
+    ['Monofolgas em 30 dias', '40', 'Digite um número inteiro de 0 a 15 folgas.'],
   ])('refuses "%s" typed as %s', async (label, text, expectedMessage) => {
     await typeInto(label, text);
     await pressControl('Salvar');

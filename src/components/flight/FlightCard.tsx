@@ -42,7 +42,7 @@ export function FlightCard({
   const transitions = segments.slice(1).map(({ fromUtc, isNight }) => ({
     label: clock.formatTime(fromUtc),
     isNight,
-    share: (toEpochMin(fromUtc) - toEpochMin(inputs.startUtc)) / totalMin,
+    positionRatio: (toEpochMin(fromUtc) - toEpochMin(inputs.startUtc)) / totalMin,
   }));
   const stats: ResultStat[] = [
     {
@@ -77,7 +77,7 @@ export function FlightCard({
         <SunCurve
           elevationsDeg={route.sunElevationsDeg}
           sunType={inputs.sunType}
-          transitionShares={transitions.map(({ share }) => share)}
+          transitionRatios={transitions.map(({ positionRatio }) => positionRatio)}
         />
       )}
       <Timeline
@@ -107,7 +107,7 @@ function labelTransitions(
   const fitsOnBar =
     transitions.length === 1 &&
     endLabel.length <= MAX_END_LABEL_LENGTH &&
-    transitions.every(({ share }) => Math.abs(share - 0.5) <= MAX_TICK_OFFSET);
+    transitions.every(({ positionRatio }) => Math.abs(positionRatio - 0.5) <= MAX_TICK_OFFSET);
   if (fitsOnBar) return { tick: transitions[0] };
   return {
     legend: transitions.map(({ isNight, label }) =>

@@ -15,14 +15,14 @@ interface SunCurveProps {
   elevationsDeg: readonly number[];
   sunType: SunType;
   /** Where day and night change, from 0 to 1. */
-  transitionShares: readonly number[];
+  transitionRatios: readonly number[];
 }
 
 /** The sun's elevation over the flight, against the dashed night threshold. */
 export function SunCurve({
   elevationsDeg,
   sunType,
-  transitionShares,
+  transitionRatios,
 }: SunCurveProps): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
@@ -67,10 +67,10 @@ export function SunCurve({
           strokeWidth={2}
           strokeLinejoin="round"
         />
-        {transitionShares.map((share) => (
+        {transitionRatios.map((positionRatio) => (
           <Circle
-            key={share}
-            cx={share * width}
+            key={positionRatio}
+            cx={positionRatio * width}
             cy={thresholdY}
             r={MARKER_RADIUS}
             fill={colors.day}

@@ -15,6 +15,8 @@ import { Screen } from './Screen';
 
 export interface CalculatorScreenProps {
   title: string;
+  /** Names a saved record, in place of the default title. */
+  recordTitle?: string;
   outcome: CalculatorOutcome;
   /** The card's labels while there is no result. */
   cardLabels: CardLabels;
@@ -35,7 +37,7 @@ export function CalculatorScreen(props: CalculatorScreenProps): ReactElement {
   const { title, outcome, cardLabels, citationId, secondaryAction, restFields, children } = props;
   const navigation = useAppNavigation();
   const calculation = outcome.status === 'ready' ? outcome.calculation : null;
-  const { isSaved, saveCalculation } = useSaveCalculation(calculation);
+  const { isSaved, saveCalculation } = useSaveCalculation(calculation, props.recordTitle);
   // While a time is retyped the details are hidden, not unmounted, so that open sections stay.
   const [lastCalculation, setLastCalculation] = useState(calculation);
   if (calculation && calculation !== lastCalculation) setLastCalculation(calculation);

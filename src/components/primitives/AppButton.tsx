@@ -17,6 +17,8 @@ export interface AppButtonProps {
   disabled?: boolean;
   /** Whether it shares the width of a row with its siblings. */
   isFlexible?: boolean;
+  /** Narrows the button to its label, down to the touch target's size. */
+  isCompact?: boolean;
 }
 
 export function AppButton(props: AppButtonProps): ReactElement {
@@ -26,7 +28,7 @@ export function AppButton(props: AppButtonProps): ReactElement {
     <Button
       mode={mode}
       icon={icon}
-      compact={isFlexible}
+      compact={isFlexible || props.isCompact}
       disabled={disabled}
       onPress={guardPress(onPress)}
       accessibilityLabel={label}
@@ -43,5 +45,5 @@ export function AppButton(props: AppButtonProps): ReactElement {
 const styles = StyleSheet.create({
   button: { borderRadius: TOUCH_TARGET_SIZE / 2 },
   flexible: { flexGrow: 1 },
-  content: { minHeight: TOUCH_TARGET_SIZE },
+  content: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE },
 });

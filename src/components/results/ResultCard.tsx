@@ -45,17 +45,29 @@ interface ResultHeadlineProps {
   caption?: string;
 }
 
-/** The one large figure of a card. */
+/** The one large figure of a card. The caption wraps beside it, so that the height is constant. */
 export function ResultHeadline({ value, suffix, caption }: ResultHeadlineProps): ReactElement {
   return (
-    <View aria-live="polite" className="flex-row flex-wrap items-baseline gap-x-2">
+    <View aria-live="polite" className="flex-row flex-wrap items-end gap-x-2">
       <CardText testID="result-headline" variant="displayLarge" maxFontSizeMultiplier={1.2}>
         {value}
       </CardText>
-      {suffix ? <CardText variant="titleLarge">{suffix}</CardText> : null}
-      {caption ? <CardText className="shrink">{caption}</CardText> : null}
+      {suffix ? (
+        <CardText variant="titleLarge" className="pb-2">
+          {suffix}
+        </CardText>
+      ) : null}
+      {caption ? <CardText className="min-w-20 flex-1 pb-2.5">{caption}</CardText> : null}
     </View>
   );
+}
+
+/**
+ * Holds a card's timeline, or the message that replaces it. Its fixed height keeps the form below
+ * from moving when a choice brings a warning.
+ */
+export function CardSlot({ children }: { children: ReactNode }): ReactElement {
+  return <View className="min-h-12 justify-center gap-2">{children}</View>;
 }
 
 interface ResultBadgeProps {

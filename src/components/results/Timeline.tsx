@@ -14,7 +14,7 @@ export interface TimelineSegment extends Period {
 
 export interface TimelineTick {
   /** The position along the bar, from 0 to 1. */
-  share: number;
+  positionRatio: number;
   label: string;
 }
 
@@ -60,7 +60,7 @@ export function Timeline(props: TimelineProps): ReactElement {
             {startLabel}
           </CardText>
           {tick && (
-            <View className="absolute -ml-10 w-20" style={{ left: toPercent(tick.share) }}>
+            <View className="absolute -ml-10 w-20" style={{ left: toPercent(tick.positionRatio) }}>
               <CardText variant="bodySmall" className="text-center">
                 {tick.label}
               </CardText>
@@ -86,17 +86,17 @@ export function Timeline(props: TimelineProps): ReactElement {
 }
 
 function NowMarker({ range }: { range: Interval }): ReactElement | null {
-  const share = (useNowMin() - range.fromMin) / (range.toMin - range.fromMin);
-  if (share < 0 || share > 1) return null;
+  const positionRatio = (useNowMin() - range.fromMin) / (range.toMin - range.fromMin);
+  if (positionRatio < 0 || positionRatio > 1) return null;
   return (
     <View
       testID="now-marker"
       className="absolute -ml-1 h-5 w-1.5 rounded border border-resultCard bg-onResultCard"
-      style={{ left: toPercent(share) }}
+      style={{ left: toPercent(positionRatio) }}
     />
   );
 }
 
-function toPercent(share: number): DimensionValue {
-  return `${share * 100}%`;
+function toPercent(positionRatio: number): DimensionValue {
+  return `${positionRatio * 100}%`;
 }

@@ -4,6 +4,7 @@ import { useStores } from '@/hooks/appContext';
 import { type AppNavigation, useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOfferUndo } from '@/hooks/useOfferUndo';
 import type { CalculationRecord } from '@/models/calculationRecord';
+import { getDefaultTitle } from './summarizeCalculation';
 
 export interface RecordActions {
   openRecord(record: CalculationRecord): void;
@@ -31,20 +32,23 @@ export function useRecordActions(): RecordActions {
   );
 }
 
-function openCalculator(navigation: AppNavigation, { kind, inputs }: CalculationRecord): void {
+function openCalculator(navigation: AppNavigation, record: CalculationRecord): void {
+  const { kind, inputs } = record;
+  // A default title follows the new inputs.
+  const title = record.title === getDefaultTitle(record) ? undefined : record.title;
   switch (kind) {
     case 'rbac117':
-      return navigation.replace('Rbac117', { draft: inputs });
+      return navigation.replace('Rbac117', { draft: inputs, title });
     case 'appE':
-      return navigation.replace('AppendixE', { draft: inputs });
+      return navigation.replace('AppendixE', { draft: inputs, title });
     case 'taxi':
-      return navigation.replace('AirTaxi', { draft: inputs });
+      return navigation.replace('AirTaxi', { draft: inputs, title });
     case 'split':
-      return navigation.replace('SplitDuty', { draft: inputs });
+      return navigation.replace('SplitDuty', { draft: inputs, title });
     case 'duty':
-      return navigation.replace('CrewDuty', { draft: inputs });
+      return navigation.replace('CrewDuty', { draft: inputs, title });
     case 'rest':
-      return navigation.replace('CrewRest', { draft: inputs });
+      return navigation.replace('CrewRest', { draft: inputs, title });
     case 'flight':
       return navigation.replace('FlightTime', { draft: inputs });
   }

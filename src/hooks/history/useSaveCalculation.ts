@@ -18,7 +18,7 @@ export interface SaveState {
   saveCalculation(replacedRecord?: CalculationRecord): Promise<SavedRecord | null>;
 }
 
-export function useSaveCalculation(calculation: Calculation | null): SaveState {
+export function useSaveCalculation(calculation: Calculation | null, title?: string): SaveState {
   const { clock } = useAdapters();
   const { historyActions } = useStores();
   const showNotice = useShowNotice();
@@ -31,7 +31,7 @@ export function useSaveCalculation(calculation: Calculation | null): SaveState {
     const record = {
       ...calculation,
       id: createId(clock),
-      title: getDefaultTitle(calculation),
+      title: title ?? getDefaultTitle(calculation),
       ruleEdition: RULE_EDITION,
       createdAt: createTimestamp(clock),
     };

@@ -9,8 +9,8 @@ import type {
 import type { FlightInput } from '@/models/flight';
 import type { Regulation } from '@/models/settings';
 
-/** A calculator opens empty, or filled in from `draft`. */
-type CalculatorParams<Input> = { draft: Input } | undefined;
+/** A calculator opens empty, or filled in from `draft`. `title` names the records that it saves. */
+type CalculatorParams<Input> = { draft: Input; title?: string } | undefined;
 
 export type CrewDutyDraft = Omit<CrewDutyInput, 'lastCutoffUtc'> & { lastCutoffUtc?: string };
 
@@ -20,7 +20,7 @@ export type CalculatorRoutes = {
   AirTaxi: CalculatorParams<AirTaxiInput>;
   SplitDuty: CalculatorParams<SplitDutyInput>;
   /** `trackedRegulation` is that of the active duty, when this screen ends it. */
-  CrewDuty: { draft: CrewDutyDraft; trackedRegulation?: Regulation } | undefined;
+  CrewDuty: { draft: CrewDutyDraft; title?: string; trackedRegulation?: Regulation } | undefined;
   CrewRest: CalculatorParams<CrewRestInput>;
   FlightTime: CalculatorParams<FlightInput>;
   Converter: undefined;
