@@ -1,12 +1,57 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { LoadingState } from '@/components/layouts/EmptyState';
 import { Screen } from '@/components/layouts/Screen';
+import { AddButton } from '@/components/primitives/AddButton';
+import { MonthContent } from '@/components/roster/month/MonthContent';
+import { MonthSummaryCard } from '@/components/roster/month/MonthSummaryCard';
+import { RosterActions } from '@/components/roster/month/RosterActions';
+import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { ROSTER_STRINGS } from '@/constants/strings/roster';
+import { getFirstEpochDay, getMonthOfDay } from '@/domain/time/calendarMonth';
+import { useRosterMonth } from '@/hooks/roster/useRosterMonth';
+import { useRosterToday } from '@/hooks/roster/useRosterToday';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { TabRoutes } from '@/models/routes';
 
-export function RosterScreen(): ReactElement {
+export function RosterScreen({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabRoutes, 'Roster'>): ReactElement {
+  const navigation = useAppNavigation();
+  const todayEpochDay = useRosterToday();
+  const currentMonth = getMonthOfDay(todayEpochDay);
+  const month = route.params?.month ?? currentMonth;
+  const { roster, checkedMonth } = useRosterMonth(month);
+  const newEntryDay = month === currentMonth ? todayEpochDay : getFirstEpochDay(month);
+
   return (
-    <Screen title={COMMON_STRINGS.tabs.Roster}>
-      <LoadingState />
+    <Screen
+      title={COMMON_STRINGS.tabs.Roster}
+      accessory={<RosterActions month={month} />}
+      overlay={
+        <AddButton
+          accessibilityLabel={ROSTER_STRINGS.add}
+          onPress={() => navigation.navigate('RosterEntryForm', { epochDay: newEntryDay })}
+        />
+      }
+    >
+      <MonthSummaryCard
+        month={month}
+        checkedMonth={checkedMonth}
+        onMonthChange={(nextMonth) =>
+          tabNavigation.setParams({ month: nextMonth, epochDay: undefined })
+        }
+      />
+      {roster.status === 'loading' && <LoadingState />}
+      {roster.status === 'failed' && <RosterFailureBanner roster={roster} />}
+      {checkedMonth && (
+        <MonthContent checkedMonth={checkedMonth} shownEpochDay={route.params?.epochDay} />
+      )}
+      {/* Lets the last row scroll clear of the floating button. */}
+      <View className="h-12" />
     </Screen>
   );
 }

@@ -45,7 +45,6 @@ export const ROSTER_STRINGS = {
   emptyDay: 'sem programação, toque para adicionar',
   noFindings: 'Sem alertas',
   measures: { flight: 'Voo', work: 'Trabalho' },
-  periods: { week: 'na semana', month: 'no mês', year: 'no ano' },
   daysOff: 'Folgas',
   emptyTitle: 'Nada neste mês',
   emptyMessage: 'Importe a escala ou toque em um dia. O Calço confere jornadas, repousos e folgas.',
@@ -61,7 +60,6 @@ export const ROSTER_STRINGS = {
   edit: 'Editar',
   duplicate: 'Duplicar',
   deleted: 'Excluído da escala.',
-  copySummary: 'Copiar resumo',
   addLeg: 'Adicionar etapa',
   missingTitle: 'Programação não encontrada',
   missingMessage: 'Ela foi excluída da escala.',
@@ -75,13 +73,11 @@ export const ROSTER_STRINGS = {
   lastLegDoesNotFit: 'A última etapa não cabe na jornada.',
   departed: 'em voo',
   notDecidedTitle: 'O que a escala não decide',
-  notDecided:
-    'Acomodação, atrasos do transporte, oportunidade de sono, refeições, os 17 dias no mesmo local e as folgas após viagem longa, troca do tipo de tripulação, mais de um apêndice na mesma jornada, operação agrícola, e limites alterados pelo manual do operador ou por um SGRF.',
+  limitDetailsTitle: 'Limite e repouso',
 
   formatMonthButton: (month: string): string => `${month}. Escolher outro mês`,
   formatViolationCount: (count: number): string => `${count} fora do limite`,
   formatWarningCount: (count: number): string => formatCount(count, 'aviso', 'avisos'),
-  formatDayPeriod: (dayCount: number): string => `em ${dayCount} dias`,
   formatOfLimit: (limit: string): string => `de ${limit}`,
   formatMinimum: (minimum: number): string => `mín. ${minimum}`,
   formatLegCount: (count: number): string => formatCount(count, 'etapa', 'etapas'),
@@ -103,5 +99,4 @@ export const ROSTER_STRINGS = {
   formatPlanned: (period: string): string => `prevista ${period}`,
   formatPassedCount: (count: number, hasFindings: boolean): string =>
     `${hasFindings ? 'Mais ' : ''}${formatCount(count, 'verificação', 'verificações')} dentro do limite`,
-  formatCheckedUnder: (regulation: string): string => `Conferido por: ${regulation}.`,
 };

@@ -1,0 +1,111 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Footnote } from '@/components/layouts/Section';
+import { AppText } from '@/components/primitives/AppText';
+import { Chip } from '@/components/primitives/Chip';
+import { Icon } from '@/components/primitives/Icon';
+import { Touchable } from '@/components/primitives/Touchable';
+import { CITATIONS, formatCitation } from '@/constants/citations';
+import { RESULT_STRINGS } from '@/constants/strings/results';
+import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
+import type { RosterCheck } from '@/domain/roster/results';
+import { sortChecks } from '@/domain/rosterView/checkedEntries';
+import { useDescribeCheck } from '@/hooks/roster/useDescribeCheck';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { SEVERITY_STYLES } from './severityStyles';
+
+const PASSED_STYLE = { tone: 'success', icon: 'check-circle' } as const;
+
+interface FindingListProps {
+  checks: readonly RosterCheck[];
+  /** Names the entry of a check, where the list covers several. */
+  getContext?(check: RosterCheck): string | undefined;
+}
+
+/** A card of checks: violations first, then warnings, with those that passed folded. */
+export function FindingList({ checks, getContext }: FindingListProps): ReactElement | null {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (checks.length === 0) return null;
+  const findings = sortChecks(checks.filter(({ severity }) => severity !== null));
+  const passedChecks = checks.filter(({ severity }) => severity === null);
+  const passedText = STRINGS.formatPassedCount(passedChecks.length, findings.length > 0);
+  const renderCheck = (check: RosterCheck): ReactElement => (
+    <CheckRow
+      key={`${check.entryId} ${check.ruleCode}`}
+      check={check}
+      context={getContext?.(check)}
+    />
+  );
+  return (
+    <View testID="finding-list" className="overflow-hidden rounded-xl bg-surface">
+      {/* Each row has a rule on top, and the card clips the first. */}
+      <View className="-mt-px">
+        {findings.map(renderCheck)}
+        {passedChecks.length > 0 && (
+          <Touchable
+            accessibilityLabel={passedText}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            className="mx-3 flex-row items-center gap-2.5 border-t border-outlineVariant py-2"
+          >
+            <Icon name={PASSED_STYLE.icon} size={20} color={PASSED_STYLE.tone} />
+            <AppText variant="bodyMedium" color="onSurfaceVariant" className="flex-1">
+              {passedText}
+            </AppText>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+          </Touchable>
+        )}
+        {isExpanded && passedChecks.map(renderCheck)}
+      </View>
+    </View>
+  );
+}
+
+/** One check: its figure and limit, what would fix it, and a chip that opens its article. */
+export function CheckRow({
+  check,
+  context,
+}: {
+  check: RosterCheck;
+  context?: string;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const { title, figureText, fixText, note } = useDescribeCheck()(check);
+  const { severity, citationId } = check;
+  const { tone, icon } = severity ? SEVERITY_STYLES[severity] : PASSED_STYLE;
+  return (
+    <View className="mx-3 flex-row gap-2.5 border-t border-outlineVariant py-2.5">
+      <View
+        accessible
+        role="img"
+        aria-label={severity ? STRINGS.severities[severity] : STRINGS.passed}
+      >
+        <Icon name={icon} size={20} color={tone} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1">
+            <AppText variant="labelLarge">{context ? `${context}: ${title}` : title}</AppText>
+            <Footnote>{figureText}</Footnote>
+          </View>
+          {citationId && (
+            <View className="-my-2 max-w-[45%]">
+              <Chip
+                isLink
+                label={CITATIONS[citationId].section}
+                accessibilityLabel={RESULT_STRINGS.formatReadCitation(formatCitation(citationId))}
+                onPress={() => navigation.navigate('Reader', { citationId })}
+              />
+            </View>
+          )}
+        </View>
+        {fixText && (
+          <AppText variant="labelMedium" color={tone}>
+            {fixText}
+          </AppText>
+        )}
+        {note && <Footnote>{note}</Footnote>}
+      </View>
+    </View>
+  );
+}

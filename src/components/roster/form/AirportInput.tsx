@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { TextField } from '@/components/forms/TextField';
+import type { AirportField } from '@/domain/rosterForm/entryDraft';
+import { useAirportCodeEntry } from '@/hooks/roster/useAirportCodeEntry';
+import type { EntryForm } from '@/hooks/roster/useEntryForm';
+import { describeFieldError } from './FieldMessage';
+
+interface AirportInputProps {
+  form: EntryForm;
+  field: AirportField;
+  label: string;
+}
+
+/** An airport of the draft, typed as its IATA or ICAO code in one cell of a row. */
+export function AirportInput({ form, field, label }: AirportInputProps): ReactElement {
+  const changeCode = useAirportCodeEntry(form, field);
+  const text = form.resolved.airports[field]?.text ?? '';
+  return (
+    <TextField
+      {...form.getInputProps(field)}
+      isCell
+      label={label}
+      value={text}
+      error={describeFieldError(form, field)}
+      // Selecting in an empty field could still be pending at the first key, and drop that key.
+      selectTextOnFocus={form.focusedField !== field && text !== ''}
+      autoCapitalize="characters"
+      autoComplete="off"
+      maxFontSizeMultiplier={1.15}
+      returnKeyType="next"
+      submitBehavior="submit"
+      onChangeText={changeCode}
+      onSubmitEditing={() => form.advanceFocus(field)}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Chip } from '@/components/primitives/Chip';
+import { TIME_STRINGS } from '@/constants/strings/time';
+import type { TimeField } from '@/domain/rosterForm/entryDraft';
+import { formatRelativeDay } from '@/domain/time/calendarDay';
+import { useAdapters } from '@/hooks/appContext';
+import type { EntryForm } from '@/hooks/roster/useEntryForm';
+
+interface DateChipProps {
+  form: EntryForm;
+  field: TimeField;
+  /** The label of `field`. */
+  label: string;
+  /** Shown before the date, where the chip is apart from its field. */
+  prefix?: string;
+}
+
+/** The date of a time, which opens the picker. That of the first time moves the whole entry. */
+export function DateChip({ form, field, label, prefix }: DateChipProps): ReactElement {
+  const { DateTimePicker } = useAdapters();
+  const [isOpen, setIsOpen] = useState(false);
+  const epochDay = form.resolved.times[field]?.epochDay ?? form.draft.epochDay;
+  const dateText = formatRelativeDay(epochDay, form.todayEpochDay);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function applyDate(pickedDay: number): void {
+    setIsOpen(false);
+    form.dispatch(
+      field === 'report' || field === 'periodStart'
+        ? { type: 'setDate', epochDay: pickedDay }
+        : { type: 'setTimeDate', field, epochDay: pickedDay },
+    );
+  }
+
+  return (
+    <>
+      <Chip
+        icon="calendar"
+        label={prefix ? `${prefix}: ${dateText}` : dateText}
+        accessibilityLabel={TIME_STRINGS.formatDateChip(label, dateText)}
+        onPress={openPicker}
+      />
+      {isOpen && (
+        <DateTimePicker
+          mode="date"
+          title={label}
+          value={{ epochDay, minuteOfDay: 0 }}
+          onPick={(value) => applyDate(value.epochDay)}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

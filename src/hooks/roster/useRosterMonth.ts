@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { MINUTES_PER_DAY } from '@/constants/time';
+import { checkRoster } from '@/domain/roster/checkRoster';
+import type { RosterResult } from '@/domain/roster/results';
+import {
+  buildMonth,
+  MONTH_MARGIN_DAY_COUNT,
+  type RosterMonth,
+} from '@/domain/rosterView/buildMonth';
+import { type MonthSummary, summarizeMonth } from '@/domain/rosterView/summarizeMonth';
+import { type CalendarMonth, getFirstEpochDay } from '@/domain/time/calendarMonth';
+import { toUtcIso } from '@/domain/time/instant';
+import { useSettings } from '@/hooks/settings/useSettings';
+import { useClockSettings } from './useRosterChoices';
+import { type RosterView, useRosterForMonth } from './useRosterPeriod';
+
+export interface CheckedMonth extends RosterMonth {
+  summary: MonthSummary;
+  missingSettings: RosterResult['missingSettings'];
+}
+
+/** `checkedMonth` is null until every entry that can affect the month has been read. */
+export function useRosterMonth(month: CalendarMonth): {
+  roster: RosterView;
+  checkedMonth: CheckedMonth | null;
+} {
+  const roster = useRosterForMonth(month);
+  const settings = useSettings();
+  const { clock, baseTimeZone } = useClockSettings();
+  const entries = roster.status === 'loaded' ? roster.entries : null;
+  const checkedMonth = useMemo(() => {
+    if (!entries) return null;
+    const fromUtc = toUtcIso((getFirstEpochDay(month) - MONTH_MARGIN_DAY_COUNT) * MINUTES_PER_DAY);
+    const result = checkRoster(entries, settings, { fromUtc });
+    return {
+      ...buildMonth(month, entries, result, { clock, baseTimeZone }),
+      summary: summarizeMonth(month, entries, settings),
+      missingSettings: result.missingSettings,
+    };
+  }, [month, entries, settings, clock, baseTimeZone]);
+  return { roster, checkedMonth };
+}
