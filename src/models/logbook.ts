@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { legLogSchema, pilotRoleSchema } from './legLog';
 import { minutesSchema } from './time';
 
+/** For a registration or a type. */
+export const MAX_AIRCRAFT_TEXT_LENGTH = 12;
+
 /** What the leg form remembers of an aircraft, with the role last flown in it. */
 export const rememberedAircraftSchema = legLogSchema.pick({
   registration: true,

@@ -1,3 +1,4 @@
+import { ROSTER_FORM_STRINGS } from './rosterForm';
 import { TIME_STRINGS } from './time';
 
 export const LEG_LOG_STRINGS = {
@@ -12,6 +13,7 @@ export const LEG_LOG_STRINGS = {
   missingTitle: 'Etapa não encontrada',
   missingMessage: 'Ela foi excluída ou mudou de horário.',
   noRoute: 'Sem aeródromos',
+  noFigure: '–:––',
   blockCaption: 'calço a calço',
   air: 'No ar',
   times: { offBlock: 'Partida', takeoff: 'Decolagem', landing: 'Pouso', onBlock: 'Corte' },
@@ -38,7 +40,9 @@ export const LEG_LOG_STRINGS = {
   useComputed: 'Voltar ao calculado',
   nightUnknown: 'Sem os aeródromos, não há como calcular.',
   remarks: 'Observações',
+  fixErrors: 'Corrija os campos marcados.',
   errors: {
+    ...ROSTER_FORM_STRINGS.errors,
     ambiguousTime: 'Digite horas e minutos, como 0930.',
     outsideBlock: 'Fora da ordem: partida, decolagem, pouso e corte.',
     beforePrevious: 'Antes da apresentação ou da atividade anterior. Use "Editar jornada".',
@@ -46,6 +50,8 @@ export const LEG_LOG_STRINGS = {
     invalidDuration: TIME_STRINGS.invalidDuration,
     aboveBlock: 'Maior que o tempo da etapa.',
   },
+  formatTitle: (number: number, count: number): string =>
+    count > 1 ? `Etapa ${number} de ${count}` : 'Etapa',
   formatBlockTimes: (offBlock: string, onBlock: string): string =>
     `Partida ${offBlock}, corte ${onBlock}`,
   formatUseAircraft: (name: string): string => `Usar a aeronave ${name}`,

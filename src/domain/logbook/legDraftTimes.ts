@@ -6,9 +6,9 @@ import {
   resolveTime,
   type TimeRequest,
 } from '@/domain/rosterForm/resolveTime';
+import { type ClockSettings, selectTimeZone } from '@/domain/rosterView/entryClock';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import type { Leg } from '@/models/roster';
-import { getLogTimeZone, type LogClock } from './logbookDays';
 
 /** In the order in which they happen. */
 export const LEG_TIME_FIELDS = ['offBlock', 'takeoff', 'landing', 'onBlock'] as const;
@@ -26,16 +26,16 @@ export function getStoredInstants({ startUtc, endUtc, log }: Leg): LegTimeInstan
   };
 }
 
-/** Returns the digits that show `instants` on `logClock`. */
+/** Returns the digits that show `instants` on `clockSettings`. */
 export function createLegTimeDrafts(
   leg: Leg,
-  logClock: LogClock,
+  clockSettings: ClockSettings,
   instants: LegTimeInstants,
 ): LegTimeDrafts {
   function createDraft(field: LegTimeField): TimeDraft {
     const epochMin = instants[field];
     if (epochMin === null) return EMPTY_TIME;
-    return createTimeDraft(epochMin, createRequest(field, leg, logClock, instants));
+    return createTimeDraft(epochMin, createRequest(field, leg, clockSettings, instants));
   }
   return {
     offBlock: createDraft('offBlock'),
@@ -49,12 +49,12 @@ export function createLegTimeDrafts(
 export function resolveLegTimes(
   drafts: LegTimeDrafts,
   leg: Leg,
-  logClock: LogClock,
+  clockSettings: ClockSettings,
   typedField: LegTimeField | null,
 ): Record<LegTimeField, ResolvedTime> {
   const instants: Partial<LegTimeInstants> = {};
   function resolveField(field: LegTimeField): ResolvedTime {
-    const request = createRequest(field, leg, logClock, instants);
+    const request = createRequest(field, leg, clockSettings, instants);
     const time = resolveTime(drafts[field], request, field === typedField);
     instants[field] = time.epochMin;
     return time;
@@ -70,7 +70,7 @@ export function resolveLegTimes(
 function createRequest(
   field: LegTimeField,
   leg: Leg,
-  logClock: LogClock,
+  clockSettings: ClockSettings,
   instants: Partial<LegTimeInstants>,
 ): TimeRequest {
   const storedStartMin = toEpochMin(leg.startUtc);
@@ -83,7 +83,7 @@ function createRequest(
   }[field];
   const isEnd = field === 'landing' || field === 'onBlock';
   return {
-    timeZone: getLogTimeZone(isEnd ? leg.destination : leg.origin, logClock),
+    timeZone: selectTimeZone(clockSettings, isEnd ? leg.destination.tz : leg.origin.tz),
     draftEpochDay: Math.floor(storedStartMin / MINUTES_PER_DAY),
     order: { previousMin, isEnd, maxRolloverMin: MAX_SPAN_MIN, maxGapMin: MAX_SPAN_MIN },
   };

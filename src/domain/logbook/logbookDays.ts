@@ -1,15 +1,8 @@
-import { selectTimeZone } from '@/domain/rosterView/entryClock';
+import { type ClockSettings, selectTimeZone } from '@/domain/rosterView/entryClock';
 import { toEpochMin } from '@/domain/time/instant';
 import { toLocalTime } from '@/domain/time/zone';
-import type { Airport } from '@/models/airport';
-import type { RosterClock } from '@/models/rosterChoices';
 import type { FlownLeg } from './flownLegs';
 import { addTotals, EMPTY_TOTALS, type LogTotals, toLogTotals } from './logTotals';
-
-export interface LogClock {
-  clock: RosterClock;
-  baseTimeZone: string;
-}
 
 export interface LogbookDay {
   epochDay: number;
@@ -18,20 +11,21 @@ export interface LogbookDay {
   totals: LogTotals;
 }
 
-/** Returns the zone in which the logbook shows and takes the times at `airport`. */
-export function getLogTimeZone(airport: Airport, logClock: LogClock): string {
-  return selectTimeZone(logClock, airport.tz);
-}
-
 /** Groups `legs` by the date of their off-block, latest date first. A leg is never split. */
-export function groupLegsByDay(legs: readonly FlownLeg[], logClock: LogClock): LogbookDay[] {
+export function groupLegsByDay(
+  legs: readonly FlownLeg[],
+  clockSettings: ClockSettings,
+): LogbookDay[] {
   const days = new Map<number, LogbookDay>();
   const sortedLegs = [...legs].sort(
     (a, b) => toEpochMin(a.leg.startUtc) - toEpochMin(b.leg.startUtc),
   );
   for (const flownLeg of sortedLegs) {
     const { startUtc, origin } = flownLeg.leg;
-    const { epochDay } = toLocalTime(toEpochMin(startUtc), getLogTimeZone(origin, logClock));
+    const { epochDay } = toLocalTime(
+      toEpochMin(startUtc),
+      selectTimeZone(clockSettings, origin.tz),
+    );
     const day = days.get(epochDay) ?? { epochDay, legs: [], totals: EMPTY_TOTALS };
     day.legs.push(flownLeg);
     day.totals = addTotals(day.totals, toLogTotals(flownLeg.times));

@@ -21,6 +21,10 @@ export interface LegLogResult {
 export type LogbookRoutes = {
   /** `month` is "YYYY-MM", and defaults to the current month. */
   Logbook: { month: string } | undefined;
+  Career: undefined;
+  OpeningBalance: { balanceId: string } | undefined;
+  Recency: undefined;
+  PayableHours: { month: string };
   Airports: undefined;
   Airport: { airportId: string };
   /** Edits `airportId`, or adds an airport, for a picker as `newAirport`. */

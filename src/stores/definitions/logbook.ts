@@ -1,7 +1,13 @@
 import { z } from 'zod';
+import { listDistinctAircraft } from '@/domain/logbook/aircraft';
 import { airportCodeSchema, airportSchema } from '@/models/airport';
 import { rememberedFlightChoicesSchema } from '@/models/flightChoices';
 import { hourOperationSchema } from '@/models/hourOperation';
+import {
+  aircraftClassesSchema,
+  openingBalanceSchema,
+  rememberedAircraftSchema,
+} from '@/models/logbook';
 import { defineCollection, defineValue } from '@/stores/storeDefinition';
 
 export const LOGBOOK_DEFINITIONS = {
@@ -19,6 +25,26 @@ export const LOGBOOK_DEFINITIONS = {
     version: 1,
     schema: z.array(hourOperationSchema),
     defaultValue: [],
+  }),
+  /** Latest first. */
+  rememberedAircraft: defineValue({
+    key: 'rememberedAircraft',
+    version: 1,
+    schema: z.array(rememberedAircraftSchema),
+    defaultValue: [],
+    mergeRestored: (stored, restored) => listDistinctAircraft([...stored, ...restored]),
+  }),
+  aircraftClasses: defineValue({
+    key: 'aircraftClasses',
+    version: 1,
+    schema: aircraftClassesSchema,
+    defaultValue: {},
+    mergeRestored: (stored, restored) => ({ ...restored, ...stored }),
+  }),
+  openingBalances: defineCollection({
+    keyPrefix: 'openingBalance:',
+    version: 1,
+    schema: openingBalanceSchema,
   }),
   flightChoices: defineValue({
     key: 'flightChoices',

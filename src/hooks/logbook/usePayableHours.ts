@@ -1,0 +1,32 @@
+import { calculatePayableHours, type PayableHours } from '@/domain/logbook/payableHours';
+import { selectTimeZone } from '@/domain/rosterView/entryClock';
+import { addMonths, type CalendarMonth, getFirstEpochDay } from '@/domain/time/calendarMonth';
+import { findDayStartMin } from '@/domain/time/zone';
+import type { RosterView } from '@/hooks/roster/useRosterPeriod';
+import { useSettings } from '@/hooks/settings/useSettings';
+import { useNowMin } from '@/hooks/time/useNowMin';
+import { useMonthEntries } from './useLogbookMonth';
+
+export interface PayableView {
+  roster: RosterView;
+  /** Null while the roster is unread. */
+  hours: PayableHours | null;
+  isMonthOver: boolean;
+}
+
+/** Counts `month` from midnight to midnight at base. */
+export function usePayableHours(month: CalendarMonth): PayableView {
+  const { baseTimeZone } = useSettings();
+  const roster = useMonthEntries(month);
+  const nowMin = useNowMin();
+  const timeZone = selectTimeZone({ clock: 'base', baseTimeZone });
+  const range = {
+    fromMin: findDayStartMin(getFirstEpochDay(month), timeZone),
+    toMin: findDayStartMin(getFirstEpochDay(addMonths(month, 1)), timeZone),
+  };
+  return {
+    roster,
+    hours: roster.status === 'loaded' ? calculatePayableHours(roster.entries, range, nowMin) : null,
+    isMonthOver: nowMin >= range.toMin,
+  };
+}
