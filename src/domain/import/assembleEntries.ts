@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/constants/time';
-import { PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
 import { sortEntries } from '@/domain/roster/entries';
+import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { type EpochMin, toUtcIso } from '@/domain/time/instant';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 import { type ActivityRow, type FailedRow, isActivity } from './activityRow';

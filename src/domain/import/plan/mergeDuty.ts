@@ -1,7 +1,7 @@
-import { PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
 import type { ImportSource } from '@/domain/import/parsedImport';
 import { spansOverlap } from '@/domain/import/timeIndex';
 import { listLegs } from '@/domain/roster/entries';
+import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { Activity, DutyEntry, Leg } from '@/models/roster';
 

@@ -1,4 +1,3 @@
-import { PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
 import { SAME_DUTY_GAP_MIN } from '@/domain/import/assembleEntries';
 import type { IncrementalTask } from '@/domain/import/incrementalTask';
 import {
@@ -7,6 +6,7 @@ import {
   spansOverlap,
   toInterval,
 } from '@/domain/import/timeIndex';
+import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { toEpochMin } from '@/domain/time/instant';
 import type { Activity, DutyEntry } from '@/models/roster';
 import {

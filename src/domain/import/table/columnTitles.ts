@@ -1,6 +1,5 @@
 import { normalizeText } from '@/domain/text/normalizeText';
 import { type ColumnMapping, type TableField, tableFieldSchema } from '@/models/importFormat';
-import { isTimeCell } from './parseTimeCell';
 
 /** Titles without accents, spaces or punctuation. An earlier title of a field beats a later one. */
 const TITLES: Record<TableField, string> = {
@@ -44,6 +43,8 @@ export type TimeField = (typeof TIME_FIELDS)[number];
 
 const UTC_QUALIFIER = /\b(utc|gmt|zulu|z)\b/;
 const LOCAL_QUALIFIER = /\b(local|lt)\b/;
+/** A code, or a name typed in its place. */
+const AIRPORT = /^[a-z]\w{2,3}$|^[^\d:]+$/i;
 const REGISTRATION = /^([A-Z]{1,2}-[A-Z]{3,4}|P[PRSTU][A-Z]{3}|N\d\w+)$/i;
 
 function splitWords(title: string): string {
@@ -72,7 +73,8 @@ function fitsField(field: TableField, title: string, sample: string): boolean {
   const isShared = TITLE_LISTS.filter(({ titles }) => titles.includes(title)).length > 1;
   if (!isShared) return true;
   if (field === 'registration') return REGISTRATION.test(sample);
-  return isTimeCell(sample) === (field === 'start' || field === 'end') || field === 'aircraftType';
+  if (field === 'origin' || field === 'destination') return AIRPORT.test(sample);
+  return field === 'aircraftType' || !AIRPORT.test(sample);
 }
 
 /** `samples` has the first value of each column. */
