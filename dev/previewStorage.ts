@@ -1,4 +1,4 @@
-import { del, get, getMany, keys, set } from 'idb-keyval';
+import { del, get, getMany, keys, set, setMany } from 'idb-keyval';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 /** IndexedDB in place of AsyncStorage. localStorage's 5 MB quota is too small for a long history. */
@@ -8,5 +8,6 @@ export const previewStorage: KeyValueStorage = {
   getItems: async (itemKeys) =>
     (await getMany<string | undefined>([...itemKeys])).map((value) => value ?? null),
   setItem: (key, value) => set(key, value),
+  setItems: (pairs) => setMany(pairs),
   removeItem: (key) => del(key),
 };

@@ -10,6 +10,15 @@ it('reads back a written value', async () => {
   expect(await asyncStorage.getItem('settings')).toBe('{"título":"Calço"}');
 });
 
+it('reads back values written together', async () => {
+  await asyncStorage.setItems([
+    ['a', '1'],
+    ['b', '2'],
+  ]);
+
+  expect(await asyncStorage.getItems(['a', 'b'])).toEqual(['1', '2']);
+});
+
 it('lists only the keys that were not removed', async () => {
   await asyncStorage.setItem('a', '1');
   await asyncStorage.setItem('b', '2');
@@ -60,6 +69,7 @@ it('rejects a value above the maximum size in UTF-8 and keeps the stored value',
 
 it.each([
   ['setItem', () => asyncStorage.setItem('a', '1')],
+  ['setItems', () => asyncStorage.setItems([['a', '1']])],
   ['removeItem', () => asyncStorage.removeItem('a')],
 ])('rejects %s when the disk is full', async (_name, write) => {
   asyncStorageModule.isDiskFull = true;

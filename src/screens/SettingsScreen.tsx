@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BackupRow } from '@/components/backup/BackupRow';
 import { Screen } from '@/components/layouts/Screen';
 import { ListRow } from '@/components/lists/ListRow';
 import { ProfileRow } from '@/components/settings/ProfileRow';
@@ -56,6 +57,7 @@ export function SettingsScreen(): ReactElement {
       </SettingGroup>
       <SettingGroup title={STRINGS.groups.display} names={['timeDisplay', 'theme']} />
       <SettingGroup title={STRINGS.groups.app}>
+        <BackupRow />
         <ListRow
           hasChevron
           title={STRINGS.about}

@@ -92,6 +92,15 @@ export function decodeEntry<Value>(
   }
 }
 
+/** Whether a later release wrote `text`. */
+export function isNewerEntry(text: string, format: StoredFormat<unknown>): boolean {
+  try {
+    return envelopeSchema.parse(JSON.parse(text)).version > format.version;
+  } catch {
+    return false;
+  }
+}
+
 /** Keeps a verbatim copy of the entry under a key that nothing else writes. */
 export async function quarantineEntry(storage: KeyValueStorage, key: string): Promise<void> {
   const text = await storage.getItem(key);

@@ -1,9 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { splitIntoBatches } from '@/services/splitIntoBatches';
-import { listKeys, readEntries, updateEntry } from '@/services/storedEntries';
+import {
+  encodeEntry,
+  listKeys,
+  quarantineEntry,
+  readEntries,
+  updateEntry,
+} from '@/services/storedEntries';
 import { createTaskQueue, reportWrite } from './storageQueue';
-import type { CollectionDefinition, CollectionItem } from './storeDefinition';
+import {
+  type CollectionDefinition,
+  type CollectionItem,
+  mergeRestoredValue,
+  type RestorableState,
+} from './storeDefinition';
 import type { StoreDependencies } from './storeDependencies';
 
 /**
@@ -13,7 +24,7 @@ import type { StoreDependencies } from './storeDependencies';
 export const KEY_BATCH_SIZE = 250;
 
 /** Each write resolves to false, with a notice and no change to `items`, if storage rejected it. */
-export interface CollectionState<Item extends CollectionItem> {
+export interface CollectionState<Item extends CollectionItem> extends RestorableState<Item> {
   /** Oldest first once loaded. While a large collection loads, its newest items are here already. */
   items: Item[];
   /** `failed`: the keys could not be listed, or none of the entries could be read. */
@@ -49,6 +60,24 @@ export function createCollectionStore<Item extends CollectionItem>(
       else if (outcome.status !== 'absent') unreadCount++;
     }
     return unreadCount;
+  }
+
+  async function restoreBatch(items: readonly Item[]): Promise<void> {
+    const restoredByKey = new Map(items.map((item) => [keyPrefix + item.id, item]));
+    const outcomes = await readEntries(storage, [...restoredByKey.keys()], definition);
+    const changedItems: [string, Item][] = [];
+    for (const [key, restored] of restoredByKey) {
+      const outcome = outcomes.get(key);
+      if (outcome?.status === 'unreadable') throw new Error(`Key "${key}" is unreadable`);
+      if (outcome?.status === 'damaged') await quarantineEntry(storage, key);
+      const stored = outcome?.status === 'loaded' ? outcome.value : undefined;
+      const item = mergeRestoredValue(definition, stored, restored);
+      if (item !== stored) changedItems.push([key, definition.schema.parse(item)]);
+      else itemsByKey.set(key, item);
+    }
+    if (changedItems.length === 0) return;
+    await storage.setItems(changedItems.map(([key, item]) => [key, encodeEntry(item, definition)]));
+    for (const [key, item] of changedItems) itemsByKey.set(key, item);
   }
 
   return createStore<CollectionState<Item>>((set, get) => {
@@ -90,6 +119,16 @@ export function createCollectionStore<Item extends CollectionItem>(
       unreadCount: 0,
       load: () => enqueueLoad(loadItems),
       save: (item) => get().update(item.id, () => item),
+
+      async addRestored(items) {
+        try {
+          for (const batch of splitIntoBatches(items, KEY_BATCH_SIZE)) {
+            await enqueueTask(() => restoreBatch(batch));
+          }
+        } finally {
+          set({ items: [...itemsByKey.values()] });
+        }
+      },
 
       update: (id, getNextItem) =>
         enqueueWrite(async () => {

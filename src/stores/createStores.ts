@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Adapters } from '@/services/adapters';
+import { type BackupActions, createBackupActions } from './backup/backupActions';
 import { createHistoryActions, type HistoryActions } from './history/historyActions';
 import { createLibraryStores, type LibraryStores } from './library/createLibraryStores';
 import { runMigrations } from './migrationRunner';
@@ -14,6 +15,7 @@ export interface Stores extends RegisteredStores, LibraryStores {
   notices: StoreApi<NoticeState>;
   roster: RosterStore;
   historyActions: HistoryActions;
+  backupActions: BackupActions;
 }
 
 export function createStores(adapters: Adapters): Stores {
@@ -33,12 +35,12 @@ export function createStores(adapters: Adapters): Stores {
       settings: stores.settings.getState().value,
     });
   const roster = createRosterStore(database, migrate, dependencies);
+  const dataStores = { ...stores, ...createLibraryStores(stores, dependencies), roster };
 
   return {
-    ...stores,
-    ...createLibraryStores(stores, dependencies),
+    ...dataStores,
     notices,
-    roster,
+    backupActions: createBackupActions(adapters, dataStores),
     historyActions: createHistoryActions(
       { history: stores.history, roster, database },
       dependencies,

@@ -1,4 +1,5 @@
 import { type CollectionStore, createCollectionStore } from './collectionStore';
+import { BACKUP_DEFINITIONS } from './definitions/backup';
 import { HISTORY_DEFINITIONS } from './definitions/history';
 import { LIBRARY_DEFINITIONS } from './definitions/library';
 import { LOGBOOK_DEFINITIONS } from './definitions/logbook';
@@ -19,6 +20,7 @@ export const STORE_DEFINITIONS = {
   ...TRANSFER_DEFINITIONS,
   ...LOGBOOK_DEFINITIONS,
   ...LIBRARY_DEFINITIONS,
+  ...BACKUP_DEFINITIONS,
 } satisfies Record<string, StoreDefinition>;
 
 export type StoresOf<Definitions> = {

@@ -7,6 +7,20 @@ interface BackupPolicy<Value> {
   mergeRestored?(stored: Value, restored: Value): Value;
 }
 
+export interface RestorableState<Value> {
+  /** Stores what a backup adds, by the definition's `mergeRestored`. Rejects if storage does. */
+  addRestored(values: readonly Value[]): Promise<void>;
+}
+
+export function mergeRestoredValue<Value>(
+  { mergeRestored }: BackupPolicy<Value>,
+  stored: Value | undefined,
+  restored: Value,
+): Value {
+  if (stored === undefined) return restored;
+  return mergeRestored ? mergeRestored(stored, restored) : stored;
+}
+
 /** One value under one key. */
 export interface ValueDefinition<Value> extends StoredFormat<Value>, BackupPolicy<Value> {
   kind: 'value';

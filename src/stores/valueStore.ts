@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { readEntry, type ReadOutcome, updateEntry } from '@/services/storedEntries';
 import { createTaskQueue, reportWrite } from './storageQueue';
-import type { ValueDefinition } from './storeDefinition';
+import { mergeRestoredValue, type RestorableState, type ValueDefinition } from './storeDefinition';
 import type { StoreDependencies } from './storeDependencies';
 
-export interface ValueState<Value> {
+export interface ValueState<Value> extends RestorableState<Value> {
   /** The default until loaded, and when the entry is absent, unreadable or damaged. */
   value: Value;
   status: 'loading' | ReadOutcome<Value>['status'];
@@ -36,10 +36,8 @@ export function createValueStore<Value>(
       set(outcome);
     }
 
-    async function storeValue(getNextValue: (current: Value) => Value): Promise<void> {
-      const value = await updateEntry(storage, key, definition, (current = defaultValue) =>
-        getNextValue(current),
-      );
+    async function storeValue(getNextValue: (current: Value | undefined) => Value): Promise<void> {
+      const value = await updateEntry(storage, key, definition, getNextValue);
       set({ value, status: 'loaded' });
     }
 
@@ -49,9 +47,17 @@ export function createValueStore<Value>(
       load: () => enqueueTask(loadValue),
       update: (getNextValue) =>
         reportWrite(
-          enqueueTask(() => storeValue(getNextValue)),
+          enqueueTask(() => storeValue((current = defaultValue) => getNextValue(current))),
           dependencies,
         ),
+
+      async addRestored(values) {
+        for (const restored of values) {
+          await enqueueTask(() =>
+            storeValue((current) => mergeRestoredValue(definition, current, restored)),
+          );
+        }
+      },
     };
   });
 }

@@ -32,6 +32,13 @@ export function createMemoryStorage(initialEntries: Record<string, string> = {})
       throwIfFailing('setItem', key);
       entries.set(key, value);
     },
+    // As on iOS, a failure leaves the earlier values stored.
+    async setItems(pairs) {
+      for (const [key, value] of pairs) {
+        throwIfFailing('setItems', key);
+        entries.set(key, value);
+      }
+    },
     async removeItem(key) {
       throwIfFailing('removeItem', key);
       entries.delete(key);

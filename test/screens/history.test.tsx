@@ -234,6 +234,7 @@ describe('a duplicate', () => {
     await duplicateOnALaterDay();
     await pressControl('Regulamento: Escolher');
     await pressControl('Apêndice B');
+    await pressControl('Salvar');
     await selectZone('Fuso de Corte final: Brasília', 'Paris');
 
     expect(getStat('Repouso mín.')).toHaveTextContent(/16:00$/);

@@ -100,7 +100,7 @@ export const ABOUT_STRINGS = {
   sections: [
     {
       title: 'Privacidade',
-      text: 'O Calço não tem conta, não coleta dados e não acessa a internet. Tudo fica neste aparelho e é apagado junto com o aplicativo. No Android, o backup está desligado. No iOS, o backup do próprio aparelho inclui os PDFs importados.',
+      text: 'O Calço não tem conta, não coleta dados e não acessa a internet. Tudo fica neste aparelho e é apagado junto com o aplicativo. Seus dados só saem dele quando você faz um backup, exporta um arquivo ou copia um resumo. Esses arquivos não têm senha e vão para a pasta que você escolher. O backup automático do Android está desligado; o do iOS inclui só os PDFs importados.',
     },
     {
       title: 'Créditos',

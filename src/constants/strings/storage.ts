@@ -6,6 +6,7 @@ const NO_FIGURES = 'Saldos e limites voltam quando tudo for lido.';
 export const STORAGE_STRINGS = {
   invalidData: 'O Calço recusou estes dados por um erro interno. Nada foi alterado.',
   writeNeedsUnreadData: 'Não foi possível salvar: parte da escala não pôde ser lida.',
+  keepOpen: 'Mantenha o Calço aberto.',
   formatRepeatedChange: (message: string, count: number): string => `${message} (${count})`,
   formatMixedChanges: (message: string, otherCount: number): string =>
     `${message} e mais ${formatCount(otherCount, 'alteração', 'alterações')}`,

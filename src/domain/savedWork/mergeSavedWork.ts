@@ -8,7 +8,7 @@ import { applySavedDuty } from './applySavedDuty';
 import {
   countSharedMinutes,
   getActivityInterval,
-  getDutyInterval,
+  getEntryInterval,
   isSameWork,
 } from './workIntervals';
 
@@ -72,7 +72,7 @@ function groupDuties(duties: readonly StoredDuty[]): DutyGroup[] {
   for (const duty of duties) {
     const last = groups.at(-1);
     const canJoin = last && (duty.source || last.parts.every(({ source }) => source));
-    if (canJoin && isSameWork(last.interval, getDutyInterval(duty))) {
+    if (canJoin && isSameWork(last.interval, getEntryInterval(duty))) {
       const parts = [...last.parts, duty];
       groups[groups.length - 1] = createGroup(combineDuties(parts), parts);
     } else {
@@ -83,7 +83,7 @@ function groupDuties(duties: readonly StoredDuty[]): DutyGroup[] {
 }
 
 function createGroup(duty: DutyEntry, parts: StoredDuty[]): DutyGroup {
-  return { duty, interval: getDutyInterval(duty), parts, savedLegs: [] };
+  return { duty, interval: getEntryInterval(duty), parts, savedLegs: [] };
 }
 
 /** A later record corrects an earlier one, and keeps its interruption unless it has its own. */

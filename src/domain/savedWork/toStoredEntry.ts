@@ -1,7 +1,7 @@
 import { UTC_TIME_ZONE } from '@/constants/time';
-import { PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
 import { createFlightLegLog } from '@/domain/logbook/legLog';
 import { createPlaceholderAirport } from '@/domain/roster/airports';
+import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { CalculationRecord } from '@/models/calculationRecord';
 import type { DutyEntry, Leg } from '@/models/roster';

@@ -2,7 +2,7 @@ import { MINUTES_PER_HOUR } from '@/constants/time';
 import { getEntryEndMin, getEntryStartMin, isOpenDuty } from '@/domain/roster/entries';
 import { toEpochMin } from '@/domain/time/instant';
 import { clipIntervals, type Interval, sumIntervalMinutes } from '@/domain/time/interval';
-import type { Activity, DutyEntry } from '@/models/roster';
+import type { Activity, RosterEntry } from '@/models/roster';
 
 /** How long a tracked duty without a cut-off takes in saved work. The next day's is not its own. */
 const OPEN_DUTY_SPAN_MIN = 16 * MINUTES_PER_HOUR;
@@ -10,10 +10,10 @@ const OPEN_DUTY_SPAN_MIN = 16 * MINUTES_PER_HOUR;
 /** Merging reads no setting, so that a change of settings never regroups the roster. */
 const NO_POST_FLIGHT = { postFlightDomesticMin: 0, postFlightIntlMin: 0 };
 
-export function getDutyInterval(duty: DutyEntry): Interval {
-  const fromMin = getEntryStartMin(duty);
-  const assumedEndMin = isOpenDuty(duty) ? fromMin + OPEN_DUTY_SPAN_MIN : fromMin;
-  return { fromMin, toMin: Math.max(assumedEndMin, getEntryEndMin(duty, NO_POST_FLIGHT)) };
+export function getEntryInterval(entry: RosterEntry): Interval {
+  const fromMin = getEntryStartMin(entry);
+  const assumedEndMin = isOpenDuty(entry) ? fromMin + OPEN_DUTY_SPAN_MIN : fromMin;
+  return { fromMin, toMin: Math.max(assumedEndMin, getEntryEndMin(entry, NO_POST_FLIGHT)) };
 }
 
 export function getActivityInterval({ startUtc, endUtc }: Activity): Interval {

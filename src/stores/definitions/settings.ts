@@ -12,6 +12,11 @@ export const SETTINGS_DEFINITIONS = {
       1: settingsV1Schema.transform((settings) => ({ ...DEFAULT_SETTINGS, ...settings })),
     },
     defaultValue: DEFAULT_SETTINGS,
+    // The hours of earlier months are data, so they are added even when the settings stay.
+    mergeRestored: (stored, restored) => ({
+      ...stored,
+      priorHours: { ...restored.priorHours, ...stored.priorHours },
+    }),
   }),
   formChoices: defineValue({
     key: 'formChoices',

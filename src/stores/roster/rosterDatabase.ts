@@ -10,7 +10,7 @@ import { createTaskQueue } from '@/stores/storageQueue';
 import { UnreadEntriesError } from '@/stores/unreadEntriesError';
 import { commitShards } from './commitShards';
 import { getShardKey, type RosterIndex, SHARD_FORMAT } from './rosterFormats';
-import { readIndex } from './rosterIndex';
+import { getLatestRevision, readIndex } from './rosterIndex';
 import { applyChange, listReferences, type Shards, type StoredChange } from './storedChange';
 
 /** Months read and parsed in one task: those that a month's check needs. */
@@ -55,7 +55,7 @@ export function createRosterDatabase(storage: KeyValueStorage): RosterDatabase {
     const loadedIndex = snapshots.getState().index;
     if (loadedIndex) return loadedIndex;
     const index = await readIndex(storage);
-    lastRevision = Math.max(0, ...Object.values(index).map(({ revision }) => revision));
+    lastRevision = getLatestRevision(index);
     snapshots.setState({ index });
     return index;
   }

@@ -19,6 +19,10 @@ export async function readIndex(storage: KeyValueStorage): Promise<RosterIndex> 
   return outcome.status === 'damaged' ? rebuildIndex(storage) : {};
 }
 
+export function getLatestRevision(index: RosterIndex): number {
+  return Math.max(0, ...Object.values(index).map(({ revision }) => revision));
+}
+
 export function describeShard(
   month: CalendarMonth,
   revision: number,
