@@ -31,7 +31,8 @@ export function assignAcclimatisation(context: Context): void {
   }
 
   for (const duty of context.duties) {
-    if (updateState(duty.firstAirport, duty.startMin, duty)) acclimatisedReportMin = duty.reportMin;
+    if (updateState(duty.firstAirport, duty.reportMin, duty))
+      acclimatisedReportMin = duty.reportMin;
     const startState = { timeZone, isKnownAtStart: isKnown };
     unknownDutyCount = isKnown ? 0 : unknownDutyCount + 1;
     if (unknownDutyCount >= 3) context.violations.add(`${duty.id} unknownAcclimatisation`);

@@ -72,6 +72,7 @@ function isWithinLimit(context: Context, duty: Duty, extensionMin = 0): boolean 
   const { dutyMin } = selectRow(context, duty);
   if (lengthMin <= capLimit(dutyMin)) return true;
   if (!interruption || !duty.hasValidInterruption) return false;
+  if (toMin(interruption.fromUtc) > (getLimitedLeg(duty)?.fromMin ?? Infinity)) return false;
 
   const addedMin = Math.floor((toMin(interruption.toUtc) - toMin(interruption.fromUtc)) / 2);
   if (!isAppendixRule) return lengthMin <= dutyMin + addedMin;

@@ -1,4 +1,4 @@
-import { getDay, getMinuteOfDay, HOUR_MIN, listLocalNightEnds, listMinutes } from './clock';
+import { getDay, getMinuteOfDay, HOUR_MIN, listMinutes } from './clock';
 import { findBodyClockMinute, findEarlyMorningMinute } from './dutyLength';
 import { countOperatedLegs } from './tables';
 import {
@@ -18,7 +18,9 @@ interface EarlyMorning {
 }
 
 function holdsWholeNight(free: FreePeriod): boolean {
-  return listLocalNightEnds(free.fromMin, free.toMin, free.airport.tz, 10).length > 0;
+  const minutes = listMinutes(free.fromMin, free.toMin + 1);
+  const hours = minutes.map((minute) => getMinuteOfDay(minute, free.airport.tz) / HOUR_MIN);
+  return hours.includes(22) && hours.includes(8, hours.indexOf(22));
 }
 
 function checkReportAfterRun(context: Context, duty: Duty, earlier: EarlyMorning[]): void {

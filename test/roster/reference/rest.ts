@@ -68,7 +68,7 @@ function isReducedRest(
   if (context.isAirline && (duty.hasValidInterruption || nextDuty?.hasValidInterruption))
     return false;
 
-  const rest = { ...next.freeBefore, toMin: next.reportMin };
+  const rest = next.freeBefore;
   const isFollowedBy = (hourCount: number, nightCount: number): boolean =>
     !afterNext || hasFreeTime(afterNext.freeBefore, hourCount, nightCount);
   const meetsTenHourColumn =
