@@ -1,73 +1,77 @@
-import type { ReactElement } from 'react';
-import { EmptyState, LoadFailedState, LoadingState } from '@/components/layouts/EmptyState';
+import { type ReactElement, useState } from 'react';
+import { EmptyState, LoadingState } from '@/components/layouts/EmptyState';
 import { Screen } from '@/components/layouts/Screen';
 import { Banner } from '@/components/primitives/Banner';
-import { SettingChips, useSettingEditor } from '@/components/settings/SettingControls';
+import { SettingChips } from '@/components/settings/SettingControls';
+import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
+import { MonthCard } from '@/components/totals/MonthCard';
 import { MonthTotals } from '@/components/totals/MonthTotals';
-import { DUTY_ERROR_STRINGS } from '@/constants/strings/duty';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
-import { TOTALS_STRINGS } from '@/constants/strings/totals';
+import { TIME_STRINGS } from '@/constants/strings/time';
+import { PRIOR_HOURS_STRINGS, TOTALS_STRINGS as STRINGS } from '@/constants/strings/totals';
+import { type CalendarMonth, getMonthOfDay } from '@/domain/time/calendarMonth';
+import { useRosterToday } from '@/hooks/roster/useRosterToday';
 import { useTotals } from '@/hooks/totals/useTotals';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { type ScreenProps, useAppNavigation } from '@/hooks/useAppNavigation';
 
-export function TotalsScreen(): ReactElement {
+export function TotalsScreen({ route, navigation }: ScreenProps<'Totals'>): ReactElement {
+  const currentMonth = getMonthOfDay(useRosterToday());
+  const [month, setMonth] = useState(route.params?.month ?? currentMonth);
+  const priorHoursAction = {
+    icon: 'calendar-edit',
+    label: PRIOR_HOURS_STRINGS.title,
+    onPress: () => navigation.navigate('PriorHours'),
+  } as const;
   return (
-    <Screen title={TOTALS_STRINGS.title}>
-      <TotalsContent />
+    <Screen title={STRINGS.title} actions={[priorHoursAction]}>
+      <TotalsContent month={month} onMonthChange={setMonth} />
     </Screen>
   );
 }
 
-function TotalsContent(): ReactElement {
-  const state = useTotals();
-  switch (state.status) {
-    case 'ready':
-      return <MonthTotals {...state} />;
-    case 'loading':
-      return <LoadingState />;
-    case 'failed':
-      return <LoadFailedState onRetry={state.retryLoad} />;
-    case 'needsRegulation':
-      return <RegulationPrompt />;
-    case 'empty':
-      return <NoWorkState unfinishedCount={state.unfinishedCount} />;
-    case 'unknownTimeZone':
-      return (
-        <>
-          <Banner tone="error" message={DUTY_ERROR_STRINGS.unknownTimeZone} />
-          <SettingChips names={['baseTimeZone']} />
-        </>
-      );
-  }
+interface TotalsContentProps {
+  month: CalendarMonth;
+  onMonthChange(month: CalendarMonth): void;
 }
 
-function RegulationPrompt(): ReactElement {
-  const [editor, openEditor] = useSettingEditor('applicableRegulation');
-  return (
-    <>
+function TotalsContent(props: TotalsContentProps): ReactElement {
+  const navigation = useAppNavigation();
+  const state = useTotals(props.month);
+  if (state.status === 'needsRegulation') {
+    return (
       <EmptyState
         icon="scale-balance"
-        title={TOTALS_STRINGS.regulationTitle}
-        message={TOTALS_STRINGS.regulationMessage}
-        action={{ label: SETTINGS_STRINGS.chooseRegulation, onPress: openEditor }}
+        title={STRINGS.regulationTitle}
+        message={STRINGS.regulationMessage}
+        action={{ label: SETTINGS_STRINGS.chooseRegulation, onPress: () => navigation.navigate('Profile') }}
       />
-      {editor}
-    </>
-  );
-}
-
-function NoWorkState({ unfinishedCount }: { unfinishedCount: number }): ReactElement {
-  const navigation = useAppNavigation();
+    );
+  }
+  if (state.status === 'empty') {
+    return (
+      <EmptyState
+        icon="chart-bar"
+        title={STRINGS.emptyTitle}
+        message={STRINGS.emptyMessage}
+        action={{ label: STRINGS.emptyAction, onPress: () => navigation.popTo('Tabs', { screen: 'Roster' }) }}
+      />
+    );
+  }
+  if (state.status === 'unknownTimeZone') {
+    return (
+      <>
+        <Banner tone="error" message={TIME_STRINGS.errors.unknownTimeZone} />
+        <SettingChips names={['baseTimeZone']} />
+      </>
+    );
+  }
+  // The card stays mounted, so its arrows work while a month loads or cannot be read.
   return (
-    <EmptyState
-      icon="chart-bar"
-      title={TOTALS_STRINGS.emptyTitle}
-      message={
-        unfinishedCount > 0
-          ? TOTALS_STRINGS.formatUnfinished(unfinishedCount)
-          : TOTALS_STRINGS.emptyMessage
-      }
-      action={{ label: TOTALS_STRINGS.emptyAction, onPress: () => navigation.navigate('CrewDuty') }}
-    />
+    <>
+      <MonthCard {...props} totals={state.status === 'ready' ? state.totals : null} />
+      {state.status === 'ready' && <MonthTotals totals={state.totals} />}
+      {state.status === 'failed' && <RosterFailureBanner roster={state} />}
+      {state.status === 'loading' && <LoadingState />}
+    </>
   );
 }

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { getHeadline, getStat, launchApp, pressControl, typeInto } from '@test/app/appDriver';
-import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
-import { createDutyRecord, createFlightRecord } from '@test/totals/workRecords';
-import { createStores } from '@/stores/createStores';
+import { getStat, launchApp, pressControl, restartApp, typeInto } from '@test/app/appDriver';
+import {
+  AIR_TAXI_SETTINGS,
+  AIRLINE_SETTINGS,
+  createDuty,
+  createLeg,
+  createThreeLegDuty,
+} from '@test/today/dutyBuilders';
+import { createAdaptersWith, launchWithRoster } from '@test/today/launchWithRoster';
 
-// The clock shows Wednesday 10 March 2027, 16:29 in Brasília.
-
-async function launchWithRecords(records, settings = {}) {
-  const adapters = createFakeAdapters();
-  const { save } = createStores(adapters).history.getState();
-  await Promise.all(records.map(save));
-  return launchApp({ adapters, settings: { applicableRegulation: 'law', ...settings } });
+/** A duty of 9 h with 8 h of flight. */
+function createFlightDay(day: string) {
+  return createDuty(`${day} 08:00`, [createLeg('GRU-MAO', `${day} 08:30`, `${day} 16:30`)]);
 }
 
 async function openTotals() {
@@ -18,165 +19,129 @@ async function openTotals() {
   await pressControl('Totais');
 }
 
-async function showTotals(records, settings = {}) {
-  await launchWithRecords(records, settings);
+async function openTotalsWith(entries, settings = AIRLINE_SETTINGS) {
+  const adapters = await launchWithRoster(entries, '16:29', settings);
   await openTotals();
+  return adapters;
 }
 
-function getUsage(name) {
-  return screen.getByTestId(`usage-${name}`);
-}
+it('shows performed and planned hours apart', async () => {
+  await openTotalsWith([createThreeLegDuty()]);
 
-function createDuties(days, report, duration) {
-  return days.map((day) => createDutyRecord(`${day} ${report}`, duration));
-}
-
-const EVENING_FLIGHT = createFlightRecord('03-08 16:00', '3:10');
-
-it('asks for the regulation, then totals under the chosen one', async () => {
-  await showTotals([EVENING_FLIGHT], { applicableRegulation: null });
-
-  await pressControl('Escolher regulamento');
-  await pressControl('Apêndice B');
-  await pressControl('Salvar');
-
-  expect(getUsage('flight-28 dias')).toHaveTextContent(/3:10de 90 h11 fev a 10 mar/);
+  expect(getStat('Voo realizado')).toHaveTextContent('Voo realizado4:25+ 3:20 programado');
 });
 
-it('totals a duty saved in the calculator', async () => {
-  await launchWithRecords([]);
-  await pressControl('Jornada realizada');
-  await typeInto('Apresentação', '0800');
-  await typeInto('Corte final', '1410');
-  await pressControl('Salvar');
-  await pressControl('Voltar');
+it('opens from Escala on the month shown there', async () => {
+  await launchWithRoster([createFlightDay('02-10')]);
+  await pressControl('Escala');
+  await pressControl('Mês anterior');
 
-  await openTotals();
+  await pressControl('Totais');
 
-  expect(getStat('Jornada')).toHaveTextContent('Jornada6:40');
+  expect(getStat('Voo realizado')).toHaveTextContent('Voo realizado8:00');
 });
 
-it('shows flight and night time, and the time remaining as a maximum', async () => {
-  await showTotals([EVENING_FLIGHT]);
+it('names the day on which a limit would be passed', async () => {
+  const days = ['01', '03', '05', '08', '10', '12', '15', '17', '19', '22', '24'];
 
-  expect(getHeadline()).toHaveTextContent('3:10');
-  expect(getStat('Voo noturno')).toHaveTextContent('Voo noturno1:10');
-  expect(getUsage('flight-Mês')).toHaveTextContent(/Saldo máximo: 76:50/);
-  expect(screen.getByText(/Só entra o que você salvou/)).toBeOnTheScreen();
+  await openTotalsWith(days.map((day) => createFlightDay(`03-${day}`)), AIR_TAXI_SETTINGS);
+
+  expect(screen.getByTestId('usage-flight-Mês')).toHaveTextContent(/88:00de 80 h.*Passa do limite em 24 mar/);
 });
 
-it('summarises the least time remaining of any period', async () => {
-  await showTotals([EVENING_FLIGHT, createDutyRecord('03-09 08:00', '6:00')]);
+it('gives one balance for each measure, and none for an incomplete period', async () => {
+  await openTotalsWith([createFlightDay('02-20'), createFlightDay('03-08')]);
 
-  expect(screen.getByText('Saldo máximo: 76:50 de voo e 38:00 de jornada.')).toBeOnTheScreen();
+  expect(screen.getByTestId('balance')).toHaveTextContent(
+    'Saldo máximoVoo: período incompletoTrabalho: 51:00',
+  );
 });
 
-it('changes the limit with the aircraft chip', async () => {
-  await showTotals([createFlightRecord('03-08 10:00', '2:00', {}, { aircraftCategory: 'piston' })]);
+it('describes the chart of the selected measure', async () => {
+  await openTotalsWith([createFlightDay('03-08'), createThreeLegDuty()]);
 
-  await pressControl('Aeronave: Jato');
-  await pressControl('Convencional');
+  await pressControl('Trabalho');
 
-  expect(getUsage('flight-Mês')).toHaveTextContent(/de 100 h/);
+  expect(screen.getByLabelText('Trabalho em 2 dias. Máximo de 12:35, em 10 mar.')).toBeVisible();
 });
 
-it('names the category whose lower limit applies', async () => {
-  await showTotals([EVENING_FLIGHT], { aircraftCategory: 'piston' });
+it('lists the days of the chart', async () => {
+  await openTotalsWith([createFlightDay('03-12')]);
 
-  expect(getUsage('flight-Mês')).toHaveTextContent(/de 80 h/);
-  expect(screen.getByText(/Vale o menor limite \(Jato\)/)).toBeOnTheScreen();
+  await pressControl('Dia a dia');
+
+  expect(screen.getByTestId('day-12')).toHaveTextContent(/Voo8:00Trabalho9:00Programado/);
 });
 
-it('warns that takeoff-to-landing records understate block time', async () => {
-  await showTotals([createFlightRecord('03-08 10:00', '2:00', { basis: 'air' })]);
+describe('prior hours', () => {
+  async function openPriorHours() {
+    const adapters = await openTotalsWith([createFlightDay('03-08')]);
+    await pressControl('Informar horas anteriores');
+    return adapters;
+  }
 
-  expect(screen.getByText(/1 voo deste mês foi salvo de decolagem a pouso/)).toBeOnTheScreen();
+  it('complete the period, and count after a restart', async () => {
+    const adapters = await openPriorHours();
+    await typeInto('Voo em fev 2027', '5000');
+    await pressControl('Zerar vazios');
+    await pressControl('Salvar');
+
+    await restartApp(adapters);
+    await openTotals();
+
+    expect(screen.getByTestId('balance')).toHaveTextContent(/Voo: 32:00/);
+  });
+
+  it('refuse a number that could be hours or minutes', async () => {
+    await openPriorHours();
+    await typeInto('Voo em fev 2027', '45');
+
+    await pressControl('Salvar');
+
+    expect(screen.getByText('Digite horas e minutos, como 4500 para 45:00.')).toBeVisible();
+  });
+
+  it('ask before typed hours are discarded', async () => {
+    const adapters = await openPriorHours();
+    await typeInto('Trabalho em mar 2027', '4000');
+
+    await pressControl('Voltar');
+
+    expect(adapters.confirm).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('while a month cannot be read', () => {
+  async function openTotalsWithUnreadMonth() {
+    const adapters = await createAdaptersWith(['02-20', '02-22', '03-08'].map(createFlightDay));
+    adapters.storage.shouldFail = (_method, key) => key?.startsWith('roster:2027-02') ?? false;
+    await launchApp({ adapters, settings: AIRLINE_SETTINGS });
+    await openTotals();
+    return adapters;
+  }
+
+  it('gives no balance, and says how many entries are missing', async () => {
+    await openTotalsWithUnreadMonth();
+
+    expect([screen.queryByTestId('balance'), screen.queryAllByText(/^2 registros não puderam/).length]).toEqual([null, 1]);
+  });
+
+  it('shows the totals after another try', async () => {
+    const adapters = await openTotalsWithUnreadMonth();
+    adapters.storage.shouldFail = () => false;
+
+    await pressControl('Tentar de novo');
+
+    expect(screen.getByTestId('usage-flight-28 dias')).toHaveTextContent(/24:00de 90 h/);
+  });
 });
 
 it.each([
-  ['8:48', /Limite atingido/],
-  ['9:00', /Excedido em 1:00/],
-])('after five duties of %s in 7 days says %s', async (duration, status) => {
-  await showTotals(createDuties(['03-05', '03-06', '03-07', '03-08', '03-09'], '08:00', duration));
+  ['asks for the regulation', { applicableRegulation: null }, 'Qual regulamento seu operador segue?'],
+  ['leads to Escala when there is nothing to add up', {}, 'Abrir a escala'],
+  ['asks for another base when the device lacks its zone', { baseTimeZone: 'Mars/Olympus' }, /não reconhece o fuso/],
+])('%s', async (_title, settings, expectedText) => {
+  await openTotalsWith([], { ...AIRLINE_SETTINGS, ...settings });
 
-  expect(getUsage('duty-7 dias')).toHaveTextContent(status);
-});
-
-it('still shows an excess from earlier in the month', async () => {
-  await showTotals(createDuties(['02-26', '02-27', '02-28', '03-01', '03-02'], '08:00', '9:00'));
-
-  expect(getUsage('duty-7 dias')).toHaveTextContent(/Excedido em 1:00 \(26 fev a 4 mar\)/);
-  expect(screen.getByText(/passam de um limite/)).toBeOnTheScreen();
-});
-
-it('counts consecutive madrugadas', async () => {
-  await showTotals(createDuties(['03-08', '03-09', '03-10'], '04:00', '6:00'));
-
-  expect(getUsage('earlyMorning-Seguidas')).toHaveTextContent(/3de 2.*Excedido em 1/);
-  expect(getUsage('earlyMorning-Em 168 h')).toHaveTextContent(/3de 4.*Saldo máximo: 1/);
-});
-
-it('moves between the first month with work and the current one', async () => {
-  await showTotals([createFlightRecord('02-10 10:00', '2:00'), EVENING_FLIGHT]);
-  expect(screen.getByLabelText('Próximo mês')).toBeDisabled();
-
-  await pressControl('Mês anterior');
-
-  expect(getHeadline()).toHaveTextContent('2:00');
-  expect(screen.getByLabelText('Mês anterior')).toBeDisabled();
-
-  await pressControl('Próximo mês');
-
-  expect(getHeadline()).toHaveTextContent('3:10');
-});
-
-it('gives no verdict on a past month under its limits', async () => {
-  await showTotals([createFlightRecord('02-10 10:00', '2:00')]);
-
-  await pressControl('Mês anterior');
-
-  expect(getUsage('flight-Mês')).toHaveTextContent('Mês2:00de 80 h1 fev a 28 fev');
-});
-
-it('describes the chart of the selected metric and lists its days', async () => {
-  await showTotals([EVENING_FLIGHT, createDutyRecord('03-09 08:00', '6:00')]);
-  expect(screen.getByLabelText('Voo em 1 dia. Máximo de 3:10, em 8 mar.')).toBeOnTheScreen();
-
-  await pressControl('Jornada');
-  await pressControl('Dia a dia');
-
-  expect(screen.getByLabelText('Jornada em 1 dia. Máximo de 6:00, em 9 mar.')).toBeOnTheScreen();
-  expect(screen.getByTestId('day-8')).toHaveTextContent(/Voo3:101:10 noturno/);
-});
-
-it('offers to record a duty when nothing is saved', async () => {
-  await showTotals([]);
-
-  await pressControl('Registrar uma jornada');
-
-  expect(screen.getByLabelText('Corte final')).toBeOnTheScreen();
-});
-
-it('explains that an unfinished duty is not counted yet', async () => {
-  await showTotals([createDutyRecord('03-10 12:00', '6:00')]);
-
-  expect(screen.getByText(/1 registro ainda não terminou/)).toBeOnTheScreen();
-});
-
-it('shows no totals after a failed read, and retries', async () => {
-  const { storage } = await launchWithRecords([EVENING_FLIGHT]);
-  storage.shouldFail = (method) => method === 'getAllKeys';
-  await openTotals();
-  expect(screen.queryByTestId('result-headline')).toBeNull();
-
-  storage.shouldFail = () => false;
-  await pressControl('Tentar de novo');
-
-  expect(getHeadline()).toHaveTextContent('3:10');
-});
-
-it('asks for another base when the device lacks its zone', async () => {
-  await showTotals([EVENING_FLIGHT], { baseTimeZone: 'Mars/Gale' });
-
-  expect(screen.getByText(/não reconhece o fuso da base/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeVisible();
 });

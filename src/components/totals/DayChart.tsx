@@ -3,46 +3,12 @@ import { View } from 'react-native';
 import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
 import { Footnote, Section } from '@/components/layouts/Section';
 import { AppText } from '@/components/primitives/AppText';
-import type { ColorToken } from '@/constants/colors';
-import { TOTALS_STRINGS } from '@/constants/strings/totals';
+import { TOTALS_STRINGS as STRINGS } from '@/constants/strings/totals';
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { formatDay } from '@/domain/time/calendarDay';
 import { formatDuration } from '@/domain/time/typedTime';
-import type { DayTotal } from '@/domain/totals/calculateTotals';
-import { useColors } from '@/hooks/useColors';
-
-const METRICS = ['flight', 'duty'] as const;
-type Metric = (typeof METRICS)[number];
-
-interface Series {
-  label: string;
-  color: ColorToken;
-  getMinutes(day: DayTotal): number;
-}
-
-/** The parts of a day's bar, from top to bottom. */
-const SERIES: Record<Metric, Series[]> = {
-  flight: [
-    {
-      label: TOTALS_STRINGS.dayFlight,
-      color: 'day',
-      getMinutes: (day) => day.flightMin - day.nightFlightMin,
-    },
-    { label: TOTALS_STRINGS.nightLegend, color: 'night', getMinutes: (day) => day.nightFlightMin },
-  ],
-  duty: [
-    {
-      label: TOTALS_STRINGS.dutyLegend,
-      color: 'primary',
-      getMinutes: (day) => (day.isEarlyMorning ? 0 : day.dutyMin),
-    },
-    {
-      label: TOTALS_STRINGS.earlyMorningLegend,
-      color: 'night',
-      getMinutes: (day) => (day.isEarlyMorning ? day.dutyMin : 0),
-    },
-  ],
-};
+import { type DayTotal, getTotalMin, type Measure, MEASURES } from '@/domain/totals/calculateTotals';
+import { PLANNED_OPACITY } from './UsageBar';
 
 const PLOT_HEIGHT = 112;
 /** The axis ends at a multiple of this, so that its midpoint is a whole hour. */
@@ -50,36 +16,35 @@ const AXIS_STEP_MIN = 2 * MINUTES_PER_HOUR;
 const DAY_LABEL_INTERVAL = 7;
 
 export function DayChart({ days }: { days: readonly DayTotal[] }): ReactElement {
-  const [metric, setMetric] = useState<Metric>(() =>
-    days.some((day) => day.flightMin > 0) ? 'flight' : 'duty',
-  );
-  const getTotalMin = (day: DayTotal): number =>
-    metric === 'flight' ? day.flightMin : day.dutyMin;
-  const workedDays = days.filter((day) => getTotalMin(day) > 0);
-  const [peakDay] = [...workedDays].sort((a, b) => getTotalMin(b) - getTotalMin(a));
+  const [selectedMeasure, setSelectedMeasure] = useState<Measure>();
+  const hasFlight = days.some((day) => getTotalMin(day.flight) > 0);
+  const measure = selectedMeasure ?? (hasFlight ? 'flight' : 'work');
+  const getDayMin = (day: DayTotal): number => getTotalMin(day[measure]);
+  const workedDays = days.filter((day) => getDayMin(day) > 0);
+  const [peakDay] = [...workedDays].sort((a, b) => getDayMin(b) - getDayMin(a));
   return (
-    <Section title={TOTALS_STRINGS.chartSection}>
-      <SegmentedChoice<Metric>
-        label={TOTALS_STRINGS.chartChoice}
-        values={METRICS}
-        valueLabels={TOTALS_STRINGS.metricLabels}
-        value={metric}
-        onChange={setMetric}
+    <Section>
+      <SegmentedChoice<Measure>
+        label={STRINGS.chartChoice}
+        values={MEASURES}
+        valueLabels={STRINGS.measures}
+        value={measure}
+        onChange={setSelectedMeasure}
       />
       {peakDay ? (
         <Plot
           days={days}
-          series={SERIES[metric]}
-          axisMin={Math.ceil(getTotalMin(peakDay) / AXIS_STEP_MIN) * AXIS_STEP_MIN}
-          summary={TOTALS_STRINGS.formatChartSummary(
-            TOTALS_STRINGS.metricLabels[metric],
+          measure={measure}
+          axisMin={Math.ceil(getDayMin(peakDay) / AXIS_STEP_MIN) * AXIS_STEP_MIN}
+          summary={STRINGS.formatChartSummary(
+            STRINGS.measures[measure],
             workedDays.length,
-            formatDuration(getTotalMin(peakDay)),
+            formatDuration(getDayMin(peakDay)),
             formatDay(peakDay.epochDay, 'd MMM'),
           )}
         />
       ) : (
-        <Footnote>{TOTALS_STRINGS.emptyChart[metric]}</Footnote>
+        <Footnote>{STRINGS.emptyChart[measure]}</Footnote>
       )}
     </Section>
   );
@@ -87,75 +52,72 @@ export function DayChart({ days }: { days: readonly DayTotal[] }): ReactElement 
 
 interface PlotProps {
   days: readonly DayTotal[];
-  series: readonly Series[];
+  measure: Measure;
   axisMin: number;
   summary: string;
 }
 
-function Plot({ days, series, axisMin, summary }: PlotProps): ReactElement {
-  const colors = useColors();
+function Plot({ days, measure, axisMin, summary }: PlotProps): ReactElement {
+  const toHeight = (durationMin: number): number => (durationMin / axisMin) * PLOT_HEIGHT;
   return (
     <View accessible role="img" aria-label={summary} className="gap-1 pt-3">
       <View style={{ height: PLOT_HEIGHT }}>
-        {[0, 0.5, 1].map((share) => (
+        {[0, axisMin / 2, axisMin].map((tickMin) => (
           <View
-            key={share}
+            key={tickMin}
             className="absolute inset-x-0 h-5 flex-row items-center"
-            style={{ bottom: share * PLOT_HEIGHT - 10 }}
+            style={{ bottom: toHeight(tickMin) - 10 }}
           >
-            <AxisLabel className="w-9">
-              {TOTALS_STRINGS.formatHours((share * axisMin) / MINUTES_PER_HOUR)}
-            </AxisLabel>
+            <AxisLabel className="w-9">{STRINGS.formatHours(tickMin / MINUTES_PER_HOUR)}</AxisLabel>
             <View className="h-px flex-1 bg-outlineVariant" />
           </View>
         ))}
         <View className="ml-9 flex-1 flex-row items-end">
-          {days.map((day) => (
-            <View key={day.epochDay} className="flex-1 px-px">
+          {days.map(({ epochDay, [measure]: hours }) => (
+            <View key={epochDay} className="flex-1 px-px">
               <View className="overflow-hidden rounded-t-sm">
-                {series.map(({ color, getMinutes }) => (
-                  <View
-                    key={color}
-                    style={{
-                      height: (getMinutes(day) / axisMin) * PLOT_HEIGHT,
-                      backgroundColor: colors[color],
-                    }}
-                  />
-                ))}
+                <View
+                  className="bg-primary"
+                  style={{ height: toHeight(hours.plannedMin), opacity: PLANNED_OPACITY }}
+                />
+                <View className="bg-primary" style={{ height: toHeight(hours.performedMin) }} />
               </View>
             </View>
           ))}
         </View>
       </View>
-      <View className="ml-9 h-5 flex-row">
-        {days.map((day, dayIndex) => (
-          <View key={day.epochDay} className="flex-1 items-center">
+      <View className="ml-9 h-7 flex-row">
+        {days.map(({ epochDay, isEarlyMorning }, dayIndex) => (
+          <View key={epochDay} className="flex-1 items-center gap-0.5">
+            <View className={`h-1.5 w-1.5 rounded-full ${isEarlyMorning ? 'bg-night' : 'bg-transparent'}`} />
             {dayIndex % DAY_LABEL_INTERVAL === 0 && (
               <AxisLabel className="w-8 text-center">{String(dayIndex + 1)}</AxisLabel>
             )}
           </View>
         ))}
       </View>
-      <View className="flex-row flex-wrap justify-center gap-x-4">
-        {series.map(({ color, label }) => (
-          <View key={color} className="flex-row items-center gap-1.5">
-            <View className="h-2.5 w-2.5 rounded-sm" style={{ backgroundColor: colors[color] }} />
-            <Footnote>{label}</Footnote>
-          </View>
-        ))}
+      <View className="flex-row flex-wrap justify-center gap-x-3">
+        <LegendItem label={STRINGS.performed} className="h-2.5 w-2.5 rounded-sm bg-primary" />
+        <LegendItem label={STRINGS.planned} className="h-2.5 w-2.5 rounded-sm bg-primary" opacity={PLANNED_OPACITY} />
+        <LegendItem label={STRINGS.earlyMorning} className="h-1.5 w-1.5 rounded-full bg-night" />
       </View>
+    </View>
+  );
+}
+
+function LegendItem(props: { label: string; className: string; opacity?: number }): ReactElement {
+  const { label, className, opacity } = props;
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className={className} style={{ opacity }} />
+      <Footnote>{label}</Footnote>
     </View>
   );
 }
 
 function AxisLabel({ className, children }: { className: string; children: string }): ReactElement {
   return (
-    <AppText
-      variant="bodySmall"
-      color="onSurfaceVariant"
-      maxFontSizeMultiplier={1.1}
-      className={className}
-    >
+    <AppText variant="bodySmall" color="onSurfaceVariant" maxFontSizeMultiplier={1.1} className={className}>
       {children}
     </AppText>
   );

@@ -1,80 +1,89 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Footnote, Section } from '@/components/layouts/Section';
 import { Banner } from '@/components/primitives/Banner';
 import { CitationLinks } from '@/components/results/CitationLinks';
 import type { CitationId } from '@/constants/citations';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
-import { TOTALS_STRINGS } from '@/constants/strings/totals';
-import { convertsNightTime } from '@/domain/duty/dutyNight';
-import { CUMULATIVE_RULES } from '@/domain/totals/cumulativeLimits';
-import type { LimitUsage } from '@/domain/totals/limitUsage';
+import { TOTALS_STRINGS as STRINGS } from '@/constants/strings/totals';
+import { getRosterRuleSet } from '@/domain/rules/ruleSets';
+import { formatDuration } from '@/domain/time/typedTime';
+import { MEASURES, type Totals } from '@/domain/totals/calculateTotals';
 import { useSettings } from '@/hooks/settings/useSettings';
-import type { TotalsMonth } from '@/hooks/totals/useTotals';
-import { describeEarlyMornings, describeLimitUsage, selectShownPeriod } from './describeUsage';
+import { describeEarlyMorningCount, describeLimit } from './describeUsage';
 import { UsageBar, type UsageBarProps } from './UsageBar';
 
-/** Flight time, duty and madrugadas against their limits, each with its citation. */
-export function LimitSections({ totals, regulation }: TotalsMonth): ReactElement {
-  const { flightLimits, dutyLimits, earlyMornings, isCurrentMonth, airBasisFlightCount } = totals;
-  const { aircraftCategory } = useSettings();
-  const rules = CUMULATIVE_RULES[regulation];
-  const describeLimit = (usage: LimitUsage): UsageBarProps =>
-    describeLimitUsage(usage, isCurrentMonth);
-  const stricterCategory = flightLimits
-    .map((usage) => selectShownPeriod(usage, isCurrentMonth).aircraftCategory)
-    .find((category) => category !== aircraftCategory);
-
+/** Flight time, work and madrugadas against their limits, each with its citation. */
+export function LimitSections({ totals }: { totals: Totals }): ReactElement {
+  const { today, earlyMornings } = totals;
+  const ruleSet = getRosterRuleSet(useSettings());
   return (
     <>
-      <Section title={TOTALS_STRINGS.flightSection}>
-        <UsageBars name="flight" bars={flightLimits.map(describeLimit)} />
-        {airBasisFlightCount > 0 && (
-          <Banner tone="info" message={TOTALS_STRINGS.formatAirBasis(airBasisFlightCount)} />
-        )}
-        {stricterCategory && (
-          <Footnote>
-            {TOTALS_STRINGS.formatMixedCategory(
-              SETTINGS_STRINGS.aircraftCategories[stricterCategory],
-            )}
-          </Footnote>
-        )}
-        <SourceLink citationId={rules.flight.citationId} />
-      </Section>
-      <Section title={TOTALS_STRINGS.dutySection}>
-        <UsageBars name="duty" bars={dutyLimits.map(describeLimit)} />
-        <Footnote>{TOTALS_STRINGS.otherWorkNote}</Footnote>
-        {convertsNightTime(regulation) && <Footnote>{TOTALS_STRINGS.statutoryDutyNote}</Footnote>}
-        <SourceLink citationId={rules.duty.citationId} />
-      </Section>
-      <Section title={TOTALS_STRINGS.earlyMornings}>
-        <UsageBars
-          name="earlyMorning"
-          bars={describeEarlyMornings(earlyMornings, isCurrentMonth)}
-        />
-        <SourceLink citationId={rules.earlyMorningCitationId} />
-      </Section>
+      {MEASURES.map((measure) => (
+        <LimitSection
+          key={measure}
+          name={measure}
+          title={STRINGS.sections[measure]}
+          bars={totals[measure].limits.map((projection) => describeLimit(projection, today))}
+          citationIds={totals[measure].limits.map(({ limit }) => limit.citationId)}
+        >
+          {measure === 'flight' && <FlightNotes totals={totals} />}
+        </LimitSection>
+      ))}
+      <LimitSection
+        name="earlyMorning"
+        title={STRINGS.formatEarlyMornings(earlyMornings.epochDays.length)}
+        bars={earlyMornings.counts.map((count) => describeEarlyMorningCount(count, today))}
+        citationIds={[ruleSet.earlyMornings.citationId]}
+      />
     </>
   );
 }
 
-function UsageBars({ name, bars }: { name: string; bars: UsageBarProps[] }): ReactElement {
+interface LimitSectionProps {
+  name: string;
+  title: string;
+  bars: UsageBarProps[];
+  citationIds: CitationId[];
+  children?: ReactNode;
+}
+
+function LimitSection({ name, title, bars, citationIds, children }: LimitSectionProps): ReactElement {
   return (
-    <View className="gap-4">
+    <Section title={title}>
       {bars.map((bar) => (
         <View key={bar.label} testID={`usage-${name}-${bar.label}`}>
           <UsageBar {...bar} />
         </View>
       ))}
-    </View>
+      {children}
+      {/* The negative margin absorbs the chip's touch padding. */}
+      <View className="-my-2">
+        <CitationLinks citationIds={[...new Set(citationIds)]} />
+      </View>
+    </Section>
   );
 }
 
-/** The negative margin absorbs the chip's touch padding. */
-function SourceLink({ citationId }: { citationId: CitationId }): ReactElement {
+function FlightNotes({ totals }: { totals: Totals }): ReactElement {
+  const { flight, incompleteFlightCount, nightFlightMin } = totals;
+  const { aircraftCategory, crewRole } = useSettings();
+  const stricterCategory = flight.limits
+    .map(({ period }) => period.aircraftCategory)
+    .find((category) => category !== aircraftCategory);
   return (
-    <View className="-my-2">
-      <CitationLinks citationIds={[citationId]} />
-    </View>
+    <>
+      {incompleteFlightCount > 0 && (
+        <Banner tone="info" message={STRINGS.formatIncompleteFlights(incompleteFlightCount)} />
+      )}
+      {stricterCategory && (
+        <Footnote>
+          {STRINGS.formatMixedCategory(SETTINGS_STRINGS.aircraftCategories[stricterCategory])}
+        </Footnote>
+      )}
+      {crewRole === 'flight' && nightFlightMin > 0 && (
+        <Footnote>{STRINGS.formatNightFlight(formatDuration(nightFlightMin))}</Footnote>
+      )}
+    </>
   );
 }

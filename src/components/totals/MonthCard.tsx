@@ -1,79 +1,70 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner } from '@/components/primitives/Banner';
-import { IconAction, type IconActionProps } from '@/components/primitives/IconAction';
-import {
-  CardLabel,
-  CardText,
-  ResultCard,
-  ResultHeadline,
-  ResultStats,
-} from '@/components/results/ResultCard';
-import { TOTALS_STRINGS } from '@/constants/strings/totals';
-import { formatMonth } from '@/domain/time/calendarDay';
+import { CardText, ResultBadge, ResultCard } from '@/components/results/ResultCard';
+import { MonthSwitcher } from '@/components/roster/MonthSwitcher';
+import { TIME_STRINGS } from '@/constants/strings/time';
+import { TOTALS_STRINGS as STRINGS } from '@/constants/strings/totals';
+import type { CalendarMonth } from '@/domain/time/calendarMonth';
 import { formatDuration } from '@/domain/time/typedTime';
-import type { LimitUsage } from '@/domain/totals/limitUsage';
-import type { TotalsMonth } from '@/hooks/totals/useTotals';
+import { type Hours, MEASURES, type Totals } from '@/domain/totals/calculateTotals';
+import { describeExcess, findFirstExcess } from './describeUsage';
 
-export function MonthCard({ totals, showPreviousMonth, showNextMonth }: TotalsMonth): ReactElement {
-  const { month, monthDays, earlyMornings } = totals;
+interface MonthCardProps {
+  month: CalendarMonth;
+  onMonthChange(month: CalendarMonth): void;
+  /** Null while the month is not read. */
+  totals: Totals | null;
+}
+
+/** The month's performed and planned hours, the balance, and the first day above a limit. */
+export function MonthCard({ month, onMonthChange, totals }: MonthCardProps): ReactElement {
+  const excess = totals && findFirstExcess(totals);
   return (
-    <ResultCard
-      label={<CardLabel>{formatMonth(monthDays.fromDay)}</CardLabel>}
-      aside={
-        <View className="-my-2.5 -mr-4 flex-row">
-          <MonthAction
-            icon="chevron-left"
-            label={TOTALS_STRINGS.previousMonth}
-            onPress={showPreviousMonth}
-          />
-          <MonthAction
-            icon="chevron-right"
-            label={TOTALS_STRINGS.nextMonth}
-            onPress={showNextMonth}
-          />
+    <ResultCard label={<MonthSwitcher month={month} onChange={onMonthChange} />}>
+      <View className="mt-1 flex-row gap-3">
+        {MEASURES.map((measure) => (
+          <MonthFigure key={measure} label={STRINGS.performedMeasures[measure]} hours={totals?.[measure]} />
+        ))}
+      </View>
+      {excess && (
+        <View className="flex-row">
+          <ResultBadge tone={excess.tone} text={describeExcess(excess, totals.today)} />
         </View>
-      }
-    >
-      <ResultHeadline
-        value={formatDuration(month.flightMin)}
-        caption={TOTALS_STRINGS.flightCaption}
-      />
-      {totals.isCurrentMonth && (
-        <CardText>
-          {TOTALS_STRINGS.formatRemainingSummary(
-            formatLeastRemaining(totals.flightLimits),
-            formatLeastRemaining(totals.dutyLimits),
-          )}
-        </CardText>
       )}
-      {totals.hasExcess && <Banner tone="error" message={TOTALS_STRINGS.limitExceeded} />}
-      <ResultStats
-        stats={[
-          { label: TOTALS_STRINGS.metricLabels.duty, value: formatDuration(month.dutyMin) },
-          { label: TOTALS_STRINGS.nightFlight, value: formatDuration(month.nightFlightMin) },
-          { label: TOTALS_STRINGS.earlyMornings, value: String(earlyMornings.epochDays.length) },
-        ]}
-      />
+      {totals?.isCurrentMonth && <Balance totals={totals} />}
     </ResultCard>
   );
 }
 
-function formatLeastRemaining(usages: readonly LimitUsage[]): string {
-  const remainingMin = Math.min(...usages.map(({ latest }) => latest.maxRemainingMin));
-  return formatDuration(Math.max(0, remainingMin));
+function MonthFigure({ label, hours }: { label: string; hours: Hours | undefined }): ReactElement {
+  return (
+    <View accessible testID={`stat-${label}`} className="flex-1">
+      <CardText variant="bodySmall">{label}</CardText>
+      <CardText variant="displaySmall" maxFontSizeMultiplier={1.1}>
+        {hours ? formatDuration(hours.performedMin) : TIME_STRINGS.emptyFigure}
+      </CardText>
+      {hours && hours.plannedMin > 0 && (
+        <CardText variant="bodySmall">{STRINGS.formatPlanned(formatDuration(hours.plannedMin))}</CardText>
+      )}
+    </View>
+  );
 }
 
-function MonthAction({
-  onPress,
-  ...actionProps
-}: Pick<IconActionProps, 'icon' | 'label'> & { onPress?(): void }): ReactElement {
+function Balance({ totals }: { totals: Totals }): ReactElement {
   return (
-    <IconAction
-      {...actionProps}
-      color="onResultCard"
-      disabled={!onPress}
-      onPress={() => onPress?.()}
-    />
+    <View testID="balance" className="border-t border-resultCardLine pt-2">
+      <CardText variant="bodySmall">{STRINGS.balance}</CardText>
+      <View className="flex-row gap-3">
+        {MEASURES.map((measure) => {
+          const { balanceMin } = totals[measure];
+          const amount = balanceMin === null ? STRINGS.incompleteBalance : formatDuration(balanceMin);
+          return (
+            <CardText key={measure} variant="titleSmall" className="flex-1">
+              {STRINGS.formatBalance(STRINGS.measures[measure], amount)}
+            </CardText>
+          );
+        })}
+      </View>
+    </View>
   );
 }

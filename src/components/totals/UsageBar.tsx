@@ -1,32 +1,32 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import { Footnote } from '@/components/layouts/Section';
 import { AppText } from '@/components/primitives/AppText';
-import { Banner } from '@/components/primitives/Banner';
 import { TOTALS_STRINGS } from '@/constants/strings/totals';
 import { useColors } from '@/hooks/useColors';
 
+/** Planned hours are drawn in the colour of performed ones, at this opacity. */
+export const PLANNED_OPACITY = 0.4;
+
 export interface UsageBarProps {
   label: string;
-  detail: string;
   value: string;
   limit: string;
-  /** The total divided by the limit. It may exceed 1. */
-  share: number;
+  /** Each is a total divided by the limit, and may exceed 1. */
+  performedFraction: number;
+  totalFraction: number;
+  details: string[];
   tone?: 'warning' | 'error';
   status?: string;
-  /** An excess earlier in the month, which the period shown no longer holds. */
-  earlierExcess?: string;
 }
 
 /** One total against its limit. */
 export function UsageBar(props: UsageBarProps): ReactElement {
-  const { label, detail, value, limit, share, tone, status, earlierExcess } = props;
-  const colors = useColors();
+  const { label, value, limit, performedFraction, totalFraction, details, tone, status } = props;
+  const backgroundColor = useColors()[tone ?? 'primary'];
   const limitText = TOTALS_STRINGS.formatOfLimit(limit);
-  const percent = Math.min(share, 1) * 100;
   return (
-    <View className="gap-1.5">
+    <View className="gap-1">
       <View className="flex-row items-baseline gap-1">
         <AppText variant="titleMedium" className="flex-1">
           {label}
@@ -40,23 +40,25 @@ export function UsageBar(props: UsageBarProps): ReactElement {
         aria-label={`${label}: ${value} ${limitText}`}
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={Math.floor(percent)}
+        aria-valuenow={Math.floor(Math.min(totalFraction, 1) * 100)}
         className="h-2 overflow-hidden rounded bg-outlineVariant"
       >
         <View
-          className="h-2 rounded"
-          style={{ width: `${percent}%`, backgroundColor: colors[tone ?? 'primary'] }}
+          className="absolute h-2 rounded"
+          style={{ width: toWidth(totalFraction), backgroundColor, opacity: PLANNED_OPACITY }}
         />
+        <View className="h-2 rounded" style={{ width: toWidth(performedFraction), backgroundColor }} />
       </View>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Footnote>{detail}</Footnote>
-        {status && (
-          <AppText variant={tone ? 'titleSmall' : 'bodySmall'} color={tone ?? 'onSurface'}>
-            {status}
-          </AppText>
-        )}
-      </View>
-      {earlierExcess && <Banner tone="error" message={earlierExcess} />}
+      <Footnote>{details.join(' · ')}</Footnote>
+      {status && (
+        <AppText variant="titleSmall" color={tone ?? 'onSurfaceVariant'}>
+          {status}
+        </AppText>
+      )}
     </View>
   );
+}
+
+function toWidth(fraction: number): DimensionValue {
+  return `${Math.min(fraction, 1) * 100}%`;
 }

@@ -1,103 +1,95 @@
-import { TOTALS_STRINGS } from '@/constants/strings/totals';
+import { TOTALS_STRINGS as STRINGS } from '@/constants/strings/totals';
 import { MINUTES_PER_HOUR } from '@/constants/time';
-import { formatDay } from '@/domain/time/calendarDay';
+import { formatDay, formatShortDay } from '@/domain/time/calendarDay';
+import type { DayRange } from '@/domain/time/calendarRange';
 import { formatDuration } from '@/domain/time/typedTime';
-import type { DayRange } from '@/domain/totals/baseCalendar';
-import { EARLY_MORNING_LIMITS } from '@/domain/totals/cumulativeLimits';
-import type { CountUsage, EarlyMorningUsage } from '@/domain/totals/earlyMornings';
-import type { LimitUsage, PeriodUsage } from '@/domain/totals/limitUsage';
+import type { Totals } from '@/domain/totals/calculateTotals';
+import type { EarlyMorningCount } from '@/domain/totals/countEarlyMornings';
+import type { LimitProjection } from '@/domain/totals/projectLimit';
 import type { UsageBarProps } from './UsageBar';
 
-/** From this share of a limit on, its bar takes the warning colour. */
-const NEAR_LIMIT_SHARE = 0.9;
-
-type UsageStatus = Pick<UsageBarProps, 'share' | 'tone' | 'status'>;
-
-/** Returns the period that ends today in the current month, and the peak in a past one. */
-export function selectShownPeriod(usage: LimitUsage, isCurrentMonth: boolean): PeriodUsage {
-  return isCurrentMonth ? usage.latest : usage.peak;
+/** The day on which a limit is passed. A warning is an excess that the roster cannot confirm. */
+export interface Excess {
+  epochDay: number;
+  tone: 'warning' | 'error';
 }
 
-export function describeLimitUsage(usage: LimitUsage, isCurrentMonth: boolean): UsageBarProps {
-  const { period, peak } = usage;
-  const shown = selectShownPeriod(usage, isCurrentMonth);
-  const hasEarlierExcess = peak.maxRemainingMin < Math.min(0, shown.maxRemainingMin);
+function getLimitExcess({ limit, excessDay, isExcessUncertain }: LimitProjection): Excess | null {
+  if (excessDay === null) return null;
+  const isCertain = limit.severity === 'violation' && !isExcessUncertain;
+  return { epochDay: excessDay, tone: isCertain ? 'error' : 'warning' };
+}
+
+function getCountExcess({ excessDay }: EarlyMorningCount): Excess | null {
+  return excessDay === null ? null : { epochDay: excessDay, tone: 'error' };
+}
+
+/** Returns the month's earliest error, or else its earliest warning. */
+export function findFirstExcess({ flight, work, earlyMornings }: Totals): Excess | undefined {
+  const excesses = [
+    ...[...flight.limits, ...work.limits].map(getLimitExcess),
+    ...earlyMornings.counts.map(getCountExcess),
+  ]
+    .filter((excess) => excess !== null)
+    .sort((a, b) => a.epochDay - b.epochDay);
+  return excesses.find(({ tone }) => tone === 'error') ?? excesses[0];
+}
+
+export function describeExcess({ epochDay, tone }: Excess, today: number): string {
+  const day = formatShortDay(epochDay, today);
+  if (tone === 'warning') return STRINGS.formatPossibleExcess(day);
+  return epochDay < today ? STRINGS.formatPastExcess(day) : STRINGS.formatFutureExcess(day);
+}
+
+export function describeLimit(projection: LimitProjection, today: number): UsageBarProps {
+  const { limit, period, performedMin, isComplete } = projection;
+  const { totalMin, limitMin, priorMin } = period;
+  const plannedMin = totalMin - performedMin;
+  const excess = getLimitExcess(projection);
+  const details = [
+    formatDayRange(period),
+    plannedMin > 0 && STRINGS.formatSplit(formatDuration(performedMin), formatDuration(plannedMin)),
+    priorMin > 0 && STRINGS.formatPrior(formatDuration(priorMin)),
+  ];
   return {
     label:
-      period.unit === 'days'
-        ? TOTALS_STRINGS.formatDayPeriod(period.dayCount)
-        : TOTALS_STRINGS.periodLabels[period.unit],
-    detail: formatDayRange(shown),
-    value: formatDuration(shown.totalMin),
-    limit: TOTALS_STRINGS.formatHours(shown.limitMin / MINUTES_PER_HOUR),
-    ...describeStatus(shown.totalMin, shown.limitMin, formatDuration, isCurrentMonth),
-    earlierExcess: hasEarlierExcess
-      ? TOTALS_STRINGS.formatEarlierExcess(
-          formatDuration(-peak.maxRemainingMin),
-          formatDayRange(peak),
-        )
-      : undefined,
+      limit.period.unit === 'days'
+        ? STRINGS.formatDayPeriod(limit.period.dayCount)
+        : STRINGS.periodLabels[limit.period.unit],
+    value: formatDuration(totalMin),
+    limit: STRINGS.formatHours(limitMin / MINUTES_PER_HOUR),
+    performedFraction: performedMin / limitMin,
+    totalFraction: totalMin / limitMin,
+    details: details.filter((detail) => detail !== false),
+    ...(isComplete ? {} : { status: STRINGS.incomplete }),
+    ...describeStatus(totalMin >= limitMin, excess, today),
   };
 }
 
-export function describeEarlyMornings(
-  usage: EarlyMorningUsage,
-  isCurrentMonth: boolean,
-): UsageBarProps[] {
-  const monthKind = isCurrentMonth ? 'current' : 'past';
-  return [
-    {
-      label: TOTALS_STRINGS.consecutiveLabel,
-      detail: TOTALS_STRINGS.consecutiveDetails[monthKind],
-      ...describeCount(usage.consecutiveCount, isCurrentMonth),
-    },
-    {
-      label: TOTALS_STRINGS.formatHourPeriod(EARLY_MORNING_LIMITS.periodMin / MINUTES_PER_HOUR),
-      detail: TOTALS_STRINGS.periodCountDetails[monthKind],
-      ...describeCount(usage.earlyMorningDutyCount, isCurrentMonth),
-    },
-  ];
-}
-
-function describeCount(
-  { latest, peak, limit }: CountUsage,
-  isCurrentMonth: boolean,
-): Omit<UsageBarProps, 'label' | 'detail'> {
-  const count = isCurrentMonth ? latest : peak;
+export function describeEarlyMorningCount(count: EarlyMorningCount, today: number): UsageBarProps {
+  const { ruleCode, peakCount, maxCount } = count;
   return {
-    value: String(count),
-    limit: String(limit),
-    ...describeStatus(count, limit, String, isCurrentMonth),
-    earlierExcess:
-      peak > Math.max(limit, count) ? TOTALS_STRINGS.formatEarlierCount(peak) : undefined,
+    label: STRINGS.earlyMorningLabels[ruleCode],
+    value: String(peakCount),
+    limit: String(maxCount),
+    performedFraction: peakCount / maxCount,
+    totalFraction: peakCount / maxCount,
+    details: [STRINGS.earlyMorningDetail],
+    ...describeStatus(peakCount >= maxCount, getCountExcess(count), today),
   };
 }
 
-/** A past period under its limit has no status: saved records cannot show that it was compliant. */
+/** A total under its limit has no status, because a roster cannot show compliance. */
 function describeStatus(
-  total: number,
-  limit: number,
-  formatAmount: (amount: number) => string,
-  isCurrentMonth: boolean,
-): UsageStatus {
-  const share = total / limit;
-  if (total > limit) {
-    return {
-      share,
-      tone: 'error',
-      status: TOTALS_STRINGS.formatExcess(formatAmount(total - limit)),
-    };
-  }
-  if (total === limit) return { share, tone: 'warning', status: TOTALS_STRINGS.limitReached };
-  if (!isCurrentMonth) return { share };
-  return {
-    share,
-    tone: share >= NEAR_LIMIT_SHARE ? 'warning' : undefined,
-    status: TOTALS_STRINGS.formatMaxRemaining(formatAmount(limit - total)),
-  };
+  isAtLimit: boolean,
+  excess: Excess | null,
+  today: number,
+): Pick<UsageBarProps, 'tone' | 'status'> {
+  if (excess) return { tone: excess.tone, status: describeExcess(excess, today) };
+  return isAtLimit ? { tone: 'warning', status: STRINGS.limitReached } : {};
 }
 
 function formatDayRange({ fromDay, toDay }: DayRange): string {
   const pattern = formatDay(fromDay, 'y') === formatDay(toDay, 'y') ? 'd MMM' : 'd MMM y';
-  return TOTALS_STRINGS.formatDayRange(formatDay(fromDay, pattern), formatDay(toDay, pattern));
+  return STRINGS.formatDayRange(formatDay(fromDay, pattern), formatDay(toDay, pattern));
 }

@@ -1,5 +1,5 @@
 import type { DutyResult, Finding } from '@/domain/roster/results';
-import type { DutyEntry, Leg, PeriodEntry, RosterEntry } from '@/models/roster';
+import type { DutyEntry, PeriodEntry, RosterEntry } from '@/models/roster';
 import type { IndexedLeg } from './dutyProgress';
 import type { LatestCutoff } from './findLatestCutoff';
 import type { DeparturePlan } from './planDeparture';
@@ -12,6 +12,7 @@ export interface DutyForecast {
   /** Of `forecast`. */
   result: DutyResult;
   isInterruptionRunning: boolean;
+  hasInterruptionEnded: boolean;
 }
 
 /** The duty that a call at this minute would start. */
@@ -65,7 +66,7 @@ export interface RestState {
   startUtc: string;
   earliestReportUtc: string;
   /** The last leg, when the rest is counted from an on-block that was never recorded. */
-  unconfirmedLeg: Leg | null;
+  unconfirmedLeg: IndexedLeg | null;
   /** Whether the duty ended so recently that it may in fact be going on. */
   isRecent: boolean;
   nextEntry: RosterEntry | null;
@@ -89,6 +90,6 @@ export interface EntryFinding {
 /** What Home shows. It holds no current time, so it stays equal while nothing else changes. */
 export interface Today {
   state: DayState;
-  /** The violations that the card does not show, of its own entry and then of later ones. */
+  /** The findings that the card does not show, of its own entry and then of later ones. */
   findings: EntryFinding[];
 }

@@ -1,3 +1,4 @@
+import type { DutyChecker } from '@/domain/roster/createDutyChecker';
 import { isOpenDuty } from '@/domain/roster/entries';
 import type { EpochMin } from '@/domain/time/instant';
 import type { DutyEntry } from '@/models/roster';
@@ -5,8 +6,8 @@ import type { CallForecast, DutyForecast, DutyState, UpcomingState } from './day
 import { callFromReserve } from './dutyChanges';
 import { findAssumedLeg, listRemainingLegs, projectDuty } from './dutyProgress';
 import { findLatestCutoff, type LatestCutoff } from './findLatestCutoff';
-import { isInterruptionRunning } from './interruptionChanges';
-import { closeAtLastLeg, createLimitChecker, type DutyChecker } from './limitChecker';
+import { isInterruptionPending, isInterruptionRunning } from './interruptionChanges';
+import { closeAtLastLeg, createLimitChecker } from './limitChecker';
 import { planDeparture } from './planDeparture';
 import { getEndMin, getStartMin } from './spans';
 
@@ -53,7 +54,7 @@ export function getUpcomingState(
   const cutoff =
     isOpenDuty(entry) && entry.activities.length === 0
       ? solveCutoff(entry, nowMin, checkDuty)
-      : { cutoffUtc: lastLegFits ? latestCutoffUtc : null, bindingLimit: null };
+      : { cutoffUtc: lastLegFits ? latestCutoffUtc : null, extendedCutoffUtc: null, bindingLimit: null };
   return { ...dutyForecast, ...cutoff, phase: 'upcoming' };
 }
 
@@ -77,6 +78,7 @@ function forecastDuty(entry: DutyEntry, nowMin: EpochMin, checkDuty: DutyChecker
     forecast,
     result: checkDuty(hasRemainingLeg ? closeAtLastLeg(forecast) : forecast).duty,
     isInterruptionRunning: isInterruptionRunning(forecast, nowMin),
+    hasInterruptionEnded: Boolean(entry.interruption) && !isInterruptionPending(forecast, nowMin),
   };
 }
 

@@ -1,13 +1,15 @@
 import type { DutyResult, RosterCheck } from '@/domain/roster/results';
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import { findLastAccepted } from '@/domain/time/search';
 import type { DutyEntry } from '@/models/roster';
-import { type LimitChecker, type LimitVerdict, setCutoff } from './limitChecker';
+import { type LimitChecker, setCutoff } from './limitChecker';
 
 export interface LatestCutoff {
   /** Null when no cut-off is within the limits, or the regulation gives this duty none. */
   cutoffUtc: string | null;
-  /** The limit that a later cut-off breaks. */
+  /** The same with the commander's extension. */
+  extendedCutoffUtc: string | null;
+  /** The limit that a minute after `cutoffUtc` breaks. */
   bindingLimit: RosterCheck | null;
 }
 
@@ -17,21 +19,30 @@ export interface LatestCutoff {
  */
 export function findLatestCutoff(
   duty: DutyEntry,
-  { latestCutoffUtc }: DutyResult,
+  { latestCutoffUtc, extension }: DutyResult,
   checkLimits: LimitChecker,
 ): LatestCutoff {
-  if (!latestCutoffUtc) return { cutoffUtc: null, bindingLimit: null };
-  const checkCutoff = (cutoffMin: number): LimitVerdict =>
-    checkLimits(setCutoff({ ...duty, isExtended: false }, cutoffMin));
+  if (!latestCutoffUtc) return { cutoffUtc: null, extendedCutoffUtc: null, bindingLimit: null };
   const knownInstants = [duty.reportUtc, duty.interruption?.toUtc, duty.activities.at(-1)?.endUtc];
   const lastKnownMin = Math.max(...knownInstants.map((utc) => (utc ? toEpochMin(utc) : 0)));
-  const cutoffMin = findLastAccepted(
-    lastKnownMin,
-    toEpochMin(latestCutoffUtc),
-    (candidateMin) => checkCutoff(candidateMin).brokenLimit === null,
-  );
+
+  function findBrokenLimit(cutoffMin: EpochMin, isExtended: boolean): RosterCheck | null {
+    return checkLimits(setCutoff({ ...duty, isExtended }, cutoffMin)).brokenLimit;
+  }
+
+  function solveCutoffUtc(dailyLimitUtc: string, isExtended: boolean): string | null {
+    const isAccepted = (cutoffMin: EpochMin): boolean => !findBrokenLimit(cutoffMin, isExtended);
+    const dailyLimitMin = toEpochMin(dailyLimitUtc);
+    const cutoffMin = isAccepted(dailyLimitMin)
+      ? dailyLimitMin
+      : findLastAccepted(lastKnownMin, dailyLimitMin, isAccepted);
+    return cutoffMin > lastKnownMin ? toUtcIso(cutoffMin) : null;
+  }
+
+  const cutoffUtc = solveCutoffUtc(latestCutoffUtc, false);
   return {
-    cutoffUtc: cutoffMin > lastKnownMin ? toUtcIso(cutoffMin) : null,
-    bindingLimit: checkCutoff(cutoffMin + 1).brokenLimit,
+    cutoffUtc,
+    extendedCutoffUtc: extension && solveCutoffUtc(extension.latestCutoffUtc, true),
+    bindingLimit: findBrokenLimit((cutoffUtc ? toEpochMin(cutoffUtc) : lastKnownMin) + 1, false),
   };
 }

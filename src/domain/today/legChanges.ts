@@ -1,4 +1,4 @@
-import { PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
+import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { Airport } from '@/models/airport';
 import type { DutyEntry, Leg } from '@/models/roster';

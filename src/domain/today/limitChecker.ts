@@ -1,16 +1,9 @@
 import { getCutoffMin, isOpenDuty } from '@/domain/roster/entries';
-import type { DutyResult, RosterCheck, RuleCode } from '@/domain/roster/results';
+import type { CheckedDuty, DutyChecker } from '@/domain/roster/createDutyChecker';
+import type { RosterCheck, RuleCode } from '@/domain/roster/results';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { DutyEntry } from '@/models/roster';
 import { endDuty } from './dutyChanges';
-
-export interface CheckedDuty {
-  duty: DutyResult;
-  checks: RosterCheck[];
-}
-
-/** Checks a changed copy of one duty against the rest of the roster. */
-export type DutyChecker = (candidate: DutyEntry) => CheckedDuty;
 
 export interface LimitVerdict extends CheckedDuty {
   /** The first limit that the candidate breaks, or null. */
@@ -19,12 +12,13 @@ export interface LimitVerdict extends CheckedDuty {
 
 export type LimitChecker = (candidate: DutyEntry) => LimitVerdict;
 
+const CUMULATIVE_RULE_CODES: readonly RuleCode[] = ['cumulativeFlightTime', 'cumulativeWork'];
+
 export const LIMIT_RULE_CODES: readonly RuleCode[] = [
   'dutyLimit',
   'flightTimeLimit',
   'landingLimit',
-  'cumulativeFlightTime',
-  'cumulativeWork',
+  ...CUMULATIVE_RULE_CODES,
 ];
 
 /** Rules that a later end can break. Each is a limit while ending the duty now would keep it. */
@@ -55,6 +49,11 @@ export function createLimitChecker(
     );
     return { ...checkedDuty, brokenLimit: violation ?? findOperatorLimit(candidate, checkedDuty) };
   };
+}
+
+/** Whether `check` is a cumulative limit that may be broken, by what the roster cannot know. */
+export function isCumulativeWarning({ ruleCode, severity }: RosterCheck): boolean {
+  return severity === 'warning' && CUMULATIVE_RULE_CODES.includes(ruleCode);
 }
 
 /** Ends an open duty with its last leg. Otherwise it would be taken to use its whole limit. */

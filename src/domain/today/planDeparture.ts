@@ -1,11 +1,11 @@
-import type { InterruptionResult, RosterCheck } from '@/domain/roster/results';
+import type { DutyResult, InterruptionResult, RosterCheck } from '@/domain/roster/results';
 import type { EpochMin } from '@/domain/time/instant';
 import type { DutyEntry, Leg } from '@/models/roster';
 import type { Period } from '@/models/time';
 import { type DepartureWindow, listDepartureWindows } from './departureWindows';
 import { findActivityAfterInterruption, isInterruptionPending } from './interruptionChanges';
 import { dropLastLeg } from './legChanges';
-import type { LimitChecker } from './limitChecker';
+import { isCumulativeWarning, type LimitChecker } from './limitChecker';
 import { moveOffBlock } from './moveLeg';
 import { getLeg, getStartMin, isLeg } from './spans';
 
@@ -16,6 +16,8 @@ export interface RequiredInterruption extends Period {
 
 export interface DepartureOption extends DepartureWindow {
   interruption: RequiredInterruption | null;
+  /** A cumulative limit that a departure at `latestMin` may break. */
+  warning: RosterCheck | null;
 }
 
 export interface DeparturePlan {
@@ -50,8 +52,12 @@ export function planDeparture(
   function listOptions(candidate: DutyEntry): DepartureOption[] {
     return listDepartureWindows(candidate, legIndex, nowMin, checkLimits).map((departureWindow) => {
       const latestDuty = moveOffBlock(candidate, legIndex, departureWindow.latestMin, nowMin);
-      const interruption = findRequiredInterruption(latestDuty, legIndex, nowMin, checkLimits);
-      return { ...departureWindow, interruption };
+      const { duty: result, checks } = checkLimits(latestDuty);
+      return {
+        ...departureWindow,
+        interruption: findRequiredInterruption(latestDuty, result, legIndex, nowMin),
+        warning: checks.find(isCumulativeWarning) ?? null,
+      };
     });
   }
 
@@ -92,13 +98,12 @@ function selectOption(
 /** An interruption that has ended is a fact, and one that adds nothing is no condition. */
 function findRequiredInterruption(
   duty: DutyEntry,
+  { interruption }: DutyResult,
   legIndex: number,
   nowMin: EpochMin,
-  checkLimits: LimitChecker,
 ): RequiredInterruption | null {
   const isAhead = findActivityAfterInterruption(duty) >= legIndex;
   if (!duty.interruption || !isAhead || !isInterruptionPending(duty, nowMin)) return null;
-  const { interruption } = checkLimits(duty).duty;
   if (!interruption || interruption.additionMin === 0) return null;
   return { ...duty.interruption, accommodation: interruption.accommodation };
 }

@@ -1,183 +1,147 @@
-import fc from 'fast-check';
-import { addMinutes, createDutyInput, OPERATOR_SETTINGS } from '@test/duty/dutyFixtures';
-import { countReferenceDuty, toMin } from '@test/duty/referenceDuty';
-import { getTotals, toEpochDay } from '@test/totals/getTotals';
 import {
-  createDutyRecord,
-  createFlightRecord,
-  createRecord,
-  createSplitRecord,
-  toBaseInstant,
-} from '@test/totals/workRecords';
-import { calculateAirTaxiLimit } from '@/domain/duty/calculateAirTaxiLimit';
-import { formatDuration } from '@/domain/time/typedTime';
-import { DEFAULT_SETTINGS } from '@/models/settings';
+  AIR_TAXI_SETTINGS,
+  AIRLINE_SETTINGS,
+  createDuty,
+  createLeg,
+  createOpenDuty,
+  createPeriodEntry,
+  createThreeLegDuty,
+  toMin,
+} from '@test/today/dutyBuilders';
+import { formatDay } from '@/domain/time/calendarDay';
+import { calculateTotals } from './calculateTotals';
 
-describe('records that count', () => {
-  it('excludes limit look-ups and split duties without a final cut-off', () => {
-    const totals = getTotals([
-      createRecord('taxi', calculateAirTaxiLimit, createDutyInput('06:00')),
-      createSplitRecord('03-11 06:00', '10:00', 240, { lastCutoffUtc: undefined }),
-    ]);
+function getTotals(entries, settings = AIRLINE_SETTINGS, now = '16:29', month = '2027-03') {
+  return calculateTotals(entries, settings, month, toMin(now));
+}
 
-    expect(totals).toMatchObject({ month: { dutyMin: 0 }, firstWorkDay: null, unfinishedCount: 0 });
-  });
+/** A duty of 9 h with 8 h of flight, on a day such as "03-10". */
+function createFlightDay(day: string) {
+  return createDuty(`${day} 08:00`, [createLeg('GRU-MAO', `${day} 08:30`, `${day} 16:30`)]);
+}
 
-  it.each([
-    ['03-20 11:59', 0, 0, 2],
-    ['03-20 12:00', 120, 240, 0],
-  ])('at %s counts work that ends at 12:00 as %d and %d', (now, flightMin, dutyMin, unfinished) => {
-    const records = [
-      createFlightRecord('03-20 10:00', '2:00'),
-      createDutyRecord('03-20 08:00', '4:00'),
-    ];
+function createEarlyDuty(day: string, report: string, departure: string) {
+  return createDuty(`${day} ${report}`, [createLeg('GRU-CGB', `${day} ${departure}`, `${day} 09:00`)]);
+}
 
-    expect(getTotals(records, { now })).toMatchObject({
-      month: { flightMin, dutyMin },
-      unfinishedCount: unfinished,
-    });
-  });
-
-  it('counts duplicated and overlapping flights once, night time included', () => {
-    const { month } = getTotals([
-      createFlightRecord('03-10 17:00', '2:00'),
-      createFlightRecord('03-10 17:00', '2:00'),
-      createFlightRecord('03-10 18:30', '1:30'),
-    ]);
-
-    expect(month).toEqual({ flightMin: 180, nightFlightMin: 120, dutyMin: 0 });
-  });
-
-  it('counts a duplicated night duty once', () => {
-    const duty = createDutyRecord('03-10 12:00', '8:15');
-
-    expect(getTotals([duty, { ...duty, id: 'copy' }]).month.dutyMin).toBe(510);
-  });
-
-  it("counts the month's takeoff-to-landing flights", () => {
-    const totals = getTotals([
-      createFlightRecord('02-10 10:00', '2:00', { basis: 'air' }),
-      createFlightRecord('03-10 10:00', '2:00', { basis: 'air' }),
-      createFlightRecord('03-11 10:00', '2:00'),
-    ]);
-
-    expect(totals.airBasisFlightCount).toBe(1);
-  });
-});
-
-describe('duty', () => {
-  it.each([
-    ['law', 510, 480],
-    ['A', 510, 480],
-    ['D', 510, 480],
-    ['B', 495, 600],
-    ['C', 495, 600],
-    ['E', 495, 600],
-  ])('under %s is %d min at night and %d when interrupted', (regulation, nightMin, splitMin) => {
-    const getDutyMin = (record) => getTotals([record], { regulation }).month.dutyMin;
-
-    expect(getDutyMin(createDutyRecord('03-10 12:00', '8:15'))).toBe(nightMin);
-    expect(getDutyMin(createSplitRecord('03-10 06:00', '10:00', 240))).toBe(splitMin);
-  });
-
-  it.each([
-    [180, 600],
-    [181, 510],
-  ])('counts an operator split with %d min of interruption as %d', (breakMin, dutyMin) => {
-    const split = createSplitRecord('03-10 06:00', '10:00', breakMin, {}, OPERATOR_SETTINGS);
-
-    expect(getTotals([split]).month.dutyMin).toBe(dutyMin);
-  });
-
-  it('counts an interruption in full when another record covers it as work', () => {
-    const records = [
-      createSplitRecord('03-10 06:00', '10:00', 240),
-      createDutyRecord('03-10 06:00', '10:00'),
-    ];
-
-    expect(getTotals(records).month.dutyMin).toBe(600);
-  });
-
-  it('keeps the post-flight time that the record was saved with', () => {
-    const duty = createDutyRecord('03-10 08:00', '4:00', {}, { postFlightDomesticMin: 60 });
-
-    expect(getTotals([duty]).month.dutyMin).toBe(270);
-  });
-
-  it('has days that add up to the counted duty of the record', () => {
-    const spanArbitrary = fc.integer({ min: 800, max: 2000 });
-    const breakArbitrary = fc.integer({ min: 181, max: 599 });
-    fc.assert(
-      fc.property(fc.nat(1439), spanArbitrary, breakArbitrary, (reportMin, spanMin, breakMin) => {
-        const report = `03-10 ${formatDuration(reportMin, 2)}`;
-        const split = createSplitRecord(report, formatDuration(spanMin), breakMin);
-        const { inputs } = split;
-
-        expect(getTotals([split]).days.reduce((total, day) => total + day.dutyMin, 0)).toBe(
-          countReferenceDuty(inputs, DEFAULT_SETTINGS, toMin(inputs.lastCutoffUtc)),
-        );
-      }),
-    );
-  });
-});
-
-describe('period boundaries', () => {
-  const acrossMonths = [
-    createFlightRecord('02-28 23:00', '3:00'),
-    createDutyRecord('02-28 22:15', '4:40'),
-  ];
-
-  it.each([
-    ['02-01', { flightMin: 60, nightFlightMin: 60, dutyMin: 120 }],
-    ['03-01', { flightMin: 120, nightFlightMin: 120, dutyMin: 200 }],
-  ])('gives the month of %s its part of a record across midnight', (month, expected) => {
-    expect(getTotals(acrossMonths, { month }).month).toEqual(expected);
-  });
-
-  it('starts days in baseTimeZone', () => {
-    expect(getTotals(acrossMonths, { baseTimeZone: 'America/Manaus' }).month.flightMin).toBe(60);
-  });
-
-  it('gives 23 h to the day whose midnight daylight saving skips', () => {
-    const { days } = getTotals([createFlightRecord('2018-11-03 12:00', '48:00')], {
-      month: '2018-11-01',
-    });
-
-    expect(days.slice(2, 5).map((day) => day.flightMin / 60)).toEqual([12, 23, 13]);
-  });
-
-  it.each([
-    ['02-01', 28, false],
-    ['03-31', 31, true],
-    ['2024-02-15', 29, false],
-  ])('the month of %s has %d days', (month, dayCount, isCurrentMonth) => {
-    const totals = getTotals([], { month });
-
-    expect(totals.days).toHaveLength(dayCount);
-    expect(totals.isCurrentMonth).toBe(isCurrentMonth);
-  });
-
-  it('reports the day of the earliest work', () => {
-    expect(getTotals(acrossMonths).firstWorkDay).toBe(toEpochDay('02-28'));
-  });
-});
-
-it('totals the distinct minutes of arbitrary overlapping flights', () => {
-  const flightsArbitrary = fc.array(fc.tuple(fc.nat(4000), fc.integer({ min: 1, max: 900 })));
-  const originUtc = toBaseInstant('02-27 00:00');
-  fc.assert(
-    fc.property(flightsArbitrary, (flights) => {
-      const records = flights.map(([startMin, durationMin]) =>
-        createFlightRecord('02-27 00:00', '1:00', {
-          startUtc: addMinutes(originUtc, startMin),
-          endUtc: addMinutes(originUtc, startMin + durationMin),
-        }),
-      );
-      const marchMinutes = flights
-        .flatMap(([startMin, length]) => Array.from({ length }, (_, index) => startMin + index))
-        .filter((minute) => minute >= 2 * 1440);
-
-      expect(getTotals(records).month.flightMin).toBe(new Set(marchMinutes).size);
-    }),
+/** Prior flight hours of zero from March 2026 to March 2027, which covers those months. */
+function createPriorHours(overrides = {}) {
+  const months = Array.from({ length: 13 }, (_, index) =>
+    new Date(Date.UTC(2026, 2 + index)).toISOString().slice(0, 7),
   );
+  return { ...Object.fromEntries(months.map((month) => [month, { flightMin: 0 }])), ...overrides };
+}
+
+describe('the hours of the month', () => {
+  it('are performed up to the current minute, and planned after it', () => {
+    const { flight, work } = getTotals([createThreeLegDuty()]);
+
+    expect({ flight, work }).toMatchObject({
+      flight: { performedMin: 265, plannedMin: 200 },
+      work: { performedMin: 449, plannedMin: 306 },
+    });
+  });
+
+  it('count a third of a standby as work', () => {
+    const { work } = getTotals([createPeriodEntry('standby', '02:00', '14:00')]);
+
+    expect(work.performedMin).toBe(240);
+  });
+
+  it('split a leg at the first midnight of the month', () => {
+    const duty = createDuty('02-28 22:00', [createLeg('GRU-REC', '02-28 23:00', '03-01 02:00')]);
+
+    expect(getTotals([duty]).flight.performedMin).toBe(120);
+  });
+
+  it('count the duties whose flight time is unknown', () => {
+    expect(getTotals([createOpenDuty('09:00'), createFlightDay('03-08')]).incompleteFlightCount).toBe(1);
+  });
+});
+
+describe('a limit', () => {
+  const oddDays = Array.from({ length: 12 }, (_, index) => `03-${String(1 + 2 * index).padStart(2, '0')}`);
+
+  it('names the planned day on which it would be passed', () => {
+    // The twelfth day of 8 h passes 90 h in 28 days.
+    const [limit] = getTotals(oddDays.map(createFlightDay)).flight.limits;
+
+    expect([formatDay(limit.excessDay, 'd'), limit.period.totalMin, limit.performedMin]).toEqual([
+      '23',
+      96 * 60,
+      40 * 60,
+    ]);
+  });
+
+  it('is not passed at exactly its figure', () => {
+    const [limit] = getTotals(oddDays.slice(0, 10).map(createFlightDay), AIR_TAXI_SETTINGS).flight.limits;
+
+    expect([limit.period.totalMin, limit.excessDay]).toEqual([80 * 60, null]);
+  });
+
+  it('counts all the prior hours of a month that it touches, and marks that excess as uncertain', () => {
+    const settings = { ...AIRLINE_SETTINGS, priorHours: { '2027-02': { flightMin: 85 * 60 } } };
+
+    const [limit] = getTotals([createFlightDay('03-10')], settings).flight.limits;
+
+    expect([limit.period.totalMin, limit.isExcessUncertain]).toEqual([93 * 60, true]);
+  });
+
+  it('shows the fullest period of a past month', () => {
+    const entries = ['02-01', '02-03', '02-20'].map(createFlightDay);
+
+    const [sevenDays] = getTotals(entries, AIRLINE_SETTINGS, '16:29', '2027-02').work.limits;
+
+    expect(sevenDays.period.totalMin).toBe(18 * 60);
+  });
+});
+
+describe('the balance', () => {
+  it('is absent while the roster does not cover a period', () => {
+    const { flight, work, needsPriorHours } = getTotals([createFlightDay('03-08')]);
+
+    expect([flight.balanceMin, work.balanceMin, needsPriorHours]).toEqual([null, null, true]);
+  });
+
+  it('is absent while one month of the 365 days has no figure', () => {
+    const settings = { ...AIRLINE_SETTINGS, priorHours: createPriorHours({ '2026-07': {} }) };
+
+    expect(getTotals([createFlightDay('03-08')], settings).flight.balanceMin).toBeNull();
+  });
+
+  it('is what the tightest period that holds today leaves, planned flights included', () => {
+    const priorHours = createPriorHours({ '2027-02': { flightMin: 50 * 60 } });
+    const entries = ['03-08', '03-15'].map(createFlightDay);
+
+    const { flight } = getTotals(entries, { ...AIRLINE_SETTINGS, priorHours });
+
+    expect(flight.balanceMin).toBe((90 - 50 - 16) * 60);
+  });
+
+  it('of work needs the roster for its 14 days, and nothing earlier', () => {
+    const entries = ['02-25', '03-08'].map(createFlightDay);
+
+    expect(getTotals(entries).work.balanceMin).toBe((60 - 9) * 60);
+  });
+});
+
+describe('madrugadas', () => {
+  const days = ['03-07', '03-08', '03-09'];
+
+  it('are not 06:45 departures from São Paulo to Cuiabá', () => {
+    const entries = days.map((day) => createEarlyDuty(day, '06:15', '06:45'));
+
+    expect(getTotals(entries).earlyMornings.epochDays).toEqual([]);
+  });
+
+  it.each([
+    [2, null],
+    [3, '9'],
+  ])('in a run of %i are above the limit on day %s', (dayCount, expectedDay) => {
+    const entries = days.slice(0, dayCount).map((day) => createEarlyDuty(day, '05:30', '06:45'));
+
+    const [{ peakCount, excessDay }] = getTotals(entries).earlyMornings.counts;
+
+    expect([peakCount, excessDay && formatDay(excessDay, 'd')]).toEqual([dayCount, expectedDay]);
+  });
 });

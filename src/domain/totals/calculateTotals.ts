@@ -1,153 +1,128 @@
-import { convertsNightTime } from '@/domain/duty/dutyNight';
-import { type EpochMin, toEpochMin } from '@/domain/time/instant';
-import type { Interval } from '@/domain/time/interval';
+import { MINUTES_PER_DAY } from '@/constants/time';
+import { getLegTimes } from '@/domain/logbook/legTimes';
+import { checkRoster } from '@/domain/roster/checkRoster';
+import { getEntryStartMin, listLegs } from '@/domain/roster/entries';
+import { createLedger, type Ledger } from '@/domain/roster/ledger';
+import type { CumulativeLimit } from '@/domain/rules/cumulativeLimits';
+import { getRosterRuleSet } from '@/domain/rules/ruleSets';
+import type { CalendarMonth } from '@/domain/time/calendarMonth';
+import { type DayRange, listDays, parseMonthDays, resolveDays } from '@/domain/time/calendarRange';
+import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import { toLocalTime } from '@/domain/time/zone';
-import type { Calculation } from '@/models/calculationRecord';
-import { type AircraftCategory, aircraftCategorySchema, type Regulation } from '@/models/settings';
-import { createDayRangeResolver, type DayRange, getMonthDays, listDays } from './baseCalendar';
-import { CUMULATIVE_RULES } from './cumulativeLimits';
-import { createCountedDutyCounter } from './dutyCounter';
-import { calculateEarlyMorningUsage, type EarlyMorningUsage } from './earlyMornings';
-import { calculateLimitUsage, type LimitUsage } from './limitUsage';
-import { createMinuteCounter } from './minuteCounter';
-import { collectPerformedWork, type PerformedFlight, selectOverlapping } from './performedWork';
+import type { DutyEntry, RosterEntry } from '@/models/roster';
+import type { AppSettings } from '@/models/settings';
+import { countEarlyMornings, type EarlyMorningTotals } from './countEarlyMornings';
+import { countsPriorHours, createCoverageTest } from './coverage';
+import { calculateBalanceMin, type LimitProjection, projectLimit } from './projectLimit';
 
-/** Days before the month that its longest duty period and its longest flight period can reach. */
-const DUTY_LOOKBACK_DAY_COUNT = 14;
-const FLIGHT_LOOKBACK_DAY_COUNT = 365;
+export type Measure = CumulativeLimit['measure'];
+export const MEASURES: readonly Measure[] = ['flight', 'work'];
 
-export interface TotalsQuery {
-  regulation: Regulation;
-  aircraftCategory: AircraftCategory;
-  /** Days start at midnight in this zone, which the device must know. */
-  baseTimeZone: string;
-  /** Any epochDay of the month to total, up to today. */
-  monthDay: number;
-  nowMin: EpochMin;
+/** Time before the current minute is performed, and the rest is planned. */
+export interface Hours {
+  performedMin: number;
+  plannedMin: number;
 }
 
-export interface WorkTotal {
-  flightMin: number;
-  /** The part of flightMin that is logbook night. */
-  nightFlightMin: number;
-  /** Counted duty where the regulation converts night time, else elapsed time. */
-  dutyMin: number;
-}
-
-export interface DayTotal extends WorkTotal {
+export interface DayTotal extends Record<Measure, Hours> {
   epochDay: number;
   isEarlyMorning: boolean;
 }
 
-export interface Totals {
-  monthDays: DayRange;
-  isCurrentMonth: boolean;
-  /** Null when no flight or duty has been performed. */
-  firstWorkDay: number | null;
-  month: WorkTotal;
-  days: DayTotal[];
-  flightLimits: LimitUsage[];
-  dutyLimits: LimitUsage[];
-  earlyMornings: EarlyMorningUsage;
-  /** Whether any limit was exceeded in the month. False does not show compliance. */
-  hasExcess: boolean;
-  /** The month's flights that were saved from takeoff to landing, which understates block time. */
-  airBasisFlightCount: number;
-  unfinishedCount: number;
+export interface MeasureTotals extends Hours {
+  limits: LimitProjection[];
+  /** Null while a period is incomplete, and outside the current month. */
+  balanceMin: number | null;
 }
 
-/** Totals one month of `records` against the cumulative limits of `query.regulation`. */
-export function calculateTotals(records: readonly Calculation[], query: TotalsQuery): Totals {
-  const { regulation, aircraftCategory, baseTimeZone, nowMin } = query;
-  const resolveDays = createDayRangeResolver(baseTimeZone);
-  const monthDays = getMonthDays(query.monthDay);
-  const today = toLocalTime(nowMin, baseTimeZone).epochDay;
-  const elapsedDays = { ...monthDays, toDay: Math.min(monthDays.toDay, today) };
-  const selectSince = <Work extends Interval>(works: Work[], lookbackDayCount: number): Work[] =>
-    selectOverlapping(
-      works,
-      resolveDays({ ...monthDays, fromDay: monthDays.fromDay - lookbackDayCount }),
-    );
+export interface Totals extends Record<Measure, MeasureTotals> {
+  today: number;
+  isCurrentMonth: boolean;
+  /** Whether prior hours would complete a period of the current month. */
+  needsPriorHours: boolean;
+  days: DayTotal[];
+  earlyMornings: EarlyMorningTotals;
+  /** The logbook night of the performed legs that start in the month. */
+  nightFlightMin: number;
+  /** The month's duties whose block time is unknown, so is counted too low. */
+  incompleteFlightCount: number;
+}
 
-  const work = collectPerformedWork(records, nowMin);
-  const duties = selectSince(work.duties, DUTY_LOOKBACK_DAY_COUNT);
-  const flights = selectSince(work.flights, FLIGHT_LOOKBACK_DAY_COUNT);
-  const monthFlights = selectSince(flights, 0);
+/** Totals one month. `entries` must reach from 365 days before it to the end of the next month. */
+export function calculateTotals(
+  entries: readonly RosterEntry[],
+  settings: AppSettings,
+  month: CalendarMonth,
+  nowMin: EpochMin,
+): Totals {
+  const monthDays = parseMonthDays(month);
+  const { fromMin, toMin } = resolveDays(monthDays, settings.baseTimeZone);
+  // A duty that reports the evening before can be the month's first madrugada.
+  const options = { fromUtc: toUtcIso(fromMin - MINUTES_PER_DAY) };
+  const ledger = createLedger(entries, settings, options);
+  const today = toLocalTime(nowMin, settings.baseTimeZone).epochDay;
+  const isCurrentMonth = today >= monthDays.fromDay && today <= monthDays.toDay;
+  const isCovered = createCoverageTest(entries, settings, today);
+  const source = { ledger, isCovered, monthDays, today, nowMin };
 
-  const countFlight = createMinuteCounter(flights);
-  const countNightFlight = createMinuteCounter(monthFlights.flatMap(getNightFlightIntervals));
-  const countDuty = convertsNightTime(regulation)
-    ? createCountedDutyCounter(duties, baseTimeZone)
-    : createMinuteCounter(duties);
-  const sumWork = (days: DayRange): WorkTotal => ({
-    flightMin: countFlight(resolveDays(days)),
-    nightFlightMin: countNightFlight(resolveDays(days)),
-    dutyMin: countDuty(resolveDays(days)),
-  });
+  function totalMeasure(measure: Measure): MeasureTotals {
+    const limits = getRosterRuleSet(settings).cumulativeLimits.filter((limit) => limit.measure === measure);
+    return {
+      ...countHours(ledger, measure, monthDays, nowMin),
+      limits: limits.map((limit) => projectLimit(limit, source)),
+      balanceMin: isCurrentMonth ? calculateBalanceMin(limits, source) : null,
+    };
+  }
 
-  const earlyMornings = calculateEarlyMorningUsage({
-    ...query,
-    monthDays,
-    duties,
-    flights: selectSince(flights, DUTY_LOOKBACK_DAY_COUNT),
-  });
-  const findFlownCategories = createCategoryFinder(flights);
-  const source = { elapsedDays, resolveDays, aircraftCategory, findFlownCategories };
-  const rules = CUMULATIVE_RULES[regulation];
-  const flightLimits = rules.flight.limits.map((limit) =>
-    calculateLimitUsage(limit, { ...source, countMinutes: countFlight }),
-  );
-  const dutyLimits = rules.duty.limits.map((limit) =>
-    calculateLimitUsage(limit, { ...source, countMinutes: countDuty }),
-  );
+  const flight = totalMeasure('flight');
+  const work = totalMeasure('work');
+  const earlyMornings = countEarlyMornings(checkRoster(entries, settings, options), monthDays);
+  const duties = entries
+    .filter((entry) => entry.kind === 'duty')
+    .filter((duty) => getEntryStartMin(duty) >= fromMin && getEntryStartMin(duty) < toMin);
   return {
-    monthDays,
-    isCurrentMonth: today <= monthDays.toDay,
-    firstWorkDay: findFirstDay([...work.flights, ...work.duties], baseTimeZone),
-    month: sumWork(monthDays),
-    days: listDays(monthDays).map((epochDay) => ({
-      ...sumWork({ fromDay: epochDay, toDay: epochDay }),
-      epochDay,
-      isEarlyMorning: earlyMornings.epochDays.includes(epochDay),
-    })),
-    flightLimits,
-    dutyLimits,
+    today,
+    isCurrentMonth,
+    flight,
+    work,
+    needsPriorHours:
+      isCurrentMonth &&
+      (flight.balanceMin === null ||
+        work.limits.some(({ limit, isComplete }) => !isComplete && countsPriorHours(limit))),
+    days: listDays(monthDays).map((epochDay) => {
+      const day = { fromDay: epochDay, toDay: epochDay };
+      return {
+        epochDay,
+        flight: countHours(ledger, 'flight', day, nowMin),
+        work: countHours(ledger, 'work', day, nowMin),
+        isEarlyMorning: earlyMornings.epochDays.includes(epochDay),
+      };
+    }),
     earlyMornings,
-    hasExcess: hasExcess([...flightLimits, ...dutyLimits], earlyMornings),
-    airBasisFlightCount: monthFlights.filter(({ record }) => record.inputs.basis === 'air').length,
-    unfinishedCount: work.unfinishedCount,
+    nightFlightMin: sumNightFlightMin(duties, settings, nowMin),
+    incompleteFlightCount: duties.filter(hasUnknownBlockTime).length,
   };
 }
 
-function hasExcess(limits: readonly LimitUsage[], earlyMornings: EarlyMorningUsage): boolean {
-  const counts = [earlyMornings.consecutiveCount, earlyMornings.earlyMorningDutyCount];
-  return (
-    limits.some(({ peak }) => peak.maxRemainingMin < 0) ||
-    counts.some(({ peak, limit }) => peak > limit)
-  );
+export function getTotalMin({ performedMin, plannedMin }: Hours): number {
+  return performedMin + plannedMin;
 }
 
-function getNightFlightIntervals({ record }: PerformedFlight): Interval[] {
-  return record.outputs.segments
-    .filter((segment) => segment.isNight)
-    .map(({ fromUtc, toUtc }) => ({ fromMin: toEpochMin(fromUtc), toMin: toEpochMin(toUtc) }));
+function countHours(ledger: Ledger, measure: Measure, days: DayRange, nowMin: EpochMin): Hours {
+  const performedMin = ledger.countMinutes(measure, days, nowMin);
+  return { performedMin, plannedMin: ledger.countMinutes(measure, days) - performedMin };
 }
 
-/** A flight's category is the aircraftCategory setting that it was saved with. */
-function createCategoryFinder(
-  flights: readonly PerformedFlight[],
-): (range: Interval) => AircraftCategory[] {
-  const counters = aircraftCategorySchema.options.map((category) => ({
-    category,
-    countMinutes: createMinuteCounter(
-      flights.filter(({ record }) => record.settings.aircraftCategory === category),
-    ),
-  }));
-  return (range) =>
-    counters.filter(({ countMinutes }) => countMinutes(range) > 0).map(({ category }) => category);
+function sumNightFlightMin(duties: readonly DutyEntry[], settings: AppSettings, nowMin: EpochMin): number {
+  return duties
+    .flatMap(listLegs)
+    .filter((leg) => !leg.isPositioning && toEpochMin(leg.endUtc) <= nowMin)
+    .reduce((totalMin, leg) => totalMin + getLegTimes(leg, settings).nightMin, 0);
 }
 
-function findFirstDay(works: readonly Interval[], timeZone: string): number | null {
-  const firstMin = works.reduce((earliest, work) => Math.min(earliest, work.fromMin), Infinity);
-  return works.length > 0 ? toLocalTime(firstMin, timeZone).epochDay : null;
+/** A summary may have no legs, and a flight saved from takeoff to landing has no taxi time. */
+function hasUnknownBlockTime(duty: DutyEntry): boolean {
+  const legs = listLegs(duty);
+  if (duty.summary && legs.length === 0) return true;
+  return legs.some(({ log, startUtc, endUtc }) => log?.takeoffUtc === startUtc && log.landingUtc === endUtc);
 }

@@ -1,54 +1,32 @@
-import { useMemo, useState } from 'react';
-import { isKnownTimeZone, toLocalTime } from '@/domain/time/zone';
+import { useMemo } from 'react';
+import type { CalendarMonth } from '@/domain/time/calendarMonth';
+import { isKnownTimeZone } from '@/domain/time/zone';
 import { calculateTotals, type Totals } from '@/domain/totals/calculateTotals';
-import { useStores } from '@/hooks/appContext';
+import { type FailedRosterView, useRosterForMonth } from '@/hooks/roster/useRosterPeriod';
+import { useStoredMonths } from '@/hooks/roster/useStoredMonths';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { useNowMin } from '@/hooks/time/useNowMin';
-import { useLoadedStore } from '@/hooks/useLoadedStore';
-import type { Regulation } from '@/models/settings';
-
-export interface TotalsMonth {
-  status: 'ready';
-  totals: Totals;
-  regulation: Regulation;
-  /** Absent in the month of the first record. */
-  showPreviousMonth?(): void;
-  /** Absent in the current month. */
-  showNextMonth?(): void;
-}
 
 export type TotalsState =
-  | TotalsMonth
-  | { status: 'loading' | 'needsRegulation' | 'unknownTimeZone' }
-  | { status: 'failed'; retryLoad(): void }
-  | { status: 'empty'; unfinishedCount: number };
+  | { status: 'ready'; totals: Totals }
+  | { status: 'loading' | 'needsRegulation' | 'unknownTimeZone' | 'empty' }
+  | FailedRosterView;
 
-export function useTotals(): TotalsState {
-  const { items, status, load } = useLoadedStore(useStores().history);
-  const { applicableRegulation: regulation, aircraftCategory, baseTimeZone } = useSettings();
+export function useTotals(month: CalendarMonth): TotalsState {
+  const roster = useRosterForMonth(month);
+  const storedMonths = useStoredMonths();
+  const settings = useSettings();
   const nowMin = useNowMin();
-  const [selectedDay, setSelectedDay] = useState<number | null>(null);
+  const isZoneKnown = isKnownTimeZone(settings.baseTimeZone);
+  const entries = roster.status === 'loaded' && isZoneKnown ? roster.entries : null;
+  const totals = useMemo(
+    () => entries && calculateTotals(entries, settings, month, nowMin),
+    [entries, settings, month, nowMin],
+  );
 
-  const totals = useMemo(() => {
-    if (status !== 'loaded' || !regulation || !isKnownTimeZone(baseTimeZone)) return null;
-    const today = toLocalTime(nowMin, baseTimeZone).epochDay;
-    const monthDay = Math.min(selectedDay ?? today, today);
-    return calculateTotals(items, { regulation, aircraftCategory, baseTimeZone, monthDay, nowMin });
-  }, [status, items, regulation, aircraftCategory, baseTimeZone, selectedDay, nowMin]);
-
-  if (!regulation) return { status: 'needsRegulation' };
-  if (status === 'loading') return { status };
-  if (status === 'failed') return { status, retryLoad: () => void load() };
+  if (!settings.applicableRegulation) return { status: 'needsRegulation' };
+  if (roster.status !== 'loaded') return roster;
   if (!totals) return { status: 'unknownTimeZone' };
-
-  const { firstWorkDay, monthDays, isCurrentMonth, unfinishedCount } = totals;
-  if (firstWorkDay === null) return { status: 'empty', unfinishedCount };
-  return {
-    status: 'ready',
-    totals,
-    regulation,
-    showPreviousMonth:
-      firstWorkDay < monthDays.fromDay ? () => setSelectedDay(monthDays.fromDay - 1) : undefined,
-    showNextMonth: isCurrentMonth ? undefined : () => setSelectedDay(monthDays.toDay + 1),
-  };
+  const isEmpty = storedMonths?.length === 0 && Object.keys(settings.priorHours).length === 0;
+  return isEmpty ? { status: 'empty' } : { status: 'ready', totals };
 }

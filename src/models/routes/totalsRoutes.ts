@@ -1,5 +1,9 @@
+import type { RosterEntryReference } from '@/models/roster';
+
 export type TotalsRoutes = {
   ActiveDuty: undefined;
+  AddLeg: RosterEntryReference;
   /** `month` is "YYYY-MM", and defaults to the current month. */
   Totals: { month: string } | undefined;
+  PriorHours: undefined;
 };

@@ -1,0 +1,50 @@
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
+import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
+import type { DayState, Today } from '@/domain/today/dayState';
+import { useToday } from '@/hooks/today/useToday';
+import { EntryCard, GroundCard } from './EntryCards';
+import { FindingAlerts } from './FindingAlerts';
+import { LegCard } from './LegCard';
+import { ReserveCard, StandbyCard } from './OnCallCards';
+import { OpenDutyCard } from './OpenDutyCard';
+import { RestCard } from './RestCard';
+import { UpcomingCard } from './UpcomingCard';
+
+/** The current or next entry of the roster, at the top of Home. */
+export function TodayCard(): ReactElement | null {
+  const view = useToday();
+  if (view.status === 'failed') return <RosterFailureBanner roster={view} />;
+  return view.status === 'loaded' && view.today ? <TodayContent {...view.today} /> : null;
+}
+
+/** `Today` is derived again each minute, and is usually equal to the one before. */
+const TodayContent = memo(function TodayContent({ state, findings }: Today): ReactElement {
+  return (
+    <>
+      <StateCard state={state} />
+      <FindingAlerts findings={findings} />
+    </>
+  );
+}, isEqual);
+
+function StateCard({ state }: { state: DayState }): ReactElement {
+  switch (state.phase) {
+    case 'upcoming':
+      return <UpcomingCard state={state} />;
+    case 'standby':
+      return <StandbyCard state={state} />;
+    case 'reserve':
+      return <ReserveCard state={state} />;
+    case 'leg':
+      return <LegCard state={state} />;
+    case 'open':
+      return <OpenDutyCard state={state} />;
+    case 'ground':
+      return <GroundCard state={state} />;
+    case 'rest':
+      return <RestCard state={state} />;
+    default:
+      return <EntryCard state={state} />;
+  }
+}

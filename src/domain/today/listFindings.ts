@@ -1,0 +1,35 @@
+import { getEntryStartMin } from '@/domain/roster/entries';
+import type { Finding, RosterResult } from '@/domain/roster/results';
+import type { RosterEntry } from '@/models/roster';
+import type { DayState, EntryFinding } from './dayState';
+import { isCumulativeWarning, LIMIT_RULE_CODES } from './limitChecker';
+
+/** Returns what Home shows under the card: the findings of its entry, then later violations. */
+export function listFindings(
+  state: DayState,
+  entries: readonly RosterEntry[],
+  roster: RosterResult,
+): EntryFinding[] {
+  if (state.phase === 'needsProfile') return [];
+  const startMin = getEntryStartMin(state.entry);
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  return roster.findings.flatMap((finding) => {
+    const entry = entriesById.get(finding.entryId);
+    if (!entry || getEntryStartMin(entry) < startMin) return [];
+    const isShown = entry === state.entry ? isOwnFindingShown(finding, state) : isLaterFindingShown(finding);
+    return isShown ? [{ entry, finding }] : [];
+  });
+}
+
+/** A card that solves for a time already names the limits that it breaks. */
+function isOwnFindingShown(finding: Finding, state: DayState): boolean {
+  const isLimit = LIMIT_RULE_CODES.includes(finding.ruleCode);
+  if (isLimit && state.phase === 'leg' && state.departure) return false;
+  if (isCumulativeWarning(finding)) return state.phase !== 'rest';
+  return finding.severity === 'violation' && !(isLimit && state.phase === 'open');
+}
+
+/** A short rest is a warning when it may be reduced, or follows a duty whose end is assumed. */
+function isLaterFindingShown({ severity, ruleCode }: Finding): boolean {
+  return severity === 'violation' || ruleCode === 'minimumRest' || ruleCode === 'reducedRest';
+}
