@@ -36,7 +36,9 @@ export function AddLegScreen({ route }: ScreenProps<'AddLeg'>): ReactElement {
 function AddLegForm({ duty }: { duty: DutyEntry }): ReactElement {
   const { origin, destination, blockTime, setOrigin, setDestination, submit } = useAddLegForm(duty);
   const warning =
-    submit && blockTime.minutes && describeExcessiveDuration(blockTime.minutes, origin, destination);
+    submit &&
+    blockTime.minutes &&
+    describeExcessiveDuration(blockTime.minutes, origin, destination);
   return (
     <Screen
       title={TODAY_ACTION_STRINGS.addLeg}
@@ -52,7 +54,12 @@ function AddLegForm({ duty }: { duty: DutyEntry }): ReactElement {
     >
       <Section>
         <View className="flex-row gap-2">
-          <AirportField label={STRINGS.origin} airport={origin} isOptional={false} onChange={setOrigin} />
+          <AirportField
+            label={STRINGS.origin}
+            airport={origin}
+            isOptional={false}
+            onChange={setOrigin}
+          />
           <AirportField
             label={STRINGS.destination}
             airport={destination}

@@ -31,8 +31,18 @@ export function PriorHoursScreen(): ReactElement {
               <Banner tone="error" message={STRINGS.notSaved} />
             </View>
           )}
-          <AppButton isFlexible mode="outlined" label={STRINGS.fillWithZero} onPress={fillEmptyWithZero} />
-          <AppButton isFlexible icon="content-save-outline" label={COMMON_STRINGS.save} onPress={save} />
+          <AppButton
+            isFlexible
+            mode="outlined"
+            label={STRINGS.fillWithZero}
+            onPress={fillEmptyWithZero}
+          />
+          <AppButton
+            isFlexible
+            icon="content-save-outline"
+            label={COMMON_STRINGS.save}
+            onPress={save}
+          />
         </>
       }
     >

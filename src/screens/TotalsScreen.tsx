@@ -43,7 +43,10 @@ function TotalsContent(props: TotalsContentProps): ReactElement {
         icon="scale-balance"
         title={STRINGS.regulationTitle}
         message={STRINGS.regulationMessage}
-        action={{ label: SETTINGS_STRINGS.chooseRegulation, onPress: () => navigation.navigate('Profile') }}
+        action={{
+          label: SETTINGS_STRINGS.chooseRegulation,
+          onPress: () => navigation.navigate('Profile'),
+        }}
       />
     );
   }
@@ -53,7 +56,10 @@ function TotalsContent(props: TotalsContentProps): ReactElement {
         icon="chart-bar"
         title={STRINGS.emptyTitle}
         message={STRINGS.emptyMessage}
-        action={{ label: STRINGS.emptyAction, onPress: () => navigation.popTo('Tabs', { screen: 'Roster' }) }}
+        action={{
+          label: STRINGS.emptyAction,
+          onPress: () => navigation.popTo('Tabs', { screen: 'Roster' }),
+        }}
       />
     );
   }

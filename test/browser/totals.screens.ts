@@ -1,62 +1,55 @@
-import { createDutyRecord, createFlightRecord } from '../totals/workRecords';
-import { pressControl, test } from './appFixture';
+import type { Page } from '@playwright/test';
+import { generateCareer } from '../roster/generateCareer';
+import { SAMPLE_MONTH } from '../rosterForm/sampleMonth';
+import { AIR_TAXI_SETTINGS, AIRLINE_SETTINGS, createDuty, createLeg } from '../today/dutyBuilders';
+import { pressControl, test, typeInto } from './appFixture';
 import { captureScene } from './captureScene';
-import { openTotalsWith } from './totalsFixture';
+import { openAppWith } from './openAppWith';
 
-/** Report time, duty length, departure time and flight time. */
-const DUTY_PATTERNS = [
-  ['07:00', '8:40', '08:00', '4:35'],
-  ['13:30', '7:50', '15:10', '5:20'],
-  ['09:15', '5:30', '10:00', '2:45'],
-  ['04:30', '7:10', '05:10', '3:50'],
-  ['15:00', '6:45', '17:20', '3:15'],
-];
-
-function createRoster(month: string, days: number[]) {
-  return days.flatMap((day, dayIndex) => {
-    const [report, duty, departure, flight] = DUTY_PATTERNS[dayIndex % DUTY_PATTERNS.length];
-    const date = `${month}-${String(day).padStart(2, '0')}`;
-    return [
-      createDutyRecord(`${date} ${report}`, duty),
-      createFlightRecord(`${date} ${departure}`, flight),
-    ];
-  });
+async function openTotalsWith(page: Page, entries, settings = AIRLINE_SETTINGS) {
+  await openAppWith(page, { entries, settings });
+  await pressControl(page, 'Histórico');
+  await pressControl(page, 'Totais');
 }
 
-test('Totals before any record', async ({ page }) => {
-  await openTotalsWith(page, [], { applicableRegulation: null });
+test('Totals before any entry', async ({ page }) => {
+  await openTotalsWith(page, [], { ...AIRLINE_SETTINGS, applicableRegulation: null });
   await captureScene(page, 'totals-needs-regulation');
-  await pressControl(page, 'Escolher regulamento');
-  await pressControl(page, 'Lei 13.475');
+  await openTotalsWith(page, []);
   await captureScene(page, 'totals-empty');
 });
 
+test('Totals of a first month, and prior hours', async ({ page }) => {
+  await openTotalsWith(page, SAMPLE_MONTH);
+  await captureScene(page, 'totals-incomplete');
+  await captureScene(page, 'totals-incomplete-limits', { scrollTo: 'Limites de voo' });
+  await pressControl(page, 'Informar horas anteriores');
+  await typeInto(page, 'Voo em fev 2027', '6230');
+  await typeInto(page, 'Voo em jan 2027', '45');
+  await captureScene(page, 'totals-prior-hours');
+});
+
 test('Totals of the current and a past month', async ({ page }) => {
-  await openTotalsWith(page, [
-    ...createRoster('02', [1, 2, 3, 6, 7, 10, 11, 12, 13, 17, 18, 21, 22, 23, 26]),
-    ...createRoster('03', [1, 2, 5, 6, 8, 9]),
-  ]);
+  await openTotalsWith(page, generateCareer(2));
   await captureScene(page, 'totals-current-month');
-  await captureScene(page, 'totals-madrugadas', { scrollTo: 'Madrugadas' });
+  await captureScene(page, 'totals-work-limits', { scrollTo: 'Limites de trabalho' });
   await pressControl(page, 'Mês anterior');
+  await pressControl(page, 'Trabalho');
   await captureScene(page, 'totals-past-month');
-  await captureScene(page, 'totals-flight-chart', { scrollTo: 'Por dia' });
-  await pressControl(page, 'Jornada');
   await pressControl(page, 'Dia a dia');
   await pressControl(page, 'O que entra na conta');
-  await captureScene(page, 'totals-duty-chart', { scrollTo: 'Por dia' });
+  await captureScene(page, 'totals-days', { scrollTo: 'Dia a dia' });
   await captureScene(page, 'totals-method', { scrollTo: 'O que entra na conta' });
 });
 
-test('Totals above a limit, with every notice', async ({ page }) => {
-  const longDays = ['02-25', '02-26', '02-27', '02-28', '03-01', '03-08', '03-09', '03-10'];
-  const records = [
-    ...longDays.map((date) => createDutyRecord(`${date} 03:00`, '12:30')),
-    createFlightRecord('03-08 05:00', '8:00', { basis: 'air' }),
-    createFlightRecord('03-10 16:00', '2:00'),
-  ];
-  await openTotalsWith(page, records, { applicableRegulation: 'B', aircraftCategory: 'turboprop' });
+test('Totals that would pass a limit', async ({ page }) => {
+  const days = ['01', '03', '05', '08', '10', '12', '15', '17', '19', '22', '23', '24'];
+  const entries = days
+    .map((day) => `03-${day}`)
+    .map((day) =>
+      createDuty(`${day} 05:00`, [createLeg('GRU-MAO', `${day} 05:30`, `${day} 13:00`)]),
+    );
+  await openTotalsWith(page, entries, AIR_TAXI_SETTINGS);
   await captureScene(page, 'totals-exceeded');
-  await captureScene(page, 'totals-exceeded-flight', { scrollTo: 'Horas de voo' });
-  await captureScene(page, 'totals-exceeded-duty', { scrollTo: '7 dias' });
+  await captureScene(page, 'totals-exceeded-limits', { scrollTo: 'Limites de voo' });
 });

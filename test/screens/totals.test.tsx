@@ -44,9 +44,14 @@ it('opens from Escala on the month shown there', async () => {
 it('names the day on which a limit would be passed', async () => {
   const days = ['01', '03', '05', '08', '10', '12', '15', '17', '19', '22', '24'];
 
-  await openTotalsWith(days.map((day) => createFlightDay(`03-${day}`)), AIR_TAXI_SETTINGS);
+  await openTotalsWith(
+    days.map((day) => createFlightDay(`03-${day}`)),
+    AIR_TAXI_SETTINGS,
+  );
 
-  expect(screen.getByTestId('usage-flight-Mês')).toHaveTextContent(/88:00de 80 h.*Passa do limite em 24 mar/);
+  expect(screen.getByTestId('usage-flight-Mês')).toHaveTextContent(
+    /88:00de 80 h.*Passa do limite em 24 mar/,
+  );
 });
 
 it('gives one balance for each measure, and none for an incomplete period', async () => {
@@ -123,7 +128,10 @@ describe('while a month cannot be read', () => {
   it('gives no balance, and says how many entries are missing', async () => {
     await openTotalsWithUnreadMonth();
 
-    expect([screen.queryByTestId('balance'), screen.queryAllByText(/^2 registros não puderam/).length]).toEqual([null, 1]);
+    expect([
+      screen.queryByTestId('balance'),
+      screen.queryAllByText(/^2 registros não puderam/).length,
+    ]).toEqual([null, 1]);
   });
 
   it('shows the totals after another try', async () => {
@@ -137,9 +145,17 @@ describe('while a month cannot be read', () => {
 });
 
 it.each([
-  ['asks for the regulation', { applicableRegulation: null }, 'Qual regulamento seu operador segue?'],
+  [
+    'asks for the regulation',
+    { applicableRegulation: null },
+    'Qual regulamento seu operador segue?',
+  ],
   ['leads to Escala when there is nothing to add up', {}, 'Abrir a escala'],
-  ['asks for another base when the device lacks its zone', { baseTimeZone: 'Mars/Olympus' }, /não reconhece o fuso/],
+  [
+    'asks for another base when the device lacks its zone',
+    { baseTimeZone: 'Mars/Olympus' },
+    /não reconhece o fuso/,
+  ],
 ])('%s', async (_title, settings, expectedText) => {
   await openTotalsWith([], { ...AIRLINE_SETTINGS, ...settings });
 

@@ -20,7 +20,9 @@ interface CardActionsProps {
 
 /** The foot of Home's card. On a narrow screen the primary button takes a line of its own. */
 export function CardActions({ primary, secondary, menu = [] }: CardActionsProps): ReactElement {
-  const menuActions = menu.filter((action) => action !== false && action !== null && action !== undefined);
+  const menuActions = menu.filter(
+    (action) => action !== false && action !== null && action !== undefined,
+  );
   return (
     <View className="mt-1 flex-row flex-wrap items-center gap-2">
       {menuActions.length > 0 && <ActionMenu actions={menuActions} />}

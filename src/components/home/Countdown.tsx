@@ -32,7 +32,9 @@ export function CutoffCountdownBadge({ cutoffUtc }: { cutoffUtc: string }): Reac
 export function StartCountdownBadge({ startUtc }: { startUtc: string }): ReactElement | null {
   const remainingMin = useMinutesUntil(startUtc);
   if (remainingMin >= MINUTES_PER_DAY) return null;
-  return <ResultBadge icon="timer-sand" text={STRINGS.formatStartsIn(formatDuration(remainingMin))} />;
+  return (
+    <ResultBadge icon="timer-sand" text={STRINGS.formatStartsIn(formatDuration(remainingMin))} />
+  );
 }
 
 export function CountdownHeadline(props: { untilUtc: string; caption: string }): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/primitives/AppText';
 import { TONE_STYLES } from '@/components/primitives/Banner';
-import { SEVERITY_STYLES } from '@/components/roster/severityStyles';
 import { Icon } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
+import { SEVERITY_STYLES } from '@/components/roster/severityStyles';
 import { TODAY_STRINGS as STRINGS } from '@/constants/strings/today';
 import { getEntryStartUtc } from '@/domain/roster/entries';
 import type { EntryFinding } from '@/domain/today/dayState';
@@ -27,7 +27,9 @@ export function FindingAlerts({ findings }: { findings: readonly EntryFinding[] 
         <FindingAlert
           key={entryFinding.entry.id}
           {...entryFinding}
-          otherCount={index === shownFindings.length - 1 ? findings.length - shownFindings.length : 0}
+          otherCount={
+            index === shownFindings.length - 1 ? findings.length - shownFindings.length : 0
+          }
         />
       ))}
     </>

@@ -35,7 +35,8 @@ function describeInterruption({ state, required, clock }: InterruptionNoteProps)
   if (!forecast.interruption || !result.interruption) return null;
 
   const { rejection, accommodation } = result.interruption;
-  if (!rejection) return describeRequiredInterruption({ ...forecast.interruption, accommodation }, clock);
+  if (!rejection)
+    return describeRequiredInterruption({ ...forecast.interruption, accommodation }, clock);
   const sentences = [
     isInterruptionRunning
       ? STRINGS.formatRunningInterruption(clock.formatTime(forecast.interruption.fromUtc))

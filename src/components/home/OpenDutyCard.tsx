@@ -61,7 +61,6 @@ export function OpenDutyCard({ state }: { state: OpenState }): ReactElement {
   );
 }
 
-
 function ExtensionNote(props: { state: OpenState; clock: ZoneClock }): ReactElement | null {
   const { cutoffUtc, extendedCutoffUtc } = props.state;
   const nowMin = useNowMin();

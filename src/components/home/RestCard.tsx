@@ -63,7 +63,9 @@ function DutyControls({ state, entry, result, clock }: DutyControlsProps): React
 function createStats(state: RestState, clock: ClockDisplay): ResultStat[] {
   const { result, nextEntry, startUtc, earliestReportUtc } = state;
   const restMin = toEpochMin(earliestReportUtc) - toEpochMin(startUtc);
-  const stats: ResultStat[] = [{ label: STRINGS.stats.minimumRest, value: formatDuration(restMin) }];
+  const stats: ResultStat[] = [
+    { label: STRINGS.stats.minimumRest, value: formatDuration(restMin) },
+  ];
   if (result) {
     const { countedMin, maxDutyMin } = result;
     stats.unshift({

@@ -27,7 +27,9 @@ export function UpcomingCard({ state }: { state: UpcomingState }): ReactElement 
       aside={<StartCountdownBadge startUtc={entry.reportUtc} />}
     >
       <TimeHeadline utc={entry.reportUtc} clock={clock} />
-      {bindingLimit && cutoffUtc !== result.latestCutoffUtc && <BindingLimit check={bindingLimit} />}
+      {bindingLimit && cutoffUtc !== result.latestCutoffUtc && (
+        <BindingLimit check={bindingLimit} />
+      )}
       <StatutoryCutoffNote cutoff={state} result={result} clock={clock} />
       <InterruptionNote state={state} clock={clock} />
       <ResultStats stats={createStats(state, clock)} />

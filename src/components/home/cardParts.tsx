@@ -32,15 +32,25 @@ export function BindingLimit({ check }: { check: RosterCheck }): ReactElement {
   const { title } = useDescribeCheck()(check);
   const name = [title.toLowerCase(), check.period && describePeriod(check.period)].filter(Boolean);
   const limit = check.unit === 'minutes' ? formatDuration(check.limit) : String(check.limit);
-  return <CardText variant="bodySmall">{STRINGS.formatBindingLimit(name.join(' '), limit)}</CardText>;
+  return (
+    <CardText variant="bodySmall">{STRINGS.formatBindingLimit(name.join(' '), limit)}</CardText>
+  );
 }
 
 /** A limit that is or may be broken, with its figure. */
-export function BrokenLimit({ check, advice }: { check: RosterCheck; advice?: string }): ReactElement {
+export function BrokenLimit({
+  check,
+  advice,
+}: {
+  check: RosterCheck;
+  advice?: string;
+}): ReactElement {
   const { title, figureText, note } = useDescribeCheck()(check);
   const isWarning = check.severity === 'warning';
   const sentences = [STRINGS.formatBrokenLimit(title, figureText), isWarning && note, advice];
-  return <Banner tone={isWarning ? 'warning' : 'error'} message={sentences.filter(Boolean).join(' ')} />;
+  return (
+    <Banner tone={isWarning ? 'warning' : 'error'} message={sentences.filter(Boolean).join(' ')} />
+  );
 }
 
 interface QuestionProps {
@@ -54,7 +64,12 @@ export function Question({ tone, message, answers }: QuestionProps): ReactElemen
   return (
     <Banner tone={tone} icon="clock-alert-outline" message={message}>
       {answers?.map(({ label, onPress }) => (
-        <AppButton key={label} mode="text" color={TONE_STYLES[tone].color} {...{ label, onPress }} />
+        <AppButton
+          key={label}
+          mode="text"
+          color={TONE_STYLES[tone].color}
+          {...{ label, onPress }}
+        />
       ))}
     </Banner>
   );

@@ -7,7 +7,12 @@ import { TOTALS_STRINGS as STRINGS } from '@/constants/strings/totals';
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { formatDay } from '@/domain/time/calendarDay';
 import { formatDuration } from '@/domain/time/typedTime';
-import { type DayTotal, getTotalMin, type Measure, MEASURES } from '@/domain/totals/calculateTotals';
+import {
+  type DayTotal,
+  getTotalMin,
+  type Measure,
+  MEASURES,
+} from '@/domain/totals/calculateTotals';
 import { PLANNED_OPACITY } from './UsageBar';
 
 const PLOT_HEIGHT = 112;
@@ -89,7 +94,9 @@ function Plot({ days, measure, axisMin, summary }: PlotProps): ReactElement {
       <View className="ml-9 h-7 flex-row">
         {days.map(({ epochDay, isEarlyMorning }, dayIndex) => (
           <View key={epochDay} className="flex-1 items-center gap-0.5">
-            <View className={`h-1.5 w-1.5 rounded-full ${isEarlyMorning ? 'bg-night' : 'bg-transparent'}`} />
+            <View
+              className={`h-1.5 w-1.5 rounded-full ${isEarlyMorning ? 'bg-night' : 'bg-transparent'}`}
+            />
             {dayIndex % DAY_LABEL_INTERVAL === 0 && (
               <AxisLabel className="w-8 text-center">{String(dayIndex + 1)}</AxisLabel>
             )}
@@ -98,7 +105,11 @@ function Plot({ days, measure, axisMin, summary }: PlotProps): ReactElement {
       </View>
       <View className="flex-row flex-wrap justify-center gap-x-3">
         <LegendItem label={STRINGS.performed} className="h-2.5 w-2.5 rounded-sm bg-primary" />
-        <LegendItem label={STRINGS.planned} className="h-2.5 w-2.5 rounded-sm bg-primary" opacity={PLANNED_OPACITY} />
+        <LegendItem
+          label={STRINGS.planned}
+          className="h-2.5 w-2.5 rounded-sm bg-primary"
+          opacity={PLANNED_OPACITY}
+        />
         <LegendItem label={STRINGS.earlyMorning} className="h-1.5 w-1.5 rounded-full bg-night" />
       </View>
     </View>
@@ -117,7 +128,12 @@ function LegendItem(props: { label: string; className: string; opacity?: number 
 
 function AxisLabel({ className, children }: { className: string; children: string }): ReactElement {
   return (
-    <AppText variant="bodySmall" color="onSurfaceVariant" maxFontSizeMultiplier={1.1} className={className}>
+    <AppText
+      variant="bodySmall"
+      color="onSurfaceVariant"
+      maxFontSizeMultiplier={1.1}
+      className={className}
+    >
       {children}
     </AppText>
   );

@@ -23,7 +23,10 @@ export function DayList({ days }: { days: readonly DayTotal[] }): ReactElement |
 }
 
 function DayRow({ day }: { day: DayTotal }): ReactElement {
-  const notes = [day.work.plannedMin > 0 && STRINGS.planned, day.isEarlyMorning && STRINGS.earlyMorning];
+  const notes = [
+    day.work.plannedMin > 0 && STRINGS.planned,
+    day.isEarlyMorning && STRINGS.earlyMorning,
+  ];
   const noteText = notes.filter(Boolean).join(' · ');
   return (
     <View
@@ -35,7 +38,11 @@ function DayRow({ day }: { day: DayTotal }): ReactElement {
       <View className="flex-1">
         <View className="flex-row gap-2">
           {MEASURES.map((measure) => (
-            <DayFigure key={measure} label={STRINGS.measures[measure]} durationMin={getTotalMin(day[measure])} />
+            <DayFigure
+              key={measure}
+              label={STRINGS.measures[measure]}
+              durationMin={getTotalMin(day[measure])}
+            />
           ))}
         </View>
         {noteText !== '' && <Footnote>{noteText}</Footnote>}

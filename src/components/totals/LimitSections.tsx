@@ -48,7 +48,13 @@ interface LimitSectionProps {
   children?: ReactNode;
 }
 
-function LimitSection({ name, title, bars, citationIds, children }: LimitSectionProps): ReactElement {
+function LimitSection({
+  name,
+  title,
+  bars,
+  citationIds,
+  children,
+}: LimitSectionProps): ReactElement {
   return (
     <Section title={title}>
       {bars.map((bar) => (

@@ -23,7 +23,11 @@ export function MonthCard({ month, onMonthChange, totals }: MonthCardProps): Rea
     <ResultCard label={<MonthSwitcher month={month} onChange={onMonthChange} />}>
       <View className="mt-1 flex-row gap-3">
         {MEASURES.map((measure) => (
-          <MonthFigure key={measure} label={STRINGS.performedMeasures[measure]} hours={totals?.[measure]} />
+          <MonthFigure
+            key={measure}
+            label={STRINGS.performedMeasures[measure]}
+            hours={totals?.[measure]}
+          />
         ))}
       </View>
       {excess && (
@@ -44,7 +48,9 @@ function MonthFigure({ label, hours }: { label: string; hours: Hours | undefined
         {hours ? formatDuration(hours.performedMin) : TIME_STRINGS.emptyFigure}
       </CardText>
       {hours && hours.plannedMin > 0 && (
-        <CardText variant="bodySmall">{STRINGS.formatPlanned(formatDuration(hours.plannedMin))}</CardText>
+        <CardText variant="bodySmall">
+          {STRINGS.formatPlanned(formatDuration(hours.plannedMin))}
+        </CardText>
       )}
     </View>
   );
@@ -57,7 +63,8 @@ function Balance({ totals }: { totals: Totals }): ReactElement {
       <View className="flex-row gap-3">
         {MEASURES.map((measure) => {
           const { balanceMin } = totals[measure];
-          const amount = balanceMin === null ? STRINGS.incompleteBalance : formatDuration(balanceMin);
+          const amount =
+            balanceMin === null ? STRINGS.incompleteBalance : formatDuration(balanceMin);
           return (
             <CardText key={measure} variant="titleSmall" className="flex-1">
               {STRINGS.formatBalance(STRINGS.measures[measure], amount)}

@@ -47,7 +47,10 @@ export function UsageBar(props: UsageBarProps): ReactElement {
           className="absolute h-2 rounded"
           style={{ width: toWidth(totalFraction), backgroundColor, opacity: PLANNED_OPACITY }}
         />
-        <View className="h-2 rounded" style={{ width: toWidth(performedFraction), backgroundColor }} />
+        <View
+          className="h-2 rounded"
+          style={{ width: toWidth(performedFraction), backgroundColor }}
+        />
       </View>
       <Footnote>{details.join(' · ')}</Footnote>
       {status && (

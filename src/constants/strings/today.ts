@@ -43,7 +43,8 @@ export const TODAY_STRINGS = {
   formatStartsIn: (duration: string): string => `em ${duration}`,
   formatRemaining: (duration: string): string => `faltam ${duration}`,
   formatExpired: (duration: string): string => `vencido há ${duration}`,
-  formatBindingLimit: (name: string, limit: string): string => `Limite: ${name}, máximo de ${limit}`,
+  formatBindingLimit: (name: string, limit: string): string =>
+    `Limite: ${name}, máximo de ${limit}`,
   formatBrokenLimit: (title: string, figures: string): string => `${title}: ${figures}.`,
 
   // Notes under the headline.
@@ -55,7 +56,8 @@ export const TODAY_STRINGS = {
   formatExtendedDeparture: (times: string): string =>
     `Com a extensão do comandante, cabe sair ${times}.`,
   extensionInsufficient: 'A extensão do comandante não resolve.',
-  formatExtendedCutoff: (time: string): string => `Com a extensão do comandante, corte até ${time}.`,
+  formatExtendedCutoff: (time: string): string =>
+    `Com a extensão do comandante, corte até ${time}.`,
   formatRequiredInterruption: (period: string): string => `Conta com interrupção de ${period}.`,
   formatInterruption: (period: string): string => `Interrupção de ${period}.`,
   formatRunningInterruption: (time: string): string => `Em interrupção desde ${time}.`,
@@ -65,7 +67,8 @@ export const TODAY_STRINGS = {
   formatAssumedLeg: (route: string, time: string): string =>
     `${route} conta pelo previsto, com corte às ${time}.`,
   formatFindingTitle: (day: string, title: string): string => `${day} · ${title}`,
-  formatOtherFindings: (count: number): string => `E mais ${count === 1 ? '1 alerta' : `${count} alertas`} na Escala.`,
+  formatOtherFindings: (count: number): string =>
+    `E mais ${count === 1 ? '1 alerta' : `${count} alertas`} na Escala.`,
 };
 
 /** What the card's controls say, and what the snackbar says after each. */

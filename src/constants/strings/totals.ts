@@ -44,7 +44,7 @@ export const TOTALS_STRINGS = {
   formatFutureExcess: (day: string): string => `Passa do limite em ${day}`,
   formatPossibleExcess: (day: string): string => `Pode passar do limite em ${day}`,
   formatEarlyMornings: (dayCount: number): string => `Madrugadas: ${dayCount} no mês`,
-  formatNightFlight: (duration: string): string => `Voo noturno realizado, pelo sol: ${duration}`,
+  formatNightFlight: (duration: string): string => `Noturno (sol) realizado: ${duration}`,
   formatMixedCategory: (category: string): string =>
     `Vale o menor limite (${category}), pois há voos dessa categoria no período.`,
   formatIncompleteFlights: (dutyCount: number): string =>

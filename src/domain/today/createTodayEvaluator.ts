@@ -51,7 +51,8 @@ export function createTodayEvaluator(
 
   function getState(focus: Focus, nowMin: EpochMin): DayState {
     const { entry } = focus;
-    const hasRegulation = settings.applicableRegulation ?? (entry.kind === 'duty' && entry.regulation);
+    const hasRegulation =
+      settings.applicableRegulation ?? (entry.kind === 'duty' && entry.regulation);
     if (!hasRegulation) return { phase: 'needsProfile', entry };
     switch (focus.kind) {
       case 'duty':

@@ -26,10 +26,15 @@ function createSituationArbitrary(regulation) {
       if (choices.length === 0) return null;
       const { entry, leg } = choices[legNumber % choices.length];
       const legIndex = entry.activities.indexOf(leg);
-      const nowMin = legIndex > 0 ? getEndMin(entry.activities[legIndex - 1]) : getEntryStartMin(entry);
+      const nowMin =
+        legIndex > 0 ? getEndMin(entry.activities[legIndex - 1]) : getEntryStartMin(entry);
       const plannedDuty = { ...entry, isExtended: false };
       const duty = isInterrupted ? startInterruption(plannedDuty, nowMin, 30) : plannedDuty;
-      const checkLimits = createLimitChecker(duty, nowMin, createDutyChecker(entries, duty.id, settings));
+      const checkLimits = createLimitChecker(
+        duty,
+        nowMin,
+        createDutyChecker(entries, duty.id, settings),
+      );
       return { entries, settings, duty, legIndex, nowMin, checkLimits };
     })
     .filter((situation) => situation !== null);
@@ -74,7 +79,9 @@ describe.each(regulationSchema.options)('under %s', (regulation) => {
 
       const brokenMinutes = Array.from({ length: MINUTES_PER_DAY }, (_, index) => firstMin + index)
         .filter((minute) =>
-          windows.some(({ earliestMin, latestMin }) => minute >= (earliestMin ?? 0) && minute <= latestMin),
+          windows.some(
+            ({ earliestMin, latestMin }) => minute >= (earliestMin ?? 0) && minute <= latestMin,
+          ),
         )
         .filter((minute) => checkLimits(moveOffBlock(duty, legIndex, minute, nowMin)).brokenLimit);
 

@@ -54,7 +54,11 @@ export function getUpcomingState(
   const cutoff =
     isOpenDuty(entry) && entry.activities.length === 0
       ? solveCutoff(entry, nowMin, checkDuty)
-      : { cutoffUtc: lastLegFits ? latestCutoffUtc : null, extendedCutoffUtc: null, bindingLimit: null };
+      : {
+          cutoffUtc: lastLegFits ? latestCutoffUtc : null,
+          extendedCutoffUtc: null,
+          bindingLimit: null,
+        };
   return { ...dutyForecast, ...cutoff, phase: 'upcoming' };
 }
 

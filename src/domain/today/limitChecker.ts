@@ -1,5 +1,5 @@
-import { getCutoffMin, isOpenDuty } from '@/domain/roster/entries';
 import type { CheckedDuty, DutyChecker } from '@/domain/roster/createDutyChecker';
+import { getCutoffMin, isOpenDuty } from '@/domain/roster/entries';
 import type { RosterCheck, RuleCode } from '@/domain/roster/results';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { DutyEntry } from '@/models/roster';

@@ -16,7 +16,8 @@ export function listFindings(
   return roster.findings.flatMap((finding) => {
     const entry = entriesById.get(finding.entryId);
     if (!entry || getEntryStartMin(entry) < startMin) return [];
-    const isShown = entry === state.entry ? isOwnFindingShown(finding, state) : isLaterFindingShown(finding);
+    const isShown =
+      entry === state.entry ? isOwnFindingShown(finding, state) : isLaterFindingShown(finding);
     return isShown ? [{ entry, finding }] : [];
   });
 }

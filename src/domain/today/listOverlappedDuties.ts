@@ -22,5 +22,7 @@ export function listOverlappedDuties(
 }
 
 function isOverlapping(a: DutyResult, b: DutyResult): boolean {
-  return toEpochMin(a.startUtc) < toEpochMin(b.endUtc) && toEpochMin(b.startUtc) < toEpochMin(a.endUtc);
+  return (
+    toEpochMin(a.startUtc) < toEpochMin(b.endUtc) && toEpochMin(b.startUtc) < toEpochMin(a.endUtc)
+  );
 }

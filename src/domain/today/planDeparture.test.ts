@@ -57,7 +57,12 @@ describe('under Appendix B, for a 09:00 report with three legs and a limit of 13
       fittingLegCount: shortfall.reducedPlan.legs.length,
       reduced: describeOption(shortfall.reducedPlan.option),
       extended: describeOption(shortfall.extendedOption),
-    }).toEqual({ option: null, fittingLegCount: 1, reduced: [null, '18:50'], extended: [null, '14:05'] });
+    }).toEqual({
+      option: null,
+      fittingLegCount: 1,
+      reduced: [null, '18:50'],
+      extended: [null, '14:05'],
+    });
   });
 
   it('offers nothing once even the extension is too short', () => {
@@ -65,7 +70,10 @@ describe('under Appendix B, for a 09:00 report with three legs and a limit of 13
 
     const plan = getPlan([duty], '19:11');
 
-    expect(plan).toMatchObject({ option: null, shortfall: { reducedPlan: null, extendedOption: null } });
+    expect(plan).toMatchObject({
+      option: null,
+      shortfall: { reducedPlan: null, extendedOption: null },
+    });
   });
 
   it('names the flight time limit when no departure can meet it', () => {
@@ -79,7 +87,10 @@ describe('under Appendix B, for a 09:00 report with three legs and a limit of 13
   it('stops at the monthly work limit when that comes first', () => {
     const priorHours = { '2027-03': { workMin: 176 * 60 - 765 } };
 
-    const { option } = getPlan([createThreeLegDuty()], '16:29', { ...AIRLINE_SETTINGS, priorHours });
+    const { option } = getPlan([createThreeLegDuty()], '16:29', {
+      ...AIRLINE_SETTINGS,
+      priorHours,
+    });
 
     // 12:45 of work remain, and the duty as planned takes 12:35.
     expect([formatTime(option.latestMin), option.bindingLimit.ruleCode]).toEqual([
@@ -105,7 +116,10 @@ it('stops before a delay would make a third consecutive madrugada', () => {
 });
 
 describe('under the law, for a 07:00 report and a last leg of 1:30', () => {
-  const openInterruption = { interruption: createPeriod('09:30', '14:30'), isInterruptionOpen: true };
+  const openInterruption = {
+    interruption: createPeriod('09:30', '14:30'),
+    isInterruptionOpen: true,
+  };
 
   it('has 11 h without an interruption', () => {
     const { option } = getPlan([createDayTrip()], '12:00', AIR_TAXI_SETTINGS);
@@ -133,12 +147,18 @@ describe('under the law, for a 07:00 report and a last leg of 1:30', () => {
   });
 
   describe('with an interruption from 13:00, which counts from 16:01', () => {
-    const duty = createDayTrip({ ...openInterruption, interruption: createPeriod('13:00', '14:30') });
+    const duty = createDayTrip({
+      ...openInterruption,
+      interruption: createPeriod('13:00', '14:30'),
+    });
 
     it('leads with the window that needs no longer wait', () => {
       const { option, laterOption } = getPlan([duty], '13:30', AIR_TAXI_SETTINGS);
 
-      expect([describeOption(option), describeOption(laterOption)[0]]).toEqual([[null, '16:00'], '16:31']);
+      expect([describeOption(option), describeOption(laterOption)[0]]).toEqual([
+        [null, '16:00'],
+        '16:31',
+      ]);
     });
 
     it('states the earliest departure once only the later window is left', () => {

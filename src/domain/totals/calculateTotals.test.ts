@@ -21,7 +21,9 @@ function createFlightDay(day: string) {
 }
 
 function createEarlyDuty(day: string, report: string, departure: string) {
-  return createDuty(`${day} ${report}`, [createLeg('GRU-CGB', `${day} ${departure}`, `${day} 09:00`)]);
+  return createDuty(`${day} ${report}`, [
+    createLeg('GRU-CGB', `${day} ${departure}`, `${day} 09:00`),
+  ]);
 }
 
 /** Prior flight hours of zero from March 2026 to March 2027, which covers those months. */
@@ -55,12 +57,17 @@ describe('the hours of the month', () => {
   });
 
   it('count the duties whose flight time is unknown', () => {
-    expect(getTotals([createOpenDuty('09:00'), createFlightDay('03-08')]).incompleteFlightCount).toBe(1);
+    expect(
+      getTotals([createOpenDuty('09:00'), createFlightDay('03-08')]).incompleteFlightCount,
+    ).toBe(1);
   });
 });
 
 describe('a limit', () => {
-  const oddDays = Array.from({ length: 12 }, (_, index) => `03-${String(1 + 2 * index).padStart(2, '0')}`);
+  const oddDays = Array.from(
+    { length: 12 },
+    (_, index) => `03-${String(1 + 2 * index).padStart(2, '0')}`,
+  );
 
   it('names the planned day on which it would be passed', () => {
     // The twelfth day of 8 h passes 90 h in 28 days.
@@ -74,7 +81,8 @@ describe('a limit', () => {
   });
 
   it('is not passed at exactly its figure', () => {
-    const [limit] = getTotals(oddDays.slice(0, 10).map(createFlightDay), AIR_TAXI_SETTINGS).flight.limits;
+    const [limit] = getTotals(oddDays.slice(0, 10).map(createFlightDay), AIR_TAXI_SETTINGS).flight
+      .limits;
 
     expect([limit.period.totalMin, limit.excessDay]).toEqual([80 * 60, null]);
   });

@@ -66,7 +66,9 @@ export function calculateTotals(
   const source = { ledger, isCovered, monthDays, today, nowMin };
 
   function totalMeasure(measure: Measure): MeasureTotals {
-    const limits = getRosterRuleSet(settings).cumulativeLimits.filter((limit) => limit.measure === measure);
+    const limits = getRosterRuleSet(settings).cumulativeLimits.filter(
+      (limit) => limit.measure === measure,
+    );
     return {
       ...countHours(ledger, measure, monthDays, nowMin),
       limits: limits.map((limit) => projectLimit(limit, source)),
@@ -113,7 +115,11 @@ function countHours(ledger: Ledger, measure: Measure, days: DayRange, nowMin: Ep
   return { performedMin, plannedMin: ledger.countMinutes(measure, days) - performedMin };
 }
 
-function sumNightFlightMin(duties: readonly DutyEntry[], settings: AppSettings, nowMin: EpochMin): number {
+function sumNightFlightMin(
+  duties: readonly DutyEntry[],
+  settings: AppSettings,
+  nowMin: EpochMin,
+): number {
   return duties
     .flatMap(listLegs)
     .filter((leg) => !leg.isPositioning && toEpochMin(leg.endUtc) <= nowMin)
@@ -124,5 +130,7 @@ function sumNightFlightMin(duties: readonly DutyEntry[], settings: AppSettings, 
 function hasUnknownBlockTime(duty: DutyEntry): boolean {
   const legs = listLegs(duty);
   if (duty.summary && legs.length === 0) return true;
-  return legs.some(({ log, startUtc, endUtc }) => log?.takeoffUtc === startUtc && log.landingUtc === endUtc);
+  return legs.some(
+    ({ log, startUtc, endUtc }) => log?.takeoffUtc === startUtc && log.landingUtc === endUtc,
+  );
 }

@@ -30,7 +30,12 @@ export function countEarlyMornings(roster: RosterResult, days: DayRange): EarlyM
       .filter((finding) => finding.ruleCode === ruleCode && finding.severity === 'violation')
       .map(({ entryId }) => entryId);
     const excess = earlyMornings.find(({ entryId }) => violatingIds.includes(entryId));
-    return { ruleCode, peakCount: Math.max(0, ...counts), maxCount, excessDay: excess?.epochDay ?? null };
+    return {
+      ruleCode,
+      peakCount: Math.max(0, ...counts),
+      maxCount,
+      excessDay: excess?.epochDay ?? null,
+    };
   }
 
   return {

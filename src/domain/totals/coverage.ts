@@ -28,7 +28,10 @@ export function createCoverageTest(
   for (const entry of entries) {
     const { epochDay } = toLocalTime(getEntryStartMin(entry), baseTimeZone);
     const monthStartDay = getMonthStartDay(epochDay);
-    firstEntryDays.set(monthStartDay, Math.min(epochDay, firstEntryDays.get(monthStartDay) ?? Infinity));
+    firstEntryDays.set(
+      monthStartDay,
+      Math.min(epochDay, firstEntryDays.get(monthStartDay) ?? Infinity),
+    );
   }
   const priorMonths = new Map(
     Object.entries(priorHours).map(([month, hours]) => [parseMonthDays(month).fromDay, hours]),

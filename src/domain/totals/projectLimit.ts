@@ -35,10 +35,13 @@ export function projectLimit(limit: CumulativeLimit, source: ProjectionSource): 
   const firstShownDay = today > monthDays.toDay ? monthDays.fromDay : today;
   const period = periods
     .filter(({ toDay }) => toDay >= firstShownDay)
-    .reduce((fullest, next) => (getRemainingMin(next) <= getRemainingMin(fullest) ? next : fullest));
+    .reduce((fullest, next) =>
+      getRemainingMin(next) <= getRemainingMin(fullest) ? next : fullest,
+    );
   const excessPeriods = periods.filter(
     ({ toDay, ...usage }) =>
-      getRemainingMin(usage) < 0 && ledger.countMinutes(limit.measure, { fromDay: toDay, toDay }) > 0,
+      getRemainingMin(usage) < 0 &&
+      ledger.countMinutes(limit.measure, { fromDay: toDay, toDay }) > 0,
   );
   return {
     limit,

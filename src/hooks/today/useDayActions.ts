@@ -140,8 +140,11 @@ export function useDutyActions(
 
   function createLegActions({ leg, legIndex }: IndexedLeg): LegActions {
     return {
-      recordOffBlock: createAction(STRINGS.offBlock, 'airplane-takeoff', notices.offBlock, (nowMin) =>
-        recordOffBlock(entry, legIndex, nowMin),
+      recordOffBlock: createAction(
+        STRINGS.offBlock,
+        'airplane-takeoff',
+        notices.offBlock,
+        (nowMin) => recordOffBlock(entry, legIndex, nowMin),
       ),
       recordOnBlock: createAction(STRINGS.onBlock, 'airplane-landing', notices.onBlock, (nowMin) =>
         recordOnBlock(entry, legIndex, nowMin),
@@ -153,8 +156,11 @@ export function useDutyActions(
         : createAction(STRINGS.offBlockOnTime, 'airplane-takeoff', notices.offBlock, () =>
             recordOffBlock(entry, legIndex, getStartMin(leg)),
           ),
-      markNotDeparted: createAction(STRINGS.notDeparted, 'clock-plus-outline', notices.delay, (nowMin) =>
-        moveOffBlock(entry, legIndex, nowMin, nowMin),
+      markNotDeparted: createAction(
+        STRINGS.notDeparted,
+        'clock-plus-outline',
+        notices.delay,
+        (nowMin) => moveOffBlock(entry, legIndex, nowMin, nowMin),
       ),
     };
   }
@@ -175,20 +181,31 @@ export function useDutyActions(
     endDuty: createAction(STRINGS.endDuty, 'flag-checkered', notices.dutyEnded, (nowMin) =>
       endDuty(entry, nowMin, postFlightMin),
     ),
-    startInterruption: createAction(STRINGS.startInterruption, 'bed-outline', notices.interruptionStarted, (nowMin) =>
-      startInterruption(entry, nowMin, postFlightMin),
+    startInterruption: createAction(
+      STRINGS.startInterruption,
+      'bed-outline',
+      notices.interruptionStarted,
+      (nowMin) => startInterruption(entry, nowMin, postFlightMin),
     ),
-    resumeInterruption: createAction(STRINGS.resumeInterruption, 'bed-outline', notices.interruptionStarted, (nowMin) =>
-      resumeInterruption(entry, nowMin),
+    resumeInterruption: createAction(
+      STRINGS.resumeInterruption,
+      'bed-outline',
+      notices.interruptionStarted,
+      (nowMin) => resumeInterruption(entry, nowMin),
     ),
-    endInterruption: createAction(STRINGS.endInterruption, 'play-outline', notices.interruptionEnded, (nowMin) =>
-      endInterruption(entry, nowMin),
+    endInterruption: createAction(
+      STRINGS.endInterruption,
+      'play-outline',
+      notices.interruptionEnded,
+      (nowMin) => endInterruption(entry, nowMin),
     ),
     callFromReserve: createAction(STRINGS.call, 'phone-outline', notices.called, (nowMin) =>
       callFromReserve(entry, nowMin, startTimeZone),
     ),
     createDropLegAction: (route) =>
-      createAction(STRINGS.formatDropLeg(route), 'close', notices.legDropped, () => dropLastLeg(entry)),
+      createAction(STRINGS.formatDropLeg(route), 'close', notices.legDropped, () =>
+        dropLastLeg(entry),
+      ),
     delayLegs: (delayMin) =>
       saveChange(notices.delay, (nowMin) => delayRemainingLegs(entry, delayMin, nowMin)),
   };

@@ -6,7 +6,9 @@ export function useFormatRoute(): (legs: readonly Leg[]) => string {
   const formatCode = useFormatAirportCode();
   return (legs) =>
     legs
-      .flatMap(({ origin, destination }, index) => (index === 0 ? [origin, destination] : [destination]))
+      .flatMap(({ origin, destination }, index) =>
+        index === 0 ? [origin, destination] : [destination],
+      )
       .map(formatCode)
       .join('-');
 }

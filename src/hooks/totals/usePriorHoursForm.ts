@@ -69,7 +69,9 @@ export function usePriorHoursForm(): PriorHoursForm {
       error: typeof value === 'string' ? PRIOR_HOURS_STRINGS.errors[value] : null,
       rosterMin: ledger?.countMinutes(measure, parseMonthDays(field.month)) ?? 0,
       setText: (nextText) =>
-        setTexts((current) => current.map((other, otherIndex) => (otherIndex === index ? nextText : other))),
+        setTexts((current) =>
+          current.map((other, otherIndex) => (otherIndex === index ? nextText : other)),
+        ),
     };
   });
 
