@@ -7,6 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { loadStartupStores, type Stores } from '@/stores/createStores';
+import { migrateFlightChoices } from '@/stores/migrateFlightChoices';
 
 const FONTS = {
   [FONT_FAMILIES.regular]: Nunito_400Regular,
@@ -24,7 +25,9 @@ export function useStartup(stores: Stores): boolean {
   const isReady = areStoresLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void loadStartupStores(stores).then(() => setAreStoresLoaded(true));
+    void loadStartupStores(stores)
+      .then(() => migrateFlightChoices(stores))
+      .then(() => setAreStoresLoaded(true));
   }, [stores]);
 
   useEffect(() => {

@@ -11,6 +11,7 @@ import {
 import { flightInputSchema } from './flight';
 import { rosterChoicesSchema } from './rosterChoices';
 import type { AppSettings } from './settings';
+import { timeZoneSchema } from './time';
 
 const CREW_FIELDS = { crewType: true, international: true } as const;
 
@@ -48,7 +49,7 @@ export const rememberedChoicesSchema = z
       .partial(),
     flight: flightInputSchema
       .pick({ basis: true, mode: true, speedKt: true, sunType: true })
-      .extend({ isUtcEntry: z.boolean() })
+      .extend({ chosenTimeZone: timeZoneSchema.nullable() })
       .partial(),
     roster: rosterChoicesSchema.partial(),
     timeEntry: z.object({ isUtc: z.boolean() }).partial(),
@@ -91,7 +92,7 @@ export function createDefaultChoices(settings: AppSettings): FormChoices {
       mode: 'auto',
       speedKt: settings.defaultSpeedKt,
       sunType: settings.defaultSunType,
-      isUtcEntry: true,
+      chosenTimeZone: null,
     },
     roster: { clock: settings.timeDisplay, airportCodeKind: 'iata' },
     timeEntry: { isUtc: false },

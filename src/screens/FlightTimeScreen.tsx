@@ -1,11 +1,12 @@
 import { type ReactElement, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { FlightFormFields } from '@/components/flight/FlightFormFields';
+import { ReplacementDialog } from '@/components/flight/ReplacementDialog';
 import { CalculatorScreen } from '@/components/layouts/CalculatorScreen';
 import { CALCULATOR_TITLES } from '@/constants/strings/duty';
 import { FLIGHT_STRINGS } from '@/constants/strings/flight';
 import { useFlightForm } from '@/hooks/logbook/useFlightForm';
-import { useNextLeg } from '@/hooks/logbook/useNextLeg';
+import { useFlightSaving } from '@/hooks/logbook/useFlightSaving';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 
 const CARD_LABELS = {
@@ -16,13 +17,14 @@ const CARD_LABELS = {
 export function FlightTimeScreen({ route }: ScreenProps<'FlightTime'>): ReactElement {
   const draft = route.params?.draft;
   const form = useFlightForm(draft);
-  const { markSaved, requestNextLeg } = useNextLeg(form);
+  const { replacementOffer, planSave, markSaved, requestNextLeg } = useFlightSaving(form);
   const startInputRef = useRef<TextInput>(null);
   return (
     <CalculatorScreen
       title={CALCULATOR_TITLES.flight}
       outcome={form.outcome}
       cardLabels={CARD_LABELS}
+      planSave={planSave}
       onSaved={markSaved}
       secondaryAction={{
         label: FLIGHT_STRINGS.nextLeg,
@@ -33,6 +35,7 @@ export function FlightTimeScreen({ route }: ScreenProps<'FlightTime'>): ReactEle
       }}
     >
       <FlightFormFields form={form} autoFocus={!draft} startInputRef={startInputRef} />
+      {replacementOffer && <ReplacementDialog offer={replacementOffer} />}
     </CalculatorScreen>
   );
 }

@@ -166,6 +166,25 @@ it('keeps a saved flight after its custom airport is deleted', async () => {
   expect(getStat('Diurno')).toHaveTextContent(/1:00/);
 });
 
+it('duplicates a flight with the corrected position of its custom airport', async () => {
+  await openTool(/^Tempo de voo/, { adapters: createStoredAdapters() });
+  await pressControl('Partida e corte');
+  await enterLeg('1400', '1500', ['ZZ01', 'SBCY']);
+  for (const label of ['Salvar', 'Voltar', 'Ajustes', 'Aeródromos', CUSTOM_ROW, 'Editar']) {
+    await pressControl(label);
+  }
+  // One degree of latitude, 60 NM, north of SBCY.
+  await typeInto('Latitude', '-14,6529');
+  await typeInto('Longitude', '-56,1167');
+  for (const label of ['Salvar', 'Voltar', 'Voltar', 'Histórico', /^ZZ01 . SBCY/]) {
+    await pressControl(label);
+  }
+
+  await pressControl('Duplicar');
+
+  expect(getFigure('Distância ortodrômica')).toHaveTextContent(/60 NM/);
+});
+
 it('offers a retry instead of the form while custom airports cannot be read', async () => {
   const adapters = await openTool('Ajustes');
   adapters.storage.shouldFail = (method) => method === 'getAllKeys';

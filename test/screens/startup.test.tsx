@@ -11,7 +11,7 @@ it('reads only the settings, the form choices and the active duty', async () => 
   await launchApp({ adapters });
 
   expect(new Set(getItem.mock.calls.flat())).toEqual(
-    new Set(['settings', 'formChoices', 'activeDuty']),
+    new Set(['settings', 'formChoices', 'flightChoices', 'activeDuty']),
   );
   expect(getAllKeys).not.toHaveBeenCalled();
 });

@@ -39,7 +39,10 @@ export function FlightDetails({
       />
       <FigureRows
         rows={[
-          { label: FLIGHT_STRINGS.date, value: clock.formatDate(inputs.startUtc) },
+          {
+            label: FLIGHT_STRINGS.date,
+            value: `${clock.formatDate(inputs.startUtc)} (${clock.zoneLabel})`,
+          },
           ...(route ? createRouteRows(inputs, route) : createSunTimeRows(inputs)),
           ...createClockRows(inputs, clock),
         ]}
@@ -74,7 +77,7 @@ function createSunTimeRows({ sunriseLocal, sunsetLocal, timeZone }: FlightInput)
   ];
 }
 
-/** Both ends on the clock that the card does not show: for a UTC entry, each airport's own. */
+/** Both ends on the clock that the card does not show: for a UTC entry, each airport's own. Each has its own date. */
 function createClockRows(inputs: FlightInput, { otherClock }: ClockDisplay): FigureRow[] {
   const { basis, startUtc, endUtc, origin, destination } = inputs;
   return [
@@ -84,6 +87,8 @@ function createClockRows(inputs: FlightInput, { otherClock }: ClockDisplay): Fig
     const clock =
       otherClock ??
       (airport && isKnownTimeZone(airport.tz) ? createZoneClock(airport.tz, startUtc) : null);
-    return clock ? [{ label: `${label} (${clock.zoneLabel})`, value: clock.formatTime(utc) }] : [];
+    if (!clock) return [];
+    const value = `${clock.formatDate(utc)}, ${clock.formatDigits(utc)}`;
+    return [{ label: `${label} (${clock.zoneLabel})`, value }];
   });
 }

@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from 'react';
+import { type ReactElement, type RefObject, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { AirportField } from '@/components/airports/AirportField';
 import { ChoiceDialog } from '@/components/forms/ChoiceList';
+import { FieldPair } from '@/components/forms/FieldPair';
 import { IntegerDialog } from '@/components/forms/InputDialog';
 import { MaskedTimeInput } from '@/components/forms/MaskedTimeInput';
 import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
@@ -15,6 +16,9 @@ import { getTimeZoneLabel } from '@/constants/timeZones';
 import type { FlightForm } from '@/hooks/logbook/useFlightForm';
 import { flightBasisSchema, flightModeSchema } from '@/models/flight';
 import { SPEED_RANGE_KT, sunTypeSchema } from '@/models/settings';
+
+/** The digits with their picker icon, in dp. */
+const COMPACT_TIME_FIELD_WIDTH = 144;
 
 interface FormProps {
   form: FlightForm;
@@ -38,7 +42,7 @@ export function FlightFormFields(props: FlightFormFieldsProps): ReactElement {
         value={choices.basis}
         onChange={(basis) => updateChoices({ basis })}
       />
-      <FieldPair>
+      <FieldPair minFieldWidth={COMPACT_TIME_FIELD_WIDTH}>
         <TimeField
           isCompact
           label={FLIGHT_STRINGS.startLabels[choices.basis]}
@@ -46,7 +50,7 @@ export function FlightFormFields(props: FlightFormFieldsProps): ReactElement {
           autoFocus={autoFocus}
           inputRef={startInputRef}
           nextInputRef={endInputRef}
-          onTimeZoneChange={times.setTimeZone}
+          onTimeZoneChange={form.selectTimeZone}
         />
         <TimeField
           isCompact
@@ -54,7 +58,7 @@ export function FlightFormFields(props: FlightFormFieldsProps): ReactElement {
           field={times.end}
           inputRef={endInputRef}
           hasZoneChip={false}
-          onTimeZoneChange={times.setTimeZone}
+          onTimeZoneChange={form.selectTimeZone}
         />
       </FieldPair>
       <SegmentedChoice
@@ -70,17 +74,8 @@ export function FlightFormFields(props: FlightFormFieldsProps): ReactElement {
   );
 }
 
-/** Two fields side by side, or stacked on a narrow screen. */
-function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
-  return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-3">
-      <View className="min-w-[144px] flex-1">{children[0]}</View>
-      <View className="min-w-[144px] flex-1">{children[1]}</View>
-    </View>
-  );
-}
-
-function AirportFields({ form: { choices, airports, setAirports } }: FormProps): ReactElement {
+function AirportFields({ form }: FormProps): ReactElement {
+  const { choices, airports, followsOriginZone, setAirports } = form;
   const { origin, destination } = airports;
   const isOptional = choices.mode === 'manual';
   return (
@@ -107,7 +102,11 @@ function AirportFields({ form: { choices, airports, setAirports } }: FormProps):
           onChange={(airport) => setAirports({ origin, destination: airport })}
         />
       </View>
-      {isOptional && <Footnote>{FLIGHT_STRINGS.manualAirportsHint}</Footnote>}
+      {isOptional && (
+        <Footnote>
+          {followsOriginZone ? FLIGHT_STRINGS.manualAirportsHint : FLIGHT_STRINGS.utcAirportsHint}
+        </Footnote>
+      )}
     </View>
   );
 }
@@ -161,7 +160,8 @@ function AutomaticOptions({ form: { choices, updateChoices } }: FormProps): Reac
   );
 }
 
-function SunTimeFields({ form: { times, sunrise, sunset } }: FormProps): ReactElement {
+function SunTimeFields({ form: { times, selectTimeZone } }: FormProps): ReactElement {
+  const { sunrise, sunset } = times;
   return (
     <View className="-mb-2">
       <FieldPair>
@@ -173,7 +173,7 @@ function SunTimeFields({ form: { times, sunrise, sunset } }: FormProps): ReactEl
           includesUtc
           label={FLIGHT_STRINGS.formatSunZone(getTimeZoneLabel(times.timeZone))}
           timeZone={times.timeZone}
-          onChange={times.setTimeZone}
+          onChange={selectTimeZone}
         />
       </ChipRow>
     </View>

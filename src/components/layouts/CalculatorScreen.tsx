@@ -9,8 +9,9 @@ import type { CitationId } from '@/constants/citations';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { RESULT_STRINGS } from '@/constants/strings/results';
 import type { CalculatorOutcome } from '@/hooks/calculatorOutcome';
-import { useSaveCalculation } from '@/hooks/history/useSaveCalculation';
+import { type SavePlan, useSaveCalculation } from '@/hooks/history/useSaveCalculation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { CalculationRecord } from '@/models/calculationRecord';
 import { Screen } from './Screen';
 
 export interface CalculatorScreenProps {
@@ -27,7 +28,9 @@ export interface CalculatorScreenProps {
   /** Replaces both buttons. */
   footer?: ReactNode;
   restFields?: ReactNode;
-  onSaved?(): void;
+  /** Runs before a save. Resolving to null cancels it. */
+  planSave?(): Promise<SavePlan | null>;
+  onSaved?(record: CalculationRecord): void;
   /** The form. */
   children: ReactNode;
 }
@@ -44,7 +47,9 @@ export function CalculatorScreen(props: CalculatorScreenProps): ReactElement {
 
   async function saveResult(): Promise<void> {
     Keyboard.dismiss();
-    if (await saveCalculation()) props.onSaved?.();
+    const plan = props.planSave ? await props.planSave() : {};
+    const saved = plan && (await saveCalculation(plan.replacedRecord));
+    if (saved) props.onSaved?.(saved.record);
   }
 
   const buttons = (

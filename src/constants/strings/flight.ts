@@ -12,6 +12,7 @@ export const FLIGHT_STRINGS = {
   destination: 'Destino',
   swapAirports: 'Inverter origem e destino',
   manualAirportsHint: 'Opcionais. A origem define o fuso dos horários.',
+  utcAirportsHint: 'Opcionais. Os horários continuam em UTC.',
   speed: 'Velocidade média',
   speedField: 'Velocidade (kt)',
   sunType: 'Início e fim do noturno',
@@ -37,9 +38,13 @@ export const FLIGHT_STRINGS = {
     message: 'Esta etapa não está no histórico, e os horários serão apagados.',
     confirmLabel: 'Seguir sem salvar',
   },
+  replaceTitle: 'Substituir a etapa salva?',
+  replace: 'Substituir',
+  keepBoth: 'Manter as duas',
   automaticNote:
     'Estimativa minuto a minuto pela altura do sol na rota direta, sem vento nem altitude.',
-  nightNote: 'Este é o noturno do diário de bordo, diferente do trabalho noturno da jornada.',
+  nightNote:
+    'Este é o noturno pelo sol, do diário de bordo. Não é o trabalho noturno da jornada nem o noturno de pagamento.',
   errors: {
     missingAirport: 'Escolha a origem e o destino, ou mude para o modo Manual.',
     missingSunTimes: 'Digite os horários do nascer e do pôr do sol.',
@@ -54,6 +59,14 @@ export const FLIGHT_STRINGS = {
     distanceNm === undefined
       ? `${duration} é tempo demais para uma etapa. Confira os horários.`
       : `${duration} é tempo demais para ${distanceNm} NM. Confira os horários.`,
+  formatOverlap: (endTime: string): string =>
+    `Coincide com a etapa anterior, que terminou às ${endTime}.`,
+  formatSavedLeg: (date: string, period: string): string => `Você já salvou ${date}, ${period}.`,
+  formatFutureLeg: (endTime: string): { title: string; message: string; confirmLabel: string } => ({
+    title: 'Etapa no futuro',
+    message: `Ela termina em ${endTime}, e só conta como voada depois disso. Confira a data.`,
+    confirmLabel: 'Salvar como prevista',
+  }),
   formatRoute: (origin: string, destination: string): string => `De ${origin} para ${destination}`,
   formatCurveLabel: (threshold: string): string => `altura do sol · ${threshold}`,
   formatCurveDescription: (startDeg: number, endDeg: number): string =>

@@ -9,6 +9,11 @@ import { createId } from '@/services/createId';
 import type { SavedRecord } from '@/stores/history/historyActions';
 import { getDefaultTitle } from './summarizeCalculation';
 
+export interface SavePlan {
+  /** Deleted once the new record is stored. */
+  replacedRecord?: CalculationRecord;
+}
+
 export interface SaveState {
   /** Whether the inputs and outputs equal those last saved from this screen. */
   isSaved: boolean;

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { FLIGHT_STRINGS } from '@/constants/strings/flight';
 import { TIME_STRINGS } from '@/constants/strings/time';
+import { UTC_TIME_ZONE } from '@/constants/time';
 import { getTimeZoneLabel } from '@/constants/timeZones';
+import { refreshAirport } from '@/domain/airports/findAirportByCode';
 import { calculateFlightTime } from '@/domain/flight/calculateFlightTime';
-import { formatClockTime, isPartialTime, parseClockTime } from '@/domain/time/typedTime';
+import { isKnownTimeZone } from '@/domain/time/zone';
+import { useStores } from '@/hooks/appContext';
 import {
   type CalculatorOutcome,
   createInvalidOutcome,
@@ -11,31 +14,28 @@ import {
   createReadyOutcome,
 } from '@/hooks/calculatorOutcome';
 import { useSettings } from '@/hooks/settings/useSettings';
-import type { UpdateChoices } from '@/hooks/useRememberedChoices';
+import { useLoadedStore } from '@/hooks/useLoadedStore';
+import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedChoices';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import type { Airport } from '@/models/airport';
 import type { CalculationOf } from '@/models/calculationRecord';
 import type { FlightInput } from '@/models/flight';
-import type { FlightChoices } from '@/models/flightChoices';
-import { useFlightChoices } from './useFlightChoices';
-import { type FlightTimes, useFlightTimes } from './useFlightTimes';
+import type { FormChoices } from '@/models/formChoices';
+import { type FlightTimes, readSunTime, useFlightTimes } from './useFlightTimes';
 
 export type FlightAirports = Pick<FlightInput, 'origin' | 'destination'>;
-
-export interface SunTimeField {
-  value: string;
-  error: string | null;
-  onChangeText(text: string): void;
-}
+type FlightChoices = FormChoices['flight'];
 
 export interface FlightForm {
   choices: FlightChoices;
   times: FlightTimes;
   airports: FlightAirports;
-  sunrise: SunTimeField;
-  sunset: SunTimeField;
+  /** Whether, in manual mode, a new origin sets the zone. Not once the user has chosen UTC. */
+  followsOriginZone: boolean;
   outcome: CalculatorOutcome<CalculationOf<'flight'>>;
   updateChoices: UpdateChoices<FlightChoices>;
+  /** Keeps the typed digits, and remembers the zone. */
+  selectTimeZone(timeZone: string): void;
   setAirports(airports: FlightAirports): void;
   /** Clears the times and makes the destination the origin. */
   startNextLeg(): void;
@@ -46,30 +46,26 @@ const ERROR_MESSAGES = { ...TIME_STRINGS.errors, ...FLIGHT_STRINGS.errors };
 export function useFlightForm(draft?: FlightInput): FlightForm {
   const settings = useSettings();
   const showNotice = useShowNotice();
-  const [choices, updateChoices] = useFlightChoices(draft);
-  const times = useFlightTimes(draft);
-  const [airports, setAirports] = useState<FlightAirports>({
-    origin: draft?.origin,
-    destination: draft?.destination,
-  });
-  const sunrise = useSunTimeField(draft?.sunriseLocal);
-  const sunset = useSunTimeField(draft?.sunsetLocal);
+  const [choices, updateChoices] = useRememberedChoices('flight', draft);
+  const times = useFlightTimes(draft?.timeZone ?? choices.chosenTimeZone ?? UTC_TIME_ZONE, draft);
+  const [airports, setAirports] = useFlightAirports(draft);
   const { basis, mode, speedKt, sunType } = choices;
   const isManual = mode === 'manual';
+  const followsOriginZone = choices.chosenTimeZone !== UTC_TIME_ZONE;
 
-  /** In manual mode every time is in the zone of the origin. */
   function applyOriginZone(origin: Airport | undefined): void {
-    if (origin && times.convertTimeZone(origin.tz)) {
-      showNotice({ message: FLIGHT_STRINGS.formatConverted(getTimeZoneLabel(origin.tz)) });
-    }
+    if (!followsOriginZone || !origin) return;
+    if (origin.tz === times.timeZone || !isKnownTimeZone(origin.tz)) return;
+    times.convertTimeZone(origin.tz);
+    showNotice({ message: FLIGHT_STRINGS.formatConverted(getTimeZoneLabel(origin.tz)) });
   }
 
   function getOutcome(): FlightForm['outcome'] {
-    const { start, end, timeZone } = times;
+    const { start, end, sunrise, sunset, timeZone } = times;
     if (!start.utc) return createPendingOutcome(start.error, FLIGHT_STRINGS.startPrompts[basis]);
     if (!end.utc) return createPendingOutcome(end.error, FLIGHT_STRINGS.endPrompts[basis]);
     const modeInputs = isManual
-      ? { sunriseLocal: toClockTime(sunrise.value), sunsetLocal: toClockTime(sunset.value) }
+      ? { sunriseLocal: readSunTime(sunrise), sunsetLocal: readSunTime(sunset) }
       : { speedKt };
     const inputs = {
       basis,
@@ -96,12 +92,15 @@ export function useFlightForm(draft?: FlightInput): FlightForm {
     choices,
     times,
     airports,
-    sunrise,
-    sunset,
+    followsOriginZone,
     outcome: getOutcome(),
     updateChoices(changes) {
       updateChoices(changes);
       if (changes.mode === 'manual' && !isManual) applyOriginZone(airports.origin);
+    },
+    selectTimeZone(timeZone) {
+      times.setTimeZone(timeZone);
+      updateChoices({ chosenTimeZone: timeZone });
     },
     setAirports(nextAirports) {
       setAirports(nextAirports);
@@ -109,25 +108,29 @@ export function useFlightForm(draft?: FlightInput): FlightForm {
     },
     startNextLeg() {
       const origin = airports.destination;
-      if (isManual && origin) times.convertTimeZone(origin.tz);
+      // Only a zone that the previous origin had set moves on to the next one.
+      const isOriginZone = !choices.chosenTimeZone && times.timeZone === airports.origin?.tz;
+      if (isManual && isOriginZone) applyOriginZone(origin);
       times.advanceToNextLeg();
       setAirports({ origin });
       // The sun times belong to the previous origin.
       if (origin?.icao !== airports.origin?.icao) {
-        sunrise.onChangeText('');
-        sunset.onChangeText('');
+        times.sunrise.onChangeText('');
+        times.sunset.onChangeText('');
       }
     },
   };
 }
 
-function useSunTimeField(initialText = ''): SunTimeField {
-  const [value, onChangeText] = useState(initialText);
-  const isInvalid = !isPartialTime(value) && parseClockTime(value) === null;
-  return { value, error: isInvalid ? TIME_STRINGS.invalidClockTime : null, onChangeText };
-}
-
-function toClockTime(text: string): string | undefined {
-  const minuteOfDay = isPartialTime(text) ? null : parseClockTime(text);
-  return minuteOfDay === null ? undefined : formatClockTime(minuteOfDay);
+/** Holds the two airports, each with the user's latest correction of it. */
+function useFlightAirports(
+  draft: FlightInput | undefined,
+): [FlightAirports, (airports: FlightAirports) => void] {
+  const { items: customAirports } = useLoadedStore(useStores().customAirports);
+  const [{ origin, destination }, setAirports] = useState<FlightAirports>(draft ?? {});
+  const airports = {
+    origin: origin && refreshAirport(customAirports, origin),
+    destination: destination && refreshAirport(customAirports, destination),
+  };
+  return [airports, setAirports];
 }

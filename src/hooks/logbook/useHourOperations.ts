@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { HOUR_CALCULATOR_STRINGS } from '@/constants/strings/hours';
 import { sumTerms } from '@/domain/hours/hourExpression';
+import { excludeOperations, mergeOperations } from '@/domain/hours/hourOperations';
 import { useAdapters, useStores } from '@/hooks/appContext';
 import { useLoadedStore } from '@/hooks/useLoadedStore';
 import { useOfferUndo } from '@/hooks/useOfferUndo';
@@ -30,7 +31,7 @@ export function useHourOperations(): HourOperations {
   const deleteOperations = useCallback(
     async (deleted: readonly HourOperation[], message: string) => {
       if (!(await update((current) => excludeOperations(current, deleted)))) return;
-      offerUndo(message, () => update((current) => insertOperations(current, deleted)));
+      offerUndo(message, () => update((current) => mergeOperations(current, deleted)));
     },
     [update, offerUndo],
   );
@@ -53,20 +54,4 @@ export function useHourOperations(): HourOperations {
       await deleteOperations(operations, HOUR_CALCULATOR_STRINGS.cleared);
     },
   };
-}
-
-function excludeOperations(
-  operations: readonly HourOperation[],
-  excluded: readonly HourOperation[],
-): HourOperation[] {
-  return operations.filter(({ id }) => !excluded.some((operation) => operation.id === id));
-}
-
-function insertOperations(
-  operations: readonly HourOperation[],
-  inserted: readonly HourOperation[],
-): HourOperation[] {
-  return [...excludeOperations(operations, inserted), ...inserted]
-    .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
-    .slice(0, MAX_HOUR_OPERATION_COUNT);
 }

@@ -1,13 +1,14 @@
 import { z } from 'zod';
+import { mergeOperations } from '@/domain/hours/hourOperations';
 import { listDistinctAircraft } from '@/domain/logbook/aircraft';
 import { airportCodeSchema, airportSchema } from '@/models/airport';
-import { rememberedFlightChoicesSchema } from '@/models/flightChoices';
 import { hourOperationSchema } from '@/models/hourOperation';
 import {
   aircraftClassesSchema,
   openingBalanceSchema,
   rememberedAircraftSchema,
 } from '@/models/logbook';
+import { flightChoicesV1Schema } from '@/models/version1/flightChoices';
 import { defineCollection, defineValue } from '@/stores/storeDefinition';
 
 export const LOGBOOK_DEFINITIONS = {
@@ -25,6 +26,7 @@ export const LOGBOOK_DEFINITIONS = {
     version: 1,
     schema: z.array(hourOperationSchema),
     defaultValue: [],
+    mergeRestored: (stored, restored) => mergeOperations(stored, restored),
   }),
   /** Latest first. */
   rememberedAircraft: defineValue({
@@ -46,10 +48,12 @@ export const LOGBOOK_DEFINITIONS = {
     version: 1,
     schema: openingBalanceSchema,
   }),
-  flightChoices: defineValue({
+  /** Null once `migrateFlightChoices` has moved it. */
+  flightChoicesV1: defineValue({
     key: 'flightChoices',
     version: 1,
-    schema: rememberedFlightChoicesSchema.nullable(),
+    schema: flightChoicesV1Schema.nullable(),
     defaultValue: null,
+    isLocal: true,
   }),
 };
