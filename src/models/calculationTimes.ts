@@ -7,14 +7,11 @@ export function getStartUtc(calculation: Calculation): string {
 }
 
 /** Returns the zone that a calculation's local times are shown in. */
-export function getDisplayTimeZone({ kind, inputs }: Calculation): string {
-  return (kind === 'rbac117' && inputs.entryTimeZone) || inputs.timeZone;
+export function getDisplayTimeZone({ inputs }: Calculation): string {
+  return inputs.timeZone;
 }
 
-/** Returns the zone of the place where a duty ends and its rest is taken. */
-export function getDutyEndTimeZone(calculation: Calculation): string {
-  return (
-    (calculation.kind === 'duty' && calculation.inputs.cutoffTimeZone) ||
-    getDisplayTimeZone(calculation)
-  );
+/** Returns the zone in which a duty ends and its rest is taken. */
+export function getDutyEndTimeZone({ inputs }: Calculation): string {
+  return ('cutoffTimeZone' in inputs && inputs.cutoffTimeZone) || inputs.timeZone;
 }

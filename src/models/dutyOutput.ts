@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { type CitationId, CITATIONS } from '@/constants/citations';
+import { acclimatisationSchema } from './dutyInput';
 import { regulationSchema } from './settings';
 import { clockTimeSchema, minutesSchema, periodSchema, utcInstantSchema } from './time';
 
@@ -43,6 +44,27 @@ export const countedDutySchema = z.object({
 });
 export type CountedDuty = z.infer<typeof countedDutySchema>;
 
+/** The duty limit after one step that changed it. The first step is the table's. */
+const limitStepSchema = z.object({
+  code: z.enum(['table', 'unknownAcclimatisation', 'threeLegCap', 'longDuty', 'delay', 'interruption', 'standby', 'agreement']),
+  maxDutyMin: z.int(),
+  citationId: citationIdSchema,
+});
+export type LimitStep = z.infer<typeof limitStepSchema>;
+
+/** Why an interruption adds nothing to the limit. */
+const interruptionRejectionSchema = z.enum(['notAllowed', 'crewNotSingle', 'tooShort', 'tooLong', 'shortAtNight', 'atBase', 'unknownAcclimatisation', 'secondIn168Hours']);
+export type InterruptionRejection = z.infer<typeof interruptionRejectionSchema>;
+
+const restPartSchema = z.object({
+  code: z.enum(['base', 'zones', 'awayFromBase', 'otherBaseAirport', 'extraLanding', 'localNight']),
+  durationMin: minutesSchema,
+  citationId: citationIdSchema,
+});
+export type RestPart = z.infer<typeof restPartSchema>;
+
+// Records of storage version 1 lack the optional fields of the schemas below.
+
 export const minimumRestSchema = z.object({
   regulation: regulationSchema,
   /** The duty length that selected the rest. */
@@ -50,6 +72,8 @@ export const minimumRestSchema = z.object({
   /** The part of restMin that is due to zones crossed. */
   zoneSupplementMin: minutesSchema,
   restMin: minutesSchema,
+  /** They add up to restMin. */
+  parts: z.array(restPartSchema).optional(),
   earliestReportUtc: utcInstantSchema,
   citationIds: z.array(citationIdSchema),
 });
@@ -64,10 +88,14 @@ export const extensionSchema = z.object({
 export type Extension = z.infer<typeof extensionSchema>;
 
 const dutyOutputSchema = z.object({
+  /** Earlier than the report after a reserve or a long delay. */
+  dutyStartUtc: utcInstantSchema.optional(),
+  /** The state that applied, where the rule set uses one. */
+  acclimatisation: acclimatisationSchema.optional(),
   postFlightMin: minutesSchema,
   dutyEndUtc: utcInstantSchema,
   segments: z.array(dutySegmentSchema),
-  /** Null while the user has not chosen applicableRegulation and the result names none. */
+  /** Its regulation is the result's. Null for Crew Duty until applicableRegulation is chosen. */
   minimumRest: minimumRestSchema.nullable(),
   conditionCodes: z.array(conditionCodeSchema),
   citationIds: z.array(citationIdSchema),
@@ -78,6 +106,9 @@ const limitedDutySchema = dutyOutputSchema.extend({
   /** Under the operator profile, the law's cut-off when it is earlier. */
   statutoryCutoffUtc: utcInstantSchema.nullable(),
   extension: extensionSchema,
+  limitSteps: z.array(limitStepSchema).optional(),
+  /** What a collective agreement would allow. Present while the lack of one lowers the limit. */
+  withAgreement: z.object({ maxDutyMin: minutesSchema, latestCutoffUtc: utcInstantSchema }).optional(),
 });
 
 /** The result of every limit screen: RBAC 117, Appendix E and Air Taxi. */
@@ -97,6 +128,8 @@ export type DutyLimit = z.infer<typeof dutyLimitSchema>;
 export const splitDutyOutputSchema = limitedDutySchema.extend({
   ...countedDutySchema.shape,
   breakMin: minutesSchema,
+  /** Present where the interruption counts in full. */
+  breakRejection: interruptionRejectionSchema.optional(),
   limitMin: minutesSchema,
   excessMin: z.int(),
   latestCutoffUtc: utcInstantSchema.nullable(),
@@ -117,5 +150,7 @@ export const crewRestOutputSchema = z.object({
   slots: z.array(periodSchema.extend({ memberCount: z.int() })),
   minimumSlotMin: minutesSchema,
   minimumLandingPilotSlotMin: minutesSchema,
+  /** The most that the user's rule set lets this crew fly, where it sets a limit. */
+  maxFlightMin: minutesSchema.optional(),
 });
 export type CrewRestOutput = z.infer<typeof crewRestOutputSchema>;

@@ -1,37 +1,36 @@
 import { createFailure, createSuccess, type Result } from '@/domain/result';
-import { findSpanError, type SpanErrorCode, toEpochMin, toUtcIso } from '@/domain/time/instant';
+import type { DutyItem } from '@/domain/roster/rosterItem';
+import { findSpanError, type SpanErrorCode, toEpochMin } from '@/domain/time/instant';
+import { getLengthMin } from '@/domain/time/interval';
 import type { CrewDutyInput } from '@/models/dutyInput';
 import type { CrewDutyOutput } from '@/models/dutyOutput';
+import type { RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
-import { countDuty } from './countedDuty';
-import { convertsNightTime } from './dutyNight';
-import { createElapsedPlan, createStatutoryPlan, hasUnknownTimeZone } from './dutyPlan';
-import { createDutySegments } from './dutySegments';
-import { calculateMinimumRest } from './minimumRest';
+import { createCalculatorDuty, type DutyInputErrorCode, evaluateCalculatorDuty, findInputError } from './calculatorDuty';
+import { countDuty, createDutyOutput } from './calculatorOutput';
 
-export type CrewDutyErrorCode = 'unknownTimeZone' | SpanErrorCode;
+export type CrewDutyErrorCode = DutyInputErrorCode | SpanErrorCode;
 
 export function calculateCrewDuty(
-  input: CrewDutyInput,
+  inputs: CrewDutyInput,
   settings: AppSettings,
+  entries: readonly RosterEntry[] = [],
 ): Result<CrewDutyOutput, CrewDutyErrorCode> {
-  if (hasUnknownTimeZone(input, settings)) return createFailure('unknownTimeZone');
-  const cutoffMin = toEpochMin(input.lastCutoffUtc);
-  const spanErrorCode = findSpanError(toEpochMin(input.reportUtc), cutoffMin);
-  if (spanErrorCode) return createFailure(spanErrorCode);
+  const errorCode =
+    findInputError(inputs, settings) ?? findSpanError(toEpochMin(inputs.reportUtc), toEpochMin(inputs.lastCutoffUtc));
+  if (errorCode) return createFailure(errorCode);
 
-  const regulation = settings.applicableRegulation;
-  const isCounted = convertsNightTime(regulation);
-  const plan = (isCounted ? createStatutoryPlan : createElapsedPlan)(input, settings);
-  const dutyEndMin = cutoffMin + plan.postFlightMin;
-  return createSuccess({
-    dutyMin: dutyEndMin - plan.reportMin,
-    postFlightMin: plan.postFlightMin,
-    dutyEndUtc: toUtcIso(dutyEndMin),
-    countedDuty: isCounted ? countDuty(plan, cutoffMin) : null,
-    segments: createDutySegments(plan, cutoffMin),
-    minimumRest: regulation && calculateMinimumRest({ ...input, regulation, cutoffMin }, settings),
-    conditionCodes: isCounted ? ['strictNightReading'] : [],
-    citationIds: isCounted ? ['art35', 'art39'] : ['art35'],
-  });
+  const item = evaluateCalculatorDuty(createCalculatorDuty({ kind: 'duty', inputs, settings }, entries));
+  const dutyMin = getLengthMin(item.duty);
+  if (!settings.applicableRegulation) {
+    return createSuccess({ ...createElapsedOutput(item), dutyMin, countedDuty: null, minimumRest: null });
+  }
+  const countedDuty = item.duty.ruleSet.night && countDuty(item);
+  return createSuccess({ ...createDutyOutput(item), dutyMin, countedDuty });
+}
+
+/** Until a regulation is chosen, no minute is night. */
+function createElapsedOutput(item: DutyItem): ReturnType<typeof createDutyOutput> {
+  const ruleSet = { ...item.duty.ruleSet, night: null };
+  return createDutyOutput(item, { ...item, duty: { ...item.duty, ruleSet } });
 }

@@ -1,5 +1,5 @@
+import type { InterruptionRejection } from '@/models/dutyOutput';
 import { isOpenDuty } from '@/domain/roster/entries';
-import type { InterruptionRejection } from '@/domain/roster/results';
 import type { EpochMin } from '@/domain/time/instant';
 import type { Duty, DutyContext } from './duty';
 import { type DutyLength, measureLength } from './dutyLength';

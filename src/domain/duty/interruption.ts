@@ -1,5 +1,5 @@
+import type { InterruptionRejection } from '@/models/dutyOutput';
 import { isAtBase, isPlaceholderAirport } from '@/domain/roster/airports';
-import type { InterruptionRejection } from '@/domain/roster/results';
 import { EARLY_MORNING_WINDOW, PRIVATE_ROOM_THRESHOLD_MIN } from '@/domain/rules/figures';
 import type { InterruptionRule } from '@/domain/rules/ruleSet';
 import { resolveDailyWindow } from '@/domain/time/dailyWindow';

@@ -1,10 +1,10 @@
+import type { RestPart } from '@/models/dutyOutput';
 import type { Duty } from '@/domain/duty/duty';
 import { findLocalNightEndMin } from '@/domain/duty/freePeriod';
 import { TRIP_ENDED_AWAY_REST_MIN } from '@/domain/rules/figures';
 import type { RestQuery } from '@/domain/rules/ruleSet';
 import type { AppSettings } from '@/models/settings';
 import { isOtherBaseAirport } from './airports';
-import type { RestPart } from './results';
 import type { TimedEntry } from './rosterItem';
 
 /** Returns the non-empty parts of the unreduced rest that follows a duty. */

@@ -2,7 +2,7 @@ import type { CitationId } from '@/constants/citations';
 import type { CHECK_STRINGS } from '@/constants/strings/rosterChecks';
 import type { LimitPeriod } from '@/domain/rules/cumulativeLimits';
 import type { Acclimatisation } from '@/models/dutyInput';
-import type { ConditionCode, DutySegment } from '@/models/dutyOutput';
+import type { ConditionCode, DutySegment, InterruptionRejection, LimitStep, RestPart } from '@/models/dutyOutput';
 import type { Regulation } from '@/models/settings';
 
 export type RuleCode = keyof typeof CHECK_STRINGS;
@@ -40,43 +40,11 @@ export interface Finding extends RosterCheck {
   severity: Severity;
 }
 
-/** The duty limit after one step that changed it. The first step is the table's. */
-export interface LimitStep {
-  code:
-    | 'table'
-    | 'unknownAcclimatisation'
-    | 'threeLegCap'
-    | 'longDuty'
-    | 'delay'
-    | 'interruption'
-    | 'standby'
-    | 'agreement';
-  maxDutyMin: number;
-  citationId: CitationId;
-}
-
-/** Why an interruption adds nothing to the limit. */
-export type InterruptionRejection =
-  | 'notAllowed'
-  | 'crewNotSingle'
-  | 'tooShort'
-  | 'tooLong'
-  | 'shortAtNight'
-  | 'atBase'
-  | 'unknownAcclimatisation'
-  | 'secondIn168Hours';
-
 export interface InterruptionResult {
   rejection: InterruptionRejection | null;
   /** The minutes that the duty gains, after every cap. */
   additionMin: number;
   accommodation: 'restRoom' | 'privateRoom';
-  citationId: CitationId;
-}
-
-export interface RestPart {
-  code: 'base' | 'zones' | 'awayFromBase' | 'otherBaseAirport' | 'extraLanding' | 'localNight';
-  durationMin: number;
   citationId: CitationId;
 }
 

@@ -1,3 +1,4 @@
+import type { RestPart } from '@/models/dutyOutput';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
 import type { DutyEvaluation } from '@/domain/duty/evaluateDuty';
 import type { FreePeriod } from '@/domain/duty/freePeriod';
@@ -7,7 +8,6 @@ import type { Interval } from '@/domain/time/interval';
 import type { DutyEntry, PeriodEntry, RosterEntry } from '@/models/roster';
 import type { AcclimatisationState } from './acclimatisation';
 import type { EarlyMorning } from './earlyMornings';
-import type { RestPart } from './results';
 import type { Trip } from './trip';
 
 /** An entry in minutes, as entered. A duty starts at its original report if a delay is standby. */

@@ -1,6 +1,6 @@
+import type { RestPart } from '@/models/dutyOutput';
 import { countZonesFrom } from '@/domain/duty/duty';
 import { checkUnknownAcclimatisation } from '@/domain/roster/checks/unknownAcclimatisation';
-import type { RestPart } from '@/domain/roster/results';
 import { toMinutes } from '@/domain/time/duration';
 import { toLocalTime } from '@/domain/time/zone';
 import {

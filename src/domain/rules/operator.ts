@@ -11,6 +11,7 @@ const OPERATOR_NIGHT: NightRule = {
     return resolveDailyWindow(createDailyWindow(nightStart, nightEnd), duty.startAirport.tz, work);
   },
   convertMinutes: (nightRawMin) => Math.round(toConvertedNightMin(nightRawMin)),
+  hasStrictReading: false,
 };
 
 /**

@@ -1,4 +1,4 @@
-import type { RestPart } from '@/domain/roster/results';
+import type { RestPart } from '@/models/dutyOutput';
 import { toMinutes } from '@/domain/time/duration';
 import { FAR_ZONE_COUNT } from './figures';
 

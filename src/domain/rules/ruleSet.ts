@@ -1,8 +1,8 @@
+import type { RestPart } from '@/models/dutyOutput';
 import type { CitationId } from '@/constants/citations';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
 import type { FreePeriod } from '@/domain/duty/freePeriod';
 import type { CheckRule } from '@/domain/roster/checks/check';
-import type { RestPart } from '@/domain/roster/results';
 import type { WorkItem } from '@/domain/roster/rosterItem';
 import type { DailyWindow } from '@/domain/time/dailyWindow';
 import type { EpochMin } from '@/domain/time/instant';
@@ -34,6 +34,8 @@ export interface NightRule {
   /** Returns the sorted, disjoint night intervals of the duty, its interruption included. */
   findIntervals(duty: Duty, settings: AppSettings): Interval[];
   convertMinutes(nightRawMin: number): number;
+  /** Whether minutes of unknown kind count as night in either of two windows. */
+  hasStrictReading: boolean;
 }
 
 export interface TableQuery {
@@ -160,6 +162,11 @@ export const ALL_CREWS: readonly CrewType[] = [...SINGLE_CREW, ...LARGER_CREWS];
 
 export function hasInput(ruleSet: RuleSet, input: RuleInput, crewType: CrewType): boolean {
   return ruleSet.inputs[input]?.includes(crewType) ?? false;
+}
+
+/** Whether choosing `crewType` makes the flight international. */
+export function requiresInternational(ruleSet: RuleSet, crewType: CrewType): boolean {
+  return crewType === 'double' && ruleSet.enforcesInternationalDoubleCrew;
 }
 
 export function isAirlineOperation(ruleSet: RuleSet, settings: AppSettings): boolean {

@@ -13,6 +13,7 @@ export function toConvertedNightMin(nightRawMin: number): number {
 export const STATUTORY_NIGHT: NightRule = {
   findIntervals: findNightIntervals,
   convertMinutes: (nightRawMin) => Math.ceil(toConvertedNightMin(nightRawMin)),
+  hasStrictReading: true,
 };
 
 /** Where leg times are unknown, a minute is night if it lies in the window of any stated zone. */

@@ -1,7 +1,6 @@
 import type { CitationId } from '@/constants/citations';
-import type { LimitStep } from '@/domain/roster/results';
 import { toMinutes } from '@/domain/time/duration';
-import type { ConditionCode, DutyLimit } from '@/models/dutyOutput';
+import type { ConditionCode, DutyLimit, LimitStep } from '@/models/dutyOutput';
 
 /** One cell of a limit table, in hours as printed. Null is no limit. */
 export type LimitCell = readonly [dutyHours: number, flightHours: number | null];

@@ -42,14 +42,14 @@ export function useRbac117Form(
   draft?: Rbac117Input,
 ): Rbac117Form {
   const { baseTimeZone } = useSettings();
-  const [chosenZone, setAcclimatisationZone] = useState(draft?.entryTimeZone && draft.timeZone);
+  const [chosenZone, setAcclimatisationZone] = useState(draft?.acclimatisationTimeZone);
   // In the unknown state the last acclimatisation was elsewhere, most likely at the base.
   const getAcclimatisationZone = (localTimeZone: string): string =>
     chosenZone ?? (choices.acclimatised ? localTimeZone : baseTimeZone);
 
   const form = useLimitForm({
     kind: 'rbac117',
-    draft: draft && { ...draft, timeZone: draft.entryTimeZone ?? draft.timeZone },
+    draft,
     createInput(reportInput) {
       const input = { ...reportInput, ...choices, international: isInternational(choices) };
       const timeZone = getAcclimatisationZone(input.timeZone);
@@ -60,7 +60,7 @@ export function useRbac117Form(
         return { ...input, acclimatised, zonesCrossed: 0 };
       }
       return choices.appendix === 'B' && timeZone !== input.timeZone
-        ? { ...input, timeZone, entryTimeZone: input.timeZone }
+        ? { ...input, acclimatisationTimeZone: timeZone }
         : input;
     },
     calculate: calculateRbac117Limit,

@@ -1,6 +1,7 @@
 import { calculationRecordSchema } from '@/models/calculationRecord';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { calculationRecordV1Schema } from '@/models/version1/calculationRecord';
+import { migrateRbac117Input } from '@/models/version1/migrateRbac117Input';
 import { defineCollection } from '@/stores/storeDefinition';
 
 export const HISTORY_DEFINITIONS = {
@@ -9,10 +10,12 @@ export const HISTORY_DEFINITIONS = {
     version: 2,
     schema: calculationRecordSchema,
     migrations: {
-      1: calculationRecordV1Schema.transform((record) => ({
-        ...record,
-        settings: { ...DEFAULT_SETTINGS, ...record.settings },
-      })),
+      1: calculationRecordV1Schema.transform((record) => {
+        const settings = { ...DEFAULT_SETTINGS, ...record.settings };
+        return record.kind === 'rbac117'
+          ? { ...record, settings, inputs: migrateRbac117Input(record.inputs) }
+          : { ...record, settings };
+      }),
     },
   }),
 };
