@@ -1,36 +1,53 @@
+import { MAX_CONSECUTIVE_EARLY_START_COUNT } from '@/domain/roster/checks/consecutiveEarlyStarts';
 import {
+  APPENDIX_D,
   APPENDIX_D_LONG_DUTY,
-  APPENDIX_E_LONG_DUTY,
-  APPENDIX_E_MAX_COCKPIT_MIN,
-  LOCAL_WOCL_TRIP,
-} from '@/domain/duty/conditionLimits';
-import { WOCL_WINDOW } from '@/domain/duty/dutyWindows';
-import {
-  APPENDIX_E_AUGMENTED_DUTY_HOURS,
-  EXTENSION_MIN,
-  HELICOPTER_FLIGHT_HOURS,
+  ONE_PILOT_MAX_STANDBY_AND_DUTY_MIN,
   TABLE_D2,
   TABLE_D3,
-  TABLE_E2,
-} from '@/domain/duty/limitTables';
+} from '@/domain/rules/appendixD';
 import {
-  APPENDIX_D_E_REST_BANDS,
-  REST_AFTER_LONG_DUTY_MIN,
-  REST_AFTER_NIGHT_MIN,
-} from '@/domain/duty/minimumRest';
+  APPENDIX_E,
+  APPENDIX_E_LARGER_CREW,
+  APPENDIX_E_LONG_DUTY,
+  APPENDIX_E_SERIES_END,
+  TABLE_E2,
+} from '@/domain/rules/appendixE';
+import {
+  EARLY_START_WINDOW,
+  FAR_ZONE_COUNT,
+  LOCAL_BODY_CLOCK_AFTER_MIN,
+  LOCAL_NIGHT,
+  ROLLING_WEEK_MIN,
+  WOCL_WINDOW,
+} from '@/domain/rules/figures';
+import { HELICOPTER_FLIGHT_HOURS } from '@/domain/rules/law';
+import { ON_DEMAND_REST_BANDS, REST_AFTER_NIGHT_MIN } from '@/domain/rules/onDemandRules';
+import {
+  createDelayRule,
+  createExtensionRule,
+  createInterruptionRule,
+  createStandbyRule,
+  FOUR_EARLY_MORNINGS_TEXT,
+  SINGLE_DAY_OFF_TEXT,
+  spellFreeTime,
+} from './fatigueRules';
 import {
   createCrewRows,
   createRule,
+  formatClosedWindow,
   formatHours,
   formatWindow,
   type GuidePart,
   spellDuration,
 } from './guideContent';
-import { createCumulativeRules, createRestTable } from './sharedRules';
+import { createCumulativeRules, createRestTable, SERIES_TEXT } from './sharedRules';
 
-// WOCL_WINDOW is half-open, and the text names its last included minute.
-const WOCL_TEXT = `A WOCL, janela de baixa do alerta, vai ${formatWindow({ ...WOCL_WINDOW, endMin: WOCL_WINDOW.endMin - 1 })}, na hora da base. Após ${spellDuration(LOCAL_WOCL_TRIP.minElapsedMin)} de uma viagem que cruza ${LOCAL_WOCL_TRIP.minZoneCount} ou mais fusos, vale a hora local.`;
-const EXTENSION_TEXT = `Em circunstância imprevista, o piloto em comando pode estender a jornada em até ${spellDuration(EXTENSION_MIN)}, se cada tripulante se declarar apto e sem passar dos limites acumulados.`;
+const WOCL_TEXT = `A WOCL, janela de baixa do alerta, vai ${formatClosedWindow(WOCL_WINDOW)}, na hora da base. Após ${spellDuration(LOCAL_BODY_CLOCK_AFTER_MIN)} de uma viagem que cruza ${FAR_ZONE_COUNT} ou mais fusos, vale a hora local.`;
+const EARLY_MORNING_NOTES = [
+  `${FOUR_EARLY_MORNINGS_TEXT} Duas seguidas exigem tempo livre ${formatWindow(LOCAL_NIGHT.window)} antes da primeira e depois da segunda.`,
+  `No máximo ${MAX_CONSECUTIVE_EARLY_START_COUNT} jornadas seguidas com início cedo, isto é, com trabalho ${formatClosedWindow(EARLY_START_WINDOW)}.`,
+];
 const ZONE_REST_TEXT = 'O acréscimo por fusos é o da Lei do Aeronauta.';
 
 export const APPENDIX_D_PART: GuidePart = {
@@ -57,16 +74,27 @@ export const APPENDIX_D_PART: GuidePart = {
     createRule(
       'D117.7',
       'Jornadas mais longas',
-      `Tripulação simples faz até ${APPENDIX_D_LONG_DUTY.maxDutyCount} jornadas de mais de ${spellDuration(APPENDIX_D_LONG_DUTY.thresholdMin)} a cada ${spellDuration(APPENDIX_D_LONG_DUTY.periodMin)}, nunca seguidas.`,
+      `Tripulação simples faz até ${APPENDIX_D_LONG_DUTY.maxCountIn168Hours} jornadas de mais de ${spellDuration(APPENDIX_D_LONG_DUTY.thresholdMin)} a cada ${spellDuration(ROLLING_WEEK_MIN)}, nunca seguidas.`,
     ),
-    createRule('D117.17', 'Extensão pelo comandante', EXTENSION_TEXT),
+    createInterruptionRule(APPENDIX_D),
+    createRule(
+      'D117.13',
+      'Helicóptero',
+      'Este apêndice não dá limites para tripulação composta ou de revezamento em helicóptero.',
+    ),
+    createDelayRule(APPENDIX_D),
+    createExtensionRule(APPENDIX_D),
+    createStandbyRule(
+      APPENDIX_D,
+      `, ou ${spellDuration(ONE_PILOT_MAX_STANDBY_AND_DUTY_MIN)} com um só piloto`,
+    ),
     createRule(
       'D117.23',
       'Repouso após a jornada',
-      createRestTable(APPENDIX_D_E_REST_BANDS),
-      `Tripulação simples que entra na WOCL repousa pelo menos ${spellDuration(REST_AFTER_NIGHT_MIN)}. ${ZONE_REST_TEXT}`,
+      createRestTable(ON_DEMAND_REST_BANDS),
+      `Tripulação simples que entra na WOCL repousa pelo menos ${spellDuration(REST_AFTER_NIGHT_MIN)}. ${ZONE_REST_TEXT} ${SINGLE_DAY_OFF_TEXT}`,
     ),
-    ...createCumulativeRules('D'),
+    ...createCumulativeRules(APPENDIX_D, { earlyMornings: EARLY_MORNING_NOTES }),
   ],
 };
 
@@ -91,20 +119,24 @@ export const APPENDIX_E_PART: GuidePart = {
     createRule(
       'E117.7',
       'Condições da jornada longa',
-      `Antes, ${spellDuration(APPENDIX_E_LONG_DUTY.precedingRestMin)} de repouso com uma noite local. Depois, ${spellDuration(REST_AFTER_LONG_DUTY_MIN)}, com uma noite local se a jornada entrou na WOCL. No máximo ${APPENDIX_E_LONG_DUTY.maxDutyCount} a cada ${spellDuration(APPENDIX_E_LONG_DUTY.periodMin)}.`,
+      `Antes, repouso de ${spellFreeTime(APPENDIX_E_LONG_DUTY.freeTimeBefore)}. Depois, ${spellDuration(APPENDIX_E_LONG_DUTY.restAfterMin)}, com uma noite local se a jornada entrou na WOCL. No máximo ${APPENDIX_E_LONG_DUTY.maxCountIn168Hours} a cada ${spellDuration(ROLLING_WEEK_MIN)}.`,
     ),
+    createInterruptionRule(APPENDIX_E),
     createRule(
       'E117.13',
       'Composta e revezamento',
-      `Jornada de até ${APPENDIX_E_AUGMENTED_DUTY_HOURS} h, com no máximo ${spellDuration(APPENDIX_E_MAX_COCKPIT_MIN)} de cabine de comando por piloto e acomodação de descanso fora dela.`,
+      `Jornada de até ${APPENDIX_E_LARGER_CREW.dutyHours} h, com no máximo ${spellDuration(APPENDIX_E_LARGER_CREW.maxCockpitMin)} de cabine de comando por piloto e acomodação de descanso fora dela.`,
     ),
-    createRule('E117.17', 'Extensão pelo comandante', EXTENSION_TEXT),
+    createDelayRule(APPENDIX_E),
+    createExtensionRule(APPENDIX_E),
+    createStandbyRule(APPENDIX_E),
     createRule(
       'E117.23',
       'Repouso após a jornada',
-      createRestTable(APPENDIX_D_E_REST_BANDS),
-      `Tripulação simples repousa pelo menos ${spellDuration(REST_AFTER_NIGHT_MIN)} após trabalhar na madrugada e ${spellDuration(REST_AFTER_LONG_DUTY_MIN)} após jornada longa. ${ZONE_REST_TEXT}`,
+      createRestTable(ON_DEMAND_REST_BANDS),
+      `Tripulação simples repousa pelo menos ${spellDuration(REST_AFTER_NIGHT_MIN)} após trabalhar na madrugada e ${spellDuration(APPENDIX_E_LONG_DUTY.restAfterMin)} após jornada longa. ${ZONE_REST_TEXT} ${SINGLE_DAY_OFF_TEXT}`,
+      `${SERIES_TEXT} Após o último repouso vêm mais ${spellFreeTime(APPENDIX_E_SERIES_END.freeTime)}, ou ${spellDuration(APPENDIX_E_SERIES_END.freeTimeAfterWoclDuties.lengthMin)} se ${APPENDIX_E_SERIES_END.woclDutyThreshold} ou mais jornadas entraram na WOCL.`,
     ),
-    ...createCumulativeRules('E'),
+    ...createCumulativeRules(APPENDIX_E, { earlyMornings: EARLY_MORNING_NOTES }),
   ],
 };

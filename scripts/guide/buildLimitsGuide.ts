@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import fontkit from '@pdf-lib/fontkit';
 import { PDFDocument, type PDFFont, type PDFPage } from 'pdf-lib';
 import { formatCitation, RULE_EDITION } from '@/constants/citations';
-import { APPENDIX_A_PART, APPENDIX_B_PART, APPENDIX_C_PART } from './appendixABCParts';
+import { APPENDIX_A_PART } from './appendixAPart';
+import { APPENDIX_B_PART, APPENDIX_C_PART } from './appendixBCParts';
 import { APPENDIX_D_PART, APPENDIX_E_PART } from './appendixDEParts';
 import type { GuidePart, GuideRule } from './guideContent';
 import {

@@ -1,7 +1,8 @@
 import type { CitationId } from '@/constants/citations';
 import { MINUTES_PER_HOUR } from '@/constants/time';
-import { type LimitCell, toMinutes } from '@/domain/duty/limitTables';
+import type { LimitCell } from '@/domain/rules/tableLimit';
 import type { DailyWindow } from '@/domain/time/dailyWindow';
+import { toMinutes } from '@/domain/time/duration';
 import { formatClockTime, formatDuration } from '@/domain/time/typedTime';
 import type { CrewType } from '@/models/dutyInput';
 
@@ -59,6 +60,11 @@ export function formatLimitCell([dutyHours, flightHours]: LimitCell): string {
 
 export function formatWindow({ startMin, endMin }: DailyWindow): string {
   return `das ${formatClockTime(startMin)} às ${formatClockTime(endMin)}`;
+}
+
+/** Formats a window by its last included minute, as the regulation names some. */
+export function formatClosedWindow(dailyWindow: DailyWindow): string {
+  return formatWindow({ ...dailyWindow, endMin: dailyWindow.endMin - 1 });
 }
 
 /** Returns one table row per crew type in `limits`, with `formatCells` after its label. */

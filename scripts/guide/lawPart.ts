@@ -1,21 +1,20 @@
+import { MAX_TRIP_DAY_COUNT } from '@/domain/roster/checks/daysAwayFromBase';
 import {
+  COLLECTIVE_AGREEMENT_THRESHOLD_MIN,
+  FAR_ZONE_COUNT,
+  FLIGHT_NIGHT_WINDOW,
+  GROUND_NIGHT_WINDOW,
+  PRE_FLIGHT_MIN,
   PRIVATE_ROOM_THRESHOLD_MIN,
-  STATUTORY_BREAK_CREDIT_RATIO,
-  STATUTORY_BREAK_RANGE_MIN,
-} from '@/domain/duty/calculateSplitDuty';
-import { COLLECTIVE_AGREEMENT_THRESHOLD_MIN } from '@/domain/duty/dutyLimit';
-import { NIGHT_HOUR_MIN, PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
-import { FLIGHT_NIGHT_WINDOW, GROUND_NIGHT_WINDOW } from '@/domain/duty/dutyWindows';
+} from '@/domain/rules/figures';
 import {
-  EXTENSION_MIN,
   HELICOPTER_FLIGHT_HOURS,
+  LAW,
+  STATUTORY_INTERRUPTION,
   STATUTORY_LIMITS,
-} from '@/domain/duty/limitTables';
-import {
-  MIN_SUPPLEMENTED_ZONE_COUNT,
-  REST_PER_ZONE_MIN,
   STATUTORY_REST_BANDS,
-} from '@/domain/duty/minimumRest';
+} from '@/domain/rules/law';
+import { REST_PER_ZONE_MIN } from '@/domain/rules/restParts';
 import { POST_FLIGHT_RANGE_MIN, STATUTORY_POST_FLIGHT_INTL_MIN } from '@/models/settings';
 import {
   createCrewRows,
@@ -25,9 +24,9 @@ import {
   type GuidePart,
   spellDuration,
 } from './guideContent';
+import { NIGHT_HOUR_TEXT, ROSTER_RULES } from './rosterRules';
 import { createCumulativeRules, createRestTable } from './sharedRules';
 
-const NIGHT_HOUR_TEXT = `${Math.floor(NIGHT_HOUR_MIN)} min ${(NIGHT_HOUR_MIN % 1) * 60} s`;
 const PRIVATE_ROOM_TEXT = spellDuration(PRIVATE_ROOM_THRESHOLD_MIN);
 
 export const LAW_PART: GuidePart = {
@@ -60,28 +59,33 @@ export const LAW_PART: GuidePart = {
       'Hora noturna',
       `Cada ${NIGHT_HOUR_TEXT} de trabalho noturno contam como uma hora de jornada.`,
       `Em terra, é noite ${formatWindow(GROUND_NIGHT_WINDOW)}, na hora local. Em voo, ${formatWindow(FLIGHT_NIGHT_WINDOW)}, na hora da base contratual.`,
-      'Como não conhece o horário de cada etapa, o Calço usa a leitura mais restritiva: entre o pré-voo e o corte, é noturno todo minuto que caia em qualquer das duas faixas.',
+      'Quando não conhece o horário de cada etapa, o Calço usa a leitura mais restritiva: entre o pré-voo e o corte, é noturno todo minuto que caia em qualquer das duas faixas.',
     ),
     createRule(
       'art38',
       'Interrupção de jornada',
-      `Vale para tripulação simples, fora da base, exceto em instrução de voo. Uma interrupção de mais de ${spellDuration(STATUTORY_BREAK_RANGE_MIN.min - 1)} e menos de ${spellDuration(STATUTORY_BREAK_RANGE_MIN.max + 1)} aumenta a jornada em até ${(1 - STATUTORY_BREAK_CREDIT_RATIO) * 100}% da sua duração.`,
+      `Vale para tripulação simples, fora da base, exceto em instrução de voo. Uma interrupção de mais de ${spellDuration(STATUTORY_INTERRUPTION.lengthRangeMin.min - 1)} e menos de ${spellDuration(STATUTORY_INTERRUPTION.lengthRangeMin.max + 1)} aumenta a jornada em até ${(1 - STATUTORY_INTERRUPTION.creditRatio) * 100}% da sua duração.`,
       `Abaixo de ${PRIVATE_ROOM_TEXT}, exige local de descanso separado do público, com controle de luz e temperatura. Acima, quarto individual com banheiro. A lei não trata de ${PRIVATE_ROOM_TEXT} exatas; o Calço aceita e pede o quarto.`,
       'O comandante registra e assina a interrupção no diário de bordo.',
     ),
     createRule(
       'art40',
       'Ampliação pelo comandante',
-      `Só o comandante decide, em até ${spellDuration(EXTENSION_MIN)}, e só nestes casos: falta de acomodação na escala; espera muito longa fora da base por meteorologia ou manutenção não programada; catástrofe ou problema de infraestrutura que não seja falha da empresa.`,
+      `Só o comandante decide, em até ${spellDuration(LAW.getExtension('single').dutyMin)}, e só nestes casos: falta de acomodação na escala; espera muito longa fora da base por meteorologia ou manutenção não programada; catástrofe ou problema de infraestrutura que não seja falha da empresa.`,
       'A ampliação deve ser comunicada ao empregador, e a hora noturna também se aplica a ela.',
     ),
     createRule('art48', 'Repouso após a jornada', createRestTable(STATUTORY_REST_BANDS)),
     createRule(
       'art49',
       'Repouso após cruzar fusos',
-      `Quem cruza ${MIN_SUPPLEMENTED_ZONE_COUNT} ou mais fusos em um dos sentidos da viagem ganha, na base, mais ${spellDuration(REST_PER_ZONE_MIN)} de repouso por fuso cruzado.`,
+      `Quem cruza ${FAR_ZONE_COUNT} ou mais fusos em um dos sentidos da viagem ganha, na base, mais ${spellDuration(REST_PER_ZONE_MIN)} de repouso por fuso cruzado.`,
     ),
-    ...createCumulativeRules('law'),
+    ...createCumulativeRules(LAW, {
+      work: [
+        `Fora da linha aérea, uma viagem dura no máximo ${MAX_TRIP_DAY_COUNT} dias, da saída da base ao regresso.`,
+      ],
+    }),
+    ...ROSTER_RULES,
     createRule(
       'art16',
       'Tripulação composta',

@@ -1,12 +1,15 @@
-import { getEarlyMorningWindow } from '@/domain/duty/dutyWindows';
-import { toMinutes } from '@/domain/duty/limitTables';
-import type { RestBand } from '@/domain/duty/minimumRest';
+import { SERIES_LENGTH } from '@/domain/roster/checks/weeklyDayOff';
+import type { CumulativeLimit, LimitPeriod } from '@/domain/rules/cumulativeLimits';
 import {
-  CUMULATIVE_RULES,
   EARLY_MORNING_LIMITS,
-  type LimitPeriod,
-} from '@/domain/totals/cumulativeLimits';
-import { type AircraftCategory, aircraftCategorySchema, type Regulation } from '@/models/settings';
+  EARLY_MORNING_WINDOW,
+  ROLLING_WEEK_MIN,
+  STANDBY_WORK_DIVISOR,
+} from '@/domain/rules/figures';
+import type { RestBand } from '@/domain/rules/restParts';
+import type { RuleSet } from '@/domain/rules/ruleSet';
+import { toMinutes } from '@/domain/time/duration';
+import { type AircraftCategory, aircraftCategorySchema } from '@/models/settings';
 import {
   createRule,
   formatHours,
@@ -23,14 +26,16 @@ const CATEGORY_LABELS: Record<AircraftCategory, string> = {
   helicopter: 'Helicóptero',
 };
 
-const EARLY_MORNING_ZONES: Record<Regulation, string> = {
-  law: 'na hora da base contratual',
-  A: 'na hora da base contratual',
-  B: 'na hora do local da última aclimatação',
-  C: 'na hora do local onde o tripulante está',
-  D: 'no mesmo fuso da WOCL',
-  E: 'no mesmo fuso da WOCL',
+const PERIOD_LABELS = { week: 'Semana', month: 'Mês', year: 'Ano' };
+
+const BODY_CLOCK_TEXTS: Record<RuleSet['bodyClock'], string> = {
+  base: 'na hora da base contratual',
+  acclimatisation: 'na hora do local da última aclimatação',
+  local: 'na hora do local onde o tripulante está',
+  localOnLongTrip: 'no mesmo fuso da WOCL',
 };
+
+export const SERIES_TEXT = `As jornadas e seus repousos cabem em ${spellDuration(SERIES_LENGTH.maxMin)} desde a primeira apresentação. Após voo internacional de longo curso, o prazo pode crescer ${spellDuration(SERIES_LENGTH.internationalExtraMin)}, com folgas adicionais no mês.`;
 
 export function createRestTable(bands: readonly RestBand[]): GuideTable {
   const rows = bands.map(({ maxDutyHours, restHours }, bandIndex) => {
@@ -43,10 +48,22 @@ export function createRestTable(bands: readonly RestBand[]): GuideTable {
   return { header: ['Jornada anterior', 'Repouso mínimo'], rows };
 }
 
-function createCumulativeFlightRule(regulation: Regulation): GuideRule {
-  const { citationId, limits } = CUMULATIVE_RULES[regulation].flight;
-  // Appendix E covers jets only.
-  const categories = regulation === 'E' ? ['jet' as const] : aircraftCategorySchema.options;
+function selectLimits(
+  ruleSet: RuleSet,
+  measure: CumulativeLimit['measure'],
+): [CumulativeLimit, ...CumulativeLimit[]] {
+  const [first, ...others] = ruleSet.cumulativeLimits.filter(
+    (limit) => limit.measure === measure && limit.severity === 'violation',
+  );
+  if (!first) throw new RangeError(`Regulation ${ruleSet.regulation} has no ${measure} limit`);
+  return [first, ...others];
+}
+
+function createCumulativeFlightRule(ruleSet: RuleSet): GuideRule {
+  const limits = selectLimits(ruleSet, 'flight');
+  const [{ citationId, maxHours: firstHours }] = limits;
+  const variesByCategory = new Set(Object.values(firstHours)).size > 1;
+  const categories = variesByCategory ? aircraftCategorySchema.options : ['jet' as const];
   const table = {
     header: ['Aeronave', ...limits.map(({ period }) => formatPeriod(period))],
     rows: categories.map((category) => [
@@ -54,45 +71,50 @@ function createCumulativeFlightRule(regulation: Regulation): GuideRule {
       ...limits.map(({ maxHours }) => spellDuration(toMinutes(maxHours[category]))),
     ]),
   };
-  const notes = categories.length > 1 ? ['Quem voa mais de um tipo segue o menor limite.'] : [];
+  const notes = variesByCategory ? ['Quem voa mais de um tipo segue o menor limite.'] : [];
   return createRule(citationId, 'Horas de voo acumuladas', table, ...notes);
 }
 
-function createCumulativeDutyRule(regulation: Regulation): GuideRule {
-  const { citationId, limits } = CUMULATIVE_RULES[regulation].duty;
-  const isWeekly = limits === CUMULATIVE_RULES.law.duty.limits;
+function createCumulativeWorkRule(ruleSet: RuleSet, notes: string[]): GuideRule {
+  const limits = selectLimits(ruleSet, 'work');
   const rows = limits.map(({ period, maxHours }) => [
-    isWeekly && period.unit === 'days' ? 'Semana' : formatPeriod(period),
+    formatPeriod(period),
     spellDuration(toMinutes(maxHours.jet)),
   ]);
   return createRule(
-    citationId,
+    limits[0].citationId,
     'Trabalho acumulado',
     { header: ['Período', 'Máximo'], rows },
-    'Também contam reserva, parte do sobreaviso, voo como extra, treinamentos, reuniões e serviços em terra.',
+    `Também contam reserva, 1/${STANDBY_WORK_DIVISOR} do sobreaviso, voo como extra, treinamentos, reuniões e serviços em terra.`,
+    ...notes,
   );
 }
 
-function createEarlyMorningRule(regulation: Regulation): GuideRule {
-  const { maxConsecutiveCount, maxCountInPeriod, periodMin, resetMin } = EARLY_MORNING_LIMITS;
-  const resetCondition = regulation === 'law' ? '' : ', com duas noites locais';
+function createEarlyMorningRule({ earlyMornings, bodyClock }: RuleSet, notes: string[]): GuideRule {
+  const { maxConsecutiveCount, maxCountIn168Hours, restartMin } = EARLY_MORNING_LIMITS;
+  const { restartLocalNightCount, citationId } = earlyMornings;
+  const restartCondition =
+    restartLocalNightCount > 0 ? `, com ${restartLocalNightCount} noites locais` : '';
   return createRule(
-    CUMULATIVE_RULES[regulation].earlyMorningCitationId,
+    citationId,
     'Madrugadas',
-    `No máximo ${maxConsecutiveCount} seguidas e ${maxCountInPeriod} em ${spellDuration(periodMin)}. Conta qualquer trabalho ${formatWindow(getEarlyMorningWindow('law'))}, ${EARLY_MORNING_ZONES[regulation]}.`,
-    `A contagem pode recomeçar após ${spellDuration(resetMin)} livres${resetCondition}. O texto oficial traz outras condições.`,
+    `No máximo ${maxConsecutiveCount} seguidas e ${maxCountIn168Hours} em ${spellDuration(ROLLING_WEEK_MIN)}. Conta qualquer jornada com trabalho ${formatWindow(EARLY_MORNING_WINDOW)}, ${BODY_CLOCK_TEXTS[bodyClock]}. Mais uma seguida só vale como extra, de volta à base.`,
+    `A contagem recomeça após ${spellDuration(restartMin)} livres${restartCondition}.`,
+    ...notes,
   );
 }
 
-export function createCumulativeRules(regulation: Regulation): GuideRule[] {
+export function createCumulativeRules(
+  ruleSet: RuleSet,
+  notes: { work?: string[]; earlyMornings?: string[] } = {},
+): GuideRule[] {
   return [
-    createCumulativeFlightRule(regulation),
-    createCumulativeDutyRule(regulation),
-    createEarlyMorningRule(regulation),
+    createCumulativeFlightRule(ruleSet),
+    createCumulativeWorkRule(ruleSet, notes.work ?? []),
+    createEarlyMorningRule(ruleSet, notes.earlyMornings ?? []),
   ];
 }
 
 function formatPeriod(period: LimitPeriod): string {
-  if (period.unit === 'days') return `${period.dayCount} dias seguidos`;
-  return period.unit === 'month' ? 'Mês' : 'Ano';
+  return period.unit === 'days' ? `${period.dayCount} dias seguidos` : PERIOD_LABELS[period.unit];
 }

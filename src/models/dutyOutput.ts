@@ -46,14 +46,32 @@ export type CountedDuty = z.infer<typeof countedDutySchema>;
 
 /** The duty limit after one step that changed it. The first step is the table's. */
 const limitStepSchema = z.object({
-  code: z.enum(['table', 'unknownAcclimatisation', 'threeLegCap', 'longDuty', 'delay', 'interruption', 'standby', 'agreement']),
+  code: z.enum([
+    'table',
+    'unknownAcclimatisation',
+    'threeLegCap',
+    'longDuty',
+    'delay',
+    'interruption',
+    'standby',
+    'agreement',
+  ]),
   maxDutyMin: z.int(),
   citationId: citationIdSchema,
 });
 export type LimitStep = z.infer<typeof limitStepSchema>;
 
 /** Why an interruption adds nothing to the limit. */
-const interruptionRejectionSchema = z.enum(['notAllowed', 'crewNotSingle', 'tooShort', 'tooLong', 'shortAtNight', 'atBase', 'unknownAcclimatisation', 'secondIn168Hours']);
+const interruptionRejectionSchema = z.enum([
+  'notAllowed',
+  'crewNotSingle',
+  'tooShort',
+  'tooLong',
+  'shortAtNight',
+  'atBase',
+  'unknownAcclimatisation',
+  'secondIn168Hours',
+]);
 export type InterruptionRejection = z.infer<typeof interruptionRejectionSchema>;
 
 const restPartSchema = z.object({
@@ -108,7 +126,9 @@ const limitedDutySchema = dutyOutputSchema.extend({
   extension: extensionSchema,
   limitSteps: z.array(limitStepSchema).optional(),
   /** What a collective agreement would allow. Present while the lack of one lowers the limit. */
-  withAgreement: z.object({ maxDutyMin: minutesSchema, latestCutoffUtc: utcInstantSchema }).optional(),
+  withAgreement: z
+    .object({ maxDutyMin: minutesSchema, latestCutoffUtc: utcInstantSchema })
+    .optional(),
 });
 
 /** The result of every limit screen: RBAC 117, Appendix E and Air Taxi. */

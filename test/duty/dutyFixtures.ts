@@ -1,6 +1,8 @@
 import { DEFAULT_SETTINGS } from '@/models/settings';
 
 export const BASE_TIME_ZONE = 'America/Sao_Paulo';
+/** The tables' own figures apply above 12 h only under a collective agreement. */
+export const AGREEMENT_SETTINGS = { ...DEFAULT_SETTINGS, hasAgreementAbove12Hours: true };
 export const OPERATOR_SETTINGS = { ...DEFAULT_SETTINGS, ruleProfile: 'operator' };
 
 /** Returns the instant of "HH:MM" or "HH:MM+1" in São Paulo (UTC-3), on 10 March 2027. */

@@ -1,7 +1,7 @@
 import type { FigureRow } from '@/components/results/FigureRows';
 import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
-import { UNKNOWN_ACCLIMATISATION_REDUCTION_MIN } from '@/domain/duty/limitTables';
+import { UNKNOWN_ACCLIMATISATION_REDUCTION_MIN } from '@/domain/rules/appendixB';
 import type { ClockDisplay } from '@/domain/time/clockDisplay';
 import { formatDuration } from '@/domain/time/typedTime';
 import type {

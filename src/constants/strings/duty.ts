@@ -88,6 +88,9 @@ export const DUTY_ERROR_STRINGS = {
   spanTooLong: TIME_STRINGS.errors.spanTooLong,
   legCountOutOfRange: 'Informe de 1 a 10 etapas.',
   noLimitRow: 'Sem limite tabelado para esta combinação',
+  noFlightFits: 'O limite se esgota antes de qualquer voo.',
+  precedingTimeNotBeforeReport:
+    'Sobreaviso, reserva, apresentação original e saída da base precisam ser antes da apresentação.',
   operatorNotAuthorised: 'Confirme que o operador tem treinamento e autorização.',
   endNotAfterStart: 'O corte final precisa ser depois da apresentação.',
   formatNotAfter: (field: string, bound: string, time: string): string =>

@@ -6,7 +6,12 @@ import type { CrewDutyInput } from '@/models/dutyInput';
 import type { CrewDutyOutput } from '@/models/dutyOutput';
 import type { RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
-import { createCalculatorDuty, type DutyInputErrorCode, evaluateCalculatorDuty, findInputError } from './calculatorDuty';
+import {
+  createCalculatorDuty,
+  type DutyInputErrorCode,
+  evaluateCalculatorDuty,
+  findInputError,
+} from './calculatorDuty';
 import { countDuty, createDutyOutput } from './calculatorOutput';
 
 export type CrewDutyErrorCode = DutyInputErrorCode | SpanErrorCode;
@@ -17,13 +22,21 @@ export function calculateCrewDuty(
   entries: readonly RosterEntry[] = [],
 ): Result<CrewDutyOutput, CrewDutyErrorCode> {
   const errorCode =
-    findInputError(inputs, settings) ?? findSpanError(toEpochMin(inputs.reportUtc), toEpochMin(inputs.lastCutoffUtc));
+    findInputError(inputs, settings) ??
+    findSpanError(toEpochMin(inputs.reportUtc), toEpochMin(inputs.lastCutoffUtc));
   if (errorCode) return createFailure(errorCode);
 
-  const item = evaluateCalculatorDuty(createCalculatorDuty({ kind: 'duty', inputs, settings }, entries));
+  const item = evaluateCalculatorDuty(
+    createCalculatorDuty({ kind: 'duty', inputs, settings }, entries),
+  );
   const dutyMin = getLengthMin(item.duty);
   if (!settings.applicableRegulation) {
-    return createSuccess({ ...createElapsedOutput(item), dutyMin, countedDuty: null, minimumRest: null });
+    return createSuccess({
+      ...createElapsedOutput(item),
+      dutyMin,
+      countedDuty: null,
+      minimumRest: null,
+    });
   }
   const countedDuty = item.duty.ruleSet.night && countDuty(item);
   return createSuccess({ ...createDutyOutput(item), dutyMin, countedDuty });

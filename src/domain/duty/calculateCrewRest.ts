@@ -1,12 +1,17 @@
 import { MAX_SPAN_MIN } from '@/constants/time';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
+import { IN_FLIGHT_REST_MINIMUMS, THREE_LEG_CAP } from '@/domain/rules/appendixB';
+import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import { toPeriod } from '@/domain/time/interval';
 import { CREW_COUNT_RANGE, type CrewRestInput } from '@/models/dutyInput';
 import type { CrewRestOutput } from '@/models/dutyOutput';
-import { IN_FLIGHT_REST_MINIMUMS, THREE_LEG_CAP } from '@/domain/rules/appendixB';
-import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
-import { type AppSettings, DEFAULT_SETTINGS, isIntegerInRange, POST_FLIGHT_RANGE_MIN } from '@/models/settings';
+import {
+  type AppSettings,
+  DEFAULT_SETTINGS,
+  isIntegerInRange,
+  POST_FLIGHT_RANGE_MIN,
+} from '@/models/settings';
 import { createCalculatorDuty, evaluateCalculatorDuty, findInputError } from './calculatorDuty';
 
 export type CrewRestErrorCode =
@@ -55,7 +60,10 @@ export function calculateCrewRest(
 }
 
 /** Returns the limit with the best rest facility, for a report just before the takeoff. */
-function findMaxFlightMin({ crewType, takeoffUtc, timeZone }: CrewRestInput, settings: AppSettings): number | null {
+function findMaxFlightMin(
+  { crewType, takeoffUtc, timeZone }: CrewRestInput,
+  settings: AppSettings,
+): number | null {
   const reportUtc = toUtcIso(toEpochMin(takeoffUtc) - PRE_FLIGHT_MIN);
   const inputs = { reportUtc, timeZone, crewType, international: true, restClass: 1 } as const;
   if (findInputError(inputs, settings)) return null;

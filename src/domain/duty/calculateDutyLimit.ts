@@ -13,7 +13,10 @@ import type { DutyQuery } from './toDutyEntry';
 export type DutyLimitErrorCode = DutyInputErrorCode | 'noLimitRow' | 'noFlightFits';
 
 /** Returns the longest duty from a report, for Air Taxi, RBAC 117 and Appendix E. */
-export function calculateDutyLimit(query: DutyQuery, entries: readonly RosterEntry[]): Result<DutyLimit, DutyLimitErrorCode> {
+export function calculateDutyLimit(
+  query: DutyQuery,
+  entries: readonly RosterEntry[],
+): Result<DutyLimit, DutyLimitErrorCode> {
   const errorCode = findInputError(query.inputs, query.settings);
   if (errorCode) return createFailure(errorCode);
   const solved = solveCalculatorLimit(createCalculatorDuty(query, entries));
@@ -32,7 +35,9 @@ export function calculateDutyLimit(query: DutyQuery, entries: readonly RosterEnt
     maxDutyMin: getLongestDutyMin(evaluation, limited),
     countedDuty: duty.ruleSet.night && countDuty(evaluation),
   };
-  return createSuccess(limit.maxDutyMin < limited.limit.maxDutyMin ? addEndingWocl(limit, duty) : limit);
+  return createSuccess(
+    limit.maxDutyMin < limited.limit.maxDutyMin ? addEndingWocl(limit, duty) : limit,
+  );
 }
 
 /** The timeline goes on through the WOCL, to show what ends the duty a minute before it. */

@@ -1,12 +1,11 @@
-import { createDutyInput, getValue, toBaseUtc } from '@test/duty/dutyFixtures';
-import { DEFAULT_SETTINGS } from '@/models/settings';
+import { AGREEMENT_SETTINGS, createDutyInput, getValue, toBaseUtc } from '@test/duty/dutyFixtures';
 import { calculateRbac117Limit } from './calculateRbac117Limit';
 
 const NO_ROW = { ok: false, errorCode: 'noLimitRow' };
 
 function calculateLimit(appendix, overrides = {}, aircraftCategory = 'jet') {
   const input = createDutyInput('08:00', { appendix, ...overrides });
-  return calculateRbac117Limit(input, { ...DEFAULT_SETTINGS, aircraftCategory });
+  return calculateRbac117Limit(input, { ...AGREEMENT_SETTINGS, aircraftCategory });
 }
 
 function getLimit(...args) {
@@ -61,7 +60,7 @@ describe('Appendix A', () => {
 
   it('converts night time under the operator profile too', () => {
     const input = createDutyInput('14:00', { appendix: 'A' });
-    const result = calculateRbac117Limit(input, { ...DEFAULT_SETTINGS, ruleProfile: 'operator' });
+    const result = calculateRbac117Limit(input, { ...AGREEMENT_SETTINGS, ruleProfile: 'operator' });
 
     // 240 day minutes, 7 of post-flight before 22:00, and 256 night minutes that count as 293.
     expect(getValue(result).latestCutoffUtc).toBe(toBaseUtc('21:53'));

@@ -1,5 +1,6 @@
 import { MAX_SPAN_MIN } from '@/constants/time';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
+import { STATUTORY_INTERRUPTION } from '@/domain/rules/law';
 import { isAirlineOperation } from '@/domain/rules/ruleSet';
 import { getSplitDutyRuleSet } from '@/domain/rules/ruleSets';
 import { toEpochMin } from '@/domain/time/instant';
@@ -21,6 +22,9 @@ export type SplitDutyErrorCode =
   | 'cutoffNotAfterBreak'
   | 'spanTooLong';
 
+export const STATUTORY_BREAK_CREDIT_RATIO = STATUTORY_INTERRUPTION.creditRatio;
+export const STATUTORY_BREAK_RANGE_MIN = STATUTORY_INTERRUPTION.lengthRangeMin;
+
 /** Returns the lengths that the form accepts. A rule set without split duties refuses none. */
 export function getBreakRangeMin(settings: AppSettings): NumberRange {
   const ruleSet = getSplitDutyRuleSet(settings);
@@ -36,7 +40,9 @@ export function calculateSplitDuty(
 ): Result<SplitDutyOutput, SplitDutyErrorCode> {
   const errorCode = findInputError(inputs, settings) ?? findTimeError(inputs, settings);
   if (errorCode) return createFailure(errorCode);
-  const solved = solveCalculatorLimit(createCalculatorDuty({ kind: 'split', inputs, settings }, entries));
+  const solved = solveCalculatorLimit(
+    createCalculatorDuty({ kind: 'split', inputs, settings }, entries),
+  );
   if (!solved) return createFailure('noLimitRow');
 
   const { evaluation, limited, latestCutoffUtc, output } = solved;
@@ -72,7 +78,8 @@ function findTimeError(input: SplitDutyInput, settings: AppSettings): SplitDutyE
 function listBreakConditions({ item, evaluation: { duty } }: SolvedLimit): ConditionCode[] {
   if (!duty.hasValidInterruption) return [];
   const conditionCodes: ConditionCode[] = [];
-  if (duty.ruleSet.getInterruptionRule(item.isAirline)?.needsAwayFromBase) conditionCodes.push('breakAwayFromBase');
+  if (duty.ruleSet.getInterruptionRule(item.isAirline)?.needsAwayFromBase)
+    conditionCodes.push('breakAwayFromBase');
   // Only the operator profile can accept an interruption that the regulation rejects.
   if (!item.duty.hasValidInterruption) conditionCodes.push('breakOutsideLaw');
   return conditionCodes;

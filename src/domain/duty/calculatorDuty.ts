@@ -8,7 +8,8 @@ import type { DutyEntry, RosterEntry } from '@/models/roster';
 import { type AppSettings, isIntegerInRange } from '@/models/settings';
 import { type DutyQuery, toDutyEntry } from './toDutyEntry';
 
-export type DutyInputErrorCode = 'unknownTimeZone' | 'legCountOutOfRange' | 'precedingTimeNotBeforeReport';
+export type DutyInputErrorCode =
+  'unknownTimeZone' | 'legCountOutOfRange' | 'precedingTimeNotBeforeReport';
 
 /** A calculator is a roster of one duty, after the stored `entries` if it is given any. */
 export interface CalculatorDuty {
@@ -17,30 +18,58 @@ export interface CalculatorDuty {
   entries: readonly RosterEntry[];
 }
 
-export function findInputError(input: DutyInput & { breakTimeZone?: string }, settings: AppSettings): DutyInputErrorCode | null {
+export function findInputError(
+  input: DutyInput & { breakTimeZone?: string },
+  settings: AppSettings,
+): DutyInputErrorCode | null {
   const { timeZone, cutoffTimeZone, breakTimeZone, acclimatisationTimeZone, legCount = 1 } = input;
-  const timeZones = [timeZone, cutoffTimeZone, breakTimeZone, acclimatisationTimeZone, settings.baseTimeZone];
-  if (timeZones.some((zone) => zone !== undefined && !isKnownTimeZone(zone))) return 'unknownTimeZone';
+  const timeZones = [
+    timeZone,
+    cutoffTimeZone,
+    breakTimeZone,
+    acclimatisationTimeZone,
+    settings.baseTimeZone,
+  ];
+  if (timeZones.some((zone) => zone !== undefined && !isKnownTimeZone(zone)))
+    return 'unknownTimeZone';
   if (!isIntegerInRange(legCount, LEG_COUNT_RANGE)) return 'legCountOutOfRange';
 
-  const precedingTimes = [input.standby?.fromUtc, input.reserveStartUtc, input.originalReportUtc, input.trip?.startUtc];
-  const isOutOfOrder = precedingTimes.some((utc) => utc && toEpochMin(utc) >= toEpochMin(input.reportUtc));
+  const precedingTimes = [
+    input.standby?.fromUtc,
+    input.reserveStartUtc,
+    input.originalReportUtc,
+    input.trip?.startUtc,
+  ];
+  const isOutOfOrder = precedingTimes.some(
+    (utc) => utc && toEpochMin(utc) >= toEpochMin(input.reportUtc),
+  );
   return isOutOfOrder ? 'precedingTimeNotBeforeReport' : null;
 }
 
 /** A stored duty with the same report is this duty, so it is left out. */
-export function createCalculatorDuty(query: DutyQuery, storedEntries: readonly RosterEntry[]): CalculatorDuty {
+export function createCalculatorDuty(
+  query: DutyQuery,
+  storedEntries: readonly RosterEntry[],
+): CalculatorDuty {
   const entry = toDutyEntry(query, 'calculator');
   const reportMin = getEntryStartMin(entry);
-  const entries = storedEntries.filter((stored) => stored.kind !== 'duty' || getEntryStartMin(stored) !== reportMin);
+  const entries = storedEntries.filter(
+    (stored) => stored.kind !== 'duty' || getEntryStartMin(stored) !== reportMin,
+  );
   return { entry, settings: query.settings, entries };
 }
 
 /** Evaluates the duty as the roster would. `changes` replace fields of its entry. */
-export function evaluateCalculatorDuty({ entry, settings, entries }: CalculatorDuty, changes: Partial<DutyEntry> = {}): DutyItem {
+export function evaluateCalculatorDuty(
+  { entry, settings, entries }: CalculatorDuty,
+  changes: Partial<DutyEntry> = {},
+): DutyItem {
   const changedEntry = { ...entry, ...changes };
-  const { items } = createSequence([...entries, changedEntry], settings, { fromUtc: entry.reportUtc });
+  const { items } = createSequence([...entries, changedEntry], settings, {
+    fromUtc: entry.reportUtc,
+  });
   const item = items.find((candidate) => candidate.entry === changedEntry);
-  if (item?.kind !== 'duty') throw new RangeError(`The sequence lacks the duty of reportUtc ${entry.reportUtc}`);
+  if (item?.kind !== 'duty')
+    throw new RangeError(`The sequence lacks the duty of reportUtc ${entry.reportUtc}`);
   return item;
 }

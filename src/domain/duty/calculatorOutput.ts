@@ -3,7 +3,12 @@ import { usesAcclimatisation } from '@/domain/roster/acclimatisation';
 import { sumRestMin } from '@/domain/roster/restDue';
 import type { DutyItem } from '@/domain/roster/rosterItem';
 import { toUtcIso } from '@/domain/time/instant';
-import { clipIntervals, getLengthMin, type Interval, sumIntervalMinutes } from '@/domain/time/interval';
+import {
+  clipIntervals,
+  getLengthMin,
+  type Interval,
+  sumIntervalMinutes,
+} from '@/domain/time/interval';
 import type { CountedDuty, CrewDutyOutput, MinimumRest } from '@/models/dutyOutput';
 import type { DutyEvaluation } from './evaluateDuty';
 import { createTimeline } from './timeline';
@@ -27,7 +32,12 @@ export function createDutyOutput(item: DutyItem, evaluation: DutyEvaluation = it
   };
 }
 
-export function createMinimumRest({ duty, lengthMin, restParts, restEndMin }: DutyItem): MinimumRest {
+export function createMinimumRest({
+  duty,
+  lengthMin,
+  restParts,
+  restEndMin,
+}: DutyItem): MinimumRest {
   return {
     regulation: duty.ruleSet.regulation,
     basisDutyMin: lengthMin,
@@ -40,12 +50,20 @@ export function createMinimumRest({ duty, lengthMin, restParts, restEndMin }: Du
 }
 
 /** Splits the duty's length, less what its interruption adds to the limit, into its parts. */
-export function countDuty({ duty, nightIntervals, lengthMin, limited }: DutyEvaluation): CountedDuty {
+export function countDuty({
+  duty,
+  nightIntervals,
+  lengthMin,
+  limited,
+}: DutyEvaluation): CountedDuty {
   const countDayMin = (range: Interval): number =>
     getLengthMin(range) - sumIntervalMinutes(clipIntervals(nightIntervals, range));
   const additionMin = limited?.additionMin ?? 0;
   const breakDayMin = duty.interruption ? countDayMin(duty.interruption) : 0;
-  const postFlightDayMin = countDayMin({ fromMin: duty.toMin - duty.postFlightMin, toMin: duty.toMin });
+  const postFlightDayMin = countDayMin({
+    fromMin: duty.toMin - duty.postFlightMin,
+    toMin: duty.toMin,
+  });
   return {
     dayMin: countDayMin(duty) - breakDayMin - postFlightDayMin,
     nightRawMin: sumIntervalMinutes(nightIntervals),

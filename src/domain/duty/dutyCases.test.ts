@@ -1,3 +1,4 @@
+import { AGREEMENT_SETTINGS } from '@test/duty/dutyFixtures';
 import cases from '@test/fixtures/cases/duty.json';
 import {
   calculateAirTaxiLimit,
@@ -21,7 +22,7 @@ const FUNCTIONS = { ...ZONED_FUNCTIONS, calculateCrewRest };
 it.each(cases)('$functionName: $name', (testCase) => {
   const { functionName, input, settings, expected, expectedErrorCode } = testCase;
 
-  expect(FUNCTIONS[functionName](input, { ...DEFAULT_SETTINGS, ...settings })).toMatchObject(
+  expect(FUNCTIONS[functionName](input, { ...AGREEMENT_SETTINGS, ...settings })).toMatchObject(
     expected ? { ok: true, value: expected } : { ok: false, errorCode: expectedErrorCode },
   );
 });

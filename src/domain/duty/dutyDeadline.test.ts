@@ -22,7 +22,13 @@ it.each([
 describe.each([
   ['maxFlightMin', DEADLINE, 570, '07:00', 'legExceedsFlightLimit'],
   ['pre-flight time', { ...DEADLINE, maxFlightMin: null }, 600, '06:30', 'legDoesNotFit'],
-  ['breakEndUtc', { ...DEADLINE, breakEndUtc: toBaseUtc('14:00') }, 150, '14:00', 'legDoesNotFit'],
+  [
+    'pre-flight time after breakEndUtc',
+    { ...DEADLINE, breakEndUtc: toBaseUtc('14:00') },
+    120,
+    '14:30',
+    'legDoesNotFit',
+  ],
 ])('calculateLatestDeparture bounded by %s', (_, deadline, blockMin, departureTime, errorCode) => {
   it(`leaves at ${departureTime} for a leg of ${blockMin} min`, () => {
     expect(calculateLatestDeparture(deadline, blockMin)).toEqual({

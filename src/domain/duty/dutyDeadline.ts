@@ -1,6 +1,6 @@
 import { createFailure, createSuccess, type Result } from '@/domain/result';
-import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
+import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 
 /** The bounds of a limited duty, for its countdown and latest departure. */
 export interface DutyDeadline {
@@ -40,7 +40,8 @@ export function calculateLatestDeparture(
   if (blockMin > (deadline.maxFlightMin ?? Infinity)) return createFailure('legExceedsFlightLimit');
   const departureMin = toEpochMin(deadline.latestCutoffUtc) - blockMin;
   // Pre-flight time follows the report, and follows an interruption too.
-  const earliestDepartureMin = toEpochMin(deadline.breakEndUtc ?? deadline.reportUtc) + PRE_FLIGHT_MIN;
+  const earliestDepartureMin =
+    toEpochMin(deadline.breakEndUtc ?? deadline.reportUtc) + PRE_FLIGHT_MIN;
   return departureMin < earliestDepartureMin
     ? createFailure('legDoesNotFit')
     : createSuccess(departureMin);

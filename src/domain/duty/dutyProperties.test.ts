@@ -1,9 +1,8 @@
 import fc from 'fast-check';
-import { createDutyInput, getValue } from '@test/duty/dutyFixtures';
+import { AGREEMENT_SETTINGS, createDutyInput, getValue } from '@test/duty/dutyFixtures';
 import { countReferenceDuty, isWithinTableE2, toIso, toMin } from '@test/duty/referenceDuty';
 import { timeZoneArbitrary, zonedInstantArbitrary } from '@test/duty/timeArbitraries';
 import { crewDutyOutputSchema, dutyLimitSchema, splitDutyOutputSchema } from '@/models/dutyOutput';
-import { DEFAULT_SETTINGS } from '@/models/settings';
 import { calculateAirTaxiLimit } from './calculateAirTaxiLimit';
 import { calculateAppendixELimit } from './calculateAppendixELimit';
 import { calculateCrewDuty } from './calculateCrewDuty';
@@ -25,7 +24,7 @@ const dutyArbitrary = fc
       timeZone: report.timeZone,
     }),
     settings: {
-      ...DEFAULT_SETTINGS,
+      ...AGREEMENT_SETTINGS,
       baseTimeZone: otherTimeZone ?? report.timeZone,
       postFlightDomesticMin: postFlightMin,
     },

@@ -1,6 +1,6 @@
-import type { InterruptionRejection } from '@/models/dutyOutput';
 import { isOpenDuty } from '@/domain/roster/entries';
 import type { EpochMin } from '@/domain/time/instant';
+import type { InterruptionRejection } from '@/models/dutyOutput';
 import type { Duty, DutyContext } from './duty';
 import { type DutyLength, measureLength } from './dutyLength';
 import { findInterruptionRejection } from './interruption';

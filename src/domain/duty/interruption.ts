@@ -1,10 +1,10 @@
-import type { InterruptionRejection } from '@/models/dutyOutput';
 import { isAtBase, isPlaceholderAirport } from '@/domain/roster/airports';
 import { EARLY_MORNING_WINDOW, PRIVATE_ROOM_THRESHOLD_MIN } from '@/domain/rules/figures';
 import type { InterruptionRule } from '@/domain/rules/ruleSet';
 import { resolveDailyWindow } from '@/domain/time/dailyWindow';
 import { getLengthMin, type Interval } from '@/domain/time/interval';
 import type { Airport } from '@/models/airport';
+import type { InterruptionRejection } from '@/models/dutyOutput';
 import type { Duty, DutyContext } from './duty';
 
 /** Returns why `interruption` adds nothing to the limit, or null if it is valid. */

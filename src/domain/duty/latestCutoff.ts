@@ -3,7 +3,7 @@ import { getLegPostFlightMin } from '@/domain/roster/entries';
 import type { EpochMin } from '@/domain/time/instant';
 import { findLastAccepted } from '@/domain/time/search';
 import type { AppSettings } from '@/models/settings';
-import type { Duty, DutyContext } from './duty';
+import type { Duty, DutyContext, TimedActivity } from './duty';
 import { measureLimit } from './measureLimit';
 
 /** The leg whose on-block the cut-off limits. A summary's is the last of its unknown legs. */
@@ -28,9 +28,7 @@ export function findFinalLeg(duty: Duty, settings: AppSettings): FinalLeg | null
       onBlockMin: unknownSpan.toMin,
       endDutyAt: (cutoffMin) => ({
         ...duty,
-        activities: activities
-          .filter(({ fromMin }) => fromMin < cutoffMin)
-          .map((activity) => ({ ...activity, toMin: Math.min(activity.toMin, cutoffMin) })),
+        activities: clipActivities(activities, cutoffMin),
         unknownSpan: { ...unknownSpan, toMin: cutoffMin },
         cutoffMin,
         toMin: cutoffMin + duty.postFlightMin,
@@ -51,7 +49,7 @@ export function findFinalLeg(duty: Duty, settings: AppSettings): FinalLeg | null
     onBlockMin: leg.toMin,
     endDutyAt: (cutoffMin) => ({
       ...duty,
-      activities: [...earlierActivities, { ...leg, toMin: cutoffMin }],
+      activities: clipActivities([...earlierActivities, { ...leg, toMin: cutoffMin }], cutoffMin),
       hasValidInterruption: duty.hasValidInterruption && isInterruptedBefore,
       endAirport: leg.destination,
       cutoffMin,
@@ -61,9 +59,15 @@ export function findFinalLeg(duty: Duty, settings: AppSettings): FinalLeg | null
   };
 }
 
+function clipActivities(activities: TimedActivity[], cutoffMin: EpochMin): TimedActivity[] {
+  return activities
+    .filter(({ fromMin }) => fromMin < cutoffMin)
+    .map((activity) => (activity.toMin > cutoffMin ? { ...activity, toMin: cutoffMin } : activity));
+}
+
 /**
- * Returns the last on-block of `finalLeg` that is within the limit plus `extensionMin`. When even
- * the off-block is too late, that is the minute before it.
+ * Returns the last on-block of `finalLeg` that is within the limit plus `extensionMin`. It lies
+ * before the off-block when the leg does not fit.
  */
 export function findLatestCutoffMin(
   finalLeg: FinalLeg,
@@ -81,7 +85,9 @@ export function findLatestCutoffMin(
   // that boundary unless night time or the WOCL begins before it.
   const { offBlockMin } = finalLeg;
   const offBlockMarginMin = getMarginMin(offBlockMin);
-  if (offBlockMarginMin < 0) return offBlockMin - 1;
+  if (offBlockMarginMin < 0) {
+    return findLastAccepted(offBlockMin + offBlockMarginMin, offBlockMin - 1, isWithinLimit);
+  }
   const estimateMin = offBlockMin + offBlockMarginMin;
   if (!isWithinLimit(estimateMin)) return findLastAccepted(offBlockMin, estimateMin, isWithinLimit);
   if (!isWithinLimit(estimateMin + 1)) return estimateMin;

@@ -1,13 +1,19 @@
-import { createDutyInput, toBaseUtc, toDurationMin } from '@test/duty/dutyFixtures';
-import { toMin } from '@test/duty/referenceDuty';
+import {
+  addMinutes,
+  createDutyInput,
+  getValue,
+  toBaseUtc,
+  toDurationMin,
+} from '@test/duty/dutyFixtures';
 import { DEFAULT_SETTINGS } from '@/models/settings';
-import { calculateMinimumRest } from './minimumRest';
+import { calculateCrewDuty } from './calculateCrewDuty';
 
 /** `duty` is the elapsed "H:MM" from the report to the end of post-flight time. */
 function getRest(regulation, reportTime, duty, overrides = {}) {
   const input = createDutyInput(reportTime, overrides);
-  const cutoffMin = toMin(input.reportUtc) + toDurationMin(duty) - 30;
-  return calculateMinimumRest({ ...input, regulation, cutoffMin }, DEFAULT_SETTINGS);
+  const lastCutoffUtc = addMinutes(input.reportUtc, toDurationMin(duty) - 30);
+  const settings = { ...DEFAULT_SETTINGS, applicableRegulation: regulation };
+  return getValue(calculateCrewDuty({ ...input, lastCutoffUtc }, settings)).minimumRest;
 }
 
 describe.each(['law', 'A', 'D'])('%s, by counted duty', (regulation) => {
@@ -91,10 +97,13 @@ describe('long duty under E', () => {
     ['07:00', '14:00', 16],
     ['07:00', '14:01', 18],
     ['20:00', '11:30', 15],
-    ['20:00', '11:31', 18],
     ['07:00', '15:01', 24],
   ])('follows a duty from %s for %s with %d h', (reportTime, duty, restHours) => {
     expect(getRest('E', reportTime, duty).restMin).toBe(restHours * 60);
+  });
+
+  it('lasts until a local night is complete after a long duty in the WOCL', () => {
+    expect(getRest('E', '20:00', '11:31').earliestReportUtc).toBe(toBaseUtc('06:00+2'));
   });
 
   it('gives 18 h when isLongDuty is set for a duty that is long by its flight time', () => {

@@ -31,14 +31,18 @@ export function solveCalculatorLimit(calculatorDuty: CalculatorDuty): SolvedLimi
   const getStatutoryCutoffUtc = (addedMin: number): string | null => {
     if (evaluation === item) return null;
     const cutoffMin = findStatutoryCutoffMin(calculatorDuty, item, addedMin);
-    return findCutoffUtc(limited, addedMin) && cutoffMin < limited.findCutoffMin(addedMin) ? toUtcIso(cutoffMin) : null;
+    return findCutoffUtc(limited, addedMin) && cutoffMin < limited.findCutoffMin(addedMin)
+      ? toUtcIso(cutoffMin)
+      : null;
   };
   const shared = createDutyOutput(item, evaluation);
   const limitCitationIds = [...limit.steps.map((step) => step.citationId), limit.flightCitationId];
   const withAgreement = solveWithAgreement(calculatorDuty, limited);
   const output: SolvedLimit['output'] = {
     ...shared,
-    minimumRest: createMinimumRest(evaluation === item ? item : evaluateUntilCutoff(calculatorDuty, evaluation)),
+    minimumRest: createMinimumRest(
+      evaluation === item ? item : evaluateUntilCutoff(calculatorDuty, evaluation),
+    ),
     maxFlightMin: limit.maxFlightMin,
     limitSteps: limit.steps,
     ...(withAgreement && { withAgreement }),
@@ -67,9 +71,15 @@ function findCutoffUtc(limited: LimitEvaluation, extensionMin: number): string |
 }
 
 /** Where the law allows no flight after the interruption, art. 37 applies without it. */
-function findStatutoryCutoffMin(calculatorDuty: CalculatorDuty, item: DutyItem, extensionMin: number): EpochMin {
+function findStatutoryCutoffMin(
+  calculatorDuty: CalculatorDuty,
+  item: DutyItem,
+  extensionMin: number,
+): EpochMin {
   const fitsFlight = item.limited && findCutoffUtc(item.limited, extensionMin);
-  const { limited } = fitsFlight ? item : evaluateCalculatorDuty(calculatorDuty, { interruption: undefined });
+  const { limited } = fitsFlight
+    ? item
+    : evaluateCalculatorDuty(calculatorDuty, { interruption: undefined });
   return limited?.findCutoffMin(extensionMin) ?? Infinity;
 }
 
@@ -80,11 +90,15 @@ function evaluateUntilCutoff(calculatorDuty: CalculatorDuty, { duty }: DutyEvalu
   return evaluateCalculatorDuty(calculatorDuty, { summary: summary && { ...summary, cutoffUtc } });
 }
 
-function solveWithAgreement(calculatorDuty: CalculatorDuty, limited: LimitEvaluation): DutyLimit['withAgreement'] {
+function solveWithAgreement(
+  calculatorDuty: CalculatorDuty,
+  limited: LimitEvaluation,
+): DutyLimit['withAgreement'] {
   if (limited.limit.steps.at(-1)?.code !== 'agreement') return undefined;
   const settings = { ...calculatorDuty.settings, hasAgreementAbove12Hours: true };
   const agreed = evaluateCalculatorDuty({ ...calculatorDuty, settings });
-  if (!agreed.limited || agreed.limited.findCutoffMin() <= limited.findCutoffMin()) return undefined;
+  if (!agreed.limited || agreed.limited.findCutoffMin() <= limited.findCutoffMin())
+    return undefined;
   return {
     maxDutyMin: getLongestDutyMin(agreed, agreed.limited) - agreed.limited.additionMin,
     latestCutoffUtc: toUtcIso(agreed.limited.findCutoffMin()),

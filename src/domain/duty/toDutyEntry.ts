@@ -56,7 +56,8 @@ export function toDutyEntry(query: DutyQuery, id: string): DutyEntry {
     crewType: kind === 'split' ? 'single' : (input.crewType ?? 'single'),
     activities: listActivities(input),
     summary: createSummary(input, getRuleSet(regulation ?? 'law'), settings),
-    interruption: breakStartUtc && breakEndUtc ? { fromUtc: breakStartUtc, toUtc: breakEndUtc } : undefined,
+    interruption:
+      breakStartUtc && breakEndUtc ? { fromUtc: breakStartUtc, toUtc: breakEndUtc } : undefined,
     originalReportUtc: input.originalReportUtc,
     restClass: input.restClass,
     pilotCount: input.pilotCount,
@@ -74,12 +75,21 @@ export function assumesTripEndAtBase(
 ): boolean {
   const { reportUtc, timeZone, cutoffTimeZone, zonesCrossed = 0 } = input;
   if (!cutoffTimeZone && zonesCrossed >= FAR_ZONE_COUNT) return true;
-  return countZonesBetween(toEpochMin(reportUtc), cutoffTimeZone ?? timeZone, settings.baseTimeZone) === 0;
+  return (
+    countZonesBetween(toEpochMin(reportUtc), cutoffTimeZone ?? timeZone, settings.baseTimeZone) ===
+    0
+  );
 }
 
 /** Whether the report is too far from the base to assume a state of acclimatisation without `trip`. */
-export function isFarFromBase(input: Pick<DutyInput, 'reportUtc' | 'timeZone'>, settings: AppSettings): boolean {
-  return countZonesBetween(toEpochMin(input.reportUtc), input.timeZone, settings.baseTimeZone) >= FAR_ZONE_COUNT;
+export function isFarFromBase(
+  input: Pick<DutyInput, 'reportUtc' | 'timeZone'>,
+  settings: AppSettings,
+): boolean {
+  return (
+    countZonesBetween(toEpochMin(input.reportUtc), input.timeZone, settings.baseTimeZone) >=
+    FAR_ZONE_COUNT
+  );
 }
 
 /** RBAC 117, 117.5: works the state out from `trip`, or takes it as stated. */
@@ -89,8 +99,16 @@ export function getInputAcclimatisation(input: DutyInput, settings: AppSettings)
     const defaultTimeZone = acclimatised ? input.timeZone : settings.baseTimeZone;
     return { timeZone: acclimatisationTimeZone ?? defaultTimeZone, isKnown: acclimatised };
   }
-  const departure = createAcclimatisedState(acclimatisationTimeZone ?? settings.baseTimeZone, toEpochMin(trip.startUtc));
-  const { timeZone, isKnown } = reportInZone(departure, input.timeZone, toEpochMin(input.reportUtc), trip.restMin);
+  const departure = createAcclimatisedState(
+    acclimatisationTimeZone ?? settings.baseTimeZone,
+    toEpochMin(trip.startUtc),
+  );
+  const { timeZone, isKnown } = reportInZone(
+    departure,
+    input.timeZone,
+    toEpochMin(input.reportUtc),
+    trip.restMin,
+  );
   return { timeZone, isKnown };
 }
 
@@ -106,8 +124,10 @@ function createSummary(input: AnyDutyInput, ruleSet: RuleSet, settings: AppSetti
   // For a performed duty the form's defaults state nothing, and the roster derives the state.
   const isOpen = !input.lastCutoffUtc;
   const isLocalState = acclimatisation.isKnown && acclimatisation.timeZone === input.timeZone;
-  const statesAcclimatisation = hasInput(ruleSet, 'acclimatisation', crewType) && (isOpen || !isLocalState);
-  const statesWocl = hasInput(ruleSet, 'usesLocalWocl', crewType) && (isOpen || input.usesLocalWocl);
+  const statesAcclimatisation =
+    hasInput(ruleSet, 'acclimatisation', crewType) && (isOpen || !isLocalState);
+  const statesWocl =
+    hasInput(ruleSet, 'usesLocalWocl', crewType) && (isOpen || input.usesLocalWocl);
   const crossesZones = (input.zonesCrossed ?? 0) >= FAR_ZONE_COUNT;
   return omitUndefined({
     timeZone: input.timeZone,
@@ -121,19 +141,30 @@ function createSummary(input: AnyDutyInput, ruleSet: RuleSet, settings: AppSetti
     tripStartUtc: statesAcclimatisation && !isLocalState ? input.trip?.startUtc : undefined,
     usesLocalWocl: statesWocl ? (input.usesLocalWocl ?? false) : undefined,
     zonesCrossed: input.zonesCrossed || undefined,
-    endsAtBase: input.endsTripAtBase ?? (crossesZones ? assumesTripEndAtBase(input, settings) : undefined),
+    endsAtBase:
+      input.endsTripAtBase ?? (crossesZones ? assumesTripEndAtBase(input, settings) : undefined),
     standbyMin: getStandbyMin(input),
   });
 }
 
 /** A called standby ends at the report, or at the original one, at the latest. */
-function getStandbyMin({ standby, originalReportUtc, reserveStartUtc, reportUtc }: DutyInput): number | undefined {
+function getStandbyMin({
+  standby,
+  originalReportUtc,
+  reserveStartUtc,
+  reportUtc,
+}: DutyInput): number | undefined {
   if (!standby) return undefined;
-  const endMin = Math.min(toEpochMin(standby.toUtc), toEpochMin(reserveStartUtc ?? originalReportUtc ?? reportUtc));
+  const endMin = Math.min(
+    toEpochMin(standby.toUtc),
+    toEpochMin(reserveStartUtc ?? originalReportUtc ?? reportUtc),
+  );
   return Math.max(0, endMin - toEpochMin(standby.fromUtc));
 }
 
 /** Keeps an entry equal to its stored form. */
 function omitUndefined<Value extends object>(value: Value): Value {
-  return Object.fromEntries(Object.entries(value).filter(([, field]) => field !== undefined)) as Value;
+  return Object.fromEntries(
+    Object.entries(value).filter(([, field]) => field !== undefined),
+  ) as Value;
 }

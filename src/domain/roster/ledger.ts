@@ -89,10 +89,12 @@ export function createCounters(
   };
 }
 
-/** The part of a delay before the duty's start is standby. */
+/** The part of a delay before the duty's start is standby, as is what a calculator was told. */
 function listStandbyIntervals(item: RosterItem): Interval[] {
-  if (item.kind === 'duty') return [{ fromMin: item.fromMin, toMin: item.duty.fromMin }];
-  return item.kind === 'standby' ? [item] : [];
+  if (item.kind !== 'duty') return item.kind === 'standby' ? [item] : [];
+  const isStandbyEntered = item.previous?.kind === 'standby' && item.previous.isCalled;
+  const statedMin = isStandbyEntered ? 0 : item.context.calledStandbyMin;
+  return [{ fromMin: item.fromMin - statedMin, toMin: item.duty.fromMin }];
 }
 
 export function combineCounters(counterSets: readonly Counters[], settings: AppSettings): Ledger {

@@ -1,8 +1,8 @@
-import type { RestPart } from '@/models/dutyOutput';
 import type { Duty } from '@/domain/duty/duty';
 import { findLocalNightEndMin } from '@/domain/duty/freePeriod';
 import { TRIP_ENDED_AWAY_REST_MIN } from '@/domain/rules/figures';
 import type { RestQuery } from '@/domain/rules/ruleSet';
+import type { RestPart } from '@/models/dutyOutput';
 import type { AppSettings } from '@/models/settings';
 import { isOtherBaseAirport } from './airports';
 import type { TimedEntry } from './rosterItem';

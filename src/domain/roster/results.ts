@@ -2,7 +2,13 @@ import type { CitationId } from '@/constants/citations';
 import type { CHECK_STRINGS } from '@/constants/strings/rosterChecks';
 import type { LimitPeriod } from '@/domain/rules/cumulativeLimits';
 import type { Acclimatisation } from '@/models/dutyInput';
-import type { ConditionCode, DutySegment, InterruptionRejection, LimitStep, RestPart } from '@/models/dutyOutput';
+import type {
+  ConditionCode,
+  DutySegment,
+  InterruptionRejection,
+  LimitStep,
+  RestPart,
+} from '@/models/dutyOutput';
 import type { Regulation } from '@/models/settings';
 
 export type RuleCode = keyof typeof CHECK_STRINGS;

@@ -1,10 +1,10 @@
-import type { RestPart } from '@/models/dutyOutput';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
 import type { DutyEvaluation } from '@/domain/duty/evaluateDuty';
 import type { FreePeriod } from '@/domain/duty/freePeriod';
 import type { RuleSet } from '@/domain/rules/ruleSet';
 import type { EpochMin } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
+import type { RestPart } from '@/models/dutyOutput';
 import type { DutyEntry, PeriodEntry, RosterEntry } from '@/models/roster';
 import type { AcclimatisationState } from './acclimatisation';
 import type { EarlyMorning } from './earlyMornings';

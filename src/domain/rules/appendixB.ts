@@ -1,8 +1,8 @@
-import type { RestPart } from '@/models/dutyOutput';
 import { countZonesFrom } from '@/domain/duty/duty';
 import { checkUnknownAcclimatisation } from '@/domain/roster/checks/unknownAcclimatisation';
 import { toMinutes } from '@/domain/time/duration';
 import { toLocalTime } from '@/domain/time/zone';
+import type { RestPart } from '@/models/dutyOutput';
 import {
   AIR_TRANSPORT_REST,
   createAirTransportRuleSet,

@@ -1,5 +1,6 @@
-import { countZonesFrom } from '@/domain/duty/duty';
-import { toLocalTime } from '@/domain/time/zone';
+import { countZonesFrom, type Duty } from '@/domain/duty/duty';
+import { countZonesBetween, toLocalTime } from '@/domain/time/zone';
+import type { Acclimatisation } from '@/models/dutyInput';
 import {
   AIR_TRANSPORT_REST,
   createAirTransportRuleSet,
@@ -14,10 +15,17 @@ import { addCondition, type TableLimit } from './tableLimit';
 /** 117.3(q). */
 function isComplexOperation({ duty, context }: TableQuery): boolean {
   const { crewType, summary } = duty.entry;
+  const stated = summary?.acclimatisation;
   return (
     crewType !== 'single' ||
-    summary?.acclimatisation?.isKnown === false ||
+    (stated !== undefined && !isAcclimatisedNear(stated, duty)) ||
     countZonesFrom(context.settings.baseTimeZone, duty) >= FAR_ZONE_COUNT
+  );
+}
+
+function isAcclimatisedNear({ isKnown, timeZone }: Acclimatisation, duty: Duty): boolean {
+  return (
+    isKnown && countZonesBetween(duty.fromMin, timeZone, duty.startAirport.tz) < FAR_ZONE_COUNT
   );
 }
 
@@ -30,9 +38,12 @@ function readTable(query: TableQuery): TableLimit | null {
   return addCondition(limit, 'nonComplexOperation');
 }
 
+const SHARED = createAirTransportRuleSet('C');
+
 /** RBAC 117, Appendix C: air transport with a GRF, without complex operations. */
 export const APPENDIX_C: RuleSet = {
-  ...createAirTransportRuleSet('C'),
+  ...SHARED,
+  inputs: { ...SHARED.inputs, acclimatisation: SINGLE_CREW },
   crewTypes: SINGLE_CREW,
   bodyClock: 'local',
   readTable,

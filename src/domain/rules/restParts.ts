@@ -1,5 +1,5 @@
-import type { RestPart } from '@/models/dutyOutput';
 import { toMinutes } from '@/domain/time/duration';
+import type { RestPart } from '@/models/dutyOutput';
 import { FAR_ZONE_COUNT } from './figures';
 
 export interface RestBand {

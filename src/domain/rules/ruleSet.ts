@@ -1,4 +1,3 @@
-import type { RestPart } from '@/models/dutyOutput';
 import type { CitationId } from '@/constants/citations';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
 import type { FreePeriod } from '@/domain/duty/freePeriod';
@@ -8,6 +7,7 @@ import type { DailyWindow } from '@/domain/time/dailyWindow';
 import type { EpochMin } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
 import type { Acclimatisation, CrewType } from '@/models/dutyInput';
+import type { RestPart } from '@/models/dutyOutput';
 import type { AircraftCategory, AppSettings, NumberRange, Regulation } from '@/models/settings';
 import type { CumulativeLimit } from './cumulativeLimits';
 import type { TableLimit } from './tableLimit';

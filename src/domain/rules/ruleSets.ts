@@ -6,6 +6,7 @@ import { APPENDIX_C } from './appendixC';
 import { APPENDIX_D } from './appendixD';
 import { APPENDIX_E } from './appendixE';
 import { LAW } from './law';
+import { createOperatorRuleSet } from './operator';
 import { hasInput, isAirlineOperation, type RuleSet } from './ruleSet';
 
 const RULE_SETS: Record<Regulation, RuleSet> = {
@@ -30,6 +31,21 @@ function getBasicRuleSet(isAirline: boolean): RuleSet {
 export function getRosterRuleSet(settings: AppSettings): RuleSet {
   const { applicableRegulation, isAirline } = settings;
   return applicableRegulation ? RULE_SETS[applicableRegulation] : getBasicRuleSet(isAirline);
+}
+
+/** Returns the law, or the operator's own limits where `ruleProfile` selects them. */
+export function getAirTaxiRuleSet(settings: AppSettings, isSplitDuty = false): RuleSet {
+  return settings.ruleProfile === 'operator' ? createOperatorRuleSet(settings, isSplitDuty) : LAW;
+}
+
+export function getSplitDutyRegulation(settings: AppSettings): Regulation {
+  return settings.applicableRegulation ?? 'law';
+}
+
+/** Returns the user's own rule set. `ruleProfile` applies only under the law. */
+export function getSplitDutyRuleSet(settings: AppSettings): RuleSet {
+  const ruleSet = RULE_SETS[getSplitDutyRegulation(settings)];
+  return ruleSet === LAW ? getAirTaxiRuleSet(settings, true) : ruleSet;
 }
 
 /** A duty with a `ruleProfile` comes from an air taxi calculator, whose default is the law. */

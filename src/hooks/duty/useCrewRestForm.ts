@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { CREW_REST_STRINGS } from '@/constants/strings/crewRest';
 import { calculateCrewRest } from '@/domain/duty/calculateCrewRest';
-import { PRE_FLIGHT_MIN } from '@/domain/duty/dutyNight';
-import { toMinutes } from '@/domain/duty/limitTables';
+import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
+import { toMinutes } from '@/domain/time/duration';
 import {
   type CalculatorOutcome,
   createInvalidOutcome,
@@ -93,7 +93,7 @@ export function useCrewRestForm(draft?: CrewRestInput): CrewRestForm {
     timeZone: zone.localTimeZone,
     flightMin: flightTime.minutes,
   };
-  const result = calculateCrewRest(inputs);
+  const result = calculateCrewRest(inputs, settings);
   if (!result.ok) {
     const error = CREW_REST_STRINGS.errors[result.errorCode];
     return { ...form, flightTime: { ...flightTime, error }, outcome: createInvalidOutcome(error) };

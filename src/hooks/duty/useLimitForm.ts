@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { DUTY_ERROR_STRINGS, DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import type { AppendixEErrorCode } from '@/domain/duty/calculateAppendixELimit';
-import type { Rbac117ErrorCode } from '@/domain/duty/calculateRbac117Limit';
 import type { Result } from '@/domain/result';
 import {
   type CalculatorOutcome,
@@ -36,10 +35,7 @@ interface LimitFormOptions<Kind extends LimitCalculation['kind'], Input> {
   kind: Kind;
   draft?: ReportInput;
   createInput(reportInput: ReportInput): Input;
-  calculate(
-    input: Input,
-    settings: AppSettings,
-  ): Result<DutyLimit, Rbac117ErrorCode | AppendixEErrorCode>;
+  calculate(input: Input, settings: AppSettings): Result<DutyLimit, AppendixEErrorCode>;
 }
 
 /** Lei 13.475, art. 17: a double crew flies international only. */

@@ -125,7 +125,7 @@ function describeError(
       return ['breakEnd', DUTY_ERROR_STRINGS.formatBreakTooLong(breakText, formatDuration(max))];
     case 'spanTooLong':
       return [inputs.lastCutoffUtc ? 'cutoff' : 'breakEnd', DUTY_ERROR_STRINGS.spanTooLong];
-    case 'unknownTimeZone':
-      return ['report', DUTY_ERROR_STRINGS.unknownTimeZone];
+    default:
+      return ['report', DUTY_ERROR_STRINGS[errorCode]];
   }
 }

@@ -10,5 +10,7 @@ export function migrateRbac117Input<Input extends ZonesV1>({
   entryTimeZone,
   ...input
 }: Input): Omit<Input, 'entryTimeZone'> & { acclimatisationTimeZone?: string } {
-  return entryTimeZone ? { ...input, timeZone: entryTimeZone, acclimatisationTimeZone: input.timeZone } : input;
+  return entryTimeZone
+    ? { ...input, timeZone: entryTimeZone, acclimatisationTimeZone: input.timeZone }
+    : input;
 }

@@ -8,12 +8,14 @@ export const BARRED_START_WINDOW = createDailyWindow('06:00', '08:01');
 
 export const checkReportAfterEarlyMornings: CheckRule = (item) => {
   if (item.kind !== 'duty' || item.duty.operatedLegCount === 0) return null;
-  const last = item.previousDuty?.lastEarlyMorning;
-  if (!last || last.runLength < EARLY_MORNING_LIMITS.maxConsecutiveCount) return null;
-
   const { duty, context } = item;
   const { epochDay, minuteOfDay, timeZone } = readBodyClock(duty.fromMin, duty, context);
-  if (epochDay !== last.epochDay + 1 || minuteOfDay < BARRED_START_WINDOW.startMin) return null;
+  let earlier = item.previousDuty?.lastEarlyMorning;
+  while (earlier && earlier.epochDay >= epochDay) earlier = earlier.previous;
+  const followsRun =
+    earlier?.epochDay === epochDay - 1 &&
+    earlier.runLength >= EARLY_MORNING_LIMITS.maxConsecutiveCount;
+  if (!followsRun || minuteOfDay < BARRED_START_WINDOW.startMin) return null;
   return compareToMin({
     ruleCode: 'reportAfterEarlyMornings',
     citationId: item.ruleSet.earlyMornings.citationId,
