@@ -1,20 +1,16 @@
 // Defines globalThis.pdfjsWorker, which pdf.js then runs in this page instead of fetching a worker.
 // A WebView has its own process, so the app's interface is not blocked.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
-import { serializePage } from '@/domain/documents/textIndex';
 import type {
   ExtractorCommand,
   ExtractorGlobals,
   ExtractorReply,
 } from '@/services/documents/extractorProtocol';
-import { type OpenedPdf, openPdf } from './openPdf';
-
-/** Pages are returned in batches of about this duration, which paces the progress bar. */
-const BATCH_DURATION_MS = 100;
+import { extractText } from './extractText';
 
 const globals = window as Window & typeof globalThis & ExtractorGlobals;
 let fileBytes = new Uint8Array();
-let pdf: OpenedPdf | undefined;
+let extraction: ReturnType<typeof extractText> | undefined;
 
 function writeChunk(byteCount: number, offset: number, base64: string): void {
   if (offset === 0) fileBytes = new Uint8Array(byteCount);
@@ -24,27 +20,14 @@ function writeChunk(byteCount: number, offset: number, base64: string): void {
   }
 }
 
-async function extractPages(firstPage: number): Promise<string[]> {
-  if (!pdf) throw new Error('extractPages was sent before openDocument');
-  const deadline = performance.now() + BATCH_DURATION_MS;
-  const serializedPages: string[] = [];
-  let pageNumber = firstPage;
-  do {
-    serializedPages.push(serializePage(await pdf.extractPage(pageNumber++)));
-  } while (pageNumber <= pdf.pageCount && performance.now() < deadline);
-  return serializedPages;
-}
-
 async function runCommand(command: ExtractorCommand): Promise<ExtractorReply> {
   switch (command.type) {
     case 'writeChunk':
       writeChunk(command.byteCount, command.offset, command.base64);
       return { type: 'chunkWritten' };
-    case 'openDocument':
-      pdf = await openPdf(fileBytes);
-      return { type: 'documentOpened', pageCount: pdf.pageCount };
-    case 'extractPages':
-      return { type: 'pagesExtracted', serializedPages: await extractPages(command.firstPage) };
+    case 'continueExtraction':
+      extraction ??= extractText(fileBytes);
+      return (await extraction.next()).value;
   }
 }
 

@@ -1,15 +1,18 @@
-import { getDocument, Util, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { TextPage } from '@/models/documentText';
-import { GlyphWidths } from './glyphWidths';
+import { AnnotationMode, getDocument, Util, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { ExtractedPage } from '@/models/documentText';
+import { readGlyphWidths } from './glyphWidths';
+import { readPageGraphics } from './pageGraphics';
 import { splitIntoFragments } from './textFragments';
 import { buildLines } from './textLines';
 
-/** Fonts without a Unicode mapping yield control characters. */
-const CONTROL_CHARACTERS = /\p{Cc}/gu;
+/** Fonts without a Unicode mapping yield control characters, and icon fonts private ones. */
+const UNREADABLE_CHARACTERS = /[\p{Cc}\p{Co}]/gu;
+/** The bullets of the Symbol and Wingdings fonts, which word processors use for lists. */
+const SYMBOL_BULLETS = /[\uf0b7\uf0a7]/g;
 
 export interface OpenedPdf {
   pageCount: number;
-  extractPage(pageNumber: number): Promise<TextPage>;
+  extractPage(pageNumber: number): Promise<ExtractedPage>;
   close(): Promise<void>;
 }
 
@@ -23,25 +26,30 @@ export async function openPdf(data: Uint8Array): Promise<OpenedPdf> {
     maxImageSize: 0,
     verbosity: VerbosityLevel.ERRORS,
   }).promise;
-  const glyphWidths = new GlyphWidths();
 
-  async function extractPage(pageNumber: number): Promise<TextPage> {
+  async function extractPage(pageNumber: number): Promise<ExtractedPage> {
     const page = await pdf.getPage(pageNumber);
     const { width, height, transform } = page.getViewport({ scale: 1 });
     const content = await page.getTextContent({ disableNormalization: true });
     const items = content.items.filter((item) => 'str' in item);
-    await glyphWidths.loadWidths(page, items);
+    const operators = await page.getOperatorList({ annotationMode: AnnotationMode.DISABLE });
     page.cleanup();
+    const getGlyphWidth = readGlyphWidths(operators);
 
     const fragments = splitIntoFragments(
       items.map((item) => ({
-        text: item.str.replace(CONTROL_CHARACTERS, ' '),
+        text: item.str.replace(SYMBOL_BULLETS, '•').replace(UNREADABLE_CHARACTERS, ' '),
         transform: Util.transform(transform, item.transform),
         length: item.width * page.userUnit,
-        getCharacterWidth: (character) => glyphWidths.getWidth(item.fontName, character),
+        getCharacterWidth: (character) => getGlyphWidth(item.fontName, character),
       })),
     );
-    return { width, height, lines: buildLines(fragments, { width, height }) };
+    const size = { width, height };
+    return {
+      ...size,
+      lines: buildLines(fragments, size),
+      ...readPageGraphics(operators, transform, size),
+    };
   }
 
   return { pageCount: pdf.numPages, extractPage, close: () => pdf.destroy() };

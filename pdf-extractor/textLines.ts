@@ -1,5 +1,6 @@
+import { roundRect } from '@/domain/documents/pageGeometry';
 import type { Size } from '@/domain/documents/viewport';
-import { type PageRect, type TextLine, WORD_EDGE_SCALE } from '@/models/documentText';
+import { type TextLine, WORD_EDGE_SCALE } from '@/models/documentText';
 import { rotatePoint, type TextFragment } from './textFragments';
 
 const ASCENT_EM = 0.9;
@@ -13,7 +14,8 @@ const MAX_MERGE_GAP_EM = 0.7;
 const MAX_OVERLAP_EM = 1;
 /** Allows superscripts and subscripts. */
 const MAX_BASELINE_SHIFT_EM = 0.5;
-const FRACTION_PRECISION = 10_000;
+const MAX_SCRIPT_LENGTH_EM = 2;
+const MAX_SCRIPT_SIZE_RATIO = 0.9;
 
 /** Consecutive fragments on one line. `order` is the segment's index in content order. */
 interface Segment extends Pick<TextFragment, 'turns' | 'start' | 'end' | 'baseline' | 'fontSize'> {
@@ -52,6 +54,22 @@ function groupIntoSegments(fragments: readonly TextFragment[]): Segment[] {
     }
   }
   return segments;
+}
+
+/** Gives a separately drawn subscript or superscript the baseline of the text that it touches. */
+function alignScripts(segments: readonly Segment[]): Segment[] {
+  return segments.map((segment) => {
+    if (segment.end - segment.start > MAX_SCRIPT_LENGTH_EM * segment.fontSize) return segment;
+    const base = segments.find(
+      (other) =>
+        other.turns === segment.turns &&
+        segment.fontSize < MAX_SCRIPT_SIZE_RATIO * other.fontSize &&
+        Math.abs(segment.baseline - other.baseline) <= MAX_BASELINE_SHIFT_EM * other.fontSize &&
+        segment.start >= other.start &&
+        segment.start <= other.end + MIN_WORD_GAP_EM * other.fontSize,
+    );
+    return base ? { ...segment, baseline: base.baseline } : segment;
+  });
 }
 
 /**
@@ -103,10 +121,6 @@ function joinIntoWords(fragments: readonly TextFragment[]): TextFragment[] {
   return words;
 }
 
-function roundFraction(fraction: number): number {
-  return Math.round(fraction * FRACTION_PRECISION) / FRACTION_PRECISION;
-}
-
 function createLine({ turns, start, end, fragments }: Segment, pageSize: Size): TextLine {
   const words = joinIntoWords(fragments);
   let top = Infinity;
@@ -117,12 +131,12 @@ function createLine({ turns, start, end, fragments }: Segment, pageSize: Size): 
   }
   const [x1, y1] = rotatePoint(start, top, turns);
   const [x2, y2] = rotatePoint(end, bottom, turns);
-  const rect: PageRect = {
-    x: roundFraction(Math.min(x1, x2) / pageSize.width),
-    y: roundFraction(Math.min(y1, y2) / pageSize.height),
-    w: roundFraction(Math.abs(x2 - x1) / pageSize.width),
-    h: roundFraction(Math.abs(y2 - y1) / pageSize.height),
-  };
+  const rect = roundRect({
+    x: Math.min(x1, x2) / pageSize.width,
+    y: Math.min(y1, y2) / pageSize.height,
+    w: Math.abs(x2 - x1) / pageSize.width,
+    h: Math.abs(y2 - y1) / pageSize.height,
+  });
   const wordEdges = words
     .flatMap((word) => [word.start, word.end])
     .map((edge) => Math.round(((edge - start) / (end - start)) * WORD_EDGE_SCALE));
@@ -130,7 +144,7 @@ function createLine({ turns, start, end, fragments }: Segment, pageSize: Size): 
 }
 
 export function buildLines(fragments: readonly TextFragment[], pageSize: Size): TextLine[] {
-  return mergeSegments(groupIntoSegments(fragments))
+  return mergeSegments(alignScripts(groupIntoSegments(fragments)))
     .map((segment) => createLine(segment, pageSize))
     .filter(({ rect }) => rect.w > 0 && rect.h > 0);
 }

@@ -1,4 +1,4 @@
-import { serializePage } from '@/domain/documents/textIndex';
+import { serializeTextFile } from '@/domain/documents/textFileWriter';
 import { createSuccess } from '@/domain/result';
 import { type TextPage, WORD_EDGE_SCALE } from '@/models/documentText';
 import type { PdfTextExtractor } from '@/services/documents/documentAdapters';
@@ -32,6 +32,6 @@ export function createFixedLinesExtractor(
 ): PdfTextExtractor {
   return {
     Host: () => null,
-    extractText: async () => createSuccess(pages.map(createFixedPage).map(serializePage)),
+    extractText: async () => createSuccess(serializeTextFile(pages.map(createFixedPage))),
   };
 }

@@ -8,13 +8,20 @@ const documentFiles = createStore('calco-documents', 'files');
 /** Picked and staged files by URI. A picked file stays on disk until it is read. */
 export const temporaryFiles = new Map<string, Blob>();
 
+/** Assets that Metro has served, by URI. A phone reads them in ranges without a request. */
+const fetchedAssets = new Map<string, Blob>();
+
 /** Reads a temporary file, a stored file or an asset that Metro serves. */
 export async function readBlob(uri: string): Promise<Blob> {
-  const blob = temporaryFiles.get(uri) ?? (await get<Blob>(uri, documentFiles));
+  const blob =
+    temporaryFiles.get(uri) ?? fetchedAssets.get(uri) ?? (await get<Blob>(uri, documentFiles));
   if (blob) return blob;
+  if (uri.startsWith(DOCUMENT_SCHEME)) throw new Error(`No file at ${uri}`);
   const response = await fetch(uri);
   if (!response.ok) throw new Error(`Reading ${uri} failed with status ${response.status}`);
-  return response.blob();
+  const asset = await response.blob();
+  fetchedAssets.set(uri, asset);
+  return asset;
 }
 
 /** Keeps documents in IndexedDB, so that they persist across a reload. */

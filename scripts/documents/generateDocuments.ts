@@ -1,9 +1,10 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { EXTRACTOR_PAGE_FILE_NAME, LIMITS_GUIDE_ID } from '@/constants/documents';
-import { serializePage, serializeTextIndex } from '@/domain/documents/textIndex';
+import { layOutPages } from '@/domain/documents/layout/layOutPages';
+import { serializeTextFile } from '@/domain/documents/textFileWriter';
 import type { BundledDocument } from '@/models/document';
-import type { TextPage } from '@/models/documentText';
+import type { ExtractedPage } from '@/models/documentText';
 import { generateIfOutdated, PROJECT_ROOT } from '../generatedAssets';
 import { buildLimitsGuide } from '../guide/buildLimitsGuide';
 import { buildExtractorPage } from './buildExtractorPage';
@@ -20,6 +21,7 @@ const SOURCE_DIRECTORIES = [
   'scripts/guide',
   'src/constants',
   'src/domain/documents',
+  'src/domain/documents/layout',
   'src/domain/duty',
   'src/domain/totals',
 ];
@@ -54,17 +56,14 @@ function writeDocument(
   outputDirectory: string,
   labels: DocumentLabels,
   pdfBytes: Uint8Array,
-  pages: readonly TextPage[],
+  pages: readonly ExtractedPage[],
 ): BundledDocument {
   const fileName = `${labels.id}.pdf`;
   // Android names a resource without its extension, so the two base names must differ.
   const textFileName = `${labels.id}-text.txt`;
   writeFileSync(path.join(outputDirectory, fileName), pdfBytes);
-  writeFileSync(
-    path.join(outputDirectory, textFileName),
-    serializeTextIndex(pages.map(serializePage)),
-  );
-  const citations = locateCitations(labels.id, pages);
+  writeFileSync(path.join(outputDirectory, textFileName), serializeTextFile(pages));
+  const citations = locateCitations(labels.id, [...layOutPages(pages)]);
   return { ...labels, fileName, textFileName, pageCount: pages.length, citations };
 }
 

@@ -1,7 +1,8 @@
 import { CITATIONS, formatCitation } from '@/constants/citations';
 import { LIMITS_GUIDE_ID } from '@/constants/documents';
 import { resolveCitation } from '@/domain/documents/citationTarget';
-import { parseTextIndex } from '@/domain/documents/textIndex';
+import { loadPassage } from '@/domain/documents/passage';
+import { openTextContent } from '@/domain/documents/textFile';
 import { createFixedPage } from '../../dev/documents/fixedLinesExtractor';
 import { readCatalogue, readDocumentAsset } from './catalogue';
 import { locateCitations } from './locateCitations';
@@ -21,35 +22,46 @@ it('skips the table of contents, cross-reference cells and references in a sente
 
 describe('the generated catalogue', () => {
   const catalogue = readCatalogue();
-  const indexes = Object.fromEntries(
-    catalogue.map(({ id, textFileName }) => [
-      id,
-      parseTextIndex(readDocumentAsset(textFileName).toString()),
-    ]),
-  );
 
-  function readCitedLine(citationId, documents, lineOffset = 0) {
-    const { documentId, page, lineIndex } = resolveCitation(citationId, documents);
-    return indexes[documentId].getPage(page).lines[lineIndex + lineOffset]?.text ?? '';
+  async function loadCitedPassage(citationId, documents) {
+    const { documentId, ...location } = resolveCitation(citationId, documents);
+    const { textFileName } = catalogue.find(({ id }) => id === documentId);
+    const passage = await loadPassage(
+      await openTextContent(readDocumentAsset(textFileName).toString()),
+      location,
+    );
+    const lines = passage.flatMap(({ page, block }) =>
+      page.lines.slice(block.startLine, block.endLine),
+    );
+    return {
+      firstLine: lines[0].text,
+      isRevoked: Boolean(lines[0].revokedWords),
+      hasContent: passage.some(({ block }) => block.kind === 'paragraph' || block.rows?.length > 0),
+    };
   }
 
-  it.each(Object.keys(CITATIONS))('resolves %s in the guide without official PDFs', (id) => {
-    const guideOnly = catalogue.filter((entry) => entry.id === LIMITS_GUIDE_ID);
+  it.each(Object.keys(CITATIONS))(
+    'resolves %s to a rule of the guide without official PDFs',
+    async (id) => {
+      const guideOnly = catalogue.filter((entry) => entry.id === LIMITS_GUIDE_ID);
 
-    expect(readCitedLine(id, guideOnly)).toBe(formatCitation(id));
-  });
+      expect(await loadCitedPassage(id, guideOnly)).toMatchObject({
+        firstLine: formatCitation(id),
+        hasContent: true,
+      });
+    },
+  );
 
-  const officialCitationIds = Object.keys(CITATIONS).filter(
-    (id) => CITATIONS[id].documentId in indexes,
+  const officialCitationIds = Object.keys(CITATIONS).filter((id) =>
+    catalogue.some((entry) => entry.id === CITATIONS[id].documentId),
   );
 
   for (const id of officialCitationIds) {
-    it(`resolves ${id} to its heading in the official PDF, past the contents`, () => {
-      const { heading } = CITATIONS[id];
+    it(`resolves ${id} to its wording in force in the official PDF, with its text or table`, async () => {
+      const { firstLine, ...passage } = await loadCitedPassage(id, catalogue);
 
-      expect(readCitedLine(id, catalogue).slice(0, heading.length)).toBe(heading);
-      // In the table of contents, the next line would be the next section's heading.
-      expect(readCitedLine(id, catalogue, 1)).not.toMatch(/^[A-E]117\.\d+ /);
+      expect(firstLine.startsWith(CITATIONS[id].heading)).toBe(true);
+      expect(passage).toEqual({ isRevoked: false, hasContent: true });
     });
   }
 });

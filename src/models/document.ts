@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { CitationId } from '@/constants/citations';
+import { TEXT_SIZE_RANGE } from '@/constants/documents';
 import type { LineLocation } from '@/models/documentText';
 
 export const importedDocumentSchema = z.object({
@@ -33,13 +34,31 @@ export interface BundledDocument {
 export type LibraryDocument =
   (BundledDocument & { bundled: true }) | (ImportedDocument & { bundled: false });
 
-export type ExtractionErrorCode =
-  'passwordProtected' | 'unreadable' | 'tooManyPages' | 'tooMuchText' | 'extractorStopped';
+/** What the extractor can find wrong with a file. */
+export const PDF_ERROR_CODES = [
+  'passwordProtected',
+  'unreadable',
+  'tooManyPages',
+  'tooMuchText',
+  'oversizedStream',
+] as const;
+export type ExtractionErrorCode = (typeof PDF_ERROR_CODES)[number] | 'extractorStopped';
 export type ImportErrorCode = ExtractionErrorCode | 'tooLarge' | 'notPdf' | 'storageFailed';
+
+export const READER_MODES = ['text', 'page'] as const;
+export type ReaderMode = (typeof READER_MODES)[number];
 
 export const readingPositionSchema = z.object({
   /** The document's id. */
   id: z.string(),
   page: z.number().int().positive(),
+  lineIndex: z.number().int().nonnegative().optional(),
+  /** Set once the user has chosen one. */
+  mode: z.enum(READER_MODES).optional(),
 });
 export type ReadingPosition = z.infer<typeof readingPositionSchema>;
+
+export const readerPreferencesSchema = z.object({
+  /** The text mode's font size, in dp. */
+  textSize: z.number().min(TEXT_SIZE_RANGE.min).max(TEXT_SIZE_RANGE.max),
+});

@@ -22,6 +22,10 @@ export interface TextLine {
   turns: QuarterTurns;
   /** The start and end of each word in turn, measured in the reading direction. */
   wordEdges: number[];
+  /** The indexes of the words that are struck through. */
+  revokedWords?: number[];
+  /** The indexes of the words that spell a link's address in a browser's print. */
+  addressWords?: number[];
 }
 
 export interface TextPage {
@@ -34,4 +38,67 @@ export interface TextPage {
 export interface LineLocation {
   page: number;
   lineIndex: number;
+}
+
+/** A page as the extractor reads it, with its lines in content order. */
+export interface ExtractedPage extends TextPage {
+  /** Thin horizontal and vertical strokes: table borders, underlines and strike lines. */
+  rules?: PageRect[];
+  hasPageImage?: boolean;
+}
+
+/** A half-open range of a page's lines. */
+export interface LineRange {
+  startLine: number;
+  endLine: number;
+}
+
+/** An entry of a document's index. A lower `level` encloses a higher one. */
+export interface Heading {
+  level: number;
+  /** Such as "Art. 37" or "Seção VI". Empty for an unnumbered heading. */
+  label: string;
+  title: string;
+  isRevoked?: boolean;
+}
+
+export type OutlineEntry = Heading & LineLocation;
+
+export interface ParagraphBlock extends LineRange {
+  kind: 'paragraph' | 'heading' | 'caption';
+  depth: number;
+  /** How many leading words are its number, such as "Art. 37." or "(a)". */
+  markerWordCount: number;
+  heading?: Heading;
+  /** Whether it continues the last block of the previous page. */
+  isContinuation?: boolean;
+}
+
+export interface TableCell extends LineRange {
+  column: number;
+  columnSpan: number;
+  /** Whether it is the lower part of the cell above, which has the text. */
+  isSpanned?: boolean;
+}
+
+export interface TableBlock extends LineRange {
+  kind: 'table';
+  columnCount: number;
+  /** Empty when the cells could not be told apart. */
+  rows: TableCell[][];
+  isContinuation?: boolean;
+}
+
+export type TextBlock = ParagraphBlock | TableBlock;
+
+/** A laid-out page. Its lines are in reading order; headers and footers follow, in no block. */
+export interface DocumentPage extends TextPage {
+  number: number;
+  blocks: TextBlock[];
+  /** The headings in force at the top of the page, outermost first. */
+  openHeadings: Heading[];
+  /** Whether it has more text than running lines or a scanner's footer. */
+  hasBodyText: boolean;
+  /** Whether text is missing from it: a scan, a drawing, a blank or a damaged page. */
+  isImage: boolean;
 }

@@ -5,8 +5,9 @@ import type { PageRect } from '@/models/documentText';
 export interface DocumentTarget {
   documentId: string;
   page?: number;
-  /** A line of `page`, or areas of it, to outline and bring into view. */
+  /** The first line, on `page`, of a cited passage. */
   lineIndex?: number;
+  /** The areas, on `page`, of a highlight. */
   rects?: PageRect[];
   /** Fills the search bar and selects the match with this index. */
   search?: { query: string; matchIndex: number };

@@ -25,7 +25,7 @@ export function HighlightsScreen({ navigation, route }: ScreenProps<'Highlights'
   async function deleteHighlight(highlight: Highlight): Promise<void> {
     if (await highlightActions.removeHighlight(documentId, highlight.id)) {
       offerUndo(READER_STRINGS.highlightDeleted, () =>
-        highlightActions.addHighlight(documentId, highlight),
+        highlightActions.restoreHighlights(documentId, [highlight]),
       );
     }
   }

@@ -7,7 +7,7 @@ import { DocumentList } from '@/components/library/DocumentList';
 import { LibrarySearchResults } from '@/components/library/LibrarySearchResults';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
-import { isSearchableQuery } from '@/domain/documents/search';
+import { isSearchableQuery } from '@/domain/documents/queryPattern';
 import { useDocumentDeletion } from '@/hooks/library/useDocumentDeletion';
 import { useLibraryDocuments } from '@/hooks/library/useLibraryDocuments';
 

@@ -1,7 +1,6 @@
 import { type ReactElement, useLayoutEffect, useMemo } from 'react';
 import { LoadFailedState, LoadingState } from '@/components/layouts/EmptyState';
 import { Screen } from '@/components/layouts/Screen';
-import type { AppBarAction } from '@/components/navigation/AppBar';
 import { DocumentReader } from '@/components/reader/DocumentReader';
 import { READER_STRINGS } from '@/constants/strings/library';
 import { resolveCitation } from '@/domain/documents/citationTarget';
@@ -35,15 +34,5 @@ export function ReaderScreen({
     );
   }
 
-  const highlightsAction: AppBarAction = {
-    icon: 'format-list-bulleted',
-    label: READER_STRINGS.highlightsTitle,
-    onPress: () => navigation.navigate('Highlights', { documentId: document.id }),
-  };
-  const hasText = document.bundled || document.hasText;
-  return (
-    <Screen title={document.title} actions={hasText ? [highlightsAction] : []} isScrollable={false}>
-      <DocumentReader key={document.id} document={document} target={target} />
-    </Screen>
-  );
+  return <DocumentReader key={document.id} document={document} target={target} />;
 }

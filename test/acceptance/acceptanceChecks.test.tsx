@@ -12,7 +12,14 @@ import {
   typeInto,
 } from '@test/app/appDriver';
 import { fillAirTaxi, fillCrewDuty, fillSplitDuty, saveAndReturnHome } from '@test/app/forms';
-import { importPdf, openDocument, tapLine } from '@test/documents/readerDriver';
+import {
+  chooseMode,
+  importPdf,
+  openDocument,
+  searchDocument,
+  tapLine,
+  tapParagraph,
+} from '@test/documents/readerDriver';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 import { chooseAirport, enterLeg, openTool, pressKeys } from '@test/logbook/logbookDriver';
 
@@ -122,21 +129,29 @@ describe('acceptance checks', () => {
     expect(screen.getByLabelText('Calcular')).toBeDisabled();
   });
 
-  it('check 10: a highlight and the search of an imported PDF persist across a restart', async () => {
-    const adapters = await openTool('Biblioteca');
-    await importPdf(adapters, 'MGO.pdf');
-    await openDocument('MGO');
-    await pressControl('Amarelo');
-    await tapLine(1);
+  it.each([
+    ['page', () => tapLine(1)],
+    ['text', () => tapParagraph(/se apresenta/)],
+  ])(
+    'check 10: a highlight and the search of an imported PDF persist across a restart in %s mode',
+    async (mode, tapPassage) => {
+      const adapters = await openTool('Biblioteca');
+      await importPdf(adapters, 'MGO.pdf');
+      await openDocument('MGO');
+      if (mode === 'text') await chooseMode('Texto');
+      await pressControl('Marcar linhas');
+      await tapPassage();
 
-    await restartApp(adapters);
-    await pressControl('Biblioteca');
-    await openDocument('MGO');
-    await typeInto('Buscar no documento', 'tripulacao');
+      await restartApp(adapters);
+      await pressControl('Biblioteca');
+      await openDocument('MGO');
+      await searchDocument('tripulacao');
 
-    expect(screen.getByTestId('highlight-yellow')).toBeOnTheScreen();
-    expect(screen.getByText('1 de 3')).toBeOnTheScreen();
-  });
+      expect(screen.getByTestId(`reader-${mode}`)).toBeOnTheScreen();
+      expect(screen.getAllByTestId('highlight-yellow')).not.toHaveLength(0);
+      expect(screen.getByText('3 ocorrências')).toBeOnTheScreen();
+    },
+  );
 
   it('check 11: deleting the only saved calculation empties History', async () => {
     await launchApp();

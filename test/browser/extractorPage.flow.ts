@@ -1,14 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { expect, type Page, test } from '@playwright/test';
-import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
+import { degrees, PDFDocument, rgb, StandardFonts } from 'pdf-lib';
 import { EXTRACTOR_PAGE_FILE_NAME, MAX_PAGE_COUNT } from '@/constants/documents';
 import { findMatches, getMatchRects } from '@/domain/documents/search';
-import { parseTextIndex, serializeTextIndex } from '@/domain/documents/textIndex';
+import { buildSearchPage } from '@/domain/documents/searchText';
+import { loadPages, openTextContent } from '@/domain/documents/textFile';
 import { createExtractorConnection } from '@/services/documents/extractorConnection';
 import { CHUNK_BYTE_COUNT, runExtraction } from '@/services/documents/runExtraction';
 import { readDocumentAsset } from '../../scripts/documents/catalogue';
 import {
+  createInflatingPdf,
   createPasswordProtectedPdf,
+  createPdfWithDamagedPage,
+  createScannedPdf,
   createTextPdf,
   drawPdf,
   FONT_SIZE,
@@ -32,14 +36,19 @@ async function extractInPage(page: Page, file: Buffer) {
   return extraction;
 }
 
-async function extractIndex(page: Page, file: Buffer) {
+async function extractPages(page: Page, file: Buffer) {
   const result = await extractInPage(page, file);
   if (!result.ok) throw new Error(`Extraction failed with errorCode ${result.errorCode}`);
-  return parseTextIndex(serializeTextIndex(result.value));
+  return loadPages(await openTextContent(result.value));
 }
 
 async function extractLines(page: Page, file: Buffer) {
-  return (await extractIndex(page, file)).getPage(1).lines.map((line) => line.text);
+  const [{ lines }] = await extractPages(page, file);
+  return lines.map((line) => line.text);
+}
+
+function findWordRect(textPage, query: string) {
+  return getMatchRects(textPage, findMatches([buildSearchPage(textPage)], query)[0])[0];
 }
 
 test('extracts the lines of a file that spans several chunks', async ({ page }) => {
@@ -53,9 +62,12 @@ test('extracts the lines of a file that spans several chunks', async ({ page }) 
 
 test("positions a word by its font's glyph widths", async ({ page }) => {
   const font = await (await PDFDocument.create()).embedFont(StandardFonts.Helvetica);
-  const index = await extractIndex(page, await createTextPdf([['iiiiiiiiii llllll MMMM final']]));
+  const [textPage] = await extractPages(
+    page,
+    await createTextPdf([['iiiiiiiiii llllll MMMM final']]),
+  );
 
-  const [rect] = getMatchRects(index, findMatches(index, 'mmmm')[0]);
+  const rect = findWordRect(textPage, 'mmmm');
 
   const expectedX = 60 + font.widthOfTextAtSize('iiiiiiiiii llllll ', FONT_SIZE);
   expect(rect.x * PAGE_SIZE.width).toBeCloseTo(expectedX, 0);
@@ -75,11 +87,11 @@ for (const [rotation, expectedX, expectedY] of [
       pdfPage.setRotation(degrees(rotation));
       pdfPage.drawText('voo noturno em rota', { x: 124, y: 550 });
     });
-    const index = await extractIndex(page, file);
+    const [textPage] = await extractPages(page, file);
 
-    const [{ x, y, w, h }] = getMatchRects(index, findMatches(index, 'voo')[0]);
+    const { x, y, w, h } = findWordRect(textPage, 'voo');
 
-    const { width, height } = index.getPage(1);
+    const { width, height } = textPage;
     const error = Math.hypot((x + w / 2) * width - expectedX, (y + h / 2) * height - expectedY);
     expect(error).toBeLessThan(1);
   });
@@ -122,11 +134,60 @@ test('returns markup and quotes as text', async ({ page }) => {
 });
 
 test('returns the page size of a file without text', async ({ page }) => {
-  const index = await extractIndex(page, await createTextPdf([[]]));
+  const [textPage] = await extractPages(page, await createTextPdf([[]]));
 
-  expect(index.hasText).toBe(false);
-  expect(index.getPage(1)).toEqual({ ...PAGE_SIZE, lines: [] });
+  expect(textPage).toMatchObject({ ...PAGE_SIZE, lines: [], isImage: true });
 });
+
+test('joins a subscript that is drawn after its line', async ({ page }) => {
+  const file = await drawPdf(1, (pdfPage, font) => {
+    const x = 60 + font.widthOfTextAtSize('de CO', FONT_SIZE);
+    pdfPage.drawText('de CO', { x: 60, y: 600 });
+    pdfPage.drawText('para o bote', { x: x + 9, y: 600 });
+    pdfPage.drawText('2', { x, y: 596, size: 9 });
+  });
+
+  expect(await extractLines(page, file)).toEqual(['de CO2 para o bote']);
+});
+
+test('flags the words that a stroke or a thin rectangle strikes through', async ({ page }) => {
+  const file = await drawPdf(1, (pdfPage) => {
+    for (const y of [600, 560, 520]) pdfPage.drawText('antigo novo', { x: 60, y });
+    pdfPage.drawLine({ start: { x: 60, y: 604 }, end: { x: 98, y: 604 } });
+    pdfPage.drawRectangle({ x: 102, y: 564, width: 30, height: 0.7, color: rgb(0, 0, 0) });
+    pdfPage.drawLine({ start: { x: 60, y: 518 }, end: { x: 132, y: 518 } });
+  });
+
+  const [{ lines }] = await extractPages(page, file);
+
+  expect(lines.map((line) => line.revokedWords)).toEqual([[0], [1], undefined]);
+});
+
+test('recognises a scan with a stamp of text on it', async ({ page }) => {
+  const [textPage] = await extractPages(
+    page,
+    await createScannedPdf([{ stamp: 'Cópia controlada' }]),
+  );
+
+  expect(textPage).toMatchObject({ hasBodyText: true, isImage: true });
+});
+
+test('reads the other nine pages when one is damaged', async ({ page }) => {
+  const pages = await extractPages(page, await createPdfWithDamagedPage(10, 4));
+
+  expect(pages.filter((textPage) => textPage.isImage).map(({ number }) => number)).toEqual([4]);
+  expect(pages).toHaveLength(10);
+});
+
+for (const [name, createFile, errorCode] of [
+  ['no pages', () => drawPdf(0, () => {}), 'unreadable'],
+  ['only a damaged page', () => createPdfWithDamagedPage(1, 1), 'unreadable'],
+  ['content that inflates to 300 MB', () => createInflatingPdf(300), 'oversizedStream'],
+] as const) {
+  test(`refuses a file with ${name}`, async ({ page }) => {
+    expect(await extractInPage(page, await createFile())).toEqual({ ok: false, errorCode });
+  });
+}
 
 for (const [errorCode, createFile] of Object.entries({
   passwordProtected: createPasswordProtectedPdf,

@@ -9,11 +9,13 @@ import {
 import { getControl, openApp, pressControl, test, typeInto } from './appFixture';
 import {
   getDrawnPage,
+  getMarkedItems,
   importAndOpen,
   locatePagePoint,
   openDocument,
   openLibrary,
   pickFile,
+  searchDocument,
   tapPage,
 } from './libraryActions';
 
@@ -44,15 +46,16 @@ async function expectHighlightAt(page: Page, point: { x: number; y: number }) {
 }
 
 async function expectListedHighlight(page: Page, text: string) {
-  await pressControl(page, 'Marcações');
+  await pressControl(page, 'Índice');
+  await page.getByRole('dialog').getByLabel('Marcações').click();
   await expect(getControl(page, /^Página \d, Amarelo/)).toHaveText(`Página 1${text}`);
 }
 
 // The fixture blocks every request to another origin, and fails the test if there is one.
-test('check 10: a highlight and search persist across a restart, offline', async ({ page }) => {
+test('a highlight and search persist across a restart in page mode, offline', async ({ page }) => {
   await importManual(page);
-  await typeInto(page, 'Buscar no documento', 'tripulacao');
-  await expect(page.getByText('1 de 3', { exact: true })).toBeVisible();
+  await searchDocument(page, 'tripulacao');
+  await expect(page.getByText('3 ocorrências')).toBeVisible();
   await pressControl(page, 'Marcar linhas');
   await tapPage(page, getLinePoint(1));
   await expect(page.getByTestId('highlight-yellow')).toBeVisible();
@@ -61,8 +64,8 @@ test('check 10: a highlight and search persist across a restart, offline', async
   await openDocument(page, 'Manual');
 
   await expectHighlightAt(page, getLinePoint(1));
-  await typeInto(page, 'Buscar no documento', 'tripulacao');
-  await expect(page.getByText('1 de 3', { exact: true })).toBeVisible();
+  await searchDocument(page, 'tripulacao');
+  await expect(page.getByText('3 ocorrências')).toBeVisible();
   await expectListedHighlight(page, 'A tripulação se apresenta cedo.');
 });
 
@@ -146,7 +149,7 @@ test('markup in a file name or in the text is shown as text', async ({ page }) =
 
   await typeInto(page, 'Buscar nos documentos', 'onerror');
 
-  await expect(page.getByRole('heading', { name: markup })).toBeVisible();
+  await expect(page.getByText(markup, { exact: true }).first()).toBeVisible();
   await expect(getControl(page, /^Página 1: trecho <img/)).toContainText(markup);
 });
 
@@ -159,8 +162,8 @@ test('a citation opens its heading, and back returns to the filled-in form', asy
     .first()
     .click();
 
-  await expect(page.getByTestId('reader-page')).toHaveAccessibleName(/art\. 37/i);
-  await expect(page.getByTestId('focus-outline')).toBeInViewport();
+  await expect(getMarkedItems(page).first()).toContainText(/art\. 37/i);
+  await expect(getMarkedItems(page).first()).toBeInViewport();
   await pressControl(page, 'Voltar');
   await expect(getControl(page, 'Apresentação')).toHaveValue('10:00');
 });

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { openApp, pressControl } from './appFixture';
+import { openApp, pressControl, typeInto } from './appFixture';
 
 export async function openLibrary(page: Page) {
   await openApp(page);
@@ -19,7 +19,7 @@ export function getDrawnPage(page: Page, pageNumber?: number) {
 
 export async function openDocument(page: Page, title: string) {
   await pressControl(page, new RegExp(`^${title}\\. `));
-  await expect(getDrawnPage(page)).toBeVisible();
+  await expect(getDrawnPage(page).or(page.getByTestId('reader-context'))).toBeVisible();
 }
 
 export async function importAndOpen(page: Page, title: string, buffer: Buffer) {
@@ -38,4 +38,32 @@ export async function locatePagePoint(page: Page, point: { x: number; y: number 
 export async function tapPage(page: Page, point: { x: number; y: number }) {
   const { x, y } = await locatePagePoint(page, point);
   await page.mouse.click(x, y);
+}
+
+export async function searchDocument(page: Page, query: string) {
+  await pressControl(page, 'Buscar');
+  await typeInto(page, 'Buscar no documento', query);
+}
+
+export function getModeSegment(page: Page, label: 'Texto' | 'Página') {
+  return page.getByRole('radio', { name: new RegExp(`^${label}`) });
+}
+
+/** Goes to the first entry of the index that `query` finds. */
+export async function goToEntry(page: Page, query: string) {
+  await pressControl(page, 'Índice');
+  await page.getByLabel('Artigo, seção ou página').fill(query);
+  await expect(
+    page
+      .getByRole('dialog')
+      .getByLabel(/Página \d+$/)
+      .first(),
+  ).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** The paragraphs and tables that the margin marks as the cited passage. */
+export function getMarkedItems(page: Page) {
+  return page.getByTestId('flow-item').filter({ has: page.getByTestId('passage-bar') });
 }

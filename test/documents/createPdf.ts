@@ -1,4 +1,16 @@
-import { PDFDocument, type PDFFont, PDFHexString, type PDFPage, StandardFonts } from 'pdf-lib';
+import { deflateSync } from 'node:zlib';
+import {
+  concatTransformationMatrix,
+  drawObject,
+  PDFDocument,
+  type PDFFont,
+  PDFHexString,
+  PDFName,
+  type PDFPage,
+  popGraphicsState,
+  pushGraphicsState,
+  StandardFonts,
+} from 'pdf-lib';
 
 export const PAGE_SIZE = { width: 600, height: 800 };
 export const FONT_SIZE = 14;
@@ -16,7 +28,7 @@ export async function drawPdf(pageCount: number, drawPage: PageDrawer): Promise<
     page.setFontSize(FONT_SIZE);
     drawPage(page, font, pageIndex);
   }
-  return Buffer.from(await pdf.save());
+  return Buffer.from(await pdf.save({ addDefaultPage: false }));
 }
 
 /** Returns a point on the line with index `lineIndex` of `createTextPdf`, in page fractions. */
@@ -50,4 +62,51 @@ export async function createPasswordProtectedPdf(): Promise<Buffer> {
     U: hash,
   });
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
+}
+
+/** Returns one page-sized grey image per entry, with a scanner's footer and any `stamp` as text. */
+export function createScannedPdf(pages: { stamp?: string }[]): Promise<Buffer> {
+  return drawPdf(pages.length, (page, _font, pageIndex) => {
+    const { context } = page.doc;
+    const imageFormat = {
+      Subtype: 'Image',
+      Width: 1,
+      Height: 1,
+      ColorSpace: 'DeviceGray',
+      BitsPerComponent: 8,
+    };
+    const image = context.register(context.stream(Uint8Array.of(220), imageFormat));
+    page.pushOperators(
+      pushGraphicsState(),
+      concatTransformationMatrix(PAGE_SIZE.width, 0, 0, PAGE_SIZE.height, 0, 0),
+      drawObject(page.node.newXObject('Scan', image)),
+      popGraphicsState(),
+    );
+    page.drawText('Digitalizado com CamScanner', { x: 380, y: 20 });
+    page.drawText(pages[pageIndex]?.stamp ?? '', { x: MARGIN, y: 500 });
+  });
+}
+
+/** Returns a PDF in which the content stream of page `damagedPage` is not Flate data. */
+export function createPdfWithDamagedPage(pageCount: number, damagedPage: number): Promise<Buffer> {
+  return drawPdf(pageCount, (page, _font, pageIndex) => {
+    page.drawText(`Art. ${pageIndex + 1}. Texto.`, { x: MARGIN, y: 500 });
+    if (pageIndex + 1 !== damagedPage) return;
+    const { context } = page.doc;
+    const stream = context.stream(Uint8Array.of(0x78, 0x9c, 0xff, 0xff, 0xff, 0xff), {
+      Filter: 'FlateDecode',
+    });
+    page.node.set(PDFName.of('Contents'), context.register(stream));
+  });
+}
+
+/** Returns a small PDF whose only content stream inflates to this many megabytes of spaces. */
+export function createInflatingPdf(megabytes: number): Promise<Buffer> {
+  return drawPdf(1, (page) => {
+    const { context } = page.doc;
+    const stream = context.stream(deflateSync(Buffer.alloc(megabytes * 2 ** 20, ' ')), {
+      Filter: 'FlateDecode',
+    });
+    page.node.set(PDFName.of('Contents'), context.register(stream));
+  });
 }

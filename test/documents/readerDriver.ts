@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { flushUpdates, pressControl } from '@test/app/appDriver';
+import { flushUpdates, pressControl, typeInto } from '@test/app/appDriver';
 import type { FakeAdapters } from '@test/fakes/createFakeAdapters';
 
 /** The fixed-lines extractor's A4 page fills this container, less an 8 dp margin. */
@@ -13,11 +13,39 @@ export async function importPdf(adapters: FakeAdapters, fileName: string) {
   await pressControl('Importar PDF');
 }
 
-/** Gives the reader's page area a size, as the first native layout pass would. */
+export const FLOW_ITEM_HEIGHT = 100;
+
+/** Gives the page or the text a size, as the first native layout pass would. */
 export async function layOutReader() {
-  const pageArea = await screen.findByTestId('reader-page');
-  fireEvent(pageArea, 'layout', { nativeEvent: { layout: CONTAINER_SIZE } });
+  const area = await screen.findByTestId(/^reader-(page|text)$/);
+  fireEvent(area, 'layout', { nativeEvent: { layout: CONTAINER_SIZE } });
   await flushUpdates();
+  for (const item of screen.queryAllByTestId('flow-item')) {
+    fireEvent(item, 'layout', { nativeEvent: { layout: { height: FLOW_ITEM_HEIGHT } } });
+  }
+  await flushUpdates();
+}
+
+export async function chooseMode(label: 'Texto' | 'Página') {
+  fireEvent.press(screen.getByRole('radio', { name: new RegExp(`^${label}`) }));
+  await layOutReader();
+}
+
+export async function searchDocument(query: string) {
+  await pressControl('Buscar');
+  await typeInto('Buscar no documento', query);
+}
+
+export async function tapParagraph(text: string | RegExp) {
+  fireEvent.press(screen.getByText(text));
+  await flushUpdates();
+}
+
+/** The page that the mode switch names. */
+export function getShownPage() {
+  return Number(
+    screen.getByRole('radio', { name: /^Página/ }).props.accessibilityLabel.split(' ')[1],
+  );
 }
 
 /** From the Library, opens the document with this title. */

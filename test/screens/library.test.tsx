@@ -1,8 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates, launchApp, pressControl, restartApp, typeInto } from '@test/app/appDriver';
-import { importPdf, layOutReader } from '@test/documents/readerDriver';
+import {
+  flushUpdates,
+  launchApp,
+  pressControl,
+  pressText,
+  restartApp,
+  typeInto,
+} from '@test/app/appDriver';
+import { getShownPage, importPdf, layOutReader, openDocument } from '@test/documents/readerDriver';
 import { createAdaptersWithStoredLibrary } from '@test/documents/storedLibrary';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+import { createFixedLinesExtractor } from '../../dev/documents/fixedLinesExtractor';
 
 const STORED_TITLE = 'Manual geral de operações';
 const NO_FILES = { documents: [], staged: [] };
@@ -97,6 +105,35 @@ describe('import', () => {
     expect(adapters.fileStore.listFileNames()).toEqual(NO_FILES);
   });
 
+  it.each([
+    [false, 1],
+    [true, 2],
+  ])(
+    'asks about the same file under another name, and on the answer %s lists %i',
+    async (answer, expected) => {
+      const adapters = await openLibrary();
+      adapters.confirm.mockResolvedValue(answer);
+      await importPdf(adapters, 'MGO.pdf');
+
+      await importPdf(adapters, 'MGO (1).pdf');
+
+      expect(adapters.confirm.mock.calls).toMatchObject([
+        [{ message: 'É o mesmo arquivo de “MGO”.' }],
+      ]);
+      expect(screen.getAllByLabelText(/^Opções de/)).toHaveLength(expected);
+    },
+  );
+
+  it('does not ask about another file of the same name and size', async () => {
+    const adapters = await openLibrary();
+    await importPdf(adapters, 'MGO.pdf');
+    adapters.documentPicker.queuePdf('MGO.pdf', { content: Buffer.from('%PDF-1.4') });
+
+    await pressControl('Importar PDF');
+
+    expect(adapters.confirm).not.toHaveBeenCalled();
+  });
+
   it('opens one picker for a double tap', async () => {
     const adapters = await openLibrary();
     const pickPdf = jest.spyOn(adapters.documentPicker, 'pickPdf');
@@ -121,10 +158,38 @@ it('renames a document from a long press', async () => {
 });
 
 describe('delete', () => {
+  it('unlists the document', async () => {
+    await openLibrary(createAdaptersWithStoredLibrary());
+
+    await deleteStoredDocument();
+
+    expect(screen.queryByText(STORED_TITLE)).toBeNull();
+  });
+
+  it('is undone for both of two documents deleted in a row', async () => {
+    await importPdf(await openLibrary(createAdaptersWithStoredLibrary()), 'Outro.pdf');
+    await deleteStoredDocument();
+    await pressControl('Opções de Outro');
+    await pressControl('Excluir');
+
+    await pressText('Desfazer');
+
+    expect(screen.getAllByLabelText(/^Opções de/)).toHaveLength(2);
+  });
+
+  it('frees the space at once when storage is full', async () => {
+    const adapters = await openLibrary(createAdaptersWithStoredLibrary());
+    adapters.storage.shouldFail = (method) => method === 'setItem';
+
+    await deleteStoredDocument();
+
+    expect(screen.getByText('Documento excluído e espaço liberado')).toBeOnTheScreen();
+    expect(adapters.fileStore.listFileNames()).toEqual(NO_FILES);
+  });
+
   it('is undone with the highlights', async () => {
     const adapters = await openLibrary(createAdaptersWithStoredLibrary());
     await deleteStoredDocument();
-    expect(screen.queryByText(STORED_TITLE)).toBeNull();
 
     fireEvent.press(screen.getByText('Desfazer'));
     await flushUpdates();
@@ -154,7 +219,40 @@ describe('search', () => {
     await layOutReader();
 
     expect(screen.getByText('3 de 3')).toBeOnTheScreen();
-    expect(screen.getByText('Página 2 de 2')).toBeOnTheScreen();
+    expect(getShownPage()).toBe(2);
+  });
+
+  it('remembers the page of the chosen excerpt', async () => {
+    const adapters = await openLibrary();
+    await importPdf(adapters, 'MGO.pdf');
+    await typeInto('Buscar nos documentos', 'escala informa');
+    await pressControl(/^Página 2: .*escala informa/);
+
+    await restartApp(adapters);
+    await pressControl('Biblioteca');
+    await openDocument('MGO');
+
+    expect(getShownPage()).toBe(2);
+  });
+
+  it('finds a document by its title', async () => {
+    await importPdf(await openLibrary(), 'Acordo Coletivo 2027.pdf');
+
+    await typeInto('Buscar nos documentos', 'acordo coletivo 2027');
+
+    expect(screen.getByLabelText('Acordo Coletivo 2027. Encontrado no título')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [[['Capa'], [], []], 'Ficou de fora: Scan (páginas 2–3).'],
+    [[[]], 'Ficou de fora: Scan.'],
+  ])('names what it skipped in the pages %j', async (pages, expected) => {
+    const pdfTextExtractor = createFixedLinesExtractor(pages);
+    await importPdf(await openLibrary({ ...createFakeAdapters(), pdfTextExtractor }), 'Scan.pdf');
+
+    await typeInto('Buscar nos documentos', 'hidroavião');
+
+    expect(screen.getByText(expected, { exact: false })).toBeOnTheScreen();
   });
 
   it('names a document that it could not read, and searches the others', async () => {

@@ -1,6 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates, launchApp, pressControl, restartApp, typeInto } from '@test/app/appDriver';
-import { importPdf, layOutReader, openDocument, tapLine } from '@test/documents/readerDriver';
+import {
+  flushUpdates,
+  launchApp,
+  pressControl,
+  pressText,
+  restartApp,
+  typeInto,
+} from '@test/app/appDriver';
+import {
+  getShownPage,
+  importPdf,
+  layOutReader,
+  openDocument,
+  searchDocument,
+  tapLine,
+} from '@test/documents/readerDriver';
 import { createAdaptersWithStoredLibrary } from '@test/documents/storedLibrary';
 import { createFakeAdapters, type FakeAdapters } from '@test/fakes/createFakeAdapters';
 import { createFixedLinesExtractor } from '../../dev/documents/fixedLinesExtractor';
@@ -20,10 +34,10 @@ it('opens stored data of format version 1', async () => {
   await pressControl('Biblioteca');
 
   await openDocument('Manual geral de operações');
-  await typeInto('Buscar no documento', 'tripulacao');
+  await searchDocument('tripulacao');
 
-  expect(screen.getByText('Página 2 de 2')).toBeOnTheScreen();
-  expect(screen.getByText('1 de 1')).toBeOnTheScreen();
+  expect(getShownPage()).toBe(2);
+  expect(screen.getByText('1 ocorrência')).toBeOnTheScreen();
   expect(screen.getByTestId('highlight-green')).toHaveStyle({ left: '10%', width: '20%' });
 });
 
@@ -55,35 +69,81 @@ it.each([
 ])('goes to the typed page %j only if it exists', async (text, expectedPage) => {
   await openImportedDocument();
 
-  await pressControl(/Ir para a página$/);
+  await pressControl(/^Página 1( de 2)?$/);
   await typeInto('Página', text);
   await pressControl('Ir');
 
   expect(getPageView().props.page).toBe(expectedPage);
 });
 
-it('counts matches, marks those on the page and steps across pages', async () => {
-  await openImportedDocument();
+describe('search', () => {
+  it('counts the matches and marks those on the page', async () => {
+    await openImportedDocument();
 
-  await typeInto('Buscar no documento', 'tripulacao');
-  expect(screen.getByText('1 de 3')).toBeOnTheScreen();
-  expect(screen.getAllByTestId('search-match')).toHaveLength(2);
+    await searchDocument('tripulacao');
 
-  await pressControl('Ocorrência anterior');
-  expect(screen.getByText('3 de 3')).toBeOnTheScreen();
-  expect(getPageView().props.page).toBe(2);
+    expect(screen.getByText('3 ocorrências')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('search-match')).toHaveLength(2);
+  });
+
+  it.each(['escala', 'escala ausente'])('turns no page while %j is typed', async (query) => {
+    await openImportedDocument();
+    const firstView = getPageView();
+
+    await searchDocument(query);
+
+    expect(getPageView() === firstView).toBe(true);
+  });
+
+  it('steps across pages', async () => {
+    await openImportedDocument();
+    await searchDocument('tripulacao');
+
+    await pressControl('Ocorrência anterior');
+
+    expect(screen.getByText('3 de 3')).toBeOnTheScreen();
+    expect(getPageView().props.page).toBe(2);
+  });
 });
 
 describe('highlight mode', () => {
-  it('marks a tapped line in the chosen colour, and unmarks it on a second tap', async () => {
+  async function highlightLine() {
     await openImportedDocument();
+    await pressControl('Marcar linhas');
     await pressControl('Rosa');
-
     await tapLine(1);
+  }
+
+  it('marks a tapped line in the chosen colour', async () => {
+    await highlightLine();
+
     expect(screen.getByTestId('highlight-pink')).toHaveStyle({ top: '20%' });
+  });
+
+  it('removes a highlight on a second tap', async () => {
+    await highlightLine();
 
     await tapLine(1);
+
     expect(screen.queryByTestId('highlight-pink')).toBeNull();
+  });
+
+  it('puts back both of two highlights removed by taps', async () => {
+    await highlightLine();
+    for (const lineIndex of [2, 1, 2]) await tapLine(lineIndex);
+
+    await pressText('Desfazer');
+
+    expect(screen.getAllByTestId('highlight-pink')).toHaveLength(2);
+  });
+
+  it('makes no duplicate when a line is marked again before "Desfazer"', async () => {
+    await highlightLine();
+    for (const lineIndex of [1, 1]) await tapLine(lineIndex);
+
+    await pressText('Desfazer');
+
+    expect(screen.getAllByTestId('highlight-pink')).toHaveLength(1);
   });
 
   it('shows an error and no highlight when the write fails', async () => {
@@ -100,30 +160,73 @@ describe('highlight mode', () => {
 
 describe('highlights list', () => {
   async function openListWithHighlight() {
-    await openImportedDocument();
+    const adapters = await openImportedDocument();
     await pressControl('Marcar linhas');
     await tapLine(0);
     await pressControl('Próxima página');
     await pressControl('Marcações');
+    return adapters;
   }
 
   it("jumps to a highlight's page", async () => {
     await openListWithHighlight();
 
     await pressControl('Página 1, Amarelo: Manual geral de operações');
+    await layOutReader();
 
     expect(getPageView().props.page).toBe(1);
     expect(screen.getByTestId('focus-outline')).toBeOnTheScreen();
   });
 
-  it('deletes a highlight and undoes that', async () => {
+  it('remembers the page that it opened', async () => {
+    const adapters = await openListWithHighlight();
+    await pressControl('Página 1, Amarelo: Manual geral de operações');
+
+    await restartApp(adapters);
+    await pressControl('Biblioteca');
+    await openDocument('MGO');
+
+    expect(getShownPage()).toBe(1);
+  });
+
+  it('deletes a highlight', async () => {
     await openListWithHighlight();
 
     await pressControl(/^Excluir marcação/);
-    expect(screen.getByText('Nenhuma marcação')).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByText('Desfazer'));
-    expect(await screen.findByText('Manual geral de operações')).toBeOnTheScreen();
+    expect(screen.getByText('Nenhuma marcação')).toBeOnTheScreen();
+  });
+
+  it('undoes a deletion', async () => {
+    await openListWithHighlight();
+    await pressControl(/^Excluir marcação/);
+
+    await pressText('Desfazer');
+
+    expect(screen.getByLabelText(/^Página 1, Amarelo/)).toBeOnTheScreen();
+  });
+});
+
+describe('a document with an image page', () => {
+  const createAdapters = () => ({
+    ...createFakeAdapters(),
+    pdfTextExtractor: createFixedLinesExtractor([['Capa'], [], []]),
+  });
+
+  it('shows a notice on that page', async () => {
+    await openImportedDocument(createAdapters());
+
+    await pressControl('Próxima página');
+
+    expect(screen.getByText(/^Página sem texto pesquisável/)).toBeOnTheScreen();
+  });
+
+  it('names the pages that a search skipped', async () => {
+    await openImportedDocument(createAdapters());
+
+    await searchDocument('jornada');
+
+    expect(screen.getByText('Fora da busca, sem texto: páginas 2–3.')).toBeOnTheScreen();
   });
 });
 
@@ -135,30 +238,40 @@ it('opens a PDF without text with a notice, and without search or highlights', a
 
   expect(getPageView()).toBeOnTheScreen();
   expect(screen.getByText(/A busca e as marcações ficam desativadas/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Buscar no documento')).toBeNull();
+  expect(screen.queryByLabelText('Buscar')).toBeNull();
   expect(screen.queryByLabelText('Marcar linhas')).toBeNull();
 });
 
-it('offers another try when the text file cannot be read', async () => {
+it('opens on another try after the text file could not be read', async () => {
   const adapters = await launchApp();
-  jest.spyOn(adapters.fileStore, 'readText').mockRejectedValueOnce(new Error('I/O error'));
+  jest.spyOn(adapters.fileStore, 'readBase64').mockRejectedValueOnce(new Error('I/O error'));
   await pressControl('Biblioteca');
   await pressControl(/^Guia de limites/);
-  expect(screen.getByText('Não foi possível abrir o arquivo')).toBeOnTheScreen();
 
   await pressControl('Tentar de novo');
   await layOutReader();
 
-  expect(getPageView().props.page).toBe(1);
+  expect(screen.getByText(/^Este guia não é oficial/)).toBeOnTheScreen();
 });
 
-it('shows the other pages when one cannot be drawn', async () => {
-  await openImportedDocument();
+describe('a page that cannot be drawn', () => {
+  async function failFirstPage() {
+    await openImportedDocument();
+    fireEvent(getPageView(), 'error');
+    await flushUpdates();
+  }
 
-  fireEvent(getPageView(), 'error');
-  await flushUpdates();
-  expect(screen.getByText('Não foi possível mostrar a página')).toBeOnTheScreen();
+  it('shows an error', async () => {
+    await failFirstPage();
 
-  await pressControl('Próxima página');
-  expect(getPageView().props.page).toBe(2);
+    expect(screen.getByText('Não foi possível mostrar a página')).toBeOnTheScreen();
+  });
+
+  it('does not hide the other pages', async () => {
+    await failFirstPage();
+
+    await pressControl('Próxima página');
+
+    expect(getPageView().props.page).toBe(2);
+  });
 });

@@ -48,13 +48,13 @@ describe('ExtractorWebView', () => {
     for (const reply of [
       { type: 'ready' },
       { type: 'chunkWritten' },
-      { type: 'documentOpened', pageCount: 1 },
-      { type: 'pagesExtracted', serializedPages: ['page'] },
+      { type: 'text', text: 'page' },
+      { type: 'finished' },
     ]) {
       await emitEvent('onMessage', { data: JSON.stringify(reply) });
     }
 
-    expect(await result).toEqual({ ok: true, value: ['page'] });
+    expect(await result).toEqual({ ok: true, value: 'page' });
     expect(mockInjectJavaScript.mock.calls[0][0]).toContain(`"base64":"${btoa('%PDF-1.7')}"`);
     expect(queryWebView()).toBeNull();
   });

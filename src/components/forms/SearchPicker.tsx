@@ -24,13 +24,24 @@ interface SearchPickerProps<Item> extends ListProps<Item> {
   /** Shown under the search field, wherever the list is scrolled to. */
   banner?: ReactNode;
   onQueryChange(query: string): void;
+  /** The keyboard's search key was pressed. */
+  onSubmit?(): void;
   onDismiss(): void;
 }
 
 /** A full-screen searchable list that is open while mounted. */
 export function SearchPicker<Item>(props: SearchPickerProps<Item>): ReactElement {
-  const { title, searchLabel, query, autoFocus, banner, onQueryChange, onDismiss, ...listProps } =
-    props;
+  const {
+    title,
+    searchLabel,
+    query,
+    autoFocus,
+    banner,
+    onQueryChange,
+    onSubmit,
+    onDismiss,
+    ...listProps
+  } = props;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const inputRef = useRef<TextInput>(null);
@@ -54,6 +65,7 @@ export function SearchPicker<Item>(props: SearchPickerProps<Item>): ReactElement
               query={query}
               ref={inputRef}
               onQueryChange={onQueryChange}
+              onSubmitEditing={onSubmit}
             />
             {banner}
           </View>

@@ -2,42 +2,40 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppButton } from '@/components/primitives/AppButton';
 import { AppText } from '@/components/primitives/AppText';
+import { Icon } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
-import { LIBRARY_STRINGS, READER_STRINGS } from '@/constants/strings/library';
+import { LIBRARY_STRINGS } from '@/constants/strings/library';
 import type { DocumentMatches } from '@/services/documents/searchLibrary';
+import { ExcerptRow } from './ExcerptRow';
 
 interface DocumentMatchesCardProps extends DocumentMatches {
+  onOpenDocument(): void;
   onOpenMatch(matchIndex: number): void;
 }
 
 export function DocumentMatchesCard(props: DocumentMatchesCardProps): ReactElement {
-  const { document, matchCount, excerpts, onOpenMatch } = props;
+  const { document, matchCount, excerpts, onOpenDocument, onOpenMatch } = props;
+  const summary =
+    matchCount > 0 ? LIBRARY_STRINGS.formatMatchCount(matchCount) : LIBRARY_STRINGS.titleMatch;
   return (
     <View className="mb-3 overflow-hidden rounded-xl bg-surface">
-      <View className="flex-row items-baseline justify-between gap-3 px-4 py-3">
-        <AppText role="heading" variant="titleMedium" numberOfLines={2} className="flex-1">
-          {document.title}
-        </AppText>
-        <AppText variant="bodySmall" color="onSurfaceVariant">
-          {LIBRARY_STRINGS.formatMatchCount(matchCount)}
-        </AppText>
-      </View>
-      {excerpts.map(({ page, before, match, after }, matchIndex) => (
-        <Touchable
-          key={matchIndex}
-          accessibilityLabel={`${READER_STRINGS.formatPage(page)}: ${before} ${match} ${after}`}
-          className="border-t border-outlineVariant px-4 py-2.5"
-          onPress={() => onOpenMatch(matchIndex)}
-        >
-          <AppText variant="titleSmall" color="primary">
-            {READER_STRINGS.formatPage(page)}
+      <Touchable
+        accessibilityLabel={`${document.title}. ${summary}`}
+        className="flex-row items-center gap-3 py-2.5 pl-4 pr-3"
+        onPress={onOpenDocument}
+      >
+        <View className="flex-1">
+          <AppText variant="titleMedium" numberOfLines={2}>
+            {document.title}
           </AppText>
-          <AppText variant="bodyMedium" color="onSurfaceVariant" numberOfLines={3}>
-            {before && `…${before} `}
-            <AppText variant="titleSmall">{match}</AppText>
-            {after && ` ${after}…`}
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {summary}
           </AppText>
-        </Touchable>
+        </View>
+        <Icon name="chevron-right" />
+      </Touchable>
+      {excerpts.map((excerpt, matchIndex) => (
+        <ExcerptRow key={matchIndex} excerpt={excerpt} onPress={() => onOpenMatch(matchIndex)} />
       ))}
       {matchCount > excerpts.length && (
         <View className="border-t border-outlineVariant">

@@ -4,16 +4,22 @@ import { EmptyState, LoadingState } from '@/components/layouts/EmptyState';
 import { SCREEN_STYLES } from '@/components/layouts/Screen';
 import { Banner } from '@/components/primitives/Banner';
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
+import { listPageRanges } from '@/domain/documents/pageRanges';
 import { useStores } from '@/hooks/appContext';
 import { useAsyncValue } from '@/hooks/library/useAsyncValue';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { LibraryDocument } from '@/models/document';
-import { searchLibrary } from '@/services/documents/searchLibrary';
+import { searchLibrary, type SkippedPages } from '@/services/documents/searchLibrary';
 import { DocumentMatchesCard } from './DocumentMatchesCard';
 
 interface LibrarySearchResultsProps {
   documents: readonly LibraryDocument[];
   query: string;
+}
+
+function describeSkippedPages({ document, pages }: SkippedPages): string {
+  if (pages === 'all') return document.title;
+  return `${document.title} (${LIBRARY_STRINGS.formatPageRanges(listPageRanges(pages))})`;
 }
 
 export function LibrarySearchResults({
@@ -30,8 +36,19 @@ export function LibrarySearchResults({
   );
   if (search.status !== 'loaded') return <LoadingState />;
 
-  const { matchedDocuments, unreadableDocuments, query: searchedQuery } = search.value;
+  const {
+    matchedDocuments,
+    skippedPages,
+    unreadableDocuments,
+    query: searchedQuery,
+  } = search.value;
   const unreadableTitles = unreadableDocuments.map((document) => document.title);
+  const skippedBanner = skippedPages.length > 0 && (
+    <Banner
+      tone="info"
+      message={LIBRARY_STRINGS.formatSkipped(skippedPages.map(describeSkippedPages))}
+    />
+  );
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
@@ -43,10 +60,12 @@ export function LibrarySearchResults({
           <Banner tone="error" message={LIBRARY_STRINGS.formatUnsearched(unreadableTitles)} />
         </View>
       )}
+      {matchedDocuments.length === 0 && skippedBanner}
       {matchedDocuments.map((matches) => (
         <DocumentMatchesCard
           key={matches.document.id}
           {...matches}
+          onOpenDocument={() => navigation.navigate('Reader', { documentId: matches.document.id })}
           onOpenMatch={(matchIndex) =>
             navigation.navigate('Reader', {
               documentId: matches.document.id,
@@ -55,6 +74,7 @@ export function LibrarySearchResults({
           }
         />
       ))}
+      {matchedDocuments.length > 0 && skippedBanner}
       {matchedDocuments.length === 0 && (
         // Kept at the top, where the keyboard does not cover it.
         <View>

@@ -1,51 +1,34 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/primitives/AppText';
-import { Glyph, Icon } from '@/components/primitives/Icon';
+import { Glyph } from '@/components/primitives/Icon';
+import { IconAction } from '@/components/primitives/IconAction';
 import { Touchable } from '@/components/primitives/Touchable';
-import { ROW_RADIUS, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { READER_STRINGS } from '@/constants/strings/library';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '@/models/highlight';
 import { HIGHLIGHT_TOKENS } from './highlightColors';
 import { PAGE_COLORS } from './PageOverlay';
 
 interface HighlightToolsProps {
-  /** Null outside highlight mode. */
-  color: HighlightColor | null;
-  onColorChange(color: HighlightColor | null): void;
+  hint: string;
+  color: HighlightColor;
+  onColorChange(color: HighlightColor): void;
+  onOpenList(): void;
 }
 
-/** The switch for highlight mode, and the colours. Choosing a colour also turns the mode on. */
-export function HighlightTools({ color, onColorChange }: HighlightToolsProps): ReactElement {
-  const isOn = color !== null;
-  const modeClassName = isOn
-    ? 'border-primaryContainer bg-primaryContainer'
-    : 'border-outline bg-transparent';
+/** Shown in highlight mode. */
+export function HighlightTools({
+  hint,
+  color,
+  onColorChange,
+  onOpenList,
+}: HighlightToolsProps): ReactElement {
   return (
-    <View className="flex-row items-center justify-between pl-3 pr-1">
-      <View className="shrink">
-        <Touchable
-          role="switch"
-          aria-checked={isOn}
-          accessibilityLabel={READER_STRINGS.highlightMode}
-          borderRadius={ROW_RADIUS}
-          className="justify-center"
-          onPress={() => onColorChange(isOn ? null : HIGHLIGHT_COLORS[0])}
-        >
-          <View
-            className={`min-h-9 flex-row items-center gap-1.5 rounded-lg border px-3 ${modeClassName}`}
-          >
-            <Icon name="marker" size={18} color="primary" />
-            <AppText
-              variant="labelMedium"
-              color={isOn ? 'onPrimaryContainer' : 'onSurface'}
-              className="shrink"
-            >
-              {READER_STRINGS.highlightMode}
-            </AppText>
-          </View>
-        </Touchable>
-      </View>
+    <View className="flex-row items-center pl-2">
+      <AppText variant="bodySmall" color="onSurfaceVariant" className="flex-1">
+        {hint}
+      </AppText>
       <View
         role="radiogroup"
         accessibilityLabel={READER_STRINGS.highlightColor}
@@ -70,6 +53,11 @@ export function HighlightTools({ color, onColorChange }: HighlightToolsProps): R
           </Touchable>
         ))}
       </View>
+      <IconAction
+        icon="format-list-bulleted"
+        label={READER_STRINGS.highlightsTitle}
+        onPress={onOpenList}
+      />
     </View>
   );
 }

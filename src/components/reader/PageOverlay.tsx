@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { COLORS } from '@/constants/colors';
+import type { PageMarks } from '@/domain/documents/pageMarks';
 import type { PageRect } from '@/models/documentText';
-import type { Highlight } from '@/models/highlight';
 import { HIGHLIGHT_TOKENS } from './highlightColors';
 
 /** A PDF page is white in both themes. */
 export const PAGE_COLORS = COLORS.light;
-
-interface PageOverlayProps {
-  highlights: readonly Highlight[];
-  matchRects: readonly PageRect[];
-  focusRects: readonly PageRect[];
-}
 
 function getRectStyle({ x, y, w, h }: PageRect): ViewStyle {
   return {
@@ -25,11 +19,9 @@ function getRectStyle({ x, y, w, h }: PageRect): ViewStyle {
 }
 
 /** The marks of one page. It fills the page, so it shares the page's pan and zoom. */
-export function PageOverlay({
-  highlights,
-  matchRects,
-  focusRects,
-}: PageOverlayProps): ReactElement {
+export function PageOverlay({ marks }: { marks: PageMarks }): ReactElement {
+  const { highlights, matchRects } = marks;
+  const focusRects = [...marks.passageRects, ...marks.selectedMatchRects];
   return (
     <View style={styles.overlay}>
       {highlights.flatMap(({ id, rects, color }) =>

@@ -3,15 +3,30 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { SearchField } from '@/components/forms/SearchField';
 import { AppText } from '@/components/primitives/AppText';
 import { IconAction } from '@/components/primitives/IconAction';
-import { READER_STRINGS } from '@/constants/strings/library';
-import { isSearchableQuery } from '@/domain/documents/search';
-import type { Reader } from '@/hooks/library/useReader';
+import { LIBRARY_STRINGS, READER_STRINGS } from '@/constants/strings/library';
+import type { DocumentSearch } from '@/hooks/library/useDocumentSearch';
 
 /** Below this width, the count and the arrows would leave no room for the query beside them. */
 const MIN_SINGLE_ROW_WIDTH = 360;
 
-export function ReaderSearchBar({ reader }: { reader: Reader }): ReactElement {
-  const { query, matches, matchIndex } = reader;
+function describeMatches({ status, matches, selectedIndex }: DocumentSearch): string {
+  if (status === 'failed') return READER_STRINGS.searchFailed;
+  if (matches.length === 0) return READER_STRINGS.noMatches;
+  return selectedIndex === null
+    ? LIBRARY_STRINGS.formatMatchCount(matches.length)
+    : READER_STRINGS.formatMatchPosition(selectedIndex + 1, matches.length);
+}
+
+interface ReaderSearchBarProps {
+  search: DocumentSearch;
+  /** Names the pages that the search could not read. */
+  skippedNote: string | undefined;
+}
+
+export function ReaderSearchBar({ search, skippedNote }: ReaderSearchBarProps): ReactElement {
+  const { query, status, matches, selectedIndex } = search;
+  const isRevoked = selectedIndex !== null && matches[selectedIndex]?.isRevoked;
+  const note = isRevoked ? READER_STRINGS.revokedMatch : status === 'searched' && skippedNote;
   const hasMatches = matches.length > 0;
   const { width, fontScale } = useWindowDimensions();
   const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
@@ -19,24 +34,24 @@ export function ReaderSearchBar({ reader }: { reader: Reader }): ReactElement {
   function goToAdjacentMatch(step: -1 | 1): void {
     // The keyboard would cover a match on the lower half of the page.
     Keyboard.dismiss();
-    reader.goToAdjacentMatch(step);
+    search.goToAdjacentMatch(step);
   }
 
-  const matchCount = isSearchableQuery(query) && (
+  const matchCount = status !== 'idle' && (
     <AppText variant="bodySmall" color="onSurfaceVariant" aria-live="polite">
-      {hasMatches
-        ? READER_STRINGS.formatMatchPosition(matchIndex + 1, matches.length)
-        : READER_STRINGS.noMatches}
+      {describeMatches(search)}
     </AppText>
   );
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end px-2">
+    <View className="flex-row flex-wrap items-center justify-end">
       <View className={isSingleRow ? 'flex-1' : 'w-full'}>
         <SearchField
           label={READER_STRINGS.searchLabel}
           query={query}
-          onQueryChange={reader.setQuery}
+          autoFocus={query === ''}
+          onSubmitEditing={() => goToAdjacentMatch(1)}
+          onQueryChange={search.setQuery}
           accessory={isSingleRow && matchCount}
         />
       </View>
@@ -44,18 +59,25 @@ export function ReaderSearchBar({ reader }: { reader: Reader }): ReactElement {
       {hasMatches && (
         <>
           <IconAction
+            isRepeatable
             icon="chevron-up"
             label={READER_STRINGS.previousMatch}
             color="onSurface"
             onPress={() => goToAdjacentMatch(-1)}
           />
           <IconAction
+            isRepeatable
             icon="chevron-down"
             label={READER_STRINGS.nextMatch}
             color="onSurface"
             onPress={() => goToAdjacentMatch(1)}
           />
         </>
+      )}
+      {note && (
+        <AppText variant="bodySmall" color="onSurfaceVariant" className="w-full px-2 pt-1">
+          {note}
+        </AppText>
       )}
     </View>
   );

@@ -1,8 +1,21 @@
-import { MAX_FILE_MEGABYTES, MAX_HIGHLIGHT_COUNT, MAX_PAGE_COUNT } from '@/constants/documents';
+import {
+  MAX_FILE_MEGABYTES,
+  MAX_HIGHLIGHTED_LINE_COUNT,
+  MAX_PAGE_COUNT,
+  MAX_STREAM_MEGABYTES,
+} from '@/constants/documents';
 import { COMMON_STRINGS } from './common';
 
 const { formatCount } = COMMON_STRINGS;
 const CANNOT_OPEN_FILE = 'Não foi possível abrir o arquivo';
+
+const MAX_LISTED_RANGE_COUNT = 4;
+
+function formatPageRanges(ranges: string[]): string {
+  const isOnePage = ranges.length === 1 && /^\d+$/.test(ranges.join());
+  const others = ranges.length > MAX_LISTED_RANGE_COUNT ? ' e outras' : '';
+  return `${isOnePage ? 'página' : 'páginas'} ${ranges.slice(0, MAX_LISTED_RANGE_COUNT).join(', ')}${others}`;
+}
 
 export const LIBRARY_STRINGS = {
   searchLabel: 'Buscar nos documentos',
@@ -18,10 +31,14 @@ export const LIBRARY_STRINGS = {
   imported: 'Documento importado',
   open: 'Abrir',
   deleted: 'Documento excluído',
+  deletedForGood: 'Documento excluído e espaço liberado',
+  duplicateTitle: 'Este PDF já está na Biblioteca',
+  duplicateAction: 'Importar de novo',
+  titleMatch: 'Encontrado no título',
   bundledCannotChange: 'Os documentos do app não podem ser renomeados nem excluídos.',
   noResultsTitle: 'Nada encontrado',
   noResultsMessage: 'Confira a grafia ou busque menos palavras.',
-  tooManyHighlights: `Este documento chegou ao limite de ${MAX_HIGHLIGHT_COUNT} marcações.`,
+  tooManyHighlights: `Este documento chegou ao limite de ${MAX_HIGHLIGHTED_LINE_COUNT} linhas marcadas.`,
   importErrors: {
     notPdf: { title: CANNOT_OPEN_FILE, message: 'Ele não é um PDF. Escolha outro arquivo.' },
     unreadable: {
@@ -48,6 +65,10 @@ export const LIBRARY_STRINGS = {
       title: 'Arquivo grande demais',
       message: 'Ele tem texto demais para a busca. Divida o PDF em partes menores.',
     },
+    oversizedStream: {
+      title: 'Arquivo grande demais',
+      message: `Uma parte dele passa de ${MAX_STREAM_MEGABYTES} MB depois de descompactada. Peça outra cópia do PDF.`,
+    },
     storageFailed: {
       title: 'Não foi possível importar',
       message: 'Confira o espaço livre e se o arquivo está baixado no aparelho.',
@@ -59,6 +80,10 @@ export const LIBRARY_STRINGS = {
   formatMatchCount: (count: number): string => formatCount(count, 'ocorrência', 'ocorrências'),
   formatShowAll: (count: number): string => `Ver as ${count} no documento`,
   formatOptions: (title: string): string => `Opções de ${title}`,
+  formatDuplicate: (title: string): string => `É o mesmo arquivo de “${title}”.`,
+  formatPageRanges,
+  formatSkipped: (names: string[]): string =>
+    `A busca não lê imagens. Ficou de fora: ${names.join('; ')}.`,
   formatUnsearched: (titles: string[]): string =>
     `Não foi possível buscar em: ${titles.join(', ')}.`,
 };
@@ -66,6 +91,24 @@ export const LIBRARY_STRINGS = {
 export const READER_STRINGS = {
   title: 'Documento',
   searchLabel: 'Buscar no documento',
+  openSearch: 'Buscar',
+  closeSearch: 'Fechar a busca',
+  searchFailed: 'A busca falhou',
+  revoked: 'Revogado',
+  revokedMatch: 'Este trecho foi revogado.',
+  mode: 'Modo de leitura',
+  textMode: 'Texto',
+  textSize: 'Tamanho do texto',
+  adjustTextSize: 'Ajustar o tamanho do texto',
+  endOfDocument: 'Fim do documento',
+  scrollTable: 'Deslize a tabela',
+  outline: 'Índice',
+  outlineSearchLabel: 'Artigo, seção ou página',
+  noOutline: { title: 'Documento sem índice', message: 'Digite o número de uma página.' },
+  noOutlineMatch: { title: 'Nada no índice', message: 'Digite como “art 37” ou “B117.19”.' },
+  unofficialGuide: 'Guia não oficial. O texto oficial não veio neste app.',
+  imagePage: 'Página sem texto pesquisável. A busca e as marcações não a leem.',
+  highlightHints: { text: 'Toque no parágrafo', page: 'Toque na linha' },
   previousMatch: 'Ocorrência anterior',
   nextMatch: 'Próxima ocorrência',
   noMatches: 'Sem resultado',
@@ -83,10 +126,19 @@ export const READER_STRINGS = {
   pageFailedTitle: 'Não foi possível mostrar a página',
   highlightsTitle: 'Marcações',
   noHighlightsTitle: 'Nenhuma marcação',
-  noHighlightsMessage: 'No documento, toque em “Marcar linhas” e depois na linha que quer guardar.',
+  noHighlightsMessage: 'No documento, toque no marca-texto e depois no trecho que quer guardar.',
   highlightDeleted: 'Marcação excluída',
   textNotInEdition: 'trecho ausente nesta edição',
   formatPage: (page: number): string => `Página ${page}`,
+  formatShortPage: (page: number): string => `p. ${page}`,
+  formatGoToPage: (page: number): string => `Ir para a página ${page}`,
+  formatSeeOnPage: (page: number): string => `Ver na página ${page}`,
+  formatSkippedPages: (ranges: string[]): string =>
+    `Fora da busca, sem texto: ${formatPageRanges(ranges)}.`,
+  describeLinkedTable(hasMatch: boolean, hasHighlight: boolean): string {
+    if (hasMatch) return 'Tabela com o trecho buscado';
+    return hasHighlight ? 'Tabela com marcação' : 'Tabela';
+  },
   formatPosition: (page: number, pageCount: number): string => `Página ${page} de ${pageCount}`,
   formatMatchPosition: (position: number, count: number): string => `${position} de ${count}`,
   formatPageRange: (pageCount: number): string => `Digite uma página de 1 a ${pageCount}.`,

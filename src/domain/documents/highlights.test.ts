@@ -1,5 +1,5 @@
-import { createTextIndex } from '@test/documents/createTextIndex';
-import { relocateHighlight, sortHighlights } from './highlights';
+import { createTextFile } from '@test/documents/createTextFile';
+import { mergeHighlights, relocateHighlight, sortHighlights } from './highlights';
 
 const highlight = {
   id: 'h1',
@@ -11,22 +11,31 @@ const highlight = {
 };
 
 describe('relocateHighlight', () => {
-  it('returns the same object while its line is at the same coordinates', () => {
-    const index = createTextIndex([['Capa'], ['Jornada de 11 horas']]);
+  it('returns the same object while its line is at the same coordinates', async () => {
+    const file = await createTextFile([['Capa'], ['Jornada de 11 horas']]);
 
-    expect(relocateHighlight(highlight, index)).toBe(highlight);
+    expect(await relocateHighlight(highlight, file)).toBe(highlight);
   });
 
-  it('follows its text to the nearest page', () => {
-    const index = createTextIndex([[], ['Novo'], ['Novo', highlight.text], [], [highlight.text]]);
+  it('follows its text to the nearest page', async () => {
+    const file = await createTextFile([
+      [],
+      ['Novo'],
+      ['Novo', highlight.text],
+      [],
+      [highlight.text],
+    ]);
 
-    expect(relocateHighlight(highlight, index)).toMatchObject({ page: 3, rects: [{ y: 0.2 }] });
+    expect(await relocateHighlight(highlight, file)).toMatchObject({
+      page: 3,
+      rects: [{ y: 0.2 }],
+    });
   });
 
-  it('keeps its text but marks nothing when the wording changed', () => {
-    const index = createTextIndex([['Jornada de 12 horas']]);
+  it('keeps its text but marks nothing when the wording changed', async () => {
+    const file = await createTextFile([['Jornada de 12 horas']]);
 
-    expect(relocateHighlight(highlight, index)).toEqual({ ...highlight, page: 1, rects: [] });
+    expect(await relocateHighlight(highlight, file)).toEqual({ ...highlight, page: 1, rects: [] });
   });
 });
 
@@ -35,4 +44,11 @@ it('sorts highlights by page, then from top to bottom', () => {
   const earlier = { ...lower, id: 'earlier', page: 1 };
 
   expect(sortHighlights([lower, highlight, earlier])).toEqual([earlier, highlight, lower]);
+});
+
+it.each([
+  ['with its id', { ...highlight, page: 5 }],
+  ['on its line', { ...highlight, id: 'other', color: 'pink' }],
+])('does not merge a highlight when there is one %s', (_name, existing) => {
+  expect(mergeHighlights([existing], [highlight])).toEqual([existing]);
 });

@@ -1,5 +1,5 @@
-import type { PageRect, QuarterTurns, TextPage } from '@/models/documentText';
-import { getWordRangeRect } from './pageGeometry';
+import type { TextPage } from '@/models/documentText';
+import { getDominantTurns, getWordRangeRect, unrotateRect } from './pageGeometry';
 
 /** One word, in points from the top left of its page once the page is turned upright. */
 export interface PageFragment {
@@ -8,19 +8,6 @@ export interface PageFragment {
   y: number;
   width: number;
   height: number;
-}
-
-/** Returns the direction in which most of the page's characters run. */
-export function getDominantTurns({ lines }: TextPage): QuarterTurns {
-  const lengths = [0, 0, 0, 0];
-  for (const { turns, text } of lines) lengths[turns] = (lengths[turns] ?? 0) + text.length;
-  return lengths.indexOf(Math.max(...lengths)) as QuarterTurns;
-}
-
-/** Undoes `turns` clockwise quarter turns of the page that `rect` is a fraction of. */
-export function unrotateRect(rect: PageRect, turns: number): PageRect {
-  if (turns === 0) return rect;
-  return unrotateRect({ x: rect.y, y: 1 - rect.x - rect.w, w: rect.h, h: rect.w }, turns - 1);
 }
 
 /** Returns the words that run in the page's dominant direction, in no guaranteed order. */

@@ -1,69 +1,53 @@
-import type { PageRect } from '@/models/documentText';
-import type { DocumentTarget } from '@/models/readerTarget';
-import { findMatches, getMatchRects, type SearchMatch } from './search';
-import type { TextIndex } from './textIndex';
+import type { ReaderMode } from '@/models/document';
+import type { LineLocation } from '@/models/documentText';
+import type { ReaderFocus } from './readerFocus';
+import type { SearchMatch } from './search';
 
 export interface ReaderState {
-  page: number;
-  /** Outlined on `page` and brought into view: the selected match, a cited line or a highlight. */
-  focusRects: readonly PageRect[];
-  query: string;
-  matches: readonly SearchMatch[];
-  matchIndex: number;
+  mode: ReaderMode;
+  /** The line at the top of the text, or the shown page. */
+  position: LineLocation;
+  /** A new object makes the views move to it. */
+  focus: ReaderFocus;
 }
 
-function clampPage(page: number, index: TextIndex): number {
-  return Math.min(index.pageCount, Math.max(1, page));
+export function showFocus(mode: ReaderMode, focus: ReaderFocus): ReaderState {
+  const isOtherPage = mode === 'page' && focus.page !== focus.location.page;
+  return {
+    mode,
+    focus,
+    position: isOtherPage ? { page: focus.page, lineIndex: 0 } : focus.location,
+  };
 }
 
-function selectMatch(state: ReaderState, index: TextIndex, matchIndex: number): ReaderState {
-  const match = state.matches[matchIndex];
-  if (!match) return { ...state, matchIndex: 0, focusRects: [] };
-  return { ...state, matchIndex, page: match.page, focusRects: getMatchRects(index, match) };
-}
-
-/** Returns the index of the first match on or after the current page, wrapping to the start. */
-function findMatchFromPage({ matches, page }: ReaderState): number {
-  return Math.max(
-    0,
-    matches.findIndex((match) => match.page >= page),
+/** Keeps the position and the marks. A focus that the user has not left is shown again. */
+export function changeMode(state: ReaderState, mode: ReaderMode): ReaderState {
+  const { position, focus } = state;
+  const focusPosition = showFocus(state.mode, focus).position;
+  const isAtFocus =
+    position.page === focusPosition.page && position.lineIndex === focusPosition.lineIndex;
+  return showFocus(
+    mode,
+    isAtFocus ? { ...focus } : { ...focus, location: position, page: position.page },
   );
 }
 
-export function createReaderState(
-  index: TextIndex,
-  target: DocumentTarget,
-  defaultPage: number,
-): ReaderState {
-  const page = clampPage(target.page ?? defaultPage, index);
-  const line =
-    target.lineIndex === undefined ? undefined : index.getPage(page).lines[target.lineIndex];
-  const query = target.search?.query ?? '';
-  const focusRects = line ? [line.rect] : (target.rects ?? []);
-  const state = { page, focusRects, query, matches: findMatches(index, query), matchIndex: 0 };
-  return target.search ? selectMatch(state, index, target.search.matchIndex) : state;
-}
-
-export function showPage(state: ReaderState, index: TextIndex, requestedPage: number): ReaderState {
-  const page = clampPage(requestedPage, index);
-  return page === state.page ? state : { ...state, page, focusRects: [] };
-}
-
-export function changeQuery(state: ReaderState, index: TextIndex, query: string): ReaderState {
-  const searchedState = { ...state, query, matches: findMatches(index, query) };
-  return selectMatch(searchedState, index, findMatchFromPage(searchedState));
-}
-
-/** Steps from the selected match, or from the current page if the user has turned to another. */
-export function selectAdjacentMatch(
-  state: ReaderState,
-  index: TextIndex,
+/**
+ * Returns the index of the match to show next. It steps from the selected match, or starts at
+ * `page` when none is selected or the user has moved to another page.
+ */
+export function findAdjacentMatch(
+  matches: readonly SearchMatch[],
+  selectedIndex: number | null,
+  page: number,
   step: -1 | 1,
-): ReaderState {
-  const { matches, matchIndex, page } = state;
-  const nextIndex =
-    matches[matchIndex]?.page === page
-      ? matchIndex + step
-      : findMatchFromPage(state) + Math.min(0, step);
-  return selectMatch(state, index, (nextIndex + matches.length) % matches.length);
+): number {
+  const isAtSelection = selectedIndex !== null && matches[selectedIndex]?.page === page;
+  const firstIndexFromPage = matches.findIndex(
+    (match) => match.page >= page && match.isRevoked === matches[0]?.isRevoked,
+  );
+  const nextIndex = isAtSelection
+    ? selectedIndex + step
+    : Math.max(0, firstIndexFromPage) + Math.min(0, step);
+  return (nextIndex + matches.length) % matches.length;
 }

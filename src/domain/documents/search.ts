@@ -1,8 +1,8 @@
-import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/constants/documents';
-import type { PageRect, TextPage } from '@/models/documentText';
+import type { DocumentPage, LineLocation, PageRect } from '@/models/documentText';
+import { getProvisionName } from './outline';
 import { getWordRangeRect } from './pageGeometry';
-import { buildSearchText, foldText, HYPHENATION_MARK, type PageWord } from './searchText';
-import type { TextIndex } from './textIndex';
+import { compileQuery, isSearchableQuery } from './queryPattern';
+import { buildSearchPage, type PageWord, type SearchPage } from './searchText';
 
 const WORD_COUNT_BEFORE_MATCH = 5;
 const WORD_COUNT_AFTER_MATCH = 12;
@@ -12,61 +12,65 @@ export interface SearchMatch {
   page: number;
   start: number;
   end: number;
+  isRevoked: boolean;
+}
+
+export interface ExcerptWord {
+  text: string;
+  isMatch: boolean;
+  isRevoked: boolean;
 }
 
 export interface Excerpt {
-  before: string;
-  match: string;
-  after: string;
+  page: number;
+  /** Such as "Art. 37". */
+  provisionName: string | undefined;
+  isRevoked: boolean;
+  words: ExcerptWord[];
+  isCutAtStart: boolean;
+  isCutAtEnd: boolean;
 }
 
-export function isSearchableQuery(query: string): boolean {
-  return foldText(query).length >= MIN_QUERY_LENGTH;
-}
-
-/** A line-end hyphen may split one word or join two, so the pattern accepts both readings. */
-function compileQuery(query: string): RegExp {
-  const wordPatterns = foldText(query.slice(0, MAX_QUERY_LENGTH))
-    .split(' ')
-    .map((word) => [...word].join(`${HYPHENATION_MARK}?`).replaceAll('.', '\\.'));
-  return new RegExp(wordPatterns.join(`[ ${HYPHENATION_MARK}]`), 'g');
-}
-
-/** Returns every occurrence of the phrase `query`, in reading order. */
-export function findMatches(index: TextIndex, query: string): SearchMatch[] {
+/** Returns every occurrence of the phrase `query` in reading order, with the revoked ones last. */
+export function findMatches(pages: readonly SearchPage[], query: string): SearchMatch[] {
   if (!isSearchableQuery(query)) return [];
   const pattern = compileQuery(query);
-  const matches: SearchMatch[] = [];
-  index.searchTexts.forEach((searchText, pageIndex) => {
-    for (let match = pattern.exec(searchText); match; match = pattern.exec(searchText)) {
-      matches.push({ page: pageIndex + 1, start: match.index, end: pattern.lastIndex });
+  const currentMatches: SearchMatch[] = [];
+  const revokedMatches: SearchMatch[] = [];
+  pages.forEach(({ text, revokedRanges }, pageIndex) => {
+    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+      const [start, end] = [match.index, pattern.lastIndex];
+      const isRevoked = revokedRanges.some((range) => range[0] < end && start < range[1]);
+      (isRevoked ? revokedMatches : currentMatches).push({
+        page: pageIndex + 1,
+        start,
+        end,
+        isRevoked,
+      });
     }
   });
-  return matches;
+  return currentMatches.concat(revokedMatches);
 }
 
-const wordsByPage = new WeakMap<TextPage, PageWord[]>();
+const wordsByPage = new WeakMap<DocumentPage, PageWord[]>();
 
-function getPageWords(page: TextPage): PageWord[] {
-  const words = wordsByPage.get(page) ?? buildSearchText(page).words;
+function getPageWords(page: DocumentPage): PageWord[] {
+  const words = wordsByPage.get(page) ?? buildSearchPage(page).words;
   wordsByPage.set(page, words);
   return words;
 }
 
-/** Returns the half-open range of the words that `match` touches. */
-function findWordRange(words: readonly PageWord[], match: SearchMatch): [number, number] {
-  const endIndex = words.findIndex((word) => word.start >= match.end);
-  return [
-    words.findIndex((word) => word.end > match.start),
-    endIndex === -1 ? words.length : endIndex,
-  ];
+function findMatchedWords(page: DocumentPage, match: SearchMatch): PageWord[] {
+  return getPageWords(page).filter((word) => word.end > match.start && word.start < match.end);
+}
+
+export function locateMatch(page: DocumentPage, match: SearchMatch): LineLocation {
+  return { page: page.number, lineIndex: findMatchedWords(page, match)[0]?.lineIndex ?? 0 };
 }
 
 /** Returns one rectangle per line, around the whole words that `match` touches. */
-export function getMatchRects(index: TextIndex, match: SearchMatch): PageRect[] {
-  const page = index.getPage(match.page);
-  const words = getPageWords(page);
-  const matchedWords = words.slice(...findWordRange(words, match));
+export function getMatchRects(page: DocumentPage, match: SearchMatch): PageRect[] {
+  const matchedWords = findMatchedWords(page, match);
   return page.lines.flatMap((line, lineIndex) => {
     const wordIndexes = matchedWords
       .filter((word) => word.lineIndex === lineIndex)
@@ -76,16 +80,29 @@ export function getMatchRects(index: TextIndex, match: SearchMatch): PageRect[] 
   });
 }
 
-function joinWords(words: readonly PageWord[]): string {
-  return words.map((word) => word.text).join(' ');
-}
-
-export function getExcerpt(index: TextIndex, match: SearchMatch): Excerpt {
-  const words = getPageWords(index.getPage(match.page));
-  const [startIndex, endIndex] = findWordRange(words, match);
+/** Returns the words around `match`, from its own paragraph or table only. */
+export function getExcerpt(page: DocumentPage, match: SearchMatch): Excerpt {
+  const matchedWords = findMatchedWords(page, match);
+  const lineIndex = matchedWords[0]?.lineIndex ?? 0;
+  const lastLineIndex = matchedWords.at(-1)?.lineIndex ?? 0;
+  const startLine = page.blocks.find((block) => block.endLine > lineIndex)?.startLine ?? 0;
+  const endLine = page.blocks.find((block) => block.endLine > lastLineIndex)?.endLine ?? 0;
+  const blockWords = getPageWords(page).filter(
+    (word) => word.lineIndex >= startLine && word.lineIndex < endLine,
+  );
+  const matchIndex = blockWords.findIndex((word) => word === matchedWords[0]);
+  const startIndex = Math.max(0, matchIndex - WORD_COUNT_BEFORE_MATCH);
+  const endIndex = matchIndex + matchedWords.length + WORD_COUNT_AFTER_MATCH;
   return {
-    before: joinWords(words.slice(Math.max(0, startIndex - WORD_COUNT_BEFORE_MATCH), startIndex)),
-    match: joinWords(words.slice(startIndex, endIndex)),
-    after: joinWords(words.slice(endIndex, endIndex + WORD_COUNT_AFTER_MATCH)),
+    page: page.number,
+    provisionName: getProvisionName(page, lineIndex),
+    isRevoked: match.isRevoked,
+    words: blockWords.slice(startIndex, endIndex).map((word) => ({
+      text: word.text,
+      isMatch: matchedWords.includes(word),
+      isRevoked: word.isRevoked,
+    })),
+    isCutAtStart: startIndex > 0,
+    isCutAtEnd: endIndex < blockWords.length,
   };
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-type Outcome<Value> = { status: 'loading' | 'failed' } | { status: 'loaded'; value: Value };
+type Outcome<Value> =
+  { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; value: Value };
 export type AsyncValue<Value> = Outcome<Value> & { retryLoad(): void };
 
 /** Runs the memoised `load` whenever it changes. The last outcome stays until the next arrives. */
@@ -13,9 +14,12 @@ export function useAsyncValue<Value>(
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
+    function settleLoad(nextOutcome: Outcome<Value>): void {
+      if (!signal.aborted) setOutcome(nextOutcome);
+    }
     load(signal).then(
-      (value) => signal.aborted || setOutcome({ status: 'loaded', value }),
-      () => signal.aborted || setOutcome({ status: 'failed' }),
+      (value) => settleLoad({ status: 'loaded', value }),
+      () => settleLoad({ status: 'failed' }),
     );
     return () => controller.abort();
   }, [load, attemptCount]);

@@ -1,43 +1,75 @@
-import { useState } from 'react';
-import {
-  changeQuery,
-  createReaderState,
-  type ReaderState,
-  selectAdjacentMatch,
-  showPage,
-} from '@/domain/documents/readerState';
-import { useStores } from '@/hooks/appContext';
-import type { DocumentTarget } from '@/models/readerTarget';
+import { useEffect, useRef, useState } from 'react';
+import { READER_STRINGS } from '@/constants/strings/library';
+import { focusOnPosition, type ReaderFocus } from '@/domain/documents/readerFocus';
+import { changeMode, type ReaderState, showFocus } from '@/domain/documents/readerState';
+import { useShowNotice } from '@/hooks/useShowNotice';
+import type { ReaderMode } from '@/models/document';
+import type { LineLocation } from '@/models/documentText';
 import type { OpenedDocument } from './useOpenedDocument';
+import { useSavePosition } from './useSavePosition';
 
 export interface Reader extends ReaderState {
+  /** `mode` applies to this visit only. */
+  goToFocus(focus: Promise<ReaderFocus>, mode?: ReaderMode): void;
   goToPage(page: number): void;
-  setQuery(query: string): void;
-  goToAdjacentMatch(step: -1 | 1): void;
+  chooseMode(mode: ReaderMode): void;
+  /** Records the line that the user has scrolled to. */
+  setPosition(position: LineLocation): void;
 }
 
-/** The page and search of the reader. A new `target` object restarts both. */
-export function useReader(opened: OpenedDocument, target: DocumentTarget): Reader {
-  const { documentId, index, lastPage } = opened;
-  const { readingPositions } = useStores();
-  const [state, setState] = useState(() => createReaderState(index, target, lastPage));
-  const [appliedTarget, setAppliedTarget] = useState(target);
-  if (target !== appliedTarget) {
-    setAppliedTarget(target);
-    setState(createReaderState(index, target, state.page));
-  }
+/** The reader's mode and position, which are remembered. */
+export function useReader({
+  document,
+  target,
+  file,
+  initialMode,
+  initialFocus,
+}: OpenedDocument): Reader {
+  const { savePosition, schedulePosition } = useSavePosition(document.id);
+  const showNotice = useShowNotice();
+  const [state, setState] = useState(() => showFocus(initialMode, initialFocus));
+  const latestFocus = useRef<Promise<ReaderFocus>>(null);
 
-  /** Only the user's own moves are remembered, so following a citation keeps the last page read. */
-  function applyState(nextState: ReaderState): void {
+  // Following a citation keeps the position last read, until the user moves.
+  useEffect(() => {
+    if (target.search || target.rects) savePosition(initialFocus.location);
+  }, [target, initialFocus, savePosition]);
+
+  function moveTo(focus: ReaderFocus, mode: ReaderMode): void {
+    const nextState = showFocus(mode, focus);
     setState(nextState);
-    const { page } = nextState;
-    if (page !== state.page) void readingPositions.getState().save({ id: documentId, page });
+    savePosition(nextState.position);
   }
 
   return {
     ...state,
-    goToPage: (page) => applyState(showPage(state, index, page)),
-    setQuery: (query) => applyState(changeQuery(state, index, query)),
-    goToAdjacentMatch: (step) => applyState(selectAdjacentMatch(state, index, step)),
+
+    goToFocus(pendingFocus, mode = state.mode) {
+      latestFocus.current = pendingFocus;
+      pendingFocus.then(
+        (focus) => {
+          if (latestFocus.current === pendingFocus) moveTo(focus, mode);
+        },
+        () => showNotice({ message: READER_STRINGS.pageFailedTitle }),
+      );
+    },
+
+    goToPage(page) {
+      if (page < 1 || page > file.pageCount) return;
+      // A passage stays marked on each of its pages.
+      const { kind, areas } = state.focus;
+      moveTo({ ...focusOnPosition({ page, lineIndex: 0 }), kind, areas }, state.mode);
+    },
+
+    chooseMode(mode) {
+      const nextState = changeMode(state, mode);
+      setState(nextState);
+      savePosition({ ...nextState.position, mode });
+    },
+
+    setPosition(position) {
+      setState((current) => ({ ...current, position }));
+      schedulePosition(position);
+    },
   };
 }

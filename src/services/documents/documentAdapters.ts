@@ -65,8 +65,8 @@ export interface ExtractionOptions {
   onProgress(progress: ExtractionProgress): void;
 }
 
-/** One `serializePage` result per page. */
-export type ExtractionResult = Result<string[], ExtractionErrorCode | 'cancelled'>;
+/** The content of the document's text file. */
+export type ExtractionResult = Result<string, ExtractionErrorCode | 'cancelled'>;
 
 export interface PdfTextExtractor {
   /** Mounted once, at the root of the app. It is invisible, and empty unless `extractText` runs. */

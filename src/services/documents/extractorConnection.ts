@@ -23,10 +23,10 @@ export class ExtractionError extends Error {
 /** The app's end of the conversation with one load of the extractor page. */
 export interface ExtractorConnection {
   /** Rejects with an `ExtractionError` on any other reply, on a timeout and after `closeConnection`. */
-  waitForReply<Type extends ReplyType>(type: Type): Promise<ReplyOf<Type>>;
+  waitForReply<Type extends ReplyType>(...types: Type[]): Promise<ReplyOf<Type>>;
   sendCommand<Type extends ReplyType>(
     command: ExtractorCommand,
-    replyType: Type,
+    ...replyTypes: Type[]
   ): Promise<ReplyOf<Type>>;
   receiveMessage(message: string): void;
   closeConnection(errorCode: StopCode): void;
@@ -52,7 +52,7 @@ export function createExtractorConnection(
     settlePendingReply?.(closeError);
   }
 
-  async function waitForReply<Type extends ReplyType>(type: Type): Promise<ReplyOf<Type>> {
+  async function waitForReply<Type extends ReplyType>(...types: Type[]): Promise<ReplyOf<Type>> {
     if (closeError) throw closeError;
     let elapsedMs = 0;
     const timer = setInterval(() => {
@@ -65,14 +65,14 @@ export function createExtractorConnection(
     clearInterval(timer);
     if (outcome instanceof ExtractionError) throw outcome;
     // For example `ready`, when the system reloads the page halfway.
-    if (outcome.type !== type) throw new ExtractionError('extractorStopped');
+    if (!types.some((type) => type === outcome.type)) throw new ExtractionError('extractorStopped');
     return outcome as ReplyOf<Type>;
   }
 
   return {
     waitForReply,
-    sendCommand(command, replyType) {
-      const reply = waitForReply(replyType);
+    sendCommand(command, ...replyTypes) {
+      const reply = waitForReply(...replyTypes);
       if (!closeError) injectScript(formatCommandScript(command));
       return reply;
     },

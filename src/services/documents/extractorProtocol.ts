@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PDF_ERROR_CODES } from '@/models/document';
 
 /**
  * The messages between the app and the extractor page. The page sends `ready` once it has loaded,
@@ -6,15 +7,21 @@ import { z } from 'zod';
  */
 export type ExtractorCommand =
   | { type: 'writeChunk'; byteCount: number; offset: number; base64: string }
-  | { type: 'openDocument' }
-  | { type: 'extractPages'; firstPage: number };
+  | { type: 'continueExtraction' };
 
 export const extractorReplySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('chunkWritten') }),
-  z.object({ type: z.literal('documentOpened'), pageCount: z.number().int().positive() }),
-  z.object({ type: z.literal('pagesExtracted'), serializedPages: z.array(z.string()).min(1) }),
-  z.object({ type: z.literal('failed'), errorCode: z.enum(['passwordProtected', 'unreadable']) }),
+  z.object({
+    type: z.literal('progress'),
+    pageCount: z.number().int().positive(),
+    extractedCount: z.number(),
+    laidOutCount: z.number(),
+  }),
+  /** The next piece of the text file. */
+  z.object({ type: z.literal('text'), text: z.string() }),
+  z.object({ type: z.literal('finished') }),
+  z.object({ type: z.literal('failed'), errorCode: z.enum(PDF_ERROR_CODES) }),
 ]);
 export type ExtractorReply = z.infer<typeof extractorReplySchema>;
 

@@ -1,13 +1,13 @@
 import { listPageFragments, type PageFragment } from '@/domain/documents/pageFragments';
-import { parseTextIndex } from '@/domain/documents/textIndex';
+import { loadPages, openTextContent } from '@/domain/documents/textFile';
 import { createFailure, createSuccess } from '@/domain/result';
 import type { ExtractionOptions } from './documentAdapters';
 import {
   type ExtractionAdapters,
-  extractPickedPdf,
   type PdfResult,
   type PdfSource,
-} from './extractPickedPdf';
+  stagePickedPdf,
+} from './stagePickedPdf';
 
 const STAGED_FILE_NAME = 'fragments.pdf';
 
@@ -22,12 +22,12 @@ export async function readPdfFragments(
 ): Promise<PdfResult<PageFragment[][]>> {
   try {
     await adapters.fileStore.clearStaging();
-    const extraction = await extractPickedPdf(adapters, source, STAGED_FILE_NAME, options);
+    const staged = await stagePickedPdf(adapters.fileStore, source, STAGED_FILE_NAME);
+    if (!staged.ok) return staged;
+    const extraction = await adapters.pdfTextExtractor.extractText(staged.value, options);
     if (!extraction.ok) return extraction;
-    const { pageCount, getPage } = parseTextIndex(extraction.value.text);
-    return createSuccess(
-      Array.from({ length: pageCount }, (_page, index) => listPageFragments(getPage(index + 1))),
-    );
+    const pages = await loadPages(await openTextContent(extraction.value));
+    return createSuccess(pages.map(listPageFragments));
   } catch {
     return createFailure('storageFailed');
   } finally {

@@ -1,4 +1,3 @@
-import { MAX_TEXT_FILE_LENGTH } from '@/constants/documents';
 import { createExtractorConnection, REPLY_TIMEOUT_MS } from './extractorConnection';
 import { CHUNK_BYTE_COUNT, runExtraction } from './runExtraction';
 
@@ -23,8 +22,14 @@ function startExtraction({ byteCount = 10, readBase64 = async () => 'AAAA' } = {
 
 const READY = { type: 'ready' };
 const WRITTEN = { type: 'chunkWritten' };
-const OPENED = { type: 'documentOpened', pageCount: 3 };
-const createPagesReply = (...serializedPages) => ({ type: 'pagesExtracted', serializedPages });
+const FINISHED = { type: 'finished' };
+const createProgress = (extractedCount, laidOutCount) => ({
+  type: 'progress',
+  pageCount: 4,
+  extractedCount,
+  laidOutCount,
+});
+const createText = (text) => ({ type: 'text', text });
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -37,14 +42,29 @@ it('sends each chunk only after the previous one is acknowledged', async () => {
   expect(commands.map((command) => command.offset)).toEqual([0, CHUNK_BYTE_COUNT]);
 });
 
-it('collects batches of pages and reports their progress', async () => {
-  const { commands, onProgress, result, sendReplies } = startExtraction();
+it('joins the pieces of the text file', async () => {
+  const { result, sendReplies } = startExtraction();
 
-  await sendReplies(READY, WRITTEN, OPENED, createPagesReply('a', 'b'), createPagesReply('c'));
+  await sendReplies(
+    READY,
+    WRITTEN,
+    createProgress(4, 0),
+    createText('ab'),
+    createText('c'),
+    FINISHED,
+  );
 
-  expect(await result).toEqual({ ok: true, value: ['a', 'b', 'c'] });
-  expect(commands.at(-1)).toEqual({ type: 'extractPages', firstPage: 3 });
-  expect(onProgress.mock.calls.map(([{ fraction }]) => fraction)).toEqual([0.25, 0.75, 1]);
+  expect(await result).toEqual({ ok: true, value: 'abc' });
+});
+
+it('reports the progress of transfer, extraction and layout', async () => {
+  const { onProgress, sendReplies } = startExtraction();
+
+  await sendReplies(READY, WRITTEN, createProgress(4, 0), createProgress(4, 4));
+
+  expect(onProgress.mock.calls.map(([{ fraction }]) => fraction)).toEqual(
+    [0.2, 0.85, 1].map((fraction) => expect.closeTo(fraction)),
+  );
 });
 
 it('fails when no reply arrives within the timeout', async () => {
@@ -59,7 +79,7 @@ it('fails when no reply arrives within the timeout', async () => {
 it('restarts the timeout at each reply', async () => {
   const { result, sendReplies } = startExtraction();
 
-  for (const reply of [READY, WRITTEN, OPENED, createPagesReply('a', 'b', 'c')]) {
+  for (const reply of [READY, WRITTEN, createText('a'), FINISHED]) {
     await jest.advanceTimersByTimeAsync(REPLY_TIMEOUT_MS - 1000);
     await sendReplies(reply);
   }
@@ -88,10 +108,10 @@ it('stops without waiting for the page when cancelled', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-it('refuses more text than a text file may hold', async () => {
+it("passes on the page's refusal", async () => {
   const { result, sendReplies } = startExtraction();
 
-  await sendReplies(READY, WRITTEN, OPENED, createPagesReply('a'.repeat(MAX_TEXT_FILE_LENGTH + 1)));
+  await sendReplies(READY, WRITTEN, { type: 'failed', errorCode: 'tooMuchText' });
 
   expect(await result).toEqual({ ok: false, errorCode: 'tooMuchText' });
 });

@@ -1,11 +1,10 @@
-import { MAX_PAGE_COUNT, MAX_TEXT_FILE_LENGTH } from '@/constants/documents';
 import { createFailure, createSuccess } from '@/domain/result';
 import type { ExtractionOptions, ExtractionResult } from './documentAdapters';
 import { ExtractionError, type ExtractorConnection } from './extractorConnection';
 
 /** One acknowledged chunk at a time keeps the file out of the app's memory. */
 export const CHUNK_BYTE_COUNT = 768 * 1024;
-const TRANSFER_SHARE_OF_PROGRESS = 0.25;
+const PROGRESS_SHARES = { transfer: 0.2, extraction: 0.65, layout: 0.15 };
 
 export interface ChunkSource {
   byteCount: number;
@@ -23,36 +22,31 @@ async function transferFile(
     const length = Math.min(CHUNK_BYTE_COUNT, byteCount - offset);
     const base64 = await readBase64(offset, length);
     await connection.sendCommand({ type: 'writeChunk', byteCount, offset, base64 }, 'chunkWritten');
-    onProgress({ fraction: (TRANSFER_SHARE_OF_PROGRESS * (offset + length)) / byteCount });
+    onProgress({ fraction: (PROGRESS_SHARES.transfer * (offset + length)) / byteCount });
   }
 }
 
-async function collectPages(
+async function collectText(
   connection: ExtractorConnection,
   onProgress: ProgressListener,
-): Promise<ExtractionResult> {
-  const { pageCount } = await connection.sendCommand({ type: 'openDocument' }, 'documentOpened');
-  if (pageCount > MAX_PAGE_COUNT) return createFailure('tooManyPages');
-
-  const pages: string[] = [];
-  let textLength = 0;
-  while (pages.length < pageCount) {
-    const { serializedPages } = await connection.sendCommand(
-      { type: 'extractPages', firstPage: pages.length + 1 },
-      'pagesExtracted',
-    );
-    pages.push(...serializedPages);
-    textLength += serializedPages.reduce((sum, page) => sum + page.length, 0);
-    if (textLength > MAX_TEXT_FILE_LENGTH) return createFailure('tooMuchText');
-    onProgress({
-      fraction: 1 - (1 - TRANSFER_SHARE_OF_PROGRESS) * (1 - pages.length / pageCount),
-      pages: { extractedCount: pages.length, totalCount: pageCount },
-    });
+): Promise<string> {
+  const chunks: string[] = [];
+  for (;;) {
+    const command = { type: 'continueExtraction' } as const;
+    const reply = await connection.sendCommand(command, 'progress', 'text', 'finished');
+    if (reply.type === 'finished') return chunks.join('');
+    if (reply.type === 'text') {
+      chunks.push(reply.text);
+    } else {
+      const { pageCount, extractedCount, laidOutCount } = reply;
+      const { transfer, extraction, layout } = PROGRESS_SHARES;
+      const fraction = transfer + (extraction * extractedCount + layout * laidOutCount) / pageCount;
+      onProgress({ fraction, pages: { extractedCount, totalCount: pageCount } });
+    }
   }
-  return createSuccess(pages);
 }
 
-/** Sends a file to an extractor page that is about to load, and collects its pages. */
+/** Sends a file to an extractor page that is about to load, and collects its text file. */
 export async function runExtraction(
   connection: ExtractorConnection,
   source: ChunkSource,
@@ -63,7 +57,7 @@ export async function runExtraction(
   try {
     await connection.waitForReply('ready');
     await transferFile(connection, source, onProgress);
-    return await collectPages(connection, onProgress);
+    return createSuccess(await collectText(connection, onProgress));
   } catch (error) {
     if (error instanceof ExtractionError) return createFailure(error.errorCode);
     throw error;

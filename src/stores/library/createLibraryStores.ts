@@ -19,11 +19,12 @@ export function createLibraryStores(
   dependencies: StoreDependencies,
 ): LibraryStores {
   const { adapters } = dependencies;
-  const documentActions = createDocumentActions(collections, adapters.fileStore);
+  const documentContent = createDocumentContent(adapters);
+  const documentActions = createDocumentActions(collections, adapters.fileStore, documentContent);
   return {
     documentActions,
     highlightActions: createHighlightActions(collections, dependencies),
-    documentImport: createDocumentImportStore(adapters, documentActions),
-    documentContent: createDocumentContent(adapters),
+    documentImport: createDocumentImportStore(adapters, collections, documentActions),
+    documentContent,
   };
 }

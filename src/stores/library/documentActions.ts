@@ -1,6 +1,7 @@
-import { listDocumentFileNames } from '@/domain/documents/documentFiles';
+import { getUpgradedTextFileName, listDocumentFileNames } from '@/domain/documents/documentFiles';
 import type { ImportedDocument } from '@/models/document';
 import type { FileStore } from '@/services/documents/documentAdapters';
+import type { DocumentContent } from '@/services/documents/documentContent';
 import type { LibraryCollections } from './libraryCollections';
 
 /**
@@ -14,8 +15,11 @@ export interface DocumentActions {
   /** Moves the document's staged files into the document directory and lists it. */
   addDocument(document: Omit<ImportedDocument, 'status'>): Promise<boolean>;
   renameDocument(document: ImportedDocument, title: string): Promise<boolean>;
-  /** Unlists the document. `restoreDocument` undoes that until `purgeDeletedDocuments` runs. */
-  deleteDocument(document: ImportedDocument): Promise<boolean>;
+  /**
+   * Unlists the document, which `restoreDocument` undoes until `purgeDeletedDocuments` runs. If
+   * storage refuses that write, the document is purged at once, which frees space.
+   */
+  deleteDocument(document: ImportedDocument): Promise<'unlisted' | 'purged' | 'failed'>;
   restoreDocument(document: ImportedDocument): Promise<boolean>;
   purgeDeletedDocuments(): Promise<void>;
 }
@@ -23,6 +27,7 @@ export interface DocumentActions {
 export function createDocumentActions(
   { importedDocuments, highlights, readingPositions }: LibraryCollections,
   fileStore: FileStore,
+  content: DocumentContent,
 ): DocumentActions {
   /** Documents deleted in this run whose undo has not been requested. */
   const purgeableDocuments = new Map<string, ImportedDocument>();
@@ -38,16 +43,19 @@ export function createDocumentActions(
   }
 
   /** Removes the record last, so that the next run retries after a failure. */
-  async function purgeDocument(document: ImportedDocument): Promise<void> {
+  async function purgeDocument(document: ImportedDocument): Promise<boolean> {
     const { id } = document;
+    content.evictDocument(id);
+    const fileNames = [...listDocumentFileNames(document), getUpgradedTextFileName(id)];
     const fileDeletions = await Promise.allSettled(
-      listDocumentFileNames(document).map((name) => fileStore.deleteDocumentFile(name)),
+      fileNames.map((name) => fileStore.deleteDocumentFile(name)),
     );
-    const isPurged =
+    return (
       fileDeletions.every(({ status }) => status === 'fulfilled') &&
       (await highlights.getState().remove(id)) &&
-      (await readingPositions.getState().remove(id));
-    if (isPurged) await importedDocuments.getState().remove(id);
+      (await readingPositions.getState().remove(id)) &&
+      importedDocuments.getState().remove(id)
+    );
   }
 
   async function purgeUnfinishedWork(): Promise<void> {
@@ -78,9 +86,11 @@ export function createDocumentActions(
     renameDocument: (document, title) => updateDocument(document, { title }),
 
     async deleteDocument(document) {
-      const isDeleted = await updateDocument(document, { status: 'deleted' });
-      if (isDeleted) purgeableDocuments.set(document.id, document);
-      return isDeleted;
+      if (!(await updateDocument(document, { status: 'deleted' }))) {
+        return (await purgeDocument(document)) ? 'purged' : 'failed';
+      }
+      purgeableDocuments.set(document.id, document);
+      return 'unlisted';
     },
 
     restoreDocument(document) {

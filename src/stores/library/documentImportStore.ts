@@ -1,12 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { LIBRARY_STRINGS } from '@/constants/strings/library';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import type { ImportErrorCode } from '@/models/document';
 import type { Adapters } from '@/services/adapters';
 import { createTimestamp } from '@/services/clock';
 import { createId } from '@/services/createId';
-import type { ExtractionProgress, PickedFile } from '@/services/documents/documentAdapters';
+import type {
+  ExtractionProgress,
+  PickedFile,
+  StagedFile,
+} from '@/services/documents/documentAdapters';
+import { findIdenticalDocument } from '@/services/documents/findIdenticalDocument';
 import { stageImport } from '@/services/documents/stageImport';
 import type { DocumentActions } from './documentActions';
+import type { LibraryCollections } from './libraryCollections';
 
 export type ImportResult = Result<{ documentId: string }, ImportErrorCode | 'cancelled'>;
 
@@ -26,9 +33,22 @@ export interface DocumentImportState {
 
 export function createDocumentImportStore(
   adapters: Adapters,
+  { importedDocuments }: LibraryCollections,
   documentActions: DocumentActions,
 ): StoreApi<DocumentImportState> {
   let abortController: AbortController | undefined;
+
+  /** Asks first when the Library already has the same file. */
+  async function confirmImport(file: StagedFile): Promise<boolean> {
+    const listed = importedDocuments.getState().items.filter(({ status }) => status === 'ready');
+    const identical = await findIdenticalDocument(adapters.fileStore, file, listed);
+    if (!identical) return true;
+    return adapters.confirm({
+      title: LIBRARY_STRINGS.duplicateTitle,
+      message: LIBRARY_STRINGS.formatDuplicate(identical.title),
+      confirmLabel: LIBRARY_STRINGS.duplicateAction,
+    });
+  }
 
   return createStore<DocumentImportState>((set, get) => {
     async function importFile(pickedFile: PickedFile): Promise<ImportResult> {
@@ -41,7 +61,11 @@ export function createDocumentImportStore(
       await documentActions.cleanUpOnce();
 
       const documentId = createId(adapters.clock);
-      const staged = await stageImport(adapters, pickedFile, documentId, { signal, onProgress });
+      const staged = await stageImport(adapters, pickedFile, documentId, {
+        signal,
+        onProgress,
+        confirmImport,
+      });
       if (signal.aborted) return createFailure('cancelled');
       if (!staged.ok) return staged;
       const importedAt = createTimestamp(adapters.clock);

@@ -1,8 +1,14 @@
-import { MAX_HIGHLIGHT_COUNT } from '@/constants/documents';
+import { MAX_HIGHLIGHTED_LINE_COUNT } from '@/constants/documents';
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
-import { getHighlightText, isOnLine, relocateHighlight } from '@/domain/documents/highlights';
-import type { TextIndex } from '@/domain/documents/textIndex';
-import type { TextLine } from '@/models/documentText';
+import {
+  describeSelection,
+  isInSelection,
+  type LineSelection,
+  mergeHighlights,
+  relocateHighlight,
+  sortHighlights,
+} from '@/domain/documents/highlights';
+import type { TextFile } from '@/domain/documents/textFile';
 import type { Highlight, HighlightColor } from '@/models/highlight';
 import { createTimestamp } from '@/services/clock';
 import { createId } from '@/services/createId';
@@ -11,23 +17,25 @@ import type { LibraryCollections } from './libraryCollections';
 
 /** Each method resolves to false, with a notice and no change, if storage rejected the write. */
 export interface HighlightActions {
-  /** Removes the line's highlight if it has one, and adds one otherwise. */
-  toggleLine(
+  /** Removes the highlights on the selected lines and returns them, or adds one if there is none. */
+  toggleSelection(
     documentId: string,
-    page: number,
-    line: TextLine,
+    selections: readonly LineSelection[],
     color: HighlightColor,
-  ): Promise<boolean>;
-  addHighlight(documentId: string, highlight: Highlight): Promise<boolean>;
+  ): Promise<Highlight[] | false>;
+  /** Puts back removed highlights, except where their lines have been marked again. */
+  restoreHighlights(documentId: string, highlights: readonly Highlight[]): Promise<boolean>;
   removeHighlight(documentId: string, highlightId: string): Promise<boolean>;
   /** Moves highlights to where their text is now, after an update replaced a bundled document. */
-  relocateHighlights(documentId: string, index: TextIndex): Promise<boolean>;
+  relocateHighlights(documentId: string, file: TextFile): Promise<boolean>;
 }
 
 export function createHighlightActions(
   { highlights: store }: LibraryCollections,
   { adapters, showNotice }: StoreDependencies,
 ): HighlightActions {
+  const relocatedFiles = new WeakSet<TextFile>();
+
   function updateHighlights(
     id: string,
     getNextHighlights: (current: Highlight[]) => Highlight[],
@@ -37,40 +45,54 @@ export function createHighlightActions(
       .update(id, (current) => ({ id, highlights: getNextHighlights(current?.highlights ?? []) }));
   }
 
-  function appendHighlight(current: Highlight[], highlight: Highlight): Highlight[] {
-    if (current.length < MAX_HIGHLIGHT_COUNT) return [...current, highlight];
+  function addHighlights(current: Highlight[], added: readonly Highlight[]): Highlight[] {
+    const merged = mergeHighlights(current, added);
+    const lineCount = merged.reduce((count, { rects }) => count + Math.max(1, rects.length), 0);
+    if (lineCount <= MAX_HIGHLIGHTED_LINE_COUNT) return merged;
     showNotice({ message: LIBRARY_STRINGS.tooManyHighlights });
     return current;
   }
 
   return {
-    toggleLine: (documentId, page, line, color) =>
-      updateHighlights(documentId, (current) => {
-        const others = current.filter((highlight) => !isOnLine(highlight, page, line));
-        if (others.length < current.length) return others;
-        return appendHighlight(current, {
+    async toggleSelection(documentId, selections, color) {
+      let removed: Highlight[] = [];
+      const isSaved = await updateHighlights(documentId, (current) => {
+        removed = current.filter((one) => selections.some((lines) => isInSelection(one, lines)));
+        if (removed.length > 0) return current.filter((highlight) => !removed.includes(highlight));
+        const added = selections.map((selection) => ({
           id: createId(adapters.clock),
-          page,
-          rects: [line.rect],
-          text: getHighlightText(line),
+          ...describeSelection(selection),
           color,
           createdAt: createTimestamp(adapters.clock),
-        });
-      }),
+        }));
+        return addHighlights(current, added);
+      });
+      return isSaved && removed;
+    },
 
-    addHighlight: (documentId, highlight) =>
-      updateHighlights(documentId, (current) => appendHighlight(current, highlight)),
+    restoreHighlights: (documentId, highlights) =>
+      updateHighlights(documentId, (current) => addHighlights(current, highlights)),
 
     removeHighlight: (documentId, highlightId) =>
       updateHighlights(documentId, (current) => current.filter(({ id }) => id !== highlightId)),
 
-    async relocateHighlights(documentId, index) {
+    async relocateHighlights(documentId, file) {
+      if (relocatedFiles.has(file)) return true;
       await store.getState().load();
-      const relocateAll = (highlights: Highlight[]): Highlight[] =>
-        highlights.map((highlight) => relocateHighlight(highlight, index));
       const stored = store.getState().items.find(({ id }) => id === documentId)?.highlights ?? [];
-      const isUnchanged = JSON.stringify(relocateAll(stored)) === JSON.stringify(stored);
-      return isUnchanged || updateHighlights(documentId, relocateAll);
+      const moved = new Map<string, Highlight>();
+      for (const highlight of sortHighlights(stored)) {
+        const relocated = await relocateHighlight(highlight, file);
+        if (JSON.stringify(relocated) !== JSON.stringify(highlight))
+          moved.set(highlight.id, relocated);
+      }
+      const isSaved =
+        moved.size === 0 ||
+        (await updateHighlights(documentId, (current) =>
+          current.map((one) => moved.get(one.id) ?? one),
+        ));
+      if (isSaved) relocatedFiles.add(file);
+      return isSaved;
     },
   };
 }

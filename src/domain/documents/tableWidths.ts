@@ -1,0 +1,53 @@
+import type { TableBlock } from '@/models/documentText';
+import type { PageBlock } from './passage';
+
+/** Upper bounds of Nunito's glyph widths, in em. */
+const NARROW_GLYPH = /[.,:;()[\]|'ijlIrtf-]/g;
+const WIDE_GLYPH = /[mwMW%]|\p{Lu}/gu;
+const GLYPH_WIDTHS = { narrow: 0.38, regular: 0.61, wide: 0.86 };
+/** A column of long text gets at least this many em, even if the table then scrolls. */
+const MAX_TEXT_COLUMN_WIDTH = 11;
+const CHARACTERS_PER_EXTRA_EM = 8;
+
+function measureWord(word: string): number {
+  const narrowCount = word.match(NARROW_GLYPH)?.length ?? 0;
+  const wideCount = word.match(WIDE_GLYPH)?.length ?? 0;
+  const regularCount = word.length - narrowCount - wideCount;
+  const { narrow, regular, wide } = GLYPH_WIDTHS;
+  return narrowCount * narrow + regularCount * regular + wideCount * wide;
+}
+
+const sum = (values: readonly number[]): number =>
+  values.reduce((total, value) => total + value, 0);
+
+/**
+ * Returns each column's width: enough for its longest word at `fontSize` plus `padding`, stretched
+ * to `availableWidth` if the table is narrower.
+ */
+export function getColumnWidths(
+  parts: readonly PageBlock<TableBlock>[],
+  { fontSize, padding, availableWidth }: Record<'fontSize' | 'padding' | 'availableWidth', number>,
+): number[] {
+  const cells = parts.flatMap(({ page, block }) =>
+    block.rows.flat().map(({ column, columnSpan, startLine, endLine }) => {
+      const words = page.lines
+        .slice(startLine, endLine)
+        .flatMap((line) =>
+          line.text.split(' ').filter((_word, i) => !line.addressWords?.includes(i)),
+        );
+      const textWidth = Math.min(
+        MAX_TEXT_COLUMN_WIDTH,
+        words.join(' ').length / CHARACTERS_PER_EXTRA_EM,
+      );
+      const width = Math.max(textWidth, ...words.map(measureWord)) * fontSize + padding;
+      return { column, columnSpan, width };
+    }),
+  );
+  const widths = Array<number>(parts[0]?.block.columnCount ?? 0).fill(0);
+  for (const { column, columnSpan, width } of cells.sort((a, b) => a.columnSpan - b.columnSpan)) {
+    const shortfall = width - sum(widths.slice(column, column + columnSpan));
+    if (shortfall > 0) widths[column] = (widths[column] ?? 0) + shortfall;
+  }
+  const stretch = Math.max(1, availableWidth / sum(widths));
+  return widths.map((width) => width * stretch);
+}
