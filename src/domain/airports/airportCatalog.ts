@@ -1,4 +1,4 @@
-import { findLastAccepted } from '@/domain/time/search';
+import { findLastSatisfying } from '@/domain/time/search';
 import type { Airport } from '@/models/airport';
 import { createKeywordMatcher, createKeywords } from './searchWords';
 
@@ -85,7 +85,7 @@ export function findCatalogAirport(catalog: AirportCatalog, code: string): Airpo
   const readCode = (entryIndex: number): string =>
     codes.slice(entryIndex * CODE_ENTRY_WIDTH, entryIndex * CODE_ENTRY_WIDTH + CODE_WIDTH);
   const lastIndex = codes.length / CODE_ENTRY_WIDTH - 1;
-  const entryIndex = findLastAccepted(0, lastIndex, (index) => readCode(index) <= paddedCode);
+  const entryIndex = findLastSatisfying(0, lastIndex, (index) => readCode(index) <= paddedCode);
   if (readCode(entryIndex) !== paddedCode) return undefined;
   return decodeAirport(catalog, readRowIndex(codes, entryIndex * CODE_ENTRY_WIDTH + CODE_WIDTH));
 }

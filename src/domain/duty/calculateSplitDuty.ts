@@ -1,6 +1,5 @@
 import { MAX_SPAN_MIN } from '@/constants/time';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
-import { STATUTORY_INTERRUPTION } from '@/domain/rules/law';
 import { isAirlineOperation } from '@/domain/rules/ruleSet';
 import { getSplitDutyRuleSet } from '@/domain/rules/ruleSets';
 import { toEpochMin } from '@/domain/time/instant';
@@ -21,9 +20,6 @@ export type SplitDutyErrorCode =
   | 'breakTooLong'
   | 'cutoffNotAfterBreak'
   | 'spanTooLong';
-
-export const STATUTORY_BREAK_CREDIT_RATIO = STATUTORY_INTERRUPTION.creditRatio;
-export const STATUTORY_BREAK_RANGE_MIN = STATUTORY_INTERRUPTION.lengthRangeMin;
 
 /** Returns the lengths that the form accepts. A rule set without split duties refuses none. */
 export function getBreakRangeMin(settings: AppSettings): NumberRange {

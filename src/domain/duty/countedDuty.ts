@@ -1,6 +1,6 @@
 import type { EpochMin } from '@/domain/time/instant';
 import { clipIntervals, type Interval, sumIntervalMinutes } from '@/domain/time/interval';
-import { findLastAccepted } from '@/domain/time/search';
+import { findLastSatisfying } from '@/domain/time/search';
 import type { CountedDuty } from '@/models/dutyOutput';
 import type { DutyNight } from './dutyNight';
 
@@ -61,7 +61,7 @@ export function countDuty(plan: DutyPlan, cutoffMin: EpochMin): CountedDuty {
  */
 export function findLatestCutoff(plan: DutyPlan, limitMin: number): EpochMin {
   const earliestMin = plan.interruption?.toMin ?? plan.reportMin;
-  return findLastAccepted(
+  return findLastSatisfying(
     earliestMin,
     earliestMin + limitMin,
     (cutoffMin) => countDuty(plan, cutoffMin).totalDutyMin <= limitMin,

@@ -1,7 +1,7 @@
 import { MAX_SPAN_MIN } from '@/constants/time';
 import { getLegPostFlightMin } from '@/domain/roster/entries';
 import type { EpochMin } from '@/domain/time/instant';
-import { findLastAccepted } from '@/domain/time/search';
+import { findLastSatisfying } from '@/domain/time/search';
 import type { AppSettings } from '@/models/settings';
 import type { Duty, DutyContext, TimedActivity } from './duty';
 import { measureLimit } from './measureLimit';
@@ -86,10 +86,11 @@ export function findLatestCutoffMin(
   const { offBlockMin } = finalLeg;
   const offBlockMarginMin = getMarginMin(offBlockMin);
   if (offBlockMarginMin < 0) {
-    return findLastAccepted(offBlockMin + offBlockMarginMin, offBlockMin - 1, isWithinLimit);
+    return findLastSatisfying(offBlockMin + offBlockMarginMin, offBlockMin - 1, isWithinLimit);
   }
   const estimateMin = offBlockMin + offBlockMarginMin;
-  if (!isWithinLimit(estimateMin)) return findLastAccepted(offBlockMin, estimateMin, isWithinLimit);
+  if (!isWithinLimit(estimateMin))
+    return findLastSatisfying(offBlockMin, estimateMin, isWithinLimit);
   if (!isWithinLimit(estimateMin + 1)) return estimateMin;
-  return findLastAccepted(estimateMin, estimateMin + MAX_SPAN_MIN, isWithinLimit);
+  return findLastSatisfying(estimateMin, estimateMin + MAX_SPAN_MIN, isWithinLimit);
 }

@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { clipIntervals, type Interval, mergeIntervals } from './interval';
-import { findLastAccepted } from './search';
+import { findLastSatisfying } from './search';
 import { toMinuteOfDay } from './typedTime';
 import { getUtcOffsetMin } from './zone';
 
@@ -73,7 +73,7 @@ function splitByUtcOffset(range: Interval, timeZone: string): OffsetSpan[] {
       getUtcOffsetMin(epochMin, timeZone) === offsetMin;
     const lastMin = Math.min(fromMin + MINUTES_PER_DAY, range.toMin) - 1;
     const toMin =
-      (hasSameOffset(lastMin) ? lastMin : findLastAccepted(fromMin, lastMin, hasSameOffset)) + 1;
+      (hasSameOffset(lastMin) ? lastMin : findLastSatisfying(fromMin, lastMin, hasSameOffset)) + 1;
     spans.push({ fromMin, toMin, offsetMin });
     fromMin = toMin;
   }

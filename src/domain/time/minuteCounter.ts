@@ -1,6 +1,6 @@
 import type { EpochMin } from './instant';
 import type { Interval } from './interval';
-import { findLastAccepted } from './search';
+import { findLastSatisfying } from './search';
 
 /** Returns the minutes that fall within `range`. Adjacent ranges add up to their union. */
 export type MinuteCounter = (range: Interval) => number;
@@ -21,7 +21,7 @@ function createElapsedSum(instants: EpochMin[]): (epochMin: EpochMin) => number 
   const runningTotals = instants.map((instant) => (runningTotal += instant));
   return (epochMin) => {
     const isEarlier = (index: number): boolean => (instants[index] ?? Infinity) < epochMin;
-    const lastIndex = findLastAccepted(-1, instants.length - 1, isEarlier);
+    const lastIndex = findLastSatisfying(-1, instants.length - 1, isEarlier);
     return lastIndex < 0 ? 0 : (lastIndex + 1) * epochMin - (runningTotals[lastIndex] ?? 0);
   };
 }

@@ -1,18 +1,18 @@
 /**
- * Returns the largest integer in [low, high] that satisfies `isAccepted`, or `low` when none above
- * it does. `isAccepted` must be true up to some value and false after it.
+ * Returns the largest integer in [low, high] that satisfies `predicate`, or `low` when none above
+ * it does. `predicate` must be true up to some value and false after it.
  */
-export function findLastAccepted(
+export function findLastSatisfying(
   low: number,
   high: number,
-  isAccepted: (value: number) => boolean,
+  predicate: (value: number) => boolean,
 ): number {
-  let accepted = low;
-  let rejected = high + 1;
-  while (rejected - accepted > 1) {
-    const middle = Math.floor((accepted + rejected) / 2);
-    if (isAccepted(middle)) accepted = middle;
-    else rejected = middle;
+  let lastTrue = low;
+  let firstFalse = high + 1;
+  while (firstFalse - lastTrue > 1) {
+    const middle = Math.floor((lastTrue + firstFalse) / 2);
+    if (predicate(middle)) lastTrue = middle;
+    else firstFalse = middle;
   }
-  return accepted;
+  return lastTrue;
 }

@@ -1,6 +1,6 @@
 import type { DutyResult, RosterCheck } from '@/domain/roster/results';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
-import { findLastAccepted } from '@/domain/time/search';
+import { findLastSatisfying } from '@/domain/time/search';
 import type { DutyEntry } from '@/models/roster';
 import { type LimitChecker, setCutoff } from './limitChecker';
 
@@ -35,7 +35,7 @@ export function findLatestCutoff(
     const dailyLimitMin = toEpochMin(dailyLimitUtc);
     const cutoffMin = isAccepted(dailyLimitMin)
       ? dailyLimitMin
-      : findLastAccepted(lastKnownMin, dailyLimitMin, isAccepted);
+      : findLastSatisfying(lastKnownMin, dailyLimitMin, isAccepted);
     return cutoffMin > lastKnownMin ? toUtcIso(cutoffMin) : null;
   }
 
