@@ -8,13 +8,14 @@ import {
   parseTable,
 } from '@test/import/importFixtures';
 import { createDuty, createLeg, toUtc } from '@test/roster/entryBuilders';
-import { formatCsvEntry, formatCsvHeader } from './formatRosterCsv';
+import { runToCompletion } from '@/domain/import/incrementalTask';
+import { formatRosterCsv } from './formatRosterCsv';
 
 const CONTEXT = { settings: IMPORT_SETTINGS, findBundledAirport: findAirport };
 const ROUTE = { origin: findAirport('GRU'), destination: findAirport('SDU') };
 
 const formatCsv = (entries) =>
-  formatCsvHeader() + entries.map((entry) => formatCsvEntry(entry, CONTEXT)).join('');
+  runToCompletion(formatRosterCsv(entries, CONTEXT)).join('');
 
 function createLoggedDuty(log) {
   return createDuty('a', '2027-03-10T22:30', [

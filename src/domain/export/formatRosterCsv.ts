@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import type { IncrementalTask } from '@/domain/import/incrementalTask';
 import { EXPORT_TITLES, type ExportColumn } from '@/models/exportFormat';
 import type { RosterEntry } from '@/models/roster';
 import { createExportRows, type ExportContext } from './createExportRows';
@@ -21,17 +22,15 @@ function formatLines(rows: string[][]): string {
   );
 }
 
-export function formatCsvHeader(): string {
-  return BYTE_ORDER_MARK + formatLines([Object.values(EXPORT_TITLES)]);
-}
-
-/** Returns the lines of one entry. Times are in UTC. */
-export function formatCsvEntry(entry: RosterEntry, context: ExportContext): string {
-  return formatLines(
-    createExportRows(entry, context).map((row) =>
-      COLUMNS.map((column) =>
-        column === 'details' ? JSON.stringify(row.details) : (row[column] ?? ''),
-      ),
-    ),
-  );
+/** Returns the file's text in parts: the titles, then the lines of each entry. Times are in UTC. */
+export function* formatRosterCsv(entries: readonly RosterEntry[], context: ExportContext): IncrementalTask<string[]> {
+  const parts = [BYTE_ORDER_MARK + formatLines([Object.values(EXPORT_TITLES)])];
+  for (const entry of entries) {
+    const rows = createExportRows(entry, context).map((row) =>
+      COLUMNS.map((column) => (column === 'details' ? JSON.stringify(row.details) : (row[column] ?? ''))),
+    );
+    parts.push(formatLines(rows));
+    yield (parts.length - 1) / entries.length;
+  }
+  return parts;
 }

@@ -7,7 +7,7 @@ export interface Span {
   endUtc: string;
 }
 
-export function toInterval({ startUtc, endUtc }: Span): Interval {
+export function toSpanInterval({ startUtc, endUtc }: Span): Interval {
   return { fromMin: toEpochMin(startUtc), toMin: toEpochMin(endUtc) };
 }
 
@@ -17,7 +17,7 @@ export function getOverlapMin(a: Interval, b: Interval): number {
 }
 
 export function spansOverlap(a: Span, b: Span): boolean {
-  return getOverlapMin(toInterval(a), toInterval(b)) > 0;
+  return getOverlapMin(toSpanInterval(a), toSpanInterval(b)) > 0;
 }
 
 export interface TimeIndex<Item> {

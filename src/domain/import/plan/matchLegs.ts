@@ -5,7 +5,7 @@ import {
   createTimeIndex,
   getOverlapMin,
   selectMatches,
-  toInterval,
+  toSpanInterval,
 } from '@/domain/import/timeIndex';
 import { listLegs } from '@/domain/roster/entries';
 import { toEpochMin } from '@/domain/time/instant';
@@ -28,7 +28,7 @@ export type LegMatches = ReadonlyMap<Leg, StoredLeg>;
 
 /** Returns 0 for two different legs. */
 function scoreMatch(imported: Leg, stored: Leg): number {
-  const overlapMin = getOverlapMin(toInterval(imported), toInterval(stored));
+  const overlapMin = getOverlapMin(toSpanInterval(imported), toSpanInterval(stored));
   if (!isSameRoute(imported, stored)) {
     // Nobody flies two legs at once: an actual leg replaces the plan, as after a diversion.
     const isEitherActual = imported.progress !== undefined || hasMemberData(stored);
@@ -54,13 +54,13 @@ export function* matchLegs(
   const storedLegs = createTimeIndex<StoredLeg>();
   for (const duty of storedEntries) {
     if (duty.kind !== 'duty') continue;
-    for (const leg of listLegs(duty)) storedLegs.add({ leg, duty }, toInterval(leg));
+    for (const leg of listLegs(duty)) storedLegs.add({ leg, duty }, toSpanInterval(leg));
     yield;
   }
   const candidates: Candidate<Leg, StoredLeg>[] = [];
   for (const entry of importedEntries) {
     for (const imported of entry.kind === 'duty' ? listLegs(entry) : []) {
-      for (const stored of storedLegs.findNear(toInterval(imported))) {
+      for (const stored of storedLegs.findNear(toSpanInterval(imported))) {
         const score = scoreMatch(imported, stored.leg);
         if (score > 0) candidates.push({ imported, stored, score });
       }

@@ -6,7 +6,8 @@ import { getOverlapMin } from '@/domain/import/timeIndex';
 import { getEntryStartMin } from '@/domain/roster/entries';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
-import { findDayStartMin, toLocalTime } from '@/domain/time/zone';
+import { type DayRange, resolveDays } from '@/domain/time/calendarRange';
+import { toLocalTime } from '@/domain/time/zone';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
 import { type EntryChange, getEntryInterval, type PlanContext } from './entryChange';
@@ -24,20 +25,19 @@ export interface PlanOptions {
   createId(): string;
 }
 
-/** Returns the whole days at base that the file covers, or null when it has no entry. */
-export function getImportPeriod(
-  { header, entries }: ParsedImport,
-  baseTimeZone: string,
-): Interval | null {
+/** Returns the days at base that the file covers, or null when it has no entry. */
+export function getImportDays({ header, entries }: ParsedImport, baseTimeZone: string): DayRange | null {
   const [first] = entries;
   const last = entries.at(-1);
   if (!first || !last) return null;
   const getDay = (entry: RosterEntry): number =>
     toLocalTime(getEntryStartMin(entry), baseTimeZone).epochDay;
-  return {
-    fromMin: findDayStartMin(header?.fromDay ?? getDay(first), baseTimeZone),
-    toMin: findDayStartMin((header?.toDay ?? getDay(last)) + 1, baseTimeZone),
-  };
+  return header ?? { fromDay: getDay(first), toDay: getDay(last) };
+}
+
+export function getImportPeriod(parsed: ParsedImport, baseTimeZone: string): Interval | null {
+  const days = getImportDays(parsed, baseTimeZone);
+  return days && resolveDays(days, baseTimeZone);
 }
 
 /** The times of a logbook or flown roster are actual ones once they have passed. */

@@ -4,7 +4,7 @@ import {
   createTimeIndex,
   getOverlapMin,
   spansOverlap,
-  toInterval,
+  toSpanInterval,
 } from '@/domain/import/timeIndex';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { toEpochMin } from '@/domain/time/instant';
@@ -75,7 +75,7 @@ export function* planLogbookDuties(
       return;
     }
     const getOverlap = (duty: DutyEntry): number =>
-      getOverlapMin(toInterval(activity), getEntryInterval(duty, settings));
+      getOverlapMin(toSpanInterval(activity), getEntryInterval(duty, settings));
     const duty = relatedDuties.reduce((a, b) => (getOverlap(b) > getOverlap(a) ? b : a));
     const isStored =
       activity.kind !== 'leg' &&
