@@ -30,38 +30,66 @@ function describeEntries(entries: readonly RosterEntry[]): string {
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const todayEpochDay = useRosterToday();
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('month');
-  const [chosenDays, setChosenDays] = useState(() => parseMonthDays(route.params?.month ?? getMonthOfDay(todayEpochDay)));
+  const [chosenDays, setChosenDays] = useState(() =>
+    parseMonthDays(route.params?.month ?? getMonthOfDay(todayEpochDay)),
+  );
   const days = { month: getMonthDays(chosenDays.fromDay), days: chosenDays, all: null }[scope];
   const { roster, entries, outcome, fraction, save, cancel } = useRosterExport(days);
 
   if (fraction !== null) {
     return (
-      <Screen title={STRINGS.title} footer={<AppButton isFlexible mode="outlined" label={COMMON_STRINGS.cancel} onPress={cancel} />}>
+      <Screen
+        title={STRINGS.title}
+        footer={
+          <AppButton isFlexible mode="outlined" label={COMMON_STRINGS.cancel} onPress={cancel} />
+        }
+      >
         <ProgressCard label={STRINGS.writing} fraction={fraction} />
       </Screen>
     );
   }
 
   const labels = {
-    month: <MonthSwitcher month={getMonthOfDay(chosenDays.fromDay)} onChange={(month) => setChosenDays(parseMonthDays(month))} />,
+    month: (
+      <MonthSwitcher
+        month={getMonthOfDay(chosenDays.fromDay)}
+        onChange={(month) => setChosenDays(parseMonthDays(month))}
+      />
+    ),
     days: formatDayRange(chosenDays),
     all: STRINGS.wholeRoster,
   };
   return (
     <Screen
       title={STRINGS.title}
-      footer={<AppButton isFlexible icon="tray-arrow-up" label={STRINGS.save} disabled={!entries?.length} onPress={save} />}
+      footer={
+        <AppButton
+          isFlexible
+          icon="tray-arrow-up"
+          label={STRINGS.save}
+          disabled={!entries?.length}
+          onPress={save}
+        />
+      }
     >
       <ResultCard label={labels[scope]}>
         <ResultHeadline
           value={entries ? REVIEW_STRINGS.formatNumber(entries.length) : '–'}
           caption={REVIEW_STRINGS.formatEntryUnit(entries?.length ?? 0)}
         />
-        {roster.status !== 'failed' && <CardText>{entries ? describeEntries(entries) : COMMON_STRINGS.loading}</CardText>}
+        {roster.status !== 'failed' && (
+          <CardText>{entries ? describeEntries(entries) : COMMON_STRINGS.loading}</CardText>
+        )}
       </ResultCard>
       {roster.status === 'failed' && <RosterFailureBanner roster={roster} />}
       <Section title={STRINGS.scope}>
-        <SegmentedChoice label={STRINGS.scope} values={SCOPES} valueLabels={STRINGS.scopes} value={scope} onChange={setScope} />
+        <SegmentedChoice
+          label={STRINGS.scope}
+          values={SCOPES}
+          valueLabels={STRINGS.scopes}
+          value={scope}
+          onChange={(value) => setScope(value)}
+        />
         {scope === 'days' && <DayRangeChips days={chosenDays} onChange={setChosenDays} />}
         <Footnote>{STRINGS.note}</Footnote>
       </Section>

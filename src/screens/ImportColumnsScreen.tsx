@@ -15,7 +15,12 @@ import { findDateEvidence, listFormatGaps } from '@/domain/import/table/tableFor
 import { formatDay } from '@/domain/time/calendarDay';
 import { useImportSession } from '@/hooks/transfer/useImportSession';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { type DateOrder, dateOrderSchema, tableClockSchema, tableContentSchema } from '@/models/importFormat';
+import {
+  type DateOrder,
+  dateOrderSchema,
+  tableClockSchema,
+  tableContentSchema,
+} from '@/models/importFormat';
 
 export function ImportColumnsScreen(): ReactElement | null {
   const { draft } = useImportSession();
@@ -24,7 +29,9 @@ export function ImportColumnsScreen(): ReactElement | null {
 
 function describeDate(example: string, dateOrder: DateOrder): string {
   const epochDay = parseDate(example, dateOrder);
-  return epochDay === null ? STRINGS.dateOrders[dateOrder] : formatDay(epochDay, "d 'de' MMMM 'de' y");
+  return epochDay === null
+    ? STRINGS.dateOrders[dateOrder]
+    : formatDay(epochDay, "d 'de' MMMM 'de' y");
 }
 
 function ColumnsForm({ draft, input }: { draft: ImportDraft; input: TableInput }): ReactElement {
@@ -34,7 +41,10 @@ function ColumnsForm({ draft, input }: { draft: ImportDraft; input: TableInput }
   const [choices, setChoices] = useState(input.format);
   // The review changes the codes while this screen waits under it.
   const format = { ...choices, codeKinds: input.format.codeKinds };
-  const evidence = useMemo(() => findDateEvidence(table, choices.columns), [table, choices.columns]);
+  const evidence = useMemo(
+    () => findDateEvidence(table, choices.columns),
+    [table, choices.columns],
+  );
   const [gap] = listFormatGaps(table, format, evidence);
 
   function openReview(): void {
@@ -46,11 +56,21 @@ function ColumnsForm({ draft, input }: { draft: ImportDraft; input: TableInput }
   const footer = (
     <>
       {gap && (
-        <AppText variant="bodyMedium" color="onSurfaceVariant" aria-live="polite" className="w-full text-center">
+        <AppText
+          variant="bodyMedium"
+          color="onSurfaceVariant"
+          aria-live="polite"
+          className="w-full text-center"
+        >
           {STRINGS.gaps[gap]}
         </AppText>
       )}
-      <AppButton isFlexible label={IMPORT_STRINGS.review} disabled={gap !== undefined} onPress={openReview} />
+      <AppButton
+        isFlexible
+        label={IMPORT_STRINGS.review}
+        disabled={gap !== undefined}
+        onPress={openReview}
+      />
     </>
   );
 
@@ -71,7 +91,10 @@ function ColumnsForm({ draft, input }: { draft: ImportDraft; input: TableInput }
           <ChoiceList
             label={STRINGS.formatDateOrder(evidence.example)}
             values={dateOrderSchema.options}
-            valueLabels={{ dayFirst: describeDate(evidence.example, 'dayFirst'), monthFirst: describeDate(evidence.example, 'monthFirst') }}
+            valueLabels={{
+              dayFirst: describeDate(evidence.example, 'dayFirst'),
+              monthFirst: describeDate(evidence.example, 'monthFirst'),
+            }}
             value={format.dateOrder}
             onChange={(dateOrder) => setChoices({ ...format, dateOrder })}
           />
@@ -87,7 +110,11 @@ function ColumnsForm({ draft, input }: { draft: ImportDraft; input: TableInput }
           onChange={(content) => setChoices({ ...format, content })}
         />
       </Section>
-      <ColumnRows table={table} columns={format.columns} onChange={(columns) => setChoices({ ...format, columns })} />
+      <ColumnRows
+        table={table}
+        columns={format.columns}
+        onChange={(columns) => setChoices({ ...format, columns })}
+      />
     </Screen>
   );
 }

@@ -35,9 +35,13 @@ export function ImportPasteScreen(): ReactElement {
           value={text}
           onChangeText={setText}
           autoCapitalize="none"
-          contentStyle={FIELD_STYLE}
+          style={FIELD_STYLE}
         />
-        <AppButton label={STRINGS.review} disabled={!hasText || fraction !== null} onPress={openReview} />
+        <AppButton
+          label={STRINGS.review}
+          disabled={!hasText || fraction !== null}
+          onPress={openReview}
+        />
       </Section>
     </Screen>
   );

@@ -16,7 +16,9 @@ import { type ReviewedImport, useImportReview } from '@/hooks/transfer/useImport
 import { useImportSession } from '@/hooks/transfer/useImportSession';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 
-export function ImportReviewScreen({ navigation }: ScreenProps<'ImportReview'>): ReactElement | null {
+export function ImportReviewScreen({
+  navigation,
+}: ScreenProps<'ImportReview'>): ReactElement | null {
   const { draft, commitDraft } = useImportSession();
   const { baseTimeZone } = useSettings();
   const todayEpochDay = useRosterToday();
@@ -28,7 +30,8 @@ export function ImportReviewScreen({ navigation }: ScreenProps<'ImportReview'>):
     if (!(await commitDraft(rows))) return setIsSaving(false);
     if (!navigation.isFocused()) return;
     // The day of the file's period that is nearest to today.
-    const { fromDay = todayEpochDay, toDay = todayEpochDay } = getImportDays(parsed, baseTimeZone) ?? {};
+    const { fromDay = todayEpochDay, toDay = todayEpochDay } =
+      getImportDays(parsed, baseTimeZone) ?? {};
     const month = getMonthOfDay(Math.min(Math.max(todayEpochDay, fromDay), toDay));
     navigation.popTo('Tabs', { screen: 'Roster', params: { month } });
   }
@@ -40,7 +43,16 @@ export function ImportReviewScreen({ navigation }: ScreenProps<'ImportReview'>):
       </Screen>
     );
   }
-  return draft && <Review draft={draft} keepsMissing={keepsMissing} onKeepsMissingChange={setKeepsMissing} onCommit={commit} />;
+  return (
+    draft && (
+      <Review
+        draft={draft}
+        keepsMissing={keepsMissing}
+        onKeepsMissingChange={setKeepsMissing}
+        onCommit={commit}
+      />
+    )
+  );
 }
 
 interface ReviewProps {
@@ -65,7 +77,12 @@ function Review({ onCommit, ...listProps }: ReviewProps): ReactElement {
   }
   const { review, isCurrent } = state;
   const footer = review.parsed.entries.length > 0 && (
-    <AppButton isFlexible label={hasChanges(review) ? STRINGS.commit : STRINGS.finish} disabled={!isCurrent} onPress={() => onCommit(review)} />
+    <AppButton
+      isFlexible
+      label={hasChanges(review) ? STRINGS.commit : STRINGS.finish}
+      disabled={!isCurrent}
+      onPress={() => onCommit(review)}
+    />
   );
   return (
     <Screen title={STRINGS.title} isScrollable={false} footer={footer}>

@@ -29,7 +29,12 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const footer =
     fraction === null ? (
       <>
-        <AppButton isFlexible mode="outlined" label={STRINGS.pasteText} onPress={() => navigation.navigate('ImportPaste')} />
+        <AppButton
+          isFlexible
+          mode="outlined"
+          label={STRINGS.pasteText}
+          onPress={() => navigation.navigate('ImportPaste')}
+        />
         <AppButton isFlexible label={STRINGS.pickFile} onPress={openFile} />
       </>
     ) : (

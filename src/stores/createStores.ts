@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Adapters } from '@/services/adapters';
 import { type BackupActions, createBackupActions } from './backup/backupActions';
 import { createHistoryActions, type HistoryActions } from './history/historyActions';
+import { createImportSessionStore, type ImportSessionState } from './import/importSessionStore';
 import { createLibraryStores, type LibraryStores } from './library/createLibraryStores';
 import { runMigrations } from './migrationRunner';
 import { createNoticeStore, type NoticeState } from './noticeStore';
@@ -14,6 +15,7 @@ import { createRosterStore, type RosterStore } from './roster/rosterStore';
 export interface Stores extends RegisteredStores, LibraryStores {
   notices: StoreApi<NoticeState>;
   roster: RosterStore;
+  importSession: StoreApi<ImportSessionState>;
   historyActions: HistoryActions;
   backupActions: BackupActions;
 }
@@ -41,6 +43,7 @@ export function createStores(adapters: Adapters): Stores {
     ...dataStores,
     notices,
     backupActions: createBackupActions(adapters, dataStores),
+    importSession: createImportSessionStore(roster, stores.importFormats),
     historyActions: createHistoryActions(
       { history: stores.history, roster, database },
       dependencies,

@@ -42,7 +42,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           dense={isCell}
           error={Boolean(error)}
           outlineStyle={styles.outline}
-          style={[{ backgroundColor: colors.surface }, isCell && styles.cell]}
+          style={[{ backgroundColor: colors.surface }, isCell && styles.cell, inputProps.style]}
           contentStyle={[isFigure && styles.figure, isCell && styles.cellContent]}
         />
         {trailing && (

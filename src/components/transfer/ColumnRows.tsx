@@ -27,7 +27,9 @@ export function ColumnRows({ table, columns, onChange }: ColumnRowsProps): React
     tableFieldSchema.options.find((field) => columns[field] === column) ?? 'ignored';
 
   function assignColumn(column: number, choice: TableField | 'ignored'): void {
-    const others = Object.fromEntries(Object.entries(columns).filter(([, other]) => other !== column));
+    const others = Object.fromEntries(
+      Object.entries(columns).filter(([, other]) => other !== column),
+    );
     onChange(choice === 'ignored' ? others : { ...others, [choice]: column });
   }
 

@@ -9,7 +9,13 @@ const BOUNDS = ['fromDay', 'toDay'] as const;
 const BOUND_LABELS = { fromDay: STRINGS.from, toDay: STRINGS.to };
 
 /** A bound that passes the other takes it along. */
-export function DayRangeChips({ days, onChange }: { days: DayRange; onChange(days: DayRange): void }): ReactElement {
+export function DayRangeChips({
+  days,
+  onChange,
+}: {
+  days: DayRange;
+  onChange(days: DayRange): void;
+}): ReactElement {
   const { DateTimePicker } = useAdapters();
   const [editedBound, setEditedBound] = useState<keyof DayRange | null>(null);
 
@@ -25,7 +31,12 @@ export function DayRangeChips({ days, onChange }: { days: DayRange; onChange(day
   return (
     <ChipRow>
       {BOUNDS.map((bound) => (
-        <Chip key={bound} icon="calendar" label={`${BOUND_LABELS[bound]} ${formatDay(days[bound], 'd MMM y')}`} onPress={() => setEditedBound(bound)} />
+        <Chip
+          key={bound}
+          icon="calendar"
+          label={`${BOUND_LABELS[bound]} ${formatDay(days[bound], 'd MMM y')}`}
+          onPress={() => setEditedBound(bound)}
+        />
       ))}
       {editedBound && (
         <DateTimePicker

@@ -8,7 +8,11 @@ import { useImportSession } from '@/hooks/transfer/useImportSession';
 import { useShowNotice } from '@/hooks/useShowNotice';
 
 /** Offers to undo the last import. Only a dismissable one hides once the user has closed it. */
-export function LastImportBanner({ isDismissable }: { isDismissable?: boolean }): ReactElement | null {
+export function LastImportBanner({
+  isDismissable,
+}: {
+  isDismissable?: boolean;
+}): ReactElement | null {
   const { confirm } = useAdapters();
   const showNotice = useShowNotice();
   const { lastImport, acknowledgeLastImport, undoLastImport } = useImportSession();
@@ -16,7 +20,8 @@ export function LastImportBanner({ isDismissable }: { isDismissable?: boolean })
   const { changeCount, hasLaterChanges } = lastImport;
 
   async function undo(): Promise<void> {
-    if (hasLaterChanges() && !(await confirm({ ...STRINGS.confirmUndo, isDestructive: true }))) return;
+    if (hasLaterChanges() && !(await confirm({ ...STRINGS.confirmUndo, isDestructive: true })))
+      return;
     if (await undoLastImport()) showNotice({ message: STRINGS.undone });
   }
 
@@ -24,7 +29,12 @@ export function LastImportBanner({ isDismissable }: { isDismissable?: boolean })
     <Banner tone="success" message={STRINGS.formatImported(changeCount)}>
       <AppButton mode="text" color="success" label={COMMON_STRINGS.undo} onPress={undo} />
       {isDismissable && (
-        <AppButton mode="text" color="success" label={COMMON_STRINGS.ok} onPress={acknowledgeLastImport} />
+        <AppButton
+          mode="text"
+          color="success"
+          label={COMMON_STRINGS.ok}
+          onPress={acknowledgeLastImport}
+        />
       )}
     </Banner>
   );

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/primitives/Banner';
-import { CardText, ResultCard, ResultHeadline, type ResultStat, ResultStats } from '@/components/results/ResultCard';
+import {
+  CardText,
+  ResultCard,
+  ResultHeadline,
+  type ResultStat,
+  ResultStats,
+} from '@/components/results/ResultCard';
 import { FindingCountBadge } from '@/components/roster/StatusBadges';
 import { REVIEW_STRINGS as STRINGS } from '@/constants/strings/import';
 import { getImportDays } from '@/domain/import/plan/planImport';
@@ -18,7 +24,8 @@ export function hasChanges({ rows }: ReviewedImport): boolean {
 }
 
 function createStat(label: string, ownMin: number, fileMin: number | undefined): ResultStat {
-  const detail = fileMin === undefined ? undefined : STRINGS.formatFileTotal(formatDuration(fileMin));
+  const detail =
+    fileMin === undefined ? undefined : STRINGS.formatFileTotal(formatDuration(fileMin));
   return { label, value: formatDuration(ownMin), detail };
 }
 
@@ -35,7 +42,9 @@ export function ReviewCard({ review }: { review: ReviewedImport }): ReactElement
   const days = getImportDays(parsed, useSettings().baseTimeZone);
   if (!days) return null;
   const { flightMin = totals.flightMin, workMin = totals.workMin ?? 0 } = parsed.header ?? {};
-  const totalsDiffer = flightMin !== totals.flightMin || Math.abs(workMin - (totals.workMin ?? 0)) > WORK_TOLERANCE_MIN;
+  const totalsDiffer =
+    flightMin !== totals.flightMin ||
+    Math.abs(workMin - (totals.workMin ?? 0)) > WORK_TOLERANCE_MIN;
   const stats = [
     createStat(STRINGS.flight, totals.flightMin, parsed.header?.flightMin),
     totals.workMin === undefined
@@ -44,8 +53,14 @@ export function ReviewCard({ review }: { review: ReviewedImport }): ReactElement
   ];
   const entryCount = parsed.entries.length;
   return (
-    <ResultCard label={formatDayRange(days)} aside={<FindingCountBadge findings={rows.flatMap(({ findings }) => findings)} />}>
-      <ResultHeadline value={STRINGS.formatNumber(entryCount)} caption={STRINGS.formatEntryUnit(entryCount)} />
+    <ResultCard
+      label={formatDayRange(days)}
+      aside={<FindingCountBadge findings={rows.flatMap(({ findings }) => findings)} />}
+    >
+      <ResultHeadline
+        value={STRINGS.formatNumber(entryCount)}
+        caption={STRINGS.formatEntryUnit(entryCount)}
+      />
       <CardText>{hasChanges(review) ? describeStatuses(review) : STRINGS.nothingNew}</CardText>
       <ResultStats stats={stats} />
       {totalsDiffer && <Banner tone="warning" message={STRINGS.totalsDiffer} />}

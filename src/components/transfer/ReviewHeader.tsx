@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { Footnote } from '@/components/layouts/Section';
 import { ListRow } from '@/components/lists/ListRow';
+import { AppButton } from '@/components/primitives/AppButton';
 import { Banner } from '@/components/primitives/Banner';
 import { MissingSettingsBanner } from '@/components/roster/MissingSettingsBanner';
 import { COLUMN_STRINGS, REVIEW_STRINGS as STRINGS } from '@/constants/strings/import';
@@ -14,7 +15,6 @@ import type { ReviewedImport } from '@/hooks/transfer/useImportReview';
 import { useImportSession } from '@/hooks/transfer/useImportSession';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { TableFormat } from '@/models/importFormat';
-import { AppButton } from '@/components/primitives/AppButton';
 import { ReviewCard } from './ReviewCard';
 import { ActivityCodes, UnknownAirports } from './ReviewQuestions';
 
@@ -33,7 +33,9 @@ function describeProblems(problems: readonly LineProblem[]): string {
   return [
     skippedCount > 0 && STRINGS.formatSkippedLines(skippedCount),
     partialCount > 0 && STRINGS.formatPartialLines(partialCount),
-  ].filter(Boolean).join(' ');
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function describeFormat({ content, clock, dateOrder }: TableFormat): string {
@@ -41,7 +43,9 @@ function describeFormat({ content, clock, dateOrder }: TableFormat): string {
     COLUMN_STRINGS.contents[content],
     clock && ROSTER_FORM_STRINGS.clocks[clock],
     dateOrder && COLUMN_STRINGS.dateOrders[dateOrder],
-  ].filter(Boolean).join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** The summary, and everything about the file that the user may have to correct. */
@@ -58,12 +62,21 @@ export function ReviewHeader(props: ReviewHeaderProps): ReactElement {
       <ReviewCard review={review} />
       {entries.length > 0 && problems.length > 0 && (
         <Banner tone="warning" message={describeProblems(problems)}>
-          {onShowProblems && <AppButton mode="text" color="warning" label={STRINGS.showProblems} onPress={onShowProblems} />}
+          {onShowProblems && (
+            <AppButton
+              mode="text"
+              color="warning"
+              label={STRINGS.showProblems}
+              onPress={onShowProblems}
+            />
+          )}
         </Banner>
       )}
       <UnknownAirports
         problems={problems}
-        onChoose={(code, airport) => setDraft({ input, airportChoices: { ...airportChoices, [code]: airport } })}
+        onChoose={(code, airport) =>
+          setDraft({ input, airportChoices: { ...airportChoices, [code]: airport } })
+        }
       />
       {entries.length > 0 && <MissingSettingsBanner missingSettings={review.missingSettings} />}
       {input.kind === 'table' && (
@@ -78,14 +91,22 @@ export function ReviewHeader(props: ReviewHeaderProps): ReactElement {
       )}
       <ActivityCodes
         codes={codes}
-        onChange={(code, kind) => setDraft({ input: addCodeKinds(input, { [code]: kind }), airportChoices })}
+        onChange={(code, kind) =>
+          setDraft({ input: addCodeKinds(input, { [code]: kind }), airportChoices })
+        }
       />
       {canKeepMissing && (
         <View className="rounded-xl bg-surface px-4 py-1">
-          <SwitchRow label={STRINGS.keepMissing} value={keepsMissing} onChange={onKeepsMissingChange} />
+          <SwitchRow
+            label={STRINGS.keepMissing}
+            value={keepsMissing}
+            onChange={onKeepsMissingChange}
+          />
         </View>
       )}
-      {assumedReportCount > 0 && <Footnote>{STRINGS.formatAssumedReports(assumedReportCount, PRE_FLIGHT_MIN)}</Footnote>}
+      {assumedReportCount > 0 && (
+        <Footnote>{STRINGS.formatAssumedReports(assumedReportCount, PRE_FLIGHT_MIN)}</Footnote>
+      )}
     </>
   );
 }

@@ -21,11 +21,14 @@ export function ReviewList(props: Omit<ReviewHeaderProps, 'onShowProblems'>): Re
   const options = useMemo(
     () =>
       REVIEW_FILTERS.map((filter) => ({ filter, items: selectItems(review, filter) })).filter(
-        ({ filter, items }) => items.length > 0 && (filter === 'all' || filter === 'problems' || items.length < review.rows.length),
+        ({ filter, items }) =>
+          items.length > 0 &&
+          (filter === 'all' || filter === 'problems' || items.length < review.rows.length),
       ),
     [review],
   );
-  const { filter, items = [] } = options.find((option) => option.filter === chosenFilter) ?? options[0] ?? {};
+  const { filter, items = [] } =
+    options.find((option) => option.filter === chosenFilter) ?? options[0] ?? {};
 
   function getMonthTitle(item: ReviewItem | undefined): string | null {
     return item && 'entry' in item ? formatMonth(getEntryDay(item.entry, clockSettings)) : null;
@@ -35,7 +38,9 @@ export function ReviewList(props: Omit<ReviewHeaderProps, 'onShowProblems'>): Re
     const monthTitle = getMonthTitle(item);
     return (
       <View className="gap-2 pt-2">
-        {monthTitle && monthTitle !== getMonthTitle(items[index - 1]) && <SectionTitle>{monthTitle}</SectionTitle>}
+        {monthTitle && monthTitle !== getMonthTitle(items[index - 1]) && (
+          <SectionTitle>{monthTitle}</SectionTitle>
+        )}
         {'entry' in item ? <ReviewEntryRow row={item} /> : <ProblemRow problem={item} />}
       </View>
     );
@@ -54,7 +59,10 @@ export function ReviewList(props: Omit<ReviewHeaderProps, 'onShowProblems'>): Re
       contentContainerStyle={SCREEN_STYLES.content}
       ListHeaderComponent={
         <View className="gap-3">
-          <ReviewHeader {...props} onShowProblems={filter === 'problems' ? undefined : () => setChosenFilter('problems')} />
+          <ReviewHeader
+            {...props}
+            onShowProblems={filter === 'problems' ? undefined : () => setChosenFilter('problems')}
+          />
           {options.length > 1 && (
             <ChipRow>
               {options.map((option) => (
@@ -72,7 +80,9 @@ export function ReviewList(props: Omit<ReviewHeaderProps, 'onShowProblems'>): Re
       ListFooterComponent={
         filter && filter !== 'problems' ? (
           <View className="pt-3">
-            <Footnote>{ROSTER_FORM_STRINGS.formatClockChip(ROSTER_FORM_STRINGS.clocks[clockSettings.clock])}</Footnote>
+            <Footnote>
+              {ROSTER_FORM_STRINGS.formatClockChip(ROSTER_FORM_STRINGS.clocks[clockSettings.clock])}
+            </Footnote>
           </View>
         ) : null
       }

@@ -34,13 +34,21 @@ interface UnknownAirportsProps {
 /** Lets the user say which airport each unknown code is. */
 export function UnknownAirports({ problems, onChoose }: UnknownAirportsProps): ReactElement {
   const [editedCode, setEditedCode] = useState<string | null>(null);
-  const codes = [...new Set(problems.filter(({ code }) => code === 'unknownAirport').map(({ value }) => value))];
+  const codes = [
+    ...new Set(problems.filter(({ code }) => code === 'unknownAirport').map(({ value }) => value)),
+  ];
   return (
     <>
       {codes.length > 0 && (
         <RowSection title={STRINGS.unknownAirportsTitle}>
           {codes.slice(0, MAX_AIRPORT_COUNT).map((code) => (
-            <ListRow key={code} icon="map-marker-question-outline" title={code} value={STRINGS.choose} onPress={() => setEditedCode(code)} />
+            <ListRow
+              key={code}
+              icon="map-marker-question-outline"
+              title={code}
+              value={STRINGS.choose}
+              onPress={() => setEditedCode(code)}
+            />
           ))}
           <MoreCodesNote count={codes.length - MAX_AIRPORT_COUNT} />
         </RowSection>
@@ -67,14 +75,21 @@ export function ActivityCodes({ codes, onChange }: ActivityCodesProps): ReactEle
   const [edited, setEdited] = useState<CodeReading | null>(null);
   if (codes.length === 0) return null;
   const assumed = codes.filter(({ isAssumed }) => isAssumed);
-  const assumedTexts = assumed.slice(0, MAX_NAMED_CODE_COUNT).map(({ code, kind }) => `${code} = ${STRINGS.kinds[kind].toLowerCase()}`);
-  const assumedText = [...assumedTexts, ...(assumed.length > MAX_NAMED_CODE_COUNT ? ['…'] : [])].join(', ');
+  const assumedTexts = assumed
+    .slice(0, MAX_NAMED_CODE_COUNT)
+    .map(({ code, kind }) => `${code} = ${STRINGS.kinds[kind].toLowerCase()}`);
+  const assumedText = [
+    ...assumedTexts,
+    ...(assumed.length > MAX_NAMED_CODE_COUNT ? ['…'] : []),
+  ].join(', ');
   const sortedCodes = [...assumed, ...codes.filter(({ isAssumed }) => !isAssumed)];
   return (
     <Accordion
       icon="tag-text-outline"
       title={STRINGS.codesTitle}
-      description={assumed.length > 0 ? STRINGS.formatAssumedCodes(assumedText, assumed.length) : undefined}
+      description={
+        assumed.length > 0 ? STRINGS.formatAssumedCodes(assumedText, assumed.length) : undefined
+      }
     >
       <View>
         <View className="-mx-4 -mb-3">

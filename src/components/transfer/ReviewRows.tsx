@@ -12,7 +12,11 @@ import { TIME_STRINGS } from '@/constants/strings/time';
 import { isLineSkipped, type LineProblem } from '@/domain/import/lineProblem';
 import type { ReviewRow } from '@/domain/import/reviewImport';
 import { getDestination, getOrigin } from '@/domain/roster/entries';
-import { useClockSettings, useEntryClock, useFormatAirportCode } from '@/hooks/roster/useRosterChoices';
+import {
+  useClockSettings,
+  useEntryClock,
+  useFormatAirportCode,
+} from '@/hooks/roster/useRosterChoices';
 import { useSettings } from '@/hooks/settings/useSettings';
 import type { Activity, DutyEntry, RosterEntry } from '@/models/roster';
 
@@ -27,7 +31,13 @@ function RowNote({ icon, text }: { icon: IconName; text: string }): ReactElement
   );
 }
 
-function ChangeNote({ entry, previous }: { entry: RosterEntry; previous: RosterEntry }): ReactElement {
+function ChangeNote({
+  entry,
+  previous,
+}: {
+  entry: RosterEntry;
+  previous: RosterEntry;
+}): ReactElement {
   const settings = { ...useSettings(), ...useClockSettings(), formatCode: useFormatAirportCode() };
   const [before, after] = [previous, entry].map((version) => {
     const { title, subtitle } = describeEntry(version, undefined, settings);
@@ -47,7 +57,10 @@ function ActivityRows({ duty }: { duty: DutyEntry }): ReactElement {
       activity.kind === 'leg'
         ? `${formatCode(origin)} · ${formatCode(destination)} ${activity.isPositioning ? STRINGS.kinds.positioning : ''}`
         : (activity.code ?? STRINGS.kinds[activity.kind]);
-    const value = TIME_STRINGS.formatPeriod(formatTime(activity.startUtc, origin.tz), formatTime(activity.endUtc, destination.tz));
+    const value = TIME_STRINGS.formatPeriod(
+      formatTime(activity.startUtc, origin.tz),
+      formatTime(activity.endUtc, destination.tz),
+    );
     return { label: label.trim(), value };
   }
 
@@ -72,7 +85,9 @@ export function ReviewEntryRow({ row }: { row: ReviewRow }): ReactElement {
         duty={duty}
         findings={findings}
         tag={STRINGS.tags[status]}
-        onPress={hasActivities || findings.length > 0 ? () => setIsExpanded(!isExpanded) : undefined}
+        onPress={
+          hasActivities || findings.length > 0 ? () => setIsExpanded(!isExpanded) : undefined
+        }
       />
       {status === 'removed' && <RowNote icon="trash-can-outline" text={STRINGS.removedNote} />}
       {previous && <ChangeNote entry={entry} previous={previous} />}
@@ -87,7 +102,11 @@ export function ProblemRow({ problem }: { problem: LineProblem }): ReactElement 
   const { lineNumber, code, value, text } = problem;
   return (
     <View accessible className="flex-row gap-3 rounded-xl bg-surface p-3">
-      <Icon name={isLineSkipped(problem) ? 'text-box-remove-outline' : 'alert-outline'} size={22} color="warning" />
+      <Icon
+        name={isLineSkipped(problem) ? 'text-box-remove-outline' : 'alert-outline'}
+        size={22}
+        color="warning"
+      />
       <View className="flex-1 gap-0.5">
         <AppText variant="labelLarge">{`${STRINGS.formatLine(lineNumber)}: ${PROBLEM_STRINGS[code](value)}`}</AppText>
         <Footnote>{text}</Footnote>

@@ -3,7 +3,13 @@ import { View } from 'react-native';
 import { SectionTitle } from '@/components/layouts/Section';
 
 /** A titled card whose rows reach its edges. */
-export function RowSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function RowSection({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View className="overflow-hidden rounded-xl bg-surface pb-1">
       <View className="px-4 pb-1 pt-3.5">

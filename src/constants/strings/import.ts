@@ -30,17 +30,23 @@ export const IMPORT_STRINGS = {
   review: 'Conferir',
 
   errors: {
-    workbook: 'Este arquivo é uma pasta do Excel ou um ZIP. Salve a planilha como CSV e tente de novo.',
+    workbook:
+      'Este arquivo é uma pasta do Excel ou um ZIP. Salve a planilha como CSV e tente de novo.',
     pdfWithoutText: 'Este PDF é só uma imagem. Baixe a escala do portal, em vez de uma foto.',
     pdfNotReport: 'Este PDF não é um Roster Report. Importe outras escalas como planilha em CSV.',
     notRecognised: 'Não encontramos uma escala nem uma tabela com colunas.',
-    storageFailed: 'Não foi possível ler o arquivo. Confira o espaço livre e se ele está baixado no aparelho.',
+    storageFailed:
+      'Não foi possível ler o arquivo. Confira o espaço livre e se ele está baixado no aparelho.',
   },
-  formatTooLarge: (megabytes: number): string => `O limite é de ${megabytes} MB. Divida o arquivo em partes menores.`,
-  formatTooManyRows: (count: number): string => `O limite é de ${formatNumber(count)} linhas. Divida o arquivo em partes menores.`,
-  formatUnbalancedQuotes: (lineNumber: number): string => `A linha ${lineNumber} tem aspas sem par. Corrija-a e tente de novo.`,
+  formatTooLarge: (megabytes: number): string =>
+    `O limite é de ${megabytes} MB. Divida o arquivo em partes menores.`,
+  formatTooManyRows: (count: number): string =>
+    `O limite é de ${formatNumber(count)} linhas. Divida o arquivo em partes menores.`,
+  formatUnbalancedQuotes: (lineNumber: number): string =>
+    `A linha ${lineNumber} tem aspas sem par. Corrija-a e tente de novo.`,
 
-  formatImported: (count: number): string => `Importação salva: ${formatCount(count, 'mudança', 'mudanças')} na escala.`,
+  formatImported: (count: number): string =>
+    `Importação salva: ${formatCount(count, 'mudança', 'mudanças')} na escala.`,
   undone: 'Importação desfeita.',
   confirmUndo: {
     title: 'Desfazer a importação?',
@@ -129,7 +135,13 @@ export const REVIEW_STRINGS = {
     removed: 'Removidas',
     problems: 'Linhas',
   },
-  tags: { new: 'nova', changed: 'alterada', unchanged: 'igual', removed: 'removida', kept: 'mantida' },
+  tags: {
+    new: 'nova',
+    changed: 'alterada',
+    unchanged: 'igual',
+    removed: 'removida',
+    kept: 'mantida',
+  },
   removedNote: 'Sai da escala: não está no arquivo.',
   detailsChanged: 'Mudam horários ou dados das etapas.',
   formatBefore: (text: string): string => `Antes: ${text}`,
@@ -142,9 +154,12 @@ export const REVIEW_STRINGS = {
     unchanged: (count: number): string => formatCount(count, 'igual', 'iguais'),
   },
   formatFileTotal: (total: string): string => `arquivo ${total}`,
-  formatSkippedLines: (count: number): string => `${formatCount(count, 'linha ficou', 'linhas ficaram')} de fora.`,
-  formatPartialLines: (count: number): string => `${formatCount(count, 'célula não foi lida', 'células não foram lidas')} por inteiro.`,
-  formatAssumedCodes: (codes: string, count: number): string => `${count === 1 ? 'Suposto' : 'Supostos'}: ${codes}`,
+  formatSkippedLines: (count: number): string =>
+    `${formatCount(count, 'linha ficou', 'linhas ficaram')} de fora.`,
+  formatPartialLines: (count: number): string =>
+    `${formatCount(count, 'célula não foi lida', 'células não foram lidas')} por inteiro.`,
+  formatAssumedCodes: (codes: string, count: number): string =>
+    `${count === 1 ? 'Suposto' : 'Supostos'}: ${codes}`,
   formatAssumedReports: (count: number, minutes: number): string =>
     `${formatCount(count, 'jornada', 'jornadas')} sem apresentação no arquivo: contamos ${minutes} min antes da partida.`,
   formatMoreCodes: (count: number): string => `E mais ${formatNumber(count)}.`,
@@ -169,10 +184,13 @@ export const PROBLEM_STRINGS = {
   overlapsLine: (lineNumber: string): string => `Repete o horário da linha ${lineNumber}.`,
   incompleteDuty: (lineNumber: string): string => `É da mesma jornada da linha ${lineNumber}.`,
   invalidDetails: (): string => 'A coluna “Dados do Calço” está danificada.',
-  skippedLocalTime: (text: string): string => `${text} não existe nesse dia, pelo horário de verão.`,
-  repeatedLocalTime: (text: string): string => `${text} ocorre duas vezes nesse dia, pelo horário de verão.`,
+  skippedLocalTime: (text: string): string =>
+    `${text} não existe nesse dia, pelo horário de verão.`,
+  repeatedLocalTime: (text: string): string =>
+    `${text} ocorre duas vezes nesse dia, pelo horário de verão.`,
   ignoredCell: (text: string): string => `Entra sem “${text}”, que não foi entendido.`,
-  shortenedRemarks: (length: string): string => `Entra com a observação cortada em ${length} caracteres.`,
+  shortenedRemarks: (length: string): string =>
+    `Entra com a observação cortada em ${length} caracteres.`,
 };
 
 export const EXPORT_STRINGS = {

@@ -14,8 +14,7 @@ import { formatRosterCsv } from './formatRosterCsv';
 const CONTEXT = { settings: IMPORT_SETTINGS, findBundledAirport: findAirport };
 const ROUTE = { origin: findAirport('GRU'), destination: findAirport('SDU') };
 
-const formatCsv = (entries) =>
-  runToCompletion(formatRosterCsv(entries, CONTEXT)).join('');
+const formatCsv = (entries) => runToCompletion(formatRosterCsv(entries, CONTEXT)).join('');
 
 function createLoggedDuty(log) {
   return createDuty('a', '2027-03-10T22:30', [

@@ -23,11 +23,16 @@ function formatLines(rows: string[][]): string {
 }
 
 /** Returns the file's text in parts: the titles, then the lines of each entry. Times are in UTC. */
-export function* formatRosterCsv(entries: readonly RosterEntry[], context: ExportContext): IncrementalTask<string[]> {
+export function* formatRosterCsv(
+  entries: readonly RosterEntry[],
+  context: ExportContext,
+): IncrementalTask<string[]> {
   const parts = [BYTE_ORDER_MARK + formatLines([Object.values(EXPORT_TITLES)])];
   for (const entry of entries) {
     const rows = createExportRows(entry, context).map((row) =>
-      COLUMNS.map((column) => (column === 'details' ? JSON.stringify(row.details) : (row[column] ?? ''))),
+      COLUMNS.map((column) =>
+        column === 'details' ? JSON.stringify(row.details) : (row[column] ?? ''),
+      ),
     );
     parts.push(formatLines(rows));
     yield (parts.length - 1) / entries.length;

@@ -1,5 +1,10 @@
 import type { Airport } from '@/models/airport';
-import { type CodeKinds, type ImportFormats, MAX_IMPORT_ROW_COUNT, type TableFormat } from '@/models/importFormat';
+import {
+  type CodeKinds,
+  type ImportFormats,
+  MAX_IMPORT_ROW_COUNT,
+  type TableFormat,
+} from '@/models/importFormat';
 import type { AppSettings } from '@/models/settings';
 import type { FindAirport } from './activityRow';
 import type { IncrementalTask } from './incrementalTask';
@@ -28,9 +33,13 @@ export interface ImportDraft {
 export type InputOutcome = { ok: true; value: ImportInput } | Extract<SplitOutcome, { ok: false }>;
 
 /** Tells a report from a table, and applies what the user said about earlier files like it. */
-export function* identifyInput(text: string, formats: ImportFormats): IncrementalTask<InputOutcome> {
+export function* identifyInput(
+  text: string,
+  formats: ImportFormats,
+): IncrementalTask<InputOutcome> {
   if (isRosterReport(text)) {
-    if (splitLines(text).length > MAX_IMPORT_ROW_COUNT) return { ok: false, errorCode: 'tooManyRows' };
+    if (splitLines(text).length > MAX_IMPORT_ROW_COUNT)
+      return { ok: false, errorCode: 'tooManyRows' };
     return { ok: true, value: { kind: 'report', text, codeKinds: formats.reportCodeKinds } };
   }
   const outcome = yield* splitTable(text);
@@ -39,7 +48,10 @@ export function* identifyInput(text: string, formats: ImportFormats): Incrementa
   if (isExport(table)) return { ok: true, value: { kind: 'export', table } };
   const knownFormat = formats.tableFormats[table.signature];
   const format = knownFormat ?? guessTableFormat(table);
-  return { ok: true, value: { kind: 'table', table, format, isFormatKnown: knownFormat !== undefined } };
+  return {
+    ok: true,
+    value: { kind: 'table', table, format, isFormatKnown: knownFormat !== undefined },
+  };
 }
 
 export function parseDraft(
@@ -66,12 +78,19 @@ export function parseDraft(
 export function addCodeKinds(input: ImportInput, codeKinds: CodeKinds): ImportInput {
   if (input.kind === 'export') return input;
   if (input.kind === 'report') return { ...input, codeKinds: { ...input.codeKinds, ...codeKinds } };
-  return { ...input, format: { ...input.format, codeKinds: { ...input.format.codeKinds, ...codeKinds } } };
+  return {
+    ...input,
+    format: { ...input.format, codeKinds: { ...input.format.codeKinds, ...codeKinds } },
+  };
 }
 
 /** Returns `formats` with the user's answers about `input`. */
 export function rememberFormat(formats: ImportFormats, input: ImportInput): ImportFormats {
   if (input.kind === 'export') return formats;
-  if (input.kind === 'report') return { ...formats, reportCodeKinds: { ...formats.reportCodeKinds, ...input.codeKinds } };
-  return { ...formats, tableFormats: { ...formats.tableFormats, [input.table.signature]: input.format } };
+  if (input.kind === 'report')
+    return { ...formats, reportCodeKinds: { ...formats.reportCodeKinds, ...input.codeKinds } };
+  return {
+    ...formats,
+    tableFormats: { ...formats.tableFormats, [input.table.signature]: input.format },
+  };
 }

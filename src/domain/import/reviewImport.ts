@@ -51,7 +51,10 @@ function getFileInterval(parsed: ParsedImport, baseTimeZone: string): Interval {
     (file) => getImportPeriod(file, baseTimeZone) ?? [],
   );
   const [first = { fromMin: 0, toMin: 0 }, second = first] = ranges;
-  return { fromMin: Math.min(first.fromMin, second.fromMin), toMin: Math.max(first.toMin, second.toMin) };
+  return {
+    fromMin: Math.min(first.fromMin, second.fromMin),
+    toMin: Math.max(first.toMin, second.toMin),
+  };
 }
 
 /** Returns the part of the stored roster that `reviewImport` needs. */
@@ -61,7 +64,10 @@ export function getReviewPeriod(parsed: ParsedImport, baseTimeZone: string): Per
 }
 
 /** Totals the file alone, over the period that it states, as its own totals do. */
-function* sumFile({ entries, header }: ParsedImport, settings: AppSettings): IncrementalTask<ImportTotals> {
+function* sumFile(
+  { entries, header }: ParsedImport,
+  settings: AppSettings,
+): IncrementalTask<ImportTotals> {
   const totals = { legCount: 0, flightMin: 0 };
   for (const entry of entries) {
     for (const leg of entry.kind === 'duty' ? listLegs(entry) : []) {
@@ -72,7 +78,11 @@ function* sumFile({ entries, header }: ParsedImport, settings: AppSettings): Inc
   }
   if (!header) return totals;
   const ledger = createLedger(entries, settings);
-  return { ...totals, flightMin: ledger.countMinutes('flight', header), workMin: ledger.countMinutes('work', header) };
+  return {
+    ...totals,
+    flightMin: ledger.countMinutes('flight', header),
+    workMin: ledger.countMinutes('work', header),
+  };
 }
 
 /** Returns the roster as it would be after `changes`. */
@@ -103,14 +113,24 @@ function* applyChanges(
 type EntryResults = Map<RosterEntry, Pick<ReviewRow, 'duty' | 'findings'>>;
 
 /** Checks the sorted `entries` that start from `fromMin`, each with the year before it. */
-function* checkEntries(entries: readonly RosterEntry[], fromMin: number, settings: AppSettings): IncrementalTask<EntryResults> {
+function* checkEntries(
+  entries: readonly RosterEntry[],
+  fromMin: number,
+  settings: AppSettings,
+): IncrementalTask<EntryResults> {
   const startMins = entries.map(getEntryStartMin);
-  const findIndex = (epochMin: number): number => startMins.findLastIndex((startMin) => startMin < epochMin) + 1;
+  const findIndex = (epochMin: number): number =>
+    startMins.findLastIndex((startMin) => startMin < epochMin) + 1;
   const results: EntryResults = new Map();
   for (let index = findIndex(fromMin); index < entries.length; index += BATCH_SIZE) {
     const batch = entries.slice(index, index + BATCH_SIZE);
-    const context = entries.slice(findIndex((startMins[index] ?? 0) - HISTORY_MIN), index + BATCH_SIZE + LOOKAHEAD_COUNT);
-    const { duties, findings } = checkRoster(context, settings, { fromUtc: batch.map(getEntryStartUtc)[0] });
+    const context = entries.slice(
+      findIndex((startMins[index] ?? 0) - HISTORY_MIN),
+      index + BATCH_SIZE + LOOKAHEAD_COUNT,
+    );
+    const { duties, findings } = checkRoster(context, settings, {
+      fromUtc: batch.map(getEntryStartUtc)[0],
+    });
     for (const entry of batch) {
       const isOfEntry = ({ entryId }: { entryId: string }): boolean => entryId === entry.id;
       results.set(entry, { duty: duties.find(isOfEntry), findings: findings.filter(isOfEntry) });
@@ -121,11 +141,17 @@ function* checkEntries(entries: readonly RosterEntry[], fromMin: number, setting
 }
 
 /** Returns what importing `parsed` would change, and the findings of the roster that results. */
-export function* reviewImport(parsed: ParsedImport, stored: StoredRoster, options: PlanOptions): IncrementalTask<ImportReview> {
+export function* reviewImport(
+  parsed: ParsedImport,
+  stored: StoredRoster,
+  options: PlanOptions,
+): IncrementalTask<ImportReview> {
   const { settings } = options;
   // Only an export can hold the very entry that History shows.
   const exportedIds = new Set(parsed.source === 'export' ? parsed.entries.map(({ id }) => id) : []);
-  const matchable = stored.entries.filter(({ id }) => !stored.historyEntryIds.has(id) || exportedIds.has(id));
+  const matchable = stored.entries.filter(
+    ({ id }) => !stored.historyEntryIds.has(id) || exportedIds.has(id),
+  );
   const changes = yield* planImport(parsed, matchable, options);
   const entries = yield* applyChanges(changes, stored, settings);
   const { fromMin } = getFileInterval(parsed, settings.baseTimeZone);
@@ -137,7 +163,11 @@ export function* reviewImport(parsed: ParsedImport, stored: StoredRoster, option
   const affected = [...results]
     .filter(([entry, { findings }]) => findings.length > 0 && !changedEntries.has(entry))
     .map(([entry]): EntryChange => ({ status: 'kept', entry }));
-  const rows = sortChanges([...changes, ...affected]).map((change) => ({ ...change, findings: [], ...results.get(change.entry) }));
+  const rows = sortChanges([...changes, ...affected]).map((change) => ({
+    ...change,
+    findings: [],
+    ...results.get(change.entry),
+  }));
   const { missingSettings } = checkRoster([], settings);
   return { rows, totals: yield* sumFile(parsed, settings), missingSettings };
 }

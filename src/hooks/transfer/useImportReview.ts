@@ -12,7 +12,10 @@ import { createId } from '@/services/createId';
 import { useIncrementalTask } from './useIncrementalTask';
 
 /** Holds no stored month, for the time before the file's period is known. */
-const EMPTY_PERIOD: Period = { fromUtc: '1900-01-01T00:00:00.000Z', toUtc: '1900-01-01T00:00:00.000Z' };
+const EMPTY_PERIOD: Period = {
+  fromUtc: '1900-01-01T00:00:00.000Z',
+  toUtc: '1900-01-01T00:00:00.000Z',
+};
 
 export interface ReviewedImport extends ImportReview {
   parsed: ParsedImport;
@@ -53,7 +56,14 @@ export function useImportReview(draft: ImportDraft, keepsMissing: boolean): Revi
 
   if (parsed && roster.status === 'failed') return { status: 'failed', roster };
   if (!reviewing.value) {
-    return { status: 'working', fraction: parsed ? (1 + reviewing.fraction) / 2 : parsing.fraction / 2 };
+    return {
+      status: 'working',
+      fraction: parsed ? (1 + reviewing.fraction) / 2 : parsing.fraction / 2,
+    };
   }
-  return { status: 'ready', review: reviewing.value, isCurrent: parsing.isCurrent && reviewing.isCurrent };
+  return {
+    status: 'ready',
+    review: reviewing.value,
+    isCurrent: parsing.isCurrent && reviewing.isCurrent,
+  };
 }

@@ -21,9 +21,12 @@ export function useIncrementalTask<Value>(createTask: CreateTask<Value> | null):
   useEffect(() => {
     if (!createTask) return;
     const controller = new AbortController();
-    runInSlices(createTask(), { signal: controller.signal, onProgress: setFraction }).then((value) => {
-      if (value !== null && !controller.signal.aborted) setResult({ createTask, value });
-    }, showBoundary);
+    runInSlices(createTask(), { signal: controller.signal, onProgress: setFraction }).then(
+      (value) => {
+        if (value !== null && !controller.signal.aborted) setResult({ createTask, value });
+      },
+      showBoundary,
+    );
     return () => controller.abort();
   }, [createTask, showBoundary]);
 

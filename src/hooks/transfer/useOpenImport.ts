@@ -50,7 +50,10 @@ function describeError(errorCode: OpenErrorCode, lineNumber = 0): string | null 
 function needsColumnsStep(input: ImportInput): boolean {
   if (input.kind !== 'table') return false;
   const { table, format, isFormatKnown } = input;
-  return !isFormatKnown || listFormatGaps(table, format, findDateEvidence(table, format.columns)).length > 0;
+  return (
+    !isFormatKnown ||
+    listFormatGaps(table, format, findDateEvidence(table, format.columns)).length > 0
+  );
 }
 
 /** Reads a file or pasted text into the session's draft, and opens the next step. */
@@ -76,7 +79,10 @@ export function useOpenImport(): OpenImport {
       const file = await adapters.fileTransfer.pickFile(IMPORT_MIME_TYPES);
       if (!file) return null;
       onProgress(0);
-      const text = await readImportText(adapters, file, { signal, onProgress: (progress) => onProgress(progress.fraction) });
+      const text = await readImportText(adapters, file, {
+        signal,
+        onProgress: (progress) => onProgress(progress.fraction),
+      });
       if (text.ok) return text.value;
       setError(describeError(text.errorCode));
     } catch {

@@ -42,7 +42,10 @@ export function useRosterExport(days: DayRange | null): RosterExport {
   const roster = useRosterPeriod(period);
   const fromMin = period ? toEpochMin(period.fromUtc) : -Infinity;
   const entries = useMemo(
-    () => (roster.status === 'loaded' ? roster.entries.filter((entry) => getEntryStartMin(entry) >= fromMin) : null),
+    () =>
+      roster.status === 'loaded'
+        ? roster.entries.filter((entry) => getEntryStartMin(entry) >= fromMin)
+        : null,
     [roster, fromMin],
   );
 
@@ -51,12 +54,17 @@ export function useRosterExport(days: DayRange | null): RosterExport {
     if (!directory || !entries) return null;
     options.onProgress(0);
     const catalog = getAirportCatalog();
-    const context = { settings, findBundledAirport: (code: string) => findCatalogAirport(catalog, code) };
+    const context = {
+      settings,
+      findBundledAirport: (code: string) => findCatalogAirport(catalog, code),
+    };
     const parts = await runInSlices(formatRosterCsv(entries, context), options);
     if (!parts) return null;
     return saveFile(adapters, directory, createFileName(days), async (write) => {
       for (let index = 0; index < parts.length; index += ENTRIES_PER_WRITE) {
-        await write(new TextEncoder().encode(parts.slice(index, index + ENTRIES_PER_WRITE).join('')));
+        await write(
+          new TextEncoder().encode(parts.slice(index, index + ENTRIES_PER_WRITE).join('')),
+        );
       }
     });
   }

@@ -25,9 +25,14 @@ const SIGNATURE_LENGTH = 1024;
 /** A ZIP archive, as .xlsx, .ods and .numbers are, or the compound file of an .xls. */
 const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xd0\xcf\x11\xe0'];
 
-export type ReadErrorCode = ImportErrorCode | 'cancelled' | 'workbook' | 'pdfWithoutText' | 'pdfNotReport';
+export type ReadErrorCode =
+  ImportErrorCode | 'cancelled' | 'workbook' | 'pdfWithoutText' | 'pdfNotReport';
 
-async function readPdfText(adapters: Adapters, file: PickedFile, options: ExtractionOptions): Promise<Result<string, ReadErrorCode>> {
+async function readPdfText(
+  adapters: Adapters,
+  file: PickedFile,
+  options: ExtractionOptions,
+): Promise<Result<string, ReadErrorCode>> {
   const pages = await readPdfFragments(adapters, file, options);
   if (!pages.ok) return pages;
   const text = pages.value.flatMap(rebuildLines).join('\n');
@@ -44,7 +49,8 @@ export async function readImportText(
   const result = await readPickedFile(adapters, file, MAX_IMPORT_BYTE_COUNT, async (reader) => {
     const signature = String.fromCharCode(...(await reader.read(0, SIGNATURE_LENGTH)));
     if (signature.includes('%PDF-')) return readPdfText(adapters, file, options);
-    if (WORKBOOK_SIGNATURES.some((start) => signature.startsWith(start))) return createFailure('workbook');
+    if (WORKBOOK_SIGNATURES.some((start) => signature.startsWith(start)))
+      return createFailure('workbook');
     return createSuccess(decodeText(await reader.read(0, reader.byteCount)));
   });
   return result.ok ? result.value : result;

@@ -45,8 +45,12 @@ export function createImportSessionStore(
     async commitDraft(changes) {
       const { draft } = get();
       if (!draft || !(await storeFormat(draft))) return false;
-      const save = changes.filter(({ status }) => status === 'new' || status === 'changed').map(({ entry }) => entry);
-      const remove = changes.filter(({ status }) => status === 'removed').map(({ entry }) => toEntryReference(entry));
+      const save = changes
+        .filter(({ status }) => status === 'new' || status === 'changed')
+        .map(({ entry }) => entry);
+      const remove = changes
+        .filter(({ status }) => status === 'removed')
+        .map(({ entry }) => toEntryReference(entry));
       const changeCount = save.length + remove.length;
       if (changeCount === 0) return true;
 
@@ -59,7 +63,9 @@ export function createImportSessionStore(
     },
 
     acknowledgeLastImport: () =>
-      set(({ lastImport }) => ({ lastImport: lastImport && { ...lastImport, isAcknowledged: true } })),
+      set(({ lastImport }) => ({
+        lastImport: lastImport && { ...lastImport, isAcknowledged: true },
+      })),
 
     async undoLastImport() {
       const { lastImport } = get();

@@ -4,9 +4,9 @@ import { isLineSkipped } from '@/domain/import/lineProblem';
 import type { ParsedImport } from '@/domain/import/parsedImport';
 import { getOverlapMin } from '@/domain/import/timeIndex';
 import { getEntryStartMin } from '@/domain/roster/entries';
+import { type DayRange, resolveDays } from '@/domain/time/calendarRange';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
-import { type DayRange, resolveDays } from '@/domain/time/calendarRange';
 import { toLocalTime } from '@/domain/time/zone';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
@@ -26,7 +26,10 @@ export interface PlanOptions {
 }
 
 /** Returns the days at base that the file covers, or null when it has no entry. */
-export function getImportDays({ header, entries }: ParsedImport, baseTimeZone: string): DayRange | null {
+export function getImportDays(
+  { header, entries }: ParsedImport,
+  baseTimeZone: string,
+): DayRange | null {
   const [first] = entries;
   const last = entries.at(-1);
   if (!first || !last) return null;
