@@ -84,10 +84,3 @@ export const calculationRecordSchema = calculationSchema.and(
   }),
 );
 export type CalculationRecord = z.infer<typeof calculationRecordSchema>;
-
-/** The duty pinned to Home, and the duty as performed once the user has ended it. */
-export const activeDutySchema = z.object({
-  calculation: limitedCalculationSchema,
-  performedDuty: crewDutyCalculationSchema.nullable(),
-});
-export type ActiveDuty = z.infer<typeof activeDutySchema>;

@@ -4,20 +4,17 @@ import { CREW_DUTY_CARD_LABELS } from '@/components/duty/CrewDutyCard';
 import { InternationalField, LocalTimeField } from '@/components/duty/DutyFields';
 import { RestFields } from '@/components/duty/RestFields';
 import { CalculatorScreen } from '@/components/layouts/CalculatorScreen';
-import { Footnote, Section } from '@/components/layouts/Section';
+import { Section } from '@/components/layouts/Section';
 import { BaseZonePrompt } from '@/components/settings/BaseZonePrompt';
 import { SettingChips } from '@/components/settings/SettingControls';
 import { CALCULATOR_TITLES, DUTY_FORM_STRINGS as LABELS } from '@/constants/strings/duty';
-import { SETTINGS_STRINGS } from '@/constants/strings/settings';
-import { useActiveDutyActions } from '@/hooks/duty/useActiveDuty';
 import { useCrewDutyForm } from '@/hooks/duty/useCrewDutyForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 
 export function CrewDutyScreen({ route }: ScreenProps<'CrewDuty'>): ReactElement {
-  const { draft, trackedRegulation } = route.params ?? {};
-  const form = useCrewDutyForm(draft, trackedRegulation);
+  const draft = route.params?.draft;
+  const form = useCrewDutyForm(draft);
   const { outcome, regulation } = form;
-  const { finishDuty } = useActiveDutyActions();
   const dependsOnBase = regulation !== null && regulation !== 'B' && regulation !== 'C';
   const cutoffRef = useRef<TextInput>(null);
   return (
@@ -32,9 +29,6 @@ export function CrewDutyScreen({ route }: ScreenProps<'CrewDuty'>): ReactElement
           choices={form.restChoices}
           onChange={form.updateRestChoices}
         />
-      }
-      onSaved={() =>
-        trackedRegulation && outcome.status === 'ready' && finishDuty(outcome.calculation)
       }
     >
       {dependsOnBase && <BaseZonePrompt />}
@@ -57,17 +51,11 @@ export function CrewDutyScreen({ route }: ScreenProps<'CrewDuty'>): ReactElement
           value={form.international}
           onChange={form.setInternational}
         />
-        {trackedRegulation ? (
-          <Footnote>
-            {LABELS.formatTrackedRegulation(SETTINGS_STRINGS.regulations[trackedRegulation])}
-          </Footnote>
-        ) : (
-          <SettingChips
-            names={
-              dependsOnBase ? ['applicableRegulation', 'baseTimeZone'] : ['applicableRegulation']
-            }
-          />
-        )}
+        <SettingChips
+          names={
+            dependsOnBase ? ['applicableRegulation', 'baseTimeZone'] : ['applicableRegulation']
+          }
+        />
       </Section>
     </CalculatorScreen>
   );

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ActiveDutyCard } from '@/components/home/ActiveDutyCard';
 import { CalculatorGrid } from '@/components/home/CalculatorGrid';
 import { HeaderClock } from '@/components/home/HeaderClock';
 import { TodayCard } from '@/components/home/TodayCard';
@@ -11,7 +10,6 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen title={COMMON_STRINGS.appName} accessory={<HeaderClock />}>
       <TodayCard />
-      <ActiveDutyCard />
       <ProfilePrompt />
       <CalculatorGrid />
     </Screen>

@@ -53,8 +53,8 @@ export function createStores(adapters: Adapters): Stores {
 
 /** Loads what Home needs. Every other store loads when a screen first uses it. */
 export async function loadStartupStores(stores: Stores): Promise<void> {
-  const { settings, formChoices, activeDuty } = stores;
-  await Promise.all([settings, formChoices, activeDuty].map((store) => store.getState().load()));
+  const { settings, formChoices } = stores;
+  await Promise.all([settings, formChoices].map((store) => store.getState().load()));
   // Storing the defaults on first launch keeps baseTimeZone from following the device afterwards.
   if (settings.getState().status === 'absent') await settings.getState().update((value) => value);
 }

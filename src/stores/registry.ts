@@ -5,7 +5,6 @@ import { LIBRARY_DEFINITIONS } from './definitions/library';
 import { LOGBOOK_DEFINITIONS } from './definitions/logbook';
 import { ROSTER_DEFINITIONS } from './definitions/roster';
 import { SETTINGS_DEFINITIONS } from './definitions/settings';
-import { TODAY_DEFINITIONS } from './definitions/today';
 import { TRANSFER_DEFINITIONS } from './definitions/transfer';
 import type { CollectionDefinition, StoreDefinition, ValueDefinition } from './storeDefinition';
 import type { StoreDependencies } from './storeDependencies';
@@ -16,7 +15,6 @@ export const STORE_DEFINITIONS = {
   ...SETTINGS_DEFINITIONS,
   ...HISTORY_DEFINITIONS,
   ...ROSTER_DEFINITIONS,
-  ...TODAY_DEFINITIONS,
   ...TRANSFER_DEFINITIONS,
   ...LOGBOOK_DEFINITIONS,
   ...LIBRARY_DEFINITIONS,

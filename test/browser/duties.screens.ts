@@ -45,27 +45,6 @@ test('Crew Rest', async ({ page }) => {
   await captureScene(page, 'crew-rest-slots', { scrollTo: 'Turnos de descanso' });
 });
 
-test('active duty', async ({ page }) => {
-  async function captureSceneAt(utc: string, name: string) {
-    await page.clock.setSystemTime(new Date(utc));
-    await openApp(page);
-    await captureScene(page, name);
-  }
-  await pressControl(page, 'Táxi aéreo e executiva');
-  await typeInto(page, 'Apresentação', '1000');
-  await pressControl(page, 'Acompanhar');
-  await captureScene(page, 'home-active-duty');
-  await pressControl(page, 'Detalhes');
-  await captureScene(page, 'active-duty-details');
-  await captureSceneAt('2027-03-10T11:15:00Z', 'home-active-not-started');
-  await captureSceneAt('2027-03-10T22:35:00Z', 'home-active-near-limit');
-  await captureSceneAt('2027-03-10T23:20:00Z', 'home-active-expired');
-  await pressControl(page, 'Encerrar');
-  await captureScene(page, 'crew-duty-from-active');
-  await pressControl(page, 'Salvar');
-  await captureScene(page, 'home-active-finished');
-});
-
 test('History', async ({ page }) => {
   async function saveCalculatorResult(tile: string, times: Record<string, string>) {
     await pressControl(page, tile);

@@ -1,19 +1,21 @@
-import { launchApp } from '@test/app/appDriver';
-import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+import { launchApp, restartApp } from '@test/app/appDriver';
 import { getAirportCatalog } from '@/services/airports/getAirportCatalog';
 
 jest.mock('@/services/airports/getAirportCatalog');
 
-it('reads only the settings, the form choices and the active duty', async () => {
-  const adapters = createFakeAdapters();
+it('reads only the settings, the form choices and the roster', async () => {
+  const adapters = await launchApp();
   const getItem = jest.spyOn(adapters.storage, 'getItem');
   const getAllKeys = jest.spyOn(adapters.storage, 'getAllKeys');
-  await launchApp({ adapters });
+  await restartApp(adapters);
 
-  expect(new Set(getItem.mock.calls.flat())).toEqual(
-    new Set(['settings', 'formChoices', 'flightChoices', 'activeDuty']),
-  );
-  expect(getAllKeys).not.toHaveBeenCalled();
+  expect({
+    keys: new Set(getItem.mock.calls.flat()),
+    listCount: getAllKeys.mock.calls.length,
+  }).toEqual({
+    keys: new Set(['settings', 'formChoices', 'flightChoices', 'migrations', 'rosterIndex']),
+    listCount: 0,
+  });
 });
 
 it('does not load the airport catalog', async () => {

@@ -27,8 +27,8 @@ describe('data stored at format version 1', () => {
     expect(getHeadline()).toHaveTextContent(expectedHeadline);
   });
 
-  it('opens the active duty', () => {
-    expect(screen.getByTestId('active-duty-figure')).toHaveTextContent('3:42');
+  it('carries on the tracked duty', async () => {
+    expect(await screen.findByText('faltam 3:42')).toBeVisible();
   });
 
   it('opens the settings', async () => {

@@ -1,7 +1,7 @@
-import { AIRPORTS } from '@test/roster/generatorAirports';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { DutyEntry, Leg, PeriodEntry } from '@/models/roster';
 import { type AppSettings, DEFAULT_SETTINGS } from '@/models/settings';
+import { AIRPORTS } from '../roster/generatorAirports';
 
 /** Converts "09:00" (on 10 March 2027) or "03-11 09:00", in Brasília, to epoch minutes. */
 export function toMin(time: string) {

@@ -3,10 +3,10 @@ import {
   CalculatorScreen,
   type CalculatorScreenProps,
 } from '@/components/layouts/CalculatorScreen';
-import { ACTIVE_DUTY_STRINGS } from '@/constants/strings/home';
+import { TRACKING_STRINGS } from '@/constants/strings/today';
 import { getDeadline } from '@/hooks/duty/getDeadline';
-import { useActiveDutyActions } from '@/hooks/duty/useActiveDuty';
 import type { LimitForm } from '@/hooks/duty/useLimitForm';
+import { useTrackDuty } from '@/hooks/today/useTrackDuty';
 import type { Regulation } from '@/models/settings';
 import { ZonesCrossedField } from './DutyFields';
 import { LIMIT_CARD_LABELS } from './LimitCard';
@@ -22,7 +22,7 @@ interface LimitScreenProps extends Pick<
 
 /** A calculator whose result is a latest cut-off, which can be tracked on Home. */
 export function LimitScreen({ form, regulation, ...screenProps }: LimitScreenProps): ReactElement {
-  const { trackDuty } = useActiveDutyActions();
+  const trackDuty = useTrackDuty();
   const { outcome, zonesCrossed, setZonesCrossed } = form;
   const calculation = outcome.status === 'ready' ? outcome.calculation : null;
   return (
@@ -39,7 +39,7 @@ export function LimitScreen({ form, regulation, ...screenProps }: LimitScreenPro
       }
       secondaryAction={{
         icon: 'play-outline',
-        label: ACTIVE_DUTY_STRINGS.track,
+        label: TRACKING_STRINGS.track,
         disabled: !calculation || !getDeadline(calculation),
         onPress: () => calculation && trackDuty(calculation),
       }}

@@ -76,8 +76,6 @@ export const DUTY_FORM_STRINGS = {
   splitScope:
     'Vale para a Lei 13.475 e o Apêndice A, exceto em instrução de voo. Os Apêndices B a E têm outros limites.',
 
-  formatTrackedRegulation: (regulation: string): string =>
-    `O repouso segue a regra da jornada acompanhada: ${regulation}.`,
   formatAppendixTitle: (appendix: string): string => `RBAC 117 · Apêndice\u00A0${appendix}`,
   formatAcclimatisationZone: (zone: string, isAcclimatised: boolean): string =>
     `${isAcclimatised ? 'Aclimatado em' : 'Última aclimatação'}: ${zone}`,

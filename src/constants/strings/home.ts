@@ -16,29 +16,3 @@ export const HOME_STRINGS = {
     HourCalculator: { title: 'Calculadora', subtitle: 'de horas' },
   },
 };
-
-export const ACTIVE_DUTY_STRINGS = {
-  title: 'Jornada acompanhada',
-  track: 'Acompanhar',
-  details: 'Detalhes',
-  finish: 'Encerrar',
-  dismiss: 'Dispensar',
-  stopTracking: 'Deixar de acompanhar',
-  replaced: 'A jornada acompanhada foi substituída',
-  removed: 'Você deixou de acompanhar a jornada',
-  emptyTitle: 'Nenhuma jornada acompanhada',
-  emptyMessage: 'Calcule um limite e toque em Acompanhar.',
-  kindLabels: { rbac117: 'RBAC 117', appE: 'Apêndice E', taxi: 'Táxi aéreo', split: 'Interrupção' },
-  cutoffBy: 'corte até',
-  phases: {
-    notStarted: { label: 'Próxima jornada', caption: 'para o início' },
-    running: { label: 'Jornada em curso', caption: 'restantes' },
-    nearLimit: { label: 'Jornada em curso', caption: 'restantes' },
-    expired: { label: 'Limite vencido', caption: 'além do limite' },
-  },
-  nearLimitWarning: 'Menos de 1 h para o último corte.',
-  expiredError: 'O horário do último corte já passou.',
-  finishedLabel: 'Jornada encerrada',
-  finishedCaption: 'de jornada',
-  formatNextReport: (time: string): string => `Próxima apresentação a partir de ${time}.`,
-};

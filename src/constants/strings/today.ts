@@ -137,6 +137,6 @@ export const TRACKING_STRINGS = {
     `A apresentação foi em ${time}, há ${age}.`,
   replaceTitle: 'Substituir na escala?',
   replace: 'Substituir',
-  formatReplace: (entries: string): string => `Este horário coincide com: ${entries}.`,
-  formatEntry: (kind: string, time: string): string => `${kind} de ${time}`,
+  formatReplace: (reports: readonly string[]): string =>
+    `Esta jornada coincide com a de ${reports.join(' e a de ')}, que sairá da escala com suas etapas.`,
 };

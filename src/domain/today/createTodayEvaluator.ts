@@ -52,7 +52,8 @@ export function createTodayEvaluator(
   function getState(focus: Focus, nowMin: EpochMin): DayState {
     const { entry } = focus;
     const hasRegulation =
-      settings.applicableRegulation ?? (entry.kind === 'duty' && entry.regulation);
+      settings.applicableRegulation ??
+      (entry.kind === 'duty' && (entry.regulation ?? entry.ruleProfile));
     if (!hasRegulation) return { phase: 'needsProfile', entry };
     switch (focus.kind) {
       case 'duty':

@@ -37,15 +37,9 @@ export interface CrewDutyForm {
   outcome: CalculatorOutcome<CalculationOf<'duty'>>;
 }
 
-/** A tracked duty's rest follows the regulation it was planned under, whatever the setting says. */
-export function useCrewDutyForm(
-  draft?: CrewDutyDraft,
-  trackedRegulation?: Regulation,
-): CrewDutyForm {
-  const storedSettings = useSettings();
-  const regulation = trackedRegulation ?? storedSettings.applicableRegulation;
-  const settings = { ...storedSettings, applicableRegulation: regulation };
-  const isInitialInstantFixed = trackedRegulation !== undefined;
+export function useCrewDutyForm(draft?: CrewDutyDraft): CrewDutyForm {
+  const settings = useSettings();
+  const regulation = settings.applicableRegulation;
   const [rbac117Choices] = useRememberedChoices('rbac117');
   const [{ international }, updateChoices] = useRememberedChoices('duty', draft);
   const [restOverrides, setRestOverrides] = useState<Partial<RestChoices>>({
@@ -57,12 +51,10 @@ export function useCrewDutyForm(
   const report = useTimeField({
     timeZone: zone.entryTimeZone,
     initialUtc: draft?.reportUtc,
-    isInitialInstantFixed,
   });
   const cutoff = useTimeField({
     timeZone: cutoffZone.entryTimeZone,
     initialUtc: draft?.lastCutoffUtc,
-    isInitialInstantFixed,
     start: report,
   });
 

@@ -7,7 +7,6 @@ import type {
   SplitDutyInput,
 } from '@/models/dutyInput';
 import type { FlightInput } from '@/models/flight';
-import type { Regulation } from '@/models/settings';
 
 /** A calculator opens empty, or filled in from `draft`. `title` names the records that it saves. */
 type CalculatorParams<Input> = { draft: Input; title?: string } | undefined;
@@ -19,8 +18,7 @@ export type CalculatorRoutes = {
   AppendixE: CalculatorParams<AppendixEInput>;
   AirTaxi: CalculatorParams<AirTaxiInput>;
   SplitDuty: CalculatorParams<SplitDutyInput>;
-  /** `trackedRegulation` is that of the active duty, when this screen ends it. */
-  CrewDuty: { draft: CrewDutyDraft; title?: string; trackedRegulation?: Regulation } | undefined;
+  CrewDuty: { draft: CrewDutyDraft; title?: string } | undefined;
   CrewRest: CalculatorParams<CrewRestInput>;
   FlightTime: CalculatorParams<FlightInput>;
   Converter: undefined;

@@ -1,7 +1,6 @@
 import type { RosterEntryReference } from '@/models/roster';
 
 export type TotalsRoutes = {
-  ActiveDuty: undefined;
   AddLeg: RosterEntryReference;
   /** `month` is "YYYY-MM", and defaults to the current month. */
   Totals: { month: string } | undefined;

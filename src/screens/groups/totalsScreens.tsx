@@ -1,4 +1,3 @@
-import { ActiveDutyScreen } from '@/screens/ActiveDutyScreen';
 import { AddLegScreen } from '@/screens/AddLegScreen';
 import { PriorHoursScreen } from '@/screens/PriorHoursScreen';
 import { TotalsScreen } from '@/screens/TotalsScreen';
@@ -6,7 +5,6 @@ import { Stack } from './stack';
 
 export const TOTALS_SCREENS = (
   <Stack.Group>
-    <Stack.Screen name="ActiveDuty" component={ActiveDutyScreen} />
     <Stack.Screen name="AddLeg" component={AddLegScreen} />
     <Stack.Screen name="Totals" component={TotalsScreen} />
     <Stack.Screen name="PriorHours" component={PriorHoursScreen} />
