@@ -105,16 +105,19 @@ export function createDuty(entry: DutyEntry, ruleSet: RuleSet, settings: AppSett
   const unknownSpan = summary ? getUnknownSpan(entry, activities, interruption) : null;
   const cutoffMin = unknownSpan?.toMin ?? legs.at(-1)?.toMin ?? null;
   const categories = operatedLegs.map((leg) => leg.aircraftCategory ?? settings.aircraftCategory);
-  const timeZones = [
+  const timeZones = new Set([
     startAirport.tz,
-    ...activities.flatMap(({ origin, destination }) => [origin.tz, destination.tz]),
-    summary?.interruptionTimeZone ?? endAirport.tz,
     endAirport.tz,
-  ];
+    summary?.interruptionTimeZone ?? endAirport.tz,
+  ]);
+  for (const { origin, destination } of activities) timeZones.add(origin.tz).add(destination.tz);
+  const firstMin = Math.min(reportMin, activities[0]?.fromMin ?? Infinity);
+  const { fromMin, originalReportMin } = getStart(entry, ruleSet, firstMin);
   return {
     entry,
     ruleSet,
-    ...getStart(entry, ruleSet, Math.min(reportMin, activities[0]?.fromMin ?? Infinity)),
+    fromMin,
+    originalReportMin,
     toMin: Math.max(getEntryEndMin(entry, settings), (cutoffMin ?? -Infinity) + postFlightMin),
     reportMin,
     activities,
@@ -126,7 +129,7 @@ export function createDuty(entry: DutyEntry, ruleSet: RuleSet, settings: AppSett
     hasValidInterruption: false,
     startAirport,
     endAirport,
-    timeZones: [...new Set(timeZones)],
+    timeZones: [...timeZones],
     isInternational: summary?.isInternational || legs.some(isInternationalLeg),
     aircraftCategories:
       categories.length > 0 ? [...new Set(categories)] : [settings.aircraftCategory],

@@ -29,59 +29,70 @@ export function evaluateDuty(enteredDuty: Duty, context: DutyContext): DutyEvalu
   const interruptionRejection =
     interruption && findInterruptionRejection(interruption, enteredDuty, context);
   const hasValidInterruption = interruption !== null && interruptionRejection === null;
-  const judgedDuty = { ...enteredDuty, hasValidInterruption };
+  const duty = hasValidInterruption ? { ...enteredDuty, hasValidInterruption } : enteredDuty;
   const isEndAssumed = isOpenDuty(entry);
 
-  const finalLeg = findFinalLeg(judgedDuty, context.settings);
-  if (!finalLeg) {
-    const length = measureLength(judgedDuty, context.settings);
-    return {
-      ...length,
-      duty: judgedDuty,
-      isEndAssumed,
-      isLong: false,
-      interruptionRejection,
-      limited: null,
-    };
-  }
-
-  const isLongDuty = (duty: Duty): boolean =>
-    entry.crewType === 'single' && (ruleSet.isLongDuty?.(duty, context) ?? false);
-  const enteredPart = ruleSet.excludesTrailingPositioning
-    ? finalLeg.endDutyAt(finalLeg.onBlockMin)
-    : judgedDuty;
-  const isLongAsEntered = isLongDuty(enteredPart);
-  const findCutoffMin = memoizeByExtension((extensionMin) =>
-    findLatestCutoffMin(finalLeg, context, isLongAsEntered, extensionMin),
-  );
-
-  const assumedDuty =
-    isEndAssumed && findCutoffMin() > finalLeg.onBlockMin
-      ? finalLeg.endDutyAt(findCutoffMin())
-      : null;
-  const duty = assumedDuty ?? judgedDuty;
-  const limitedPart = assumedDuty ?? enteredPart;
-  const measure = measureLimit(limitedPart, context, isLongAsEntered);
+  const finalLeg = findFinalLeg(duty, context.settings);
+  const limitedPart =
+    finalLeg && ruleSet.excludesTrailingPositioning
+      ? finalLeg.endDutyAt(finalLeg.onBlockMin)
+      : duty;
+  const isLong = isLongDuty(limitedPart, context);
+  const limited = finalLeg && evaluateLimit(limitedPart, finalLeg, context, isLong);
   const { lengthMin, nightIntervals } =
-    measure && limitedPart === duty ? measure : measureLength(duty, context.settings);
-  return {
+    limited && limitedPart === duty ? limited : measureLength(duty, context.settings);
+  const evaluation = {
     duty,
     lengthMin,
     nightIntervals,
     isEndAssumed,
-    isLong: assumedDuty ? isLongDuty(assumedDuty) : isLongAsEntered,
+    isLong,
     interruptionRejection,
-    limited: measure && { ...measure, finalLeg, findCutoffMin },
+    limited,
   };
+  return isEndAssumed ? extendToLimit(evaluation, context) : evaluation;
 }
 
-function memoizeByExtension(
-  findCutoffMin: (extensionMin: number) => EpochMin,
-): LimitEvaluation['findCutoffMin'] {
+function isLongDuty(duty: Duty, context: DutyContext): boolean {
+  const isSingleCrewFlight = duty.hasLegs && duty.entry.crewType === 'single';
+  return isSingleCrewFlight && (duty.ruleSet.isLongDuty?.(duty, context) ?? false);
+}
+
+function evaluateLimit(
+  duty: Duty,
+  finalLeg: FinalLeg,
+  context: DutyContext,
+  isLong: boolean,
+): LimitEvaluation | null {
+  const measure = measureLimit(duty, context, isLong);
+  if (!measure) return null;
+
+  const { limit, lengthMin, nightIntervals, additionMin } = measure;
   const cutoffs = new Map<number, EpochMin>();
-  return (extensionMin = 0) => {
-    const cutoffMin = cutoffs.get(extensionMin) ?? findCutoffMin(extensionMin);
+  function findCutoffMin(extensionMin = 0): EpochMin {
+    const estimateMin =
+      (cutoffs.get(0) ?? finalLeg.onBlockMin + limit.maxDutyMin - lengthMin) + extensionMin;
+    const cutoffMin =
+      cutoffs.get(extensionMin) ??
+      findLatestCutoffMin(finalLeg, context, isLong, extensionMin, estimateMin);
     cutoffs.set(extensionMin, cutoffMin);
     return cutoffMin;
+  }
+  return { limit, lengthMin, nightIntervals, additionMin, finalLeg, findCutoffMin };
+}
+
+/** The cut-off stays that of the duty as entered, although the longer one may count as long. */
+function extendToLimit(evaluation: DutyEvaluation, context: DutyContext): DutyEvaluation {
+  const { limited, isLong } = evaluation;
+  if (!limited || limited.findCutoffMin() <= limited.finalLeg.onBlockMin) return evaluation;
+  const duty = limited.finalLeg.endDutyAt(limited.findCutoffMin());
+  const measure = measureLimit(duty, context, isLong) ?? limited;
+  return {
+    ...evaluation,
+    duty,
+    lengthMin: measure.lengthMin,
+    nightIntervals: measure.nightIntervals,
+    isLong: isLongDuty(duty, context),
+    limited: { ...limited, ...measure },
   };
 }

@@ -1,7 +1,8 @@
-import { MAX_SPAN_MIN } from '@/constants/time';
+import { MAX_SPAN_MIN, MINUTES_PER_HOUR } from '@/constants/time';
 import { getLegPostFlightMin } from '@/domain/roster/entries';
+import { NIGHT_HOUR_MIN } from '@/domain/rules/figures';
 import type { EpochMin } from '@/domain/time/instant';
-import { findLastSatisfying } from '@/domain/time/search';
+import { findLastSatisfyingNear } from '@/domain/time/search';
 import type { AppSettings } from '@/models/settings';
 import type { Duty, DutyContext, TimedActivity } from './duty';
 import { measureLimit } from './measureLimit';
@@ -67,30 +68,32 @@ function clipActivities(activities: TimedActivity[], cutoffMin: EpochMin): Timed
 
 /**
  * Returns the last on-block of `finalLeg` that is within the limit plus `extensionMin`. It lies
- * before the off-block when the leg does not fit.
+ * before the off-block when the leg does not fit. `estimateMin` changes only the search's speed.
  */
 export function findLatestCutoffMin(
   finalLeg: FinalLeg,
   context: DutyContext,
   isLong: boolean,
-  extensionMin = 0,
+  extensionMin: number,
+  estimateMin: EpochMin,
 ): EpochMin {
+  const margins = new Map<EpochMin, number>();
   function getMarginMin(cutoffMin: EpochMin): number {
+    const knownMarginMin = margins.get(cutoffMin);
+    if (knownMarginMin !== undefined) return knownMarginMin;
     const measure = measureLimit(finalLeg.endDutyAt(cutoffMin), context, isLong);
-    return measure ? measure.limit.maxDutyMin + extensionMin - measure.lengthMin : -1;
+    const marginMin = measure ? measure.limit.maxDutyMin + extensionMin - measure.lengthMin : -1;
+    margins.set(cutoffMin, marginMin);
+    return marginMin;
   }
-  const isWithinLimit = (cutoffMin: EpochMin): boolean => getMarginMin(cutoffMin) >= 0;
 
-  // A later on-block never returns to within the limit, so the boundary is unique. The estimate is
-  // that boundary unless night time or the WOCL begins before it.
-  const { offBlockMin } = finalLeg;
-  const offBlockMarginMin = getMarginMin(offBlockMin);
-  if (offBlockMarginMin < 0) {
-    return findLastSatisfying(offBlockMin + offBlockMarginMin, offBlockMin - 1, isWithinLimit);
-  }
-  const estimateMin = offBlockMin + offBlockMarginMin;
-  if (!isWithinLimit(estimateMin))
-    return findLastSatisfying(offBlockMin, estimateMin, isWithinLimit);
-  if (!isWithinLimit(estimateMin + 1)) return estimateMin;
-  return findLastSatisfying(estimateMin, estimateMin + MAX_SPAN_MIN, isWithinLimit);
+  // An estimate in elapsed time is off by the night time near it, which passes faster.
+  const refinedMin =
+    estimateMin + Math.round((getMarginMin(estimateMin) * NIGHT_HOUR_MIN) / MINUTES_PER_HOUR);
+  // A later on-block never returns to within the limit, so the boundary is unique.
+  return findLastSatisfyingNear(
+    refinedMin,
+    MAX_SPAN_MIN,
+    (cutoffMin) => getMarginMin(cutoffMin) >= 0,
+  );
 }

@@ -22,11 +22,21 @@ export function measureLimit(
   const tableLimit = readDelayedTable(duty, context, isLong);
   if (!tableLimit) return null;
 
-  const length = measureLength(duty, context.settings);
-  const applyCaps = (limit: TableLimit): TableLimit =>
-    applyAgreement(applyStandby(limit, duty, context), duty, context);
-  const limit = applyCaps(applyInterruption(tableLimit, duty, context, length.nightIntervals));
-  return { ...length, limit, additionMin: limit.maxDutyMin - applyCaps(tableLimit).maxDutyMin };
+  const { lengthMin, nightIntervals } = measureLength(duty, context.settings);
+  const raisedLimit = applyInterruption(tableLimit, duty, context, nightIntervals);
+  const limit = applyCaps(raisedLimit, duty, context);
+  const uninterruptedLimit =
+    raisedLimit === tableLimit ? limit : applyCaps(tableLimit, duty, context);
+  return {
+    lengthMin,
+    nightIntervals,
+    limit,
+    additionMin: limit.maxDutyMin - uninterruptedLimit.maxDutyMin,
+  };
+}
+
+function applyCaps(limit: TableLimit, duty: Duty, context: DutyContext): TableLimit {
+  return applyAgreement(applyStandby(limit, duty, context), duty, context);
 }
 
 /** After a delay, the lower limits of the original report and of the start apply (B117.15). */
@@ -48,20 +58,22 @@ function readTable(
   isLong: boolean,
   startMin: EpochMin,
 ): TableLimit | null {
-  return duty.aircraftCategories
-    .flatMap((aircraftCategory) =>
-      context.acclimatisations.map((acclimatisation) =>
-        duty.ruleSet.readTable({
-          duty,
-          context,
-          startMin,
-          aircraftCategory,
-          acclimatisation,
-          isLong,
-        }),
-      ),
-    )
-    .reduce((lowest, limit) => lowest && limit && combineLimits(lowest, limit));
+  let lowest: TableLimit | null = null;
+  for (const aircraftCategory of duty.aircraftCategories) {
+    for (const acclimatisation of context.acclimatisations) {
+      const limit = duty.ruleSet.readTable({
+        duty,
+        context,
+        startMin,
+        aircraftCategory,
+        acclimatisation,
+        isLong,
+      });
+      if (!limit) return null;
+      lowest = lowest ? combineLimits(lowest, limit) : limit;
+    }
+  }
+  return lowest;
 }
 
 /** A cap can cancel the addition, but never lowers the table's limit. */

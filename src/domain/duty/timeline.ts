@@ -1,4 +1,5 @@
 import { WOCL_WINDOW } from '@/domain/rules/figures';
+import { toUtcIso } from '@/domain/time/instant';
 import {
   type Interval,
   partitionInterval,
@@ -41,7 +42,8 @@ function createSegments(
   outsideKind: SegmentKind,
 ): DutySegment[] {
   return partitionInterval(range, intervals).map((part) => ({
-    ...toPeriod(part),
+    fromUtc: toUtcIso(part.fromMin),
+    toUtc: toUtcIso(part.toMin),
     kind: part.isInside ? insideKind : outsideKind,
   }));
 }

@@ -38,7 +38,6 @@ export function createDutyResult(item: DutyItem): DutyResult {
     flightMin: duty.flightMin,
     maxFlightMin: limited?.limit.maxFlightMin ?? null,
     operatedLegCount: duty.operatedLegCount,
-    ...solveCutoffs(item),
     interruption: createInterruptionResult(item),
     acclimatisation: usesAcclimatisation(item.ruleSet) ? { timeZone, isKnown } : null,
     earlyMorning: earlyMorning && {
@@ -51,6 +50,7 @@ export function createDutyResult(item: DutyItem): DutyResult {
     restMin: item.restEndMin - duty.toMin,
     restParts: item.restParts,
     earliestNextReportUtc: toUtcIso(item.restEndMin),
+    ...solveCutoffs(item),
   };
 }
 

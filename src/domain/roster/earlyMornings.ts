@@ -89,7 +89,8 @@ export function readBodyClock(
 ): LocalTime & { timeZone: string } {
   const span = listBodyClockSpans(duty, context).find(({ toMin }) => epochMin < toMin);
   const timeZone = span?.timeZone ?? duty.endAirport.tz;
-  return { ...toLocalTime(epochMin, timeZone), timeZone };
+  const { epochDay, minuteOfDay } = toLocalTime(epochMin, timeZone);
+  return { epochDay, minuteOfDay, timeZone };
 }
 
 function isSuccessive(previousDuty: DutyItem, duty: Duty): boolean {

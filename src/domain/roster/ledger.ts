@@ -66,19 +66,18 @@ export function createCounters(
   settings: AppSettings,
 ): Counters {
   const duties = items.filter((item) => item.kind === 'duty');
-  const activities: TimedActivity[] = [
-    ...oldEntries.flatMap((entry) =>
-      entry.kind === 'duty' ? entry.activities.map(toTimedActivity) : [],
-    ),
-    ...duties.flatMap(({ duty }) => duty.activities),
-  ];
   const legsByCategory = new Map<AircraftCategory, Interval[]>();
-  for (const leg of activities.filter(({ isOperated }) => isOperated)) {
-    const category = leg.aircraftCategory ?? settings.aircraftCategory;
+  function addActivity(activity: TimedActivity): void {
+    if (!activity.isOperated) return;
+    const category = activity.aircraftCategory ?? settings.aircraftCategory;
     const legs = legsByCategory.get(category) ?? [];
-    legs.push(leg);
+    legs.push(activity);
     legsByCategory.set(category, legs);
   }
+  for (const entry of oldEntries) {
+    if (entry.kind === 'duty') entry.activities.map(toTimedActivity).forEach(addActivity);
+  }
+  for (const { duty } of duties) duty.activities.forEach(addActivity);
   return {
     flight: new Map(
       [...legsByCategory].map(([category, legs]) => [category, createMinuteCounter(legs)]),

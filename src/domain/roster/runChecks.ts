@@ -10,11 +10,20 @@ export function runChecks(item: RosterItem, context: CheckContext): RosterCheck[
   return item.ruleSet.checks
     .map((checkRule) => checkRule(item, context))
     .filter((outcome) => outcome !== null)
-    .map(({ fixMin, timeZone = startTimeZone, ...outcome }) => ({
-      ...outcome,
+    .map((outcome) => ({
       entryId: item.entry.id,
       entryStartUtc: getEntryStartUtc(item.entry),
-      timeZone,
-      fixUtc: outcome.severity && fixMin !== undefined ? toUtcIso(fixMin) : null,
+      ruleCode: outcome.ruleCode,
+      severity: outcome.severity,
+      citationId: outcome.citationId,
+      unit: outcome.unit,
+      bound: outcome.bound,
+      figure: outcome.figure,
+      limit: outcome.limit,
+      excess: outcome.excess,
+      fixUtc: outcome.severity && outcome.fixMin !== undefined ? toUtcIso(outcome.fixMin) : null,
+      timeZone: outcome.timeZone ?? startTimeZone,
+      variant: outcome.variant,
+      period: outcome.period,
     }));
 }

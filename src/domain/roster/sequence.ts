@@ -99,13 +99,13 @@ function createItems(timedEntries: TimedEntry[], settings: AppSettings): RosterI
       dayOffBlock.toMin = Math.max(dayOffBlock.toMin, toMin);
       const isAirline = isAirlineOperation(ruleSet, settings);
       items.push({
-        ...neighbours,
         kind: 'free',
         entry,
         ruleSet,
         isAirline,
         fromMin,
         toMin,
+        ...neighbours,
         dayOffBlock,
       });
       occupiedUntilMin = Math.max(occupiedUntilMin, toMin);

@@ -43,7 +43,6 @@ export function createStandbyItem(
   const toMin = Math.max(fromMin, Math.min(timed.toMin, reportMin));
   const freePeriodBefore = createFreePeriod(fromMin, neighbours, settings);
   return {
-    ...neighbours,
     kind: 'standby',
     entry,
     ruleSet,
@@ -52,10 +51,16 @@ export function createStandbyItem(
     toMin,
     isCalled,
     freePeriodBefore,
-    freePeriodAfter: { ...freePeriodBefore, ...getBoundsAfter(toMin, neighbours) },
+    freePeriodAfter: createFreePeriodAfter(
+      toMin,
+      freePeriodBefore.timeZone,
+      freePeriodBefore.isAtBase,
+      neighbours,
+    ),
     restEndMin: toMin + (isCalled ? 0 : ruleSet.standby.restAfterUncalledMin),
     series: continueSeries(ruleSet, freePeriodBefore, neighbours),
     countStartMin: getCountStartMin(ruleSet, freePeriodBefore, neighbours),
+    ...neighbours,
   };
 }
 
@@ -74,7 +79,7 @@ export function createDutyItem(
   const acclimatisations = listStatesAtStart(
     enteredDuty,
     ruleSet,
-    { ...neighbours, freePeriodBefore, startsAtBase },
+    { previous, previousDuty, freePeriodBefore, startsAtBase },
     settings,
   );
   const recentDuties = listWorkSince(previous, reportMin - ROLLING_WEEK_MIN).filter(
@@ -118,9 +123,21 @@ export function createDutyItem(
   const earlyMorning = findEarlyMorning(ruleSet.earlyMornings, duty, context, previousDuty);
   const series = continueSeries(ruleSet, freePeriodBefore, neighbours);
   return {
-    ...neighbours,
-    ...evaluation,
     kind: 'duty',
+    // Spreading `neighbours` and `evaluation` here takes a tenth of the time of a whole check.
+    previous,
+    previousDuty,
+    nextEntry,
+    nextWorkEntry: neighbours.nextWorkEntry,
+    dayOffBlock: neighbours.dayOffBlock,
+    occupiedUntilMin: neighbours.occupiedUntilMin,
+    duty,
+    lengthMin,
+    isLong,
+    nightIntervals: evaluation.nightIntervals,
+    isEndAssumed: evaluation.isEndAssumed,
+    interruptionRejection: evaluation.interruptionRejection,
+    limited: evaluation.limited,
     entry,
     ruleSet,
     context,
@@ -137,11 +154,7 @@ export function createDutyItem(
       ? 0
       : 1 + (previousDuty?.unknownStateCount ?? 0),
     freePeriodBefore,
-    freePeriodAfter: {
-      ...getBoundsAfter(duty.toMin, neighbours),
-      timeZone: duty.endAirport.tz,
-      isAtBase: endsAtBase,
-    },
+    freePeriodAfter: createFreePeriodAfter(duty.toMin, duty.endAirport.tz, endsAtBase, neighbours),
     restParts,
     restEndMin: duty.toMin + sumRestMin(restParts),
     series: {
@@ -172,11 +185,19 @@ function createFreePeriod(
   };
 }
 
-function getBoundsAfter(
+function createFreePeriodAfter(
   fromMin: EpochMin,
+  timeZone: string,
+  isAtBase: boolean,
   { nextWorkEntry }: Neighbours,
-): Pick<FreePeriod, 'fromMin' | 'toMin' | 'dayOffBlock'> {
-  return { fromMin, toMin: nextWorkEntry?.fromMin ?? Infinity, dayOffBlock: null };
+): FreePeriod {
+  return {
+    fromMin,
+    toMin: nextWorkEntry?.fromMin ?? Infinity,
+    timeZone,
+    isAtBase,
+    dayOffBlock: null,
+  };
 }
 
 function continueSeries(

@@ -1,5 +1,6 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
-import { clipIntervals, type Interval, mergeIntervals } from './interval';
+import type { EpochMin } from './instant';
+import { appendInterval, type Interval, mergeIntervals } from './interval';
 import { findLastSatisfying } from './search';
 import { toMinuteOfDay } from './typedTime';
 import { getUtcOffsetMin } from './zone';
@@ -14,17 +15,12 @@ export interface ZoneSpan extends Interval {
   timeZone: string;
 }
 
-interface OffsetSpan extends Interval {
-  offsetMin: number;
-}
-
 export function createDailyWindow(startTime: string, endTime: string): DailyWindow {
   return { startMin: toMinuteOfDay(startTime), endMin: toMinuteOfDay(endTime) };
 }
 
 export function isInDailyWindow(minuteOfDay: number, dailyWindow: DailyWindow): boolean {
-  const sinceStartMin = (minuteOfDay - dailyWindow.startMin + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return sinceStartMin < getWindowLengthMin(dailyWindow);
+  return wrapToDay(minuteOfDay - dailyWindow.startMin) < getWindowLengthMin(dailyWindow);
 }
 
 /**
@@ -36,17 +32,20 @@ export function resolveDailyWindow(
   timeZone: string,
   range: Interval,
 ): Interval[] {
-  const lengthMin = getWindowLengthMin(dailyWindow);
-  const intervals = splitByUtcOffset(range, timeZone).flatMap((span) => {
-    const startOnDayZeroMin = dailyWindow.startMin - span.offsetMin;
-    const firstDay = Math.floor((span.fromMin - startOnDayZeroMin) / MINUTES_PER_DAY);
-    const occurrences = [firstDay, firstDay + 1].map((day) => {
-      const fromMin = startOnDayZeroMin + day * MINUTES_PER_DAY;
-      return { fromMin, toMin: fromMin + lengthMin };
-    });
-    return clipIntervals(occurrences, span);
-  });
-  return mergeIntervals(intervals);
+  const intervals: Interval[] = [];
+  let fromMin = range.fromMin;
+  while (fromMin < range.toMin) {
+    // Each step ends at the next edge of the window, or earlier at a change of offset.
+    const offsetMin = getUtcOffsetMin(fromMin, timeZone);
+    const sinceStartMin = wrapToDay(fromMin + offsetMin - dailyWindow.startMin);
+    const isInside = sinceStartMin < getWindowLengthMin(dailyWindow);
+    const edgeMin =
+      fromMin - sinceStartMin + (isInside ? getWindowLengthMin(dailyWindow) : MINUTES_PER_DAY);
+    const toMin = findOffsetEndMin(fromMin, Math.min(edgeMin, range.toMin), offsetMin, timeZone);
+    if (isInside) appendInterval(intervals, fromMin, toMin);
+    fromMin = toMin;
+  }
+  return intervals;
 }
 
 /** Resolves `dailyWindow` on a clock that changes zone from one span to the next. */
@@ -54,28 +53,33 @@ export function resolveZonedWindow(
   dailyWindow: DailyWindow,
   spans: readonly ZoneSpan[],
 ): Interval[] {
-  return mergeIntervals(
-    spans.flatMap((span) => resolveDailyWindow(dailyWindow, span.timeZone, span)),
-  );
+  const intervals: Interval[] = [];
+  for (const span of spans) intervals.push(...resolveDailyWindow(dailyWindow, span.timeZone, span));
+  return mergeIntervals(intervals);
 }
 
 export function getWindowLengthMin(dailyWindow: DailyWindow): number {
-  return (dailyWindow.endMin - dailyWindow.startMin + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return wrapToDay(dailyWindow.endMin - dailyWindow.startMin);
 }
 
-/** Cuts `range` into spans of at most one day, each with a constant UTC offset. */
-function splitByUtcOffset(range: Interval, timeZone: string): OffsetSpan[] {
-  const spans: OffsetSpan[] = [];
-  let fromMin = range.fromMin;
-  while (fromMin < range.toMin) {
-    const offsetMin = getUtcOffsetMin(fromMin, timeZone);
-    const hasSameOffset = (epochMin: number): boolean =>
-      getUtcOffsetMin(epochMin, timeZone) === offsetMin;
-    const lastMin = Math.min(fromMin + MINUTES_PER_DAY, range.toMin) - 1;
-    const toMin =
-      (hasSameOffset(lastMin) ? lastMin : findLastSatisfying(fromMin, lastMin, hasSameOffset)) + 1;
-    spans.push({ fromMin, toMin, offsetMin });
-    fromMin = toMin;
-  }
-  return spans;
+export function wrapToDay(minutes: number): number {
+  return minutes - MINUTES_PER_DAY * Math.floor(minutes / MINUTES_PER_DAY);
+}
+
+/** Returns the first minute before `toMin` whose offset is not `offsetMin`, or else `toMin`. */
+function findOffsetEndMin(
+  fromMin: EpochMin,
+  toMin: EpochMin,
+  offsetMin: number,
+  timeZone: string,
+): EpochMin {
+  if (getUtcOffsetMin(toMin - 1, timeZone) === offsetMin) return toMin;
+  return (
+    1 +
+    findLastSatisfying(
+      fromMin,
+      toMin - 1,
+      (epochMin) => getUtcOffsetMin(epochMin, timeZone) === offsetMin,
+    )
+  );
 }

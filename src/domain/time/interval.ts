@@ -29,23 +29,29 @@ export function sumIntervalMinutes(intervals: readonly Interval[]): number {
 
 /** Returns the non-empty parts of `intervals` that lie within `range`. */
 export function clipIntervals(intervals: readonly Interval[], range: Interval): Interval[] {
-  return intervals
-    .map((interval) => ({
-      fromMin: Math.max(interval.fromMin, range.fromMin),
-      toMin: Math.min(interval.toMin, range.toMin),
-    }))
-    .filter((interval) => interval.fromMin < interval.toMin);
+  const parts: Interval[] = [];
+  for (const interval of intervals) {
+    const fromMin = Math.max(interval.fromMin, range.fromMin);
+    const toMin = Math.min(interval.toMin, range.toMin);
+    if (fromMin < toMin) parts.push({ fromMin, toMin });
+  }
+  return parts;
 }
 
 /** Returns the union of `intervals`, sorted, with overlapping and adjacent ones joined. */
 export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+  const sorted =
+    intervals.length > 1 ? [...intervals].sort((a, b) => a.fromMin - b.fromMin) : intervals;
   const merged: Interval[] = [];
-  for (const { fromMin, toMin } of [...intervals].sort((a, b) => a.fromMin - b.fromMin)) {
-    const last = merged.at(-1);
-    if (last && fromMin <= last.toMin) last.toMin = Math.max(last.toMin, toMin);
-    else merged.push({ fromMin, toMin });
-  }
+  for (const { fromMin, toMin } of sorted) appendInterval(merged, fromMin, toMin);
   return merged;
+}
+
+/** Adds an interval that starts no earlier than the last of `merged`, and joins it if they touch. */
+export function appendInterval(merged: Interval[], fromMin: EpochMin, toMin: EpochMin): void {
+  const last = merged.at(-1);
+  if (last && fromMin <= last.toMin) last.toMin = Math.max(last.toMin, toMin);
+  else merged.push({ fromMin, toMin });
 }
 
 /** Returns the parts of `intervals` that lie outside `removed`. */
@@ -62,7 +68,7 @@ export function partitionInterval(range: Interval, intervals: readonly Interval[
   let cursorMin = range.fromMin;
   for (const interval of clipIntervals(intervals, range)) {
     parts.push({ fromMin: cursorMin, toMin: interval.fromMin, isInside: false });
-    parts.push({ ...interval, isInside: true });
+    parts.push({ fromMin: interval.fromMin, toMin: interval.toMin, isInside: true });
     cursorMin = interval.toMin;
   }
   parts.push({ fromMin: cursorMin, toMin: range.toMin, isInside: false });

@@ -61,13 +61,12 @@ export function toLocalTime(epochMin: EpochMin, timeZone: string): LocalTime {
  */
 export function findInstants(localTime: LocalTime, timeZone: string): EpochMin[] {
   const wallClockMin = localTime.epochDay * MINUTES_PER_DAY + localTime.minuteOfDay;
-  const nearbyOffsets = new Set([
-    getUtcOffsetMin(wallClockMin - MINUTES_PER_DAY, timeZone),
-    getUtcOffsetMin(wallClockMin + MINUTES_PER_DAY, timeZone),
-  ]);
-  return [...nearbyOffsets]
-    .map((offsetMin) => wallClockMin - offsetMin)
-    .filter((epochMin) => epochMin + getUtcOffsetMin(epochMin, timeZone) === wallClockMin);
+  const earlierOffsetMin = getUtcOffsetMin(wallClockMin - MINUTES_PER_DAY, timeZone);
+  const laterOffsetMin = getUtcOffsetMin(wallClockMin + MINUTES_PER_DAY, timeZone);
+  if (earlierOffsetMin === laterOffsetMin) return [wallClockMin - earlierOffsetMin];
+  return [wallClockMin - earlierOffsetMin, wallClockMin - laterOffsetMin].filter(
+    (epochMin) => epochMin + getUtcOffsetMin(epochMin, timeZone) === wallClockMin,
+  );
 }
 
 export function findDayStartMin(epochDay: number, timeZone: string): EpochMin {

@@ -39,14 +39,35 @@ const SEVERITY_RANKS: (Severity | null)[] = [null, 'warning', 'violation'];
 /** Returns the most severe of `outcomes`, and among those the one with the least margin. */
 export function selectWorst(outcomes: readonly CheckOutcome[]): CheckOutcome | null {
   const getRank = ({ severity }: CheckOutcome): number => SEVERITY_RANKS.indexOf(severity);
-  return [...outcomes].sort((a, b) => getRank(b) - getRank(a) || b.excess - a.excess)[0] ?? null;
+  const isWorse = (a: CheckOutcome, b: CheckOutcome): boolean =>
+    (getRank(a) - getRank(b) || a.excess - b.excess) > 0;
+  return outcomes.reduce<CheckOutcome | null>(
+    (worst, outcome) => (!worst || isWorse(outcome, worst) ? outcome : worst),
+    null,
+  );
 }
 
 function createOutcome(
-  { isWarning, ...comparison }: Comparison,
+  comparison: Comparison,
   bound: CheckOutcome['bound'],
   excess: number,
 ): CheckOutcome {
-  const failure = isWarning ? 'warning' : 'violation';
-  return { ...comparison, bound, excess, severity: excess > 0 ? failure : null };
+  const { ruleCode, citationId, unit, figure, limit, variant, period, fixMin, timeZone } =
+    comparison;
+  const failure = comparison.isWarning ? 'warning' : 'violation';
+  const severity = excess > 0 ? failure : null;
+  return {
+    ruleCode,
+    severity,
+    citationId,
+    unit,
+    bound,
+    figure,
+    limit,
+    excess,
+    variant,
+    period,
+    fixMin,
+    timeZone,
+  };
 }

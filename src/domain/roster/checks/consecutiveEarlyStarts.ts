@@ -1,6 +1,6 @@
-import { MINUTES_PER_DAY } from '@/constants/time';
 import { readBodyClock } from '@/domain/roster/earlyMornings';
 import { EARLY_START_WINDOW } from '@/domain/rules/figures';
+import { wrapToDay } from '@/domain/time/dailyWindow';
 import { type CheckRule, compareToMax } from './check';
 
 /** RBAC 117, D117.29(d) and E117.29(d). */
@@ -10,15 +10,13 @@ export const checkConsecutiveEarlyStarts: CheckRule = (item) => {
   if (item.kind !== 'duty' || item.earlyStartCount === 0) return null;
   const { duty, context } = item;
   const { minuteOfDay, timeZone } = readBodyClock(duty.fromMin, duty, context);
-  const untilWindowEndMin =
-    (EARLY_START_WINDOW.endMin - minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   return compareToMax({
     ruleCode: 'consecutiveEarlyStarts',
     citationId: item.ruleSet.earlyMornings.citationId,
     unit: 'count',
     figure: item.earlyStartCount,
     limit: MAX_CONSECUTIVE_EARLY_START_COUNT,
-    fixMin: duty.fromMin + untilWindowEndMin,
+    fixMin: duty.fromMin + wrapToDay(EARLY_START_WINDOW.endMin - minuteOfDay),
     timeZone,
   });
 };
