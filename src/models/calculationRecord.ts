@@ -14,13 +14,13 @@ import {
   splitDutyOutputSchema,
 } from './dutyOutput';
 import { flightInputSchema, flightOutputSchema } from './flight';
-import { appSettingsSchema } from './settings';
+import { recordedSettingsSchema } from './recordedSettings';
 import { utcInstantSchema } from './time';
 
 export const MAX_TITLE_LENGTH = 80;
 
-/** A calculation keeps the settings it used, so that its figures never depend on later ones. */
-const calculationBaseSchema = z.object({ settings: appSettingsSchema });
+/** A calculation keeps the settings that decided its figures, so later ones never change them. */
+const calculationBaseSchema = z.object({ settings: recordedSettingsSchema });
 
 const limitedCalculationSchema = z.discriminatedUnion('kind', [
   calculationBaseSchema.extend({

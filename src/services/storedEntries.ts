@@ -7,6 +7,8 @@ export interface StoredFormat<Value> {
   schema: z.ZodType<Value>;
   /** For each earlier version, its frozen schema with a `transform` to the current value. */
   migrations?: Record<number, z.ZodType<NoInfer<Value>>>;
+  /** Returns the part of `value` to store, when `schema` fills in the rest. */
+  toStored?(value: NoInfer<Value>): unknown;
 }
 
 const envelopeSchema = z.object({ version: z.int(), value: z.unknown() });
@@ -74,8 +76,8 @@ export async function updateEntry<Value>(
 }
 
 /** `value` must be one that the format can read back. */
-export function encodeEntry(value: unknown, { version }: StoredFormat<unknown>): string {
-  return JSON.stringify({ version, value });
+export function encodeEntry(value: unknown, format: StoredFormat<unknown>): string {
+  return JSON.stringify({ version: format.version, value: format.toStored?.(value) ?? value });
 }
 
 export function decodeEntry<Value>(

@@ -19,9 +19,9 @@ export interface NoticeState {
   /** Counts the notices shown, so that each one restarts the snackbar's timer. */
   noticeCount: number;
   notice: Notice | null;
-  /** For each `SnackbarAnchor` in view, its distance in dp from the bottom of the window. */
-  anchorOffsets: Record<string, number>;
-  setAnchorOffset(anchorId: string, offset: number | null): void;
+  /** For each `SnackbarAnchor` in view, its distance in dp from the top of the window. */
+  anchorYs: Record<string, number>;
+  setAnchorY(anchorId: string, y: number | null): void;
   showNotice(notice: Notice): void;
   dismissNotice(notice: Notice): void;
   /**
@@ -66,13 +66,13 @@ export function createNoticeStore(): StoreApi<NoticeState> {
     return {
       noticeCount: 0,
       notice: null,
-      anchorOffsets: {},
+      anchorYs: {},
       showNotice,
 
-      setAnchorOffset(anchorId, offset) {
-        const { [anchorId]: previousOffset, ...otherOffsets } = get().anchorOffsets;
+      setAnchorY(anchorId, y) {
+        const { [anchorId]: previousY, ...otherYs } = get().anchorYs;
         set({
-          anchorOffsets: offset === null ? otherOffsets : { ...otherOffsets, [anchorId]: offset },
+          anchorYs: y === null ? otherYs : { ...otherYs, [anchorId]: y },
         });
       },
 

@@ -8,6 +8,11 @@ export async function openAppWith(page: Page, data: StoredData) {
 }
 
 export async function openAppWithTexts(page: Page, storedTexts: [string, string][]) {
+  await storeTexts(page, storedTexts);
+  await openApp(page);
+}
+
+export async function storeTexts(page: Page, storedTexts: [string, string][]) {
   // A static file has the app's origin, and runs no app that could write meanwhile.
   await page.goto('/systemDialog.css');
   await page.evaluate(async (keyTextPairs) => {
@@ -19,5 +24,4 @@ export async function openAppWithTexts(page: Page, storedTexts: [string, string]
     for (const [key, text] of keyTextPairs) transaction.objectStore('keyval').put(text, key);
     await new Promise((resolve) => (transaction.oncomplete = resolve));
   }, storedTexts);
-  await openApp(page);
 }

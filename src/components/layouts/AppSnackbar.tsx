@@ -7,7 +7,10 @@ import { useStores } from '@/hooks/appContext';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { KEYBOARD_TOOLBAR_HEIGHT } from './AppKeyboardToolbar';
 
+/** The wrapper reaches from the top of the window to the first obstacle, and lets touches pass. */
 const WRAPPER_STYLE = {
+  top: 0,
+  justifyContent: 'flex-end',
   maxWidth: CONTENT_MAX_WIDTH,
   alignSelf: 'center',
   paddingBottom: 0,
@@ -15,13 +18,15 @@ const WRAPPER_STYLE = {
 const SNACKBAR_STYLE = { borderRadius: 8, marginHorizontal: 16 };
 
 export function AppSnackbar(): ReactElement | null {
-  const { notice, noticeCount, anchorOffsets, dismissNotice } = useStore(useStores().notices);
+  const { notice, noticeCount, anchorYs, dismissNotice } = useStore(useStores().notices);
   const keyboardHeight = useKeyboardHeight();
   const insets = useSafeAreaInsets();
   if (!notice) return null;
 
   const keyboardOffset = keyboardHeight > 0 ? keyboardHeight + KEYBOARD_TOOLBAR_HEIGHT : 0;
-  const bottom = Math.max(insets.bottom, keyboardOffset, ...Object.values(anchorOffsets));
+  const bottom = Math.max(insets.bottom, keyboardOffset);
+  const anchorY = Math.min(...Object.values(anchorYs));
+  const maxHeight = Number.isFinite(anchorY) ? anchorY : undefined;
   return (
     // A new Portal is the topmost, so the notice also shows over an open dialog.
     <Portal key={noticeCount}>
@@ -30,7 +35,7 @@ export function AppSnackbar(): ReactElement | null {
         onDismiss={() => dismissNotice(notice)}
         action={notice.action}
         duration={notice.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-        wrapperStyle={[WRAPPER_STYLE, { bottom }]}
+        wrapperStyle={[WRAPPER_STYLE, { bottom, maxHeight }]}
         style={SNACKBAR_STYLE}
       >
         {notice.message}

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useId, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useStores } from '@/hooks/appContext';
 
@@ -10,21 +9,21 @@ export function SnackbarAnchor(): ReactElement {
   const { notices } = useStores();
   const isNoticeShown = useStore(notices, ({ notice }) => notice !== null);
   const isFocused = useIsFocused();
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const anchorId = useId();
   const viewRef = useRef<View>(null);
   const [layoutY, setLayoutY] = useState(0);
 
   useEffect(() => {
     if (!isNoticeShown || !isFocused) return;
-    const { setAnchorOffset } = notices.getState();
+    const { setAnchorY } = notices.getState();
     let isCurrent = true;
     viewRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => {
-      if (isCurrent) setAnchorOffset(anchorId, height - pageY);
+      if (isCurrent) setAnchorY(anchorId, pageY);
     });
     return () => {
       isCurrent = false;
-      setAnchorOffset(anchorId, null);
+      setAnchorY(anchorId, null);
     };
   }, [notices, anchorId, isNoticeShown, isFocused, height, layoutY]);
 

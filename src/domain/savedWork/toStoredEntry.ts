@@ -1,4 +1,5 @@
 import { UTC_TIME_ZONE } from '@/constants/time';
+import { toDutyEntry } from '@/domain/duty/toDutyEntry';
 import { createFlightLegLog } from '@/domain/logbook/legLog';
 import { createPlaceholderAirport } from '@/domain/roster/airports';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
@@ -13,7 +14,11 @@ export function toStoredEntry(record: CalculationRecord): StoredEntry | null {
   if (record.kind === 'flight') {
     return { ...toFlightDuty(record), source: { kind: 'flight', savedAt } };
   }
-  return null;
+  const isPerformed =
+    record.kind === 'duty' || (record.kind === 'split' && record.inputs.lastCutoffUtc);
+  return isPerformed
+    ? { ...toDutyEntry(record, record.id), source: { kind: 'duty', savedAt } }
+    : null;
 }
 
 /** The shortest duty that the flight can have been part of. */

@@ -2,6 +2,7 @@ import { calculationRecordSchema } from '@/models/calculationRecord';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { calculationRecordV1Schema } from '@/models/version1/calculationRecord';
 import { migrateRbac117Input } from '@/models/version1/migrateRbac117Input';
+import { selectDecidingSettings } from '@/stores/history/selectDecidingSettings';
 import { defineCollection } from '@/stores/storeDefinition';
 
 export const HISTORY_DEFINITIONS = {
@@ -17,5 +18,9 @@ export const HISTORY_DEFINITIONS = {
           : { ...record, settings };
       }),
     },
+    toStored: (record) => ({
+      ...record,
+      settings: selectDecidingSettings(record.kind, record.settings),
+    }),
   }),
 };
