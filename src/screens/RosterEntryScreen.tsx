@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Screen } from '@/components/layouts/Screen';
 import { EntryDetails } from '@/components/roster/entry/EntryDetails';
 import { EntryPlaceholder } from '@/components/roster/EntryPlaceholder';
@@ -20,14 +20,19 @@ export function RosterEntryScreen({ route, navigation }: ScreenProps<'RosterEntr
   const todayEpochDay = useRosterToday();
   const writeRoster = useWriteRoster();
   const offerUndo = useOfferUndo();
+  const [isDeleting, setIsDeleting] = useState(false);
+  // The screen is still in view while it slides away after a deletion.
+  if (!entry && isDeleting) return <Screen title="">{null}</Screen>;
   if (!entry || roster.status !== 'loaded') {
     return <EntryPlaceholder title={COMMON_STRINGS.tabs.Roster} roster={roster} />;
   }
   const reference = toEntryReference(entry);
 
   async function deleteEntry(): Promise<void> {
+    if (isDeleting) return;
+    setIsDeleting(true);
     const undoDeletion = await writeRoster({ remove: [reference] });
-    if (!undoDeletion) return;
+    if (!undoDeletion) return setIsDeleting(false);
     offerUndo(STRINGS.deleted, undoDeletion);
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -1,9 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { LoadingState } from '@/components/layouts/EmptyState';
 import { Screen } from '@/components/layouts/Screen';
 import { AddButton } from '@/components/primitives/AddButton';
+import { MissingSettingsBanner } from '@/components/roster/MissingSettingsBanner';
 import { MonthContent } from '@/components/roster/month/MonthContent';
 import { MonthSummaryCard } from '@/components/roster/month/MonthSummaryCard';
 import { RosterActions } from '@/components/roster/month/RosterActions';
@@ -24,19 +26,19 @@ export function RosterScreen({
   const todayEpochDay = useRosterToday();
   const currentMonth = getMonthOfDay(todayEpochDay);
   const month = route.params?.month ?? currentMonth;
-  const { roster, checkedMonth } = useRosterMonth(month);
-  const newEntryDay = month === currentMonth ? todayEpochDay : getFirstEpochDay(month);
+  const { roster, checkedMonth, uncheckedMonth } = useRosterMonth(month);
+  const shownMonth = checkedMonth ?? uncheckedMonth;
+
+  function openEntryForm(): void {
+    const epochDay = month === currentMonth ? todayEpochDay : getFirstEpochDay(month);
+    navigation.navigate('RosterEntryForm', { epochDay });
+  }
 
   return (
     <Screen
       title={COMMON_STRINGS.tabs.Roster}
       accessory={<RosterActions month={month} />}
-      overlay={
-        <AddButton
-          accessibilityLabel={ROSTER_STRINGS.add}
-          onPress={() => navigation.navigate('RosterEntryForm', { epochDay: newEntryDay })}
-        />
-      }
+      overlay={<AddButton accessibilityLabel={ROSTER_STRINGS.add} onPress={openEntryForm} />}
     >
       <MonthSummaryCard
         month={month}
@@ -47,9 +49,16 @@ export function RosterScreen({
       />
       {roster.status === 'loading' && <LoadingState />}
       {roster.status === 'failed' && <RosterFailureBanner roster={roster} />}
-      {checkedMonth && (
-        <MonthContent checkedMonth={checkedMonth} shownEpochDay={route.params?.epochDay} />
+      {checkedMonth && <MissingSettingsBanner missingSettings={checkedMonth.missingSettings} />}
+      {shownMonth && (
+        <MonthContent
+          rosterMonth={shownMonth}
+          isEmpty={checkedMonth?.rows.length === 0}
+          shownEpochDay={route.params?.epochDay}
+          onAdd={openEntryForm}
+        />
       )}
+      <BackupReminder />
       {/* Lets the last row scroll clear of the floating button. */}
       <View className="h-12" />
     </Screen>

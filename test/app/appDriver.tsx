@@ -5,7 +5,7 @@ import type { AppSettings } from '@/models/settings';
 import { createStores } from '@/stores/createStores';
 
 /** The tab navigator and a list's first batch each update on a timer shorter than this. */
-const TAB_SETTLE_DELAY_MS = 80;
+export const TAB_SETTLE_DELAY_MS = 80;
 
 interface LaunchOptions {
   adapters?: FakeAdapters;

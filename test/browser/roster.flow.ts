@@ -59,7 +59,7 @@ test('a month entered through the screens survives a reload', async ({ page }) =
 
   await getDayCell(page, 12).click();
   await pressControl(page, 'Folga');
-  await pressControl(page, 'Após o repouso: 03:45');
+  await pressControl(page, 'Começar em 12 mar, 03:45');
   await pressControl(page, 'Aumentar: Dias');
   await saveEntry(page);
 

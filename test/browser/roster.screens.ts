@@ -94,6 +94,10 @@ test('the entry form', async ({ page }) => {
   await openRosterWith(page, SAMPLE_MONTH);
   await getDayCell(page, 27).click();
   await captureScene(page, 'roster-form-empty');
+  await pressControl(page, 'Só apresentação e corte');
+  await captureScene(page, 'roster-form-summary');
+  await pressControl(page, 'Só apresentação e corte');
+  await pressControl(page, 'Apresentação');
   await typeKeys(page, '1900 1945 BSB 2130 2240 REC');
   await captureScene(page, 'roster-form-typing');
   await typeKeys(page, '2120 0900 QQQQ');
@@ -114,7 +118,5 @@ test('the form of a stored duty', async ({ page }) => {
   await pressControl(page, 'Detalhes de Etapa 2');
   await captureScene(page, 'roster-form-leg-details', { scrollTo: 'Etapa 1' });
   await pressControl(page, 'Tripulação, interrupção e atraso');
-  await captureScene(page, 'roster-form-options', { scrollTo: 'Só apresentação e corte' });
-  await pressControl(page, 'Só apresentação e corte');
-  await captureScene(page, 'roster-form-summary', { scrollTo: '+ Etapa' });
+  await captureScene(page, 'roster-form-options', { scrollTo: '+ Etapa' });
 });

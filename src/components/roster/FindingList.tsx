@@ -18,12 +18,18 @@ const PASSED_STYLE = { tone: 'success', icon: 'check-circle' } as const;
 
 interface FindingListProps {
   checks: readonly RosterCheck[];
+  /** Replaces a check's own title. */
+  getTitle?(check: RosterCheck): string | undefined;
   /** Names the entry of a check, where the list covers several. */
   getContext?(check: RosterCheck): string | undefined;
 }
 
 /** A card of checks: violations first, then warnings, with those that passed folded. */
-export function FindingList({ checks, getContext }: FindingListProps): ReactElement | null {
+export function FindingList({
+  checks,
+  getTitle,
+  getContext,
+}: FindingListProps): ReactElement | null {
   const [isExpanded, setIsExpanded] = useState(false);
   if (checks.length === 0) return null;
   const findings = sortChecks(checks.filter(({ severity }) => severity !== null));
@@ -33,6 +39,7 @@ export function FindingList({ checks, getContext }: FindingListProps): ReactElem
     <CheckRow
       key={`${check.entryId} ${check.ruleCode}`}
       check={check}
+      title={getTitle?.(check)}
       context={getContext?.(check)}
     />
   );
@@ -61,20 +68,22 @@ export function FindingList({ checks, getContext }: FindingListProps): ReactElem
   );
 }
 
-/** One check: its figure and limit, what would fix it, and a chip that opens its article. */
-export function CheckRow({
-  check,
-  context,
-}: {
+interface CheckRowProps {
   check: RosterCheck;
+  title?: string;
+  /** Shown before the title. */
   context?: string;
-}): ReactElement {
+}
+
+/** One check: its figure and limit, what would fix it, and a chip that opens its article. */
+export function CheckRow({ check, context, ...props }: CheckRowProps): ReactElement {
   const navigation = useAppNavigation();
-  const { title, figureText, fixText, note } = useDescribeCheck()(check);
+  const { figureText, fixText, note, ...description } = useDescribeCheck()(check);
+  const title = props.title ?? description.title;
   const { severity, citationId } = check;
   const { tone, icon } = severity ? SEVERITY_STYLES[severity] : PASSED_STYLE;
   return (
-    <View className="mx-3 flex-row gap-2.5 border-t border-outlineVariant py-2.5">
+    <View className="mx-3 flex-row gap-2.5 border-t border-outlineVariant pb-2.5 pt-3.5">
       <View
         accessible
         role="img"
@@ -83,13 +92,12 @@ export function CheckRow({
         <Icon name={icon} size={20} color={tone} />
       </View>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
+        <View className="flex-row items-start gap-2 pb-1">
           <View className="flex-1">
             <AppText variant="labelLarge">{context ? `${context}: ${title}` : title}</AppText>
-            <Footnote>{figureText}</Footnote>
           </View>
           {citationId && (
-            <View className="-my-2 max-w-[45%]">
+            <View className="-my-3.5 max-w-[45%]">
               <Chip
                 isLink
                 label={CITATIONS[citationId].section}
@@ -99,6 +107,7 @@ export function CheckRow({
             </View>
           )}
         </View>
+        <Footnote>{figureText}</Footnote>
         {fixText && (
           <AppText variant="labelMedium" color={tone}>
             {fixText}

@@ -14,6 +14,7 @@ import {
   getMonthOfDay,
 } from '@/domain/time/calendarMonth';
 import { useRosterToday } from '@/hooks/roster/useRosterToday';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -25,9 +26,10 @@ interface MonthSwitcherProps {
 /** The label of a result card: the month between two arrows. The month opens a picker. */
 export function MonthSwitcher({ month, onChange }: MonthSwitcherProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useIsNarrowScreen();
   const monthText = formatMonth(getFirstEpochDay(month));
   return (
-    <View className="-my-2.5 -ml-4 -mr-3 flex-row items-center">
+    <View className="-my-2.5 -ml-4 -mr-4 flex-row items-center">
       <IconAction
         isRepeatable
         icon="chevron-left"
@@ -35,14 +37,17 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps): ReactEle
         label={STRINGS.previousMonth}
         onPress={() => onChange(addMonths(month, -1))}
       />
-      <Touchable
-        accessibilityLabel={STRINGS.formatMonthButton(monthText)}
-        borderRadius={8}
-        onPress={() => setIsPickerOpen(true)}
-        className="min-w-[72px] items-center justify-center"
-      >
-        <CardLabel>{formatDay(getFirstEpochDay(month), 'MMM y')}</CardLabel>
-      </Touchable>
+      {/* A fixed width keeps the arrows in position from month to month. */}
+      <View className="-mx-2.5">
+        <Touchable
+          accessibilityLabel={STRINGS.formatMonthButton(monthText)}
+          borderRadius={8}
+          onPress={() => setIsPickerOpen(true)}
+          className={`items-center justify-center ${isNarrow ? 'min-w-[68px]' : 'min-w-[116px]'}`}
+        >
+          <CardLabel>{formatDay(getFirstEpochDay(month), isNarrow ? 'MMM y' : 'MMMM y')}</CardLabel>
+        </Touchable>
+      </View>
       <IconAction
         isRepeatable
         icon="chevron-right"

@@ -39,7 +39,8 @@ export function RosterEntryRow(props: RosterEntryRowProps): ReactElement {
   const [finding, ...otherFindings] = sortChecks(findings);
   const description = finding && describeCheck(finding);
   const findingText = [
-    description && `${description.title}. ${description.fixText ?? ''}`,
+    description && `${description.title}.`,
+    description?.fixText,
     otherFindings.length > 0 && STRINGS.formatMoreFindings(otherFindings.length),
   ]
     .filter(Boolean)

@@ -33,6 +33,7 @@ export const ROSTER_FORM_STRINGS = {
     ground: 'Adicionar trabalho em solo',
     reserve: 'Adicionar reserva',
   },
+  emptyCode: '---',
   optional: 'opcional',
   searchAirport: 'Buscar aeródromo',
   hasSummary: 'Só apresentação e corte',
@@ -63,6 +64,7 @@ export const ROSTER_FORM_STRINGS = {
     period: 'Informe o início e o fim.',
     summary: 'Informe a apresentação para ver o corte.',
     cutoff: 'Corte até',
+    unfinished: 'Complete ou corrija os campos para ver o corte.',
   },
   formatClockChip: (clock: string): string => `Horários em: ${clock}`,
   formatActivityName: (kind: string, position: number): string => `${kind} ${position}`,
@@ -74,5 +76,5 @@ export const ROSTER_FORM_STRINGS = {
   formatRemove: (activityName: string): string => `Remover ${activityName}`,
   formatBlockSuggestion: (time: string, block: string): string =>
     `Corte ${time} · ${block} da última vez`,
-  formatAfterRest: (time: string): string => `Após o repouso: ${time}`,
+  formatEarliestStart: (time: string): string => `Começar em ${time}`,
 };

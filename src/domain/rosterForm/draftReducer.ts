@@ -15,6 +15,7 @@ import {
   type TimeDraft,
   type TimeField,
 } from './entryDraft';
+import { moveDraft } from './moveDraft';
 import { findFirstAirport } from './resolveActivities';
 import { readInstants, showInstants } from './showInstants';
 
@@ -49,7 +50,7 @@ export function reduceDraft(
     case 'setKind':
       return setKind(draft, action.kind);
     case 'setDate':
-      return { ...draft, epochDay: action.epochDay };
+      return moveDraft(draft, action.epochDay);
     case 'setClock':
       return setClock(draft, action.clock, context);
     case 'setTimeText':

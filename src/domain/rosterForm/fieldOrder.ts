@@ -1,5 +1,11 @@
-import { type DraftField, type EntryDraft, isAirportField, listActivityFields } from './entryDraft';
-import type { ResolvedFields } from './fieldResolver';
+import {
+  type DraftField,
+  type EntryDraft,
+  isAirportField,
+  isBlankActivity,
+  listActivityFields,
+} from './entryDraft';
+import { isMissingValue, type ResolvedFields } from './fieldResolver';
 
 /** The runs of fields through which the focus advances. */
 function listFieldRuns(draft: EntryDraft): DraftField[][] {
@@ -28,5 +34,19 @@ export function opensNextLeg(draft: EntryDraft, field: DraftField): boolean {
   const lastActivity = draft.activities.at(-1);
   return (
     lastActivity?.kind === 'leg' && !lastActivity.source && field === `${lastActivity.key}.end`
+  );
+}
+
+/** Whether the draft lacks nothing but fields at its end that are still to be typed. */
+export function isCompleteSoFar(draft: EntryDraft, { errors }: ResolvedFields): boolean {
+  const lastActivity = draft.activities.at(-1);
+  const pendingFields: DraftField[] = [
+    'cutoff',
+    ...(lastActivity ? listActivityFields(lastActivity) : []),
+  ];
+  if (draft.activities.every((activity) => isBlankActivity(draft, activity)))
+    pendingFields.push('report');
+  return [...errors].every(
+    ([field, errorCode]) => isMissingValue(errorCode) && pendingFields.includes(field),
   );
 }

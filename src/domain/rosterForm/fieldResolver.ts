@@ -22,6 +22,10 @@ import {
 export type FieldErrorCode =
   TimeErrorCode | 'missingAirport' | 'unknownAirport' | 'interruptionOverlap';
 
+export function isMissingValue(errorCode: FieldErrorCode | null): boolean {
+  return errorCode === 'missingTime' || errorCode === 'missingAirport';
+}
+
 export interface ResolvedFields {
   times: Partial<Record<TimeField, ResolvedTime>>;
   airports: Partial<Record<AirportField, AirportDraft>>;

@@ -70,6 +70,37 @@ it('keeps the local digits when the date moves across a change of daylight savin
   expect(getDuty(draft).activities[0].endUtc).toBe('2027-03-21T08:00:00.000Z');
 });
 
+it('moves the planned and logged times of a leg with its date', () => {
+  const duty = {
+    ...DUTY,
+    activities: [{ ...LEG, log: { takeoffUtc: '2027-03-27T21:35:00.000Z' } }],
+  };
+
+  const draft = applyActions(openEntry(duty), {
+    type: 'setDate',
+    epochDay: toEpochDay('2027-03-26'),
+  });
+
+  expect(getDuty(draft).activities).toMatchObject([
+    {
+      planned: { startUtc: '2027-03-26T21:00:00.000Z' },
+      log: { takeoffUtc: '2027-03-26T21:35:00.000Z' },
+    },
+  ]);
+});
+
+it('closes an interruption in progress when its end is typed', () => {
+  const interruption = { fromUtc: '2027-03-28T08:00:00.000Z', toUtc: '2027-03-28T12:00:00.000Z' };
+  const draft = openEntry({ ...DUTY, interruption, isInterruptionOpen: true });
+
+  const editedDraft = applyActions(draft, typeTime('interruptionEnd', '13:30'));
+
+  expect([draft, editedDraft].map((each) => getDuty(each).isInterruptionOpen)).toEqual([
+    true,
+    undefined,
+  ]);
+});
+
 it('opens a time that daylight saving repeats in UTC', () => {
   const leg = { ...LEG, startUtc: '2027-10-30T16:00:00.000Z', endUtc: '2027-10-31T01:30:00.000Z' };
 

@@ -1,13 +1,14 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { isPlaceholderAirport } from '@/domain/roster/airports';
 import { getEndAirport, getStartAirport, listLegs } from '@/domain/roster/entries';
-import type { Finding, RosterResult, Severity } from '@/domain/roster/results';
+import type { Finding, Severity } from '@/domain/roster/results';
 import { addMonths, type CalendarMonth, getFirstEpochDay } from '@/domain/time/calendarMonth';
 import { toEpochMin } from '@/domain/time/instant';
 import type { Airport } from '@/models/airport';
 import type { PeriodEntry, RosterEntry } from '@/models/roster';
 import {
   type CheckedEntry,
+  type EntryResults,
   getWorstSeverity,
   measureRest,
   type Rest,
@@ -61,7 +62,7 @@ export function countWholeDays({ startUtc, endUtc }: PeriodEntry): number {
 export function buildMonth(
   month: CalendarMonth,
   entries: readonly RosterEntry[],
-  result: RosterResult,
+  result: EntryResults,
   settings: ClockSettings,
 ): RosterMonth {
   const firstDay = getFirstEpochDay(month);

@@ -20,6 +20,8 @@ export interface CheckedEntry {
   findings: Finding[];
 }
 
+export type EntryResults = Pick<RosterResult, 'duties' | 'standbys' | 'checks' | 'findings'>;
+
 const SEVERITY_ORDER = ['violation', 'warning', null];
 
 /** Returns `checks` with violations first, then warnings, then those that passed. */
@@ -33,7 +35,7 @@ export function getWorstSeverity(findings: readonly Finding[]): Severity | null 
   return sortChecks(findings)[0]?.severity ?? null;
 }
 
-export function selectCheckedEntry(entry: RosterEntry, result: RosterResult): CheckedEntry {
+export function selectCheckedEntry(entry: RosterEntry, result: EntryResults): CheckedEntry {
   const isOfEntry = ({ entryId }: { entryId: string }): boolean => entryId === entry.id;
   return {
     entry,

@@ -8,7 +8,7 @@ import type {
   EntryDraft,
 } from '@/domain/rosterForm/entryDraft';
 import { findNextEmptyField, opensNextLeg } from '@/domain/rosterForm/fieldOrder';
-import type { FieldErrorCode } from '@/domain/rosterForm/fieldResolver';
+import { type FieldErrorCode, isMissingValue } from '@/domain/rosterForm/fieldResolver';
 import { type ResolvedDraft, resolveDraft } from '@/domain/rosterForm/resolveDraft';
 import { type FieldFocus, useFieldFocus } from './useFieldFocus';
 
@@ -43,8 +43,7 @@ export function useEntryDraft(
 
   function getVisibleError(field: DraftField): FieldErrorCode | null {
     const errorCode = resolved.errors.get(field) ?? null;
-    const isMissing = errorCode === 'missingTime' || errorCode === 'missingAirport';
-    return isMissing && !hasTriedSaving ? null : errorCode;
+    return isMissingValue(errorCode) && !hasTriedSaving ? null : errorCode;
   }
 
   function addActivity(kind: ActivityKind): void {

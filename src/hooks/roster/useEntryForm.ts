@@ -1,10 +1,12 @@
 import { useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ROSTER_FORM_STRINGS } from '@/constants/strings/rosterForm';
+import type { RosterCheck } from '@/domain/roster/results';
 import { hasDraftChanged } from '@/domain/rosterForm/entryDraft';
 import { type ChangePreview, previewChange } from '@/domain/rosterForm/previewChange';
 import { findMemberAirport } from '@/domain/rosterForm/suggestions';
-import { selectTimeZone } from '@/domain/rosterView/entryClock';
+import { getEntryDay, selectTimeZone } from '@/domain/rosterView/entryClock';
+import { formatShortDay } from '@/domain/time/calendarDay';
 import { getMonthOfDay } from '@/domain/time/calendarMonth';
 import { findDayStartMin } from '@/domain/time/zone';
 import { useSettings } from '@/hooks/settings/useSettings';
@@ -31,6 +33,8 @@ export interface EntryForm extends EntryDraftState {
   preview: ChangePreview | null;
   todayEpochDay: number;
   expandedActivityKey: number | undefined;
+  /** Returns the date of a check's entry, unless that is the draft. */
+  formatOtherEntryDate(check: RosterCheck): string | undefined;
   changeClock(clock: RosterClock): void;
   saveDraft(): Promise<void>;
 }
@@ -41,6 +45,7 @@ export function useEntryForm(params: RosterEntryFormParams, source: FormSource |
   const writeRoster = useWriteRoster();
   const offerUndo = useOfferUndo();
   const [, rememberChoices] = useRememberedChoices('roster');
+  const todayEpochDay = useRosterToday();
   const initial = useInitialDraft(params, source);
   const [draft, setDraft] = useState(initial.draft);
   const isSavingRef = useRef(false);
@@ -79,6 +84,14 @@ export function useEntryForm(params: RosterEntryFormParams, source: FormSource |
 
   const allowLeave = useConfirmLeave(hasDraftChanged(initial.draft, draft));
 
+  function formatOtherEntryDate({ entryId }: RosterCheck): string | undefined {
+    const entry = preview?.entries.find((other) => other.id === entryId && other.id !== id);
+    return (
+      entry &&
+      formatShortDay(getEntryDay(entry, { clock: draft.clock, baseTimeZone }), todayEpochDay)
+    );
+  }
+
   function changeClock(clock: RosterClock): void {
     state.dispatch({ type: 'setClock', clock });
     rememberChoices({ clock });
@@ -113,7 +126,8 @@ export function useEntryForm(params: RosterEntryFormParams, source: FormSource |
     roster,
     storedEntries,
     preview,
-    todayEpochDay: useRosterToday(),
+    todayEpochDay,
+    formatOtherEntryDate,
     expandedActivityKey: params.activityIndex,
     changeClock,
     saveDraft,

@@ -19,11 +19,17 @@ export interface CheckedMonth extends RosterMonth {
   missingSettings: RosterResult['missingSettings'];
 }
 
-/** `checkedMonth` is null until every entry that can affect the month has been read. */
-export function useRosterMonth(month: CalendarMonth): {
+export interface RosterMonthView {
   roster: RosterView;
+  /** Null until every entry that can affect the month has been read. */
   checkedMonth: CheckedMonth | null;
-} {
+  /** After a failed read: the entries that could be read, with no limit or finding. */
+  uncheckedMonth: RosterMonth | null;
+}
+
+const NO_RESULTS = { duties: [], standbys: [], checks: [], findings: [] };
+
+export function useRosterMonth(month: CalendarMonth): RosterMonthView {
   const roster = useRosterForMonth(month);
   const settings = useSettings();
   const { clock, baseTimeZone } = useClockSettings();
@@ -38,5 +44,9 @@ export function useRosterMonth(month: CalendarMonth): {
       missingSettings: result.missingSettings,
     };
   }, [month, entries, settings, clock, baseTimeZone]);
-  return { roster, checkedMonth };
+  const uncheckedMonth =
+    roster.status === 'failed'
+      ? buildMonth(month, roster.readableEntries, NO_RESULTS, { clock, baseTimeZone })
+      : null;
+  return { roster, checkedMonth, uncheckedMonth };
 }

@@ -100,7 +100,7 @@ export function ActivityRows({
       <Touchable
         accessibilityLabel={STRINGS.addLeg}
         onPress={() => navigation.navigate('RosterEntryForm', { entry: reference, mode: 'addLeg' })}
-        className="flex-row items-center gap-2.5 px-3"
+        className="flex-row items-center gap-2 px-3"
       >
         <Icon name="plus" size={20} color="primary" />
         <AppText variant="labelLarge" color="primary">
@@ -123,9 +123,9 @@ function SpanRowView({ row, entry }: { row: SpanRow; entry: DutyEntry }): ReactE
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
-      className="mx-3 flex-row flex-wrap items-center justify-end gap-x-1.5 gap-y-1 border-b border-outlineVariant py-2"
+      className="mx-3 flex-row flex-wrap items-center justify-end gap-1 border-b border-outlineVariant py-2"
     >
-      <View className="grow flex-row items-center gap-2.5">
+      <View className="grow flex-row items-center gap-2">
         <Icon
           name={icon}
           size={20}
@@ -139,7 +139,7 @@ function SpanRowView({ row, entry }: { row: SpanRow; entry: DutyEntry }): ReactE
       <View className="flex-row items-center gap-1">
         <TimeChip text={startTime} />
         <TimeChip text={endTime} />
-        <AppText variant="bodySmall" color="onSurfaceVariant" className="min-w-8 text-right">
+        <AppText variant="bodySmall" color="onSurfaceVariant" className="min-w-7 text-right">
           {duration}
         </AppText>
       </View>

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Accordion } from '@/components/layouts/Accordion';
-import { Footnote, SectionTitle } from '@/components/layouts/Section';
+import { Footnote, Section, SectionTitle } from '@/components/layouts/Section';
 import { AppButton } from '@/components/primitives/AppButton';
 import { AppText } from '@/components/primitives/AppText';
 import { FindingList } from '@/components/roster/FindingList';
 import { MissingSettingsBanner } from '@/components/roster/MissingSettingsBanner';
+import { AgreementQuestion } from '@/components/settings/AgreementQuestion';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { DUTY_SUMMARY_STRINGS } from '@/constants/strings/dutySummary';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
 import { UNDECIDED_RULE_STRINGS } from '@/constants/strings/rosterChecks';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
+import type { DutyResult } from '@/domain/roster/results';
 import { useCheckedEntry } from '@/hooks/roster/useCheckedEntry';
+import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import { useCopyDutySummary } from '@/hooks/today/useCopyDutySummary';
 import type { RosterEntry } from '@/models/roster';
 import { ActivityRows } from './ActivityRows';
@@ -35,6 +38,7 @@ export function EntryDetails({ entry, entries, onDelete }: EntryDetailsProps): R
     <>
       {entry.kind !== 'duty' && <PeriodCard entry={entry} standby={standby} />}
       {checkedDuty && <DutyCard {...checkedDuty} />}
+      {duty && <AgreementPrompt duty={duty} />}
       <MissingSettingsBanner missingSettings={missingSettings} />
       {checkedDuty && (
         <ActivityRows entry={checkedDuty.entry} startTimeZone={checkedDuty.duty.startTimeZone} />
@@ -46,7 +50,7 @@ export function EntryDetails({ entry, entries, onDelete }: EntryDetailsProps): R
       {checks.length === 0 && <Footnote>{STRINGS.noChecks}</Footnote>}
       <FindingList
         checks={checks}
-        getContext={({ entryId }) => (entryId === entry.id ? undefined : STRINGS.nextRest)}
+        getTitle={({ entryId }) => (entryId === entry.id ? undefined : STRINGS.nextRest)}
       />
       {checkedDuty && <LimitDetails {...checkedDuty} />}
       <Accordion icon="help-circle-outline" title={STRINGS.notDecidedTitle}>
@@ -76,5 +80,21 @@ export function EntryDetails({ entry, entries, onDelete }: EntryDetailsProps): R
         />
       </View>
     </>
+  );
+}
+
+/** Asks for the collective agreement while its unanswered question lowers this duty's limit. */
+function AgreementPrompt({ duty }: { duty: DutyResult }): ReactElement | null {
+  const { hasAgreementAbove12Hours } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const lowersLimit = duty.limitSteps.some(({ code }) => code === 'agreement');
+  if (!lowersLimit || hasAgreementAbove12Hours !== null) return null;
+  return (
+    <Section>
+      <AgreementQuestion
+        value={null}
+        onChange={(hasAgreement) => updateSettings({ hasAgreementAbove12Hours: hasAgreement })}
+      />
+    </Section>
   );
 }

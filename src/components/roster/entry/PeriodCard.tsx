@@ -41,7 +41,11 @@ export function PeriodCard({ entry, standby }: PeriodCardProps): ReactElement {
         )
       }
     >
-      <ResultHeadline value={value} suffix={valueLabel} />
+      <ResultHeadline
+        value={value}
+        suffix={valueLabel}
+        caption={valueLabel ? undefined : STRINGS.durationCaption}
+      />
       <ResultStats
         stats={instants.map(({ label, utc }) => ({
           label,

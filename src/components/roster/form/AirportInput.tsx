@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/forms/TextField';
+import { ROSTER_FORM_STRINGS } from '@/constants/strings/rosterForm';
 import type { AirportField } from '@/domain/rosterForm/entryDraft';
 import { useAirportCodeEntry } from '@/hooks/roster/useAirportCodeEntry';
 import type { EntryForm } from '@/hooks/roster/useEntryForm';
@@ -21,6 +22,7 @@ export function AirportInput({ form, field, label }: AirportInputProps): ReactEl
       isCell
       label={label}
       value={text}
+      placeholder={ROSTER_FORM_STRINGS.emptyCode}
       error={describeFieldError(form, field)}
       // Selecting in an empty field could still be pending at the first key, and drop that key.
       selectTextOnFocus={form.focusedField !== field && text !== ''}

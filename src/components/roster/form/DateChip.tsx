@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { Chip } from '@/components/primitives/Chip';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import type { TimeField } from '@/domain/rosterForm/entryDraft';
-import { formatRelativeDay } from '@/domain/time/calendarDay';
+import { formatDay, formatRelativeDay, formatShortDay } from '@/domain/time/calendarDay';
 import { useAdapters } from '@/hooks/appContext';
 import type { EntryForm } from '@/hooks/roster/useEntryForm';
 
@@ -12,7 +12,7 @@ interface DateChipProps {
   field: TimeField;
   /** The label of `field`. */
   label: string;
-  /** Shown before the date, where the chip is apart from its field. */
+  /** Replaces the weekday, where the chip is apart from its field. */
   prefix?: string;
 }
 
@@ -41,7 +41,7 @@ export function DateChip({ form, field, label, prefix }: DateChipProps): ReactEl
     <>
       <Chip
         icon="calendar"
-        label={prefix ? `${prefix}: ${dateText}` : dateText}
+        label={`${prefix ?? formatDay(epochDay, 'EEEE').slice(0, 3)} ${formatShortDay(epochDay, form.todayEpochDay)}`}
         accessibilityLabel={TIME_STRINGS.formatDateChip(label, dateText)}
         onPress={openPicker}
       />

@@ -4,11 +4,13 @@ import { CardText } from '@/components/results/ResultCard';
 import { FindingCountBadge, MarginBadge } from '@/components/roster/StatusBadges';
 import { ROSTER_STRINGS } from '@/constants/strings/roster';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
+import { isCompleteSoFar } from '@/domain/rosterForm/fieldOrder';
 import { selectTimeZone } from '@/domain/rosterView/entryClock';
 import { createZoneClock } from '@/domain/time/clockDisplay';
 import { useDescribeCheck } from '@/hooks/roster/useDescribeCheck';
 import type { EntryForm } from '@/hooks/roster/useEntryForm';
 import { useClockSettings } from '@/hooks/roster/useRosterChoices';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 /** Fixed, so that no field moves when a result appears. */
 export const DRAFT_STATUS_HEIGHT = 76;
@@ -29,16 +31,30 @@ export function DraftStatus({ form }: { form: EntryForm }): ReactElement {
 }
 
 function StatusLines({ form }: { form: EntryForm }): ReactElement {
-  const { draft, preview } = form;
+  const { draft, resolved, preview } = form;
   const describeCheck = useDescribeCheck();
   const clockSettings = useClockSettings();
-  const duty = preview?.duty;
-  const [finding] = preview?.findings ?? [];
-  const description = finding && describeCheck(finding);
-  const cutoffUtc = duty?.lastLegFits ? duty.latestCutoffUtc : null;
+  const isNarrow = useIsNarrowScreen();
+  // The legs that are left out of an unfinished duty could bring its cut-off forward.
+  const isCheckable = isCompleteSoFar(draft, resolved);
+  const duty = isCheckable && preview?.duty?.lastLegFits ? preview.duty : undefined;
   const clock =
     duty && createZoneClock(selectTimeZone(clockSettings, duty.endTimeZone), duty.startUtc);
-  const marginMin = finding ? null : (duty?.marginMin ?? null);
+  const [finding] = preview?.findings ?? [];
+  const marginMin = duty?.marginMin ?? null;
+
+  function describeStatus(): string {
+    if (finding) {
+      const { title, fixText } = describeCheck(finding);
+      return `${form.formatOtherEntryDate(finding) ?? title}: ${fixText}`;
+    }
+    if (draft.kind !== 'duty') return preview ? ROSTER_STRINGS.noFindings : STRINGS.status.period;
+    if (!isCheckable) return STRINGS.status.unfinished;
+    if (draft.summary && !preview) return STRINGS.status.summary;
+    if (!preview || (!draft.summary && resolved.activities.size === 0)) return STRINGS.status.duty;
+    return ROSTER_STRINGS.formatPassedCount(preview.checks.length, false);
+  }
+
   return (
     <>
       <View className="min-h-7 flex-row items-center justify-between gap-2">
@@ -48,12 +64,17 @@ function StatusLines({ form }: { form: EntryForm }): ReactElement {
           maxFontSizeMultiplier={1.15}
           className="shrink"
         >
-          {cutoffUtc && clock
-            ? `${STRINGS.status.cutoff} ${clock.formatTime(cutoffUtc)}`
-            : ROSTER_STRINGS.entryKinds[draft.kind]}
+          {duty?.latestCutoffUtc && clock ? (
+            <>
+              {`${STRINGS.status.cutoff} ${clock.formatTime(duty.latestCutoffUtc)} `}
+              {!isNarrow && <CardText variant="bodySmall">{clock.zoneLabel}</CardText>}
+            </>
+          ) : (
+            ROSTER_STRINGS.entryKinds[draft.kind]
+          )}
         </CardText>
-        {marginMin !== null && <MarginBadge marginMin={marginMin} />}
-        {preview && finding && <FindingCountBadge findings={preview.findings} />}
+        {finding && <FindingCountBadge findings={preview?.findings ?? []} />}
+        {!finding && marginMin !== null && <MarginBadge marginMin={marginMin} />}
       </View>
       <CardText
         variant="bodySmall"
@@ -61,21 +82,8 @@ function StatusLines({ form }: { form: EntryForm }): ReactElement {
         maxFontSizeMultiplier={1.15}
         className="min-h-9"
       >
-        {description
-          ? `${description.title}. ${description.fixText}`
-          : describeStateWithoutFindings(form, clock?.zoneLabel)}
+        {describeStatus()}
       </CardText>
     </>
   );
-}
-
-function describeStateWithoutFindings(
-  { draft, preview, resolved }: EntryForm,
-  zoneLabel: string | undefined,
-): string {
-  const { duty, summary, period } = STRINGS.status;
-  if (draft.kind !== 'duty') return preview ? ROSTER_STRINGS.noFindings : period;
-  if (draft.summary && !preview) return summary;
-  if (!preview || (!draft.summary && resolved.activities.size === 0)) return duty;
-  return `${zoneLabel} · ${ROSTER_STRINGS.formatPassedCount(preview.checks.length, false)}`;
 }

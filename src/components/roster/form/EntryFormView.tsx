@@ -10,12 +10,8 @@ import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { ROSTER_STRINGS } from '@/constants/strings/roster';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
-import type { RosterCheck } from '@/domain/roster/results';
-import { getEntryDay } from '@/domain/rosterView/entryClock';
-import { formatShortDay } from '@/domain/time/calendarDay';
-import { type EntryForm, useEntryForm } from '@/hooks/roster/useEntryForm';
+import { useEntryForm } from '@/hooks/roster/useEntryForm';
 import type { FormSource } from '@/hooks/roster/useInitialDraft';
-import { useClockSettings } from '@/hooks/roster/useRosterChoices';
 import type { RosterEntryFormParams } from '@/models/routes/rosterRoutes';
 import { DRAFT_STATUS_HEIGHT, DraftStatus } from './DraftStatus';
 import { DutyFormFields } from './DutyFormFields';
@@ -32,7 +28,7 @@ interface EntryFormViewProps {
 /** The one form that adds, edits and duplicates every kind of entry. */
 export function EntryFormView({ title, params, source }: EntryFormViewProps): ReactElement {
   const form = useEntryForm(params, source);
-  const { draft, roster } = form;
+  const { draft, roster, preview } = form;
   // The keyboard covers the action bar.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const saveAction = { label: COMMON_STRINGS.save, onPress: form.saveDraft };
@@ -54,28 +50,12 @@ export function EntryFormView({ title, params, source }: EntryFormViewProps): Re
       </View>
       {roster.status === 'failed' && <RosterFailureBanner roster={roster} />}
       {draft.kind === 'duty' ? <DutyFormFields form={form} /> : <PeriodFields form={form} />}
-      <DraftChecks form={form} />
+      {preview && preview.checks.length > 0 && (
+        <>
+          <SectionTitle>{ROSTER_STRINGS.checksTitle}</SectionTitle>
+          <FindingList checks={preview.checks} getContext={form.formatOtherEntryDate} />
+        </>
+      )}
     </Screen>
-  );
-}
-
-function DraftChecks({
-  form: { draft, preview, todayEpochDay },
-}: {
-  form: EntryForm;
-}): ReactElement | null {
-  const clockSettings = useClockSettings();
-  if (!preview || preview.checks.length === 0) return null;
-
-  const formatOtherEntryDate = ({ entryId }: RosterCheck): string | undefined => {
-    const entry =
-      entryId === draft.id ? undefined : preview.entries.find(({ id }) => id === entryId);
-    return entry && formatShortDay(getEntryDay(entry, clockSettings), todayEpochDay);
-  };
-  return (
-    <>
-      <SectionTitle>{ROSTER_STRINGS.checksTitle}</SectionTitle>
-      <FindingList checks={preview.checks} getContext={formatOtherEntryDate} />
-    </>
   );
 }

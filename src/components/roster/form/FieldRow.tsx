@@ -31,7 +31,7 @@ export function FieldRow({ form, cells, children }: FieldRowProps): ReactElement
     <View className="gap-1">
       <View className={`flex-row items-end gap-x-1.5 ${children ? 'flex-wrap' : 'flex-nowrap'}`}>
         {cells.map(({ field, label, accessibilityLabel = label }) => (
-          <View key={field} className={children ? 'min-w-24 flex-1' : 'min-w-0 flex-1'}>
+          <View key={field} className={children ? 'w-24 flex-none' : 'min-w-0 flex-1'}>
             <CellLabel form={form} field={field} label={label} />
             {isAirportField(field) ? (
               <AirportInput form={form} field={field} label={accessibilityLabel} />

@@ -6,6 +6,7 @@ import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
 import { isAbsence } from '@/domain/rosterForm/draftReducer';
 import { MAX_PERIOD_DAY_COUNT } from '@/domain/rosterForm/timeOrders';
 import { isRestCheck } from '@/domain/rosterView/checkedEntries';
+import { formatShortDay } from '@/domain/time/calendarDay';
 import { toEpochMin } from '@/domain/time/instant';
 import { formatClockTime } from '@/domain/time/typedTime';
 import { toLocalTime } from '@/domain/time/zone';
@@ -49,26 +50,29 @@ export function PeriodFields({ form }: { form: EntryForm }): ReactElement {
           onChange={(dayCount) => dispatch({ type: 'setStandbyDayCount', dayCount })}
         />
       )}
-      <AfterRestChip form={form} />
+      <EarliestStartChip form={form} />
     </View>
   );
 }
 
-/** Moves a period that starts during a rest to that rest's end. */
-function AfterRestChip({ form }: { form: EntryForm }): ReactElement | null {
+/** Moves a period that starts during a rest or another entry to the end of that. */
+function EarliestStartChip({ form }: { form: EntryForm }): ReactElement | null {
   const timeZone = form.resolved.times.periodStart?.timeZone;
-  const restEndUtc = form.preview?.findings.find(
-    (finding) => finding.entryId === form.draft.id && isRestCheck(finding),
-  )?.fixUtc;
-  if (!restEndUtc || !timeZone) return null;
-  const { epochDay, minuteOfDay } = toLocalTime(toEpochMin(restEndUtc), timeZone);
+  const earliestStarts = (form.preview?.findings ?? [])
+    .filter(({ entryId }) => entryId === form.draft.id)
+    .filter((finding) => isRestCheck(finding) || finding.ruleCode === 'overlap')
+    .flatMap(({ fixUtc }) => (fixUtc ? [toEpochMin(fixUtc)] : []));
+  if (earliestStarts.length === 0 || !timeZone) return null;
+  const { epochDay, minuteOfDay } = toLocalTime(Math.max(...earliestStarts), timeZone);
   const text = formatClockTime(minuteOfDay);
   return (
     <ChipRow>
       <Chip
         isLink
         icon="bed-clock"
-        label={STRINGS.formatAfterRest(text)}
+        label={STRINGS.formatEarliestStart(
+          `${formatShortDay(epochDay, form.todayEpochDay)}, ${text}`,
+        )}
         onPress={() => {
           form.dispatch({ type: 'setDate', epochDay });
           form.dispatch({ type: 'setTimeText', field: 'periodStart', text });

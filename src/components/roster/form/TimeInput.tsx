@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { MaskedTimeInput } from '@/components/forms/MaskedTimeInput';
+import { TIME_STRINGS } from '@/constants/strings/time';
 import type { TimeField } from '@/domain/rosterForm/entryDraft';
 import type { EntryForm } from '@/hooks/roster/useEntryForm';
 import { describeFieldError } from './FieldMessage';
@@ -17,6 +18,7 @@ export function TimeInput({ form, field, label }: TimeInputProps): ReactElement 
       {...form.getInputProps(field)}
       isCell
       format="clock"
+      placeholder={TIME_STRINGS.emptyFigure}
       label={label}
       value={form.resolved.times[field]?.text ?? ''}
       error={describeFieldError(form, field)}

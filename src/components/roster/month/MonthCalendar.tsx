@@ -10,6 +10,7 @@ import type { CalendarDay } from '@/domain/rosterView/buildMonth';
 import { formatDay } from '@/domain/time/calendarDay';
 import { getWeekStartDay } from '@/domain/time/calendarRange';
 import { useFormatAirportCode } from '@/hooks/roster/useRosterChoices';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 interface CellStyle {
   className: string;
@@ -45,6 +46,7 @@ export function MonthCalendar({
   onDayPress,
 }: MonthCalendarProps): ReactElement {
   const formatCode = useFormatAirportCode();
+  const isNarrow = useIsNarrowScreen();
   const firstDay = days[0]?.epochDay ?? 0;
   const leadingCells = STRINGS.weekdays.slice(0, firstDay - getWeekStartDay(firstDay));
   return (
@@ -69,6 +71,7 @@ export function MonthCalendar({
           key={day.epochDay}
           day={day}
           airportCode={day.airport && formatCode(day.airport)}
+          isNarrow={isNarrow}
           isToday={day.epochDay === todayEpochDay}
           onPress={() => onDayPress(day)}
         />
@@ -80,14 +83,16 @@ export function MonthCalendar({
 interface DayCellProps {
   day: CalendarDay;
   airportCode: string | null;
+  isNarrow: boolean;
   isToday: boolean;
   onPress(): void;
 }
 
-function DayCell({ day, airportCode, isToday, onPress }: DayCellProps): ReactElement {
+function DayCell({ day, airportCode, isNarrow, isToday, onPress }: DayCellProps): ReactElement {
   const { epochDay, kind, severity } = day;
   const styleName = severity ?? kind;
   const { className, color } = styleName ? CELL_STYLES[styleName] : EMPTY_STYLE;
+  const wordStyle = isNarrow ? styles.narrowWord : styles.word;
   const label = [
     formatDay(epochDay, "EEEE, d 'de' MMMM"),
     isToday && STRINGS.today,
@@ -116,7 +121,7 @@ function DayCell({ day, airportCode, isToday, onPress }: DayCellProps): ReactEle
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1}
-          style={airportCode ? styles.code : styles.word}
+          style={airportCode ? styles.code : wordStyle}
         >
           {airportCode ?? (kind ? STRINGS.dayWords[kind] : ' ')}
         </AppText>
@@ -131,4 +136,5 @@ const styles = StyleSheet.create({
   column: { width: '14.28%' },
   code: { fontSize: 11, letterSpacing: 0 },
   word: { fontSize: 10, letterSpacing: 0 },
+  narrowWord: { fontSize: 9, letterSpacing: -0.2 },
 });

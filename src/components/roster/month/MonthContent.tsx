@@ -1,33 +1,37 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Footnote } from '@/components/layouts/Section';
 import { AppButton } from '@/components/primitives/AppButton';
 import { AppText } from '@/components/primitives/AppText';
-import { MissingSettingsBanner } from '@/components/roster/MissingSettingsBanner';
+import { ChipRow } from '@/components/primitives/Chip';
+import { ClockChip } from '@/components/roster/form/ClockChip';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
-import { ROSTER_FORM_STRINGS } from '@/constants/strings/rosterForm';
-import type { CalendarDay } from '@/domain/rosterView/buildMonth';
+import type { CalendarDay, RosterMonth } from '@/domain/rosterView/buildMonth';
 import { useRosterChoices } from '@/hooks/roster/useRosterChoices';
-import type { CheckedMonth } from '@/hooks/roster/useRosterMonth';
 import { useRosterToday } from '@/hooks/roster/useRosterToday';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useRememberedChoices } from '@/hooks/useRememberedChoices';
 import type { RosterEntry } from '@/models/roster';
 import { toEntryReference } from '@/stores/roster/storedChange';
 import { MonthCalendar } from './MonthCalendar';
 import { MonthRows } from './MonthRows';
 
 interface MonthContentProps {
-  checkedMonth: CheckedMonth;
+  rosterMonth: RosterMonth;
+  /** Whether the month is known to have no entry. */
+  isEmpty: boolean;
   /** A day whose row must not be folded. */
   shownEpochDay: number | undefined;
+  onAdd(): void;
 }
 
-/** The calendar and the rows of a month that has been read. */
-export function MonthContent({ checkedMonth, shownEpochDay }: MonthContentProps): ReactElement {
-  const { days, rows, missingSettings } = checkedMonth;
+/** The calendar and the rows of a month. */
+export function MonthContent(props: MonthContentProps): ReactElement {
+  const { rosterMonth, isEmpty, shownEpochDay, onAdd } = props;
+  const { days, rows } = rosterMonth;
   const navigation = useAppNavigation();
   const todayEpochDay = useRosterToday();
   const { clock } = useRosterChoices();
+  const [, rememberChoices] = useRememberedChoices('roster');
 
   function openEntry(entry: RosterEntry): void {
     navigation.navigate('RosterEntry', toEntryReference(entry));
@@ -38,32 +42,31 @@ export function MonthContent({ checkedMonth, shownEpochDay }: MonthContentProps)
     else navigation.navigate('RosterEntryForm', { epochDay });
   }
 
-  const calendar = <MonthCalendar days={days} todayEpochDay={todayEpochDay} onDayPress={openDay} />;
-  if (rows.length === 0) {
-    return (
-      <>
-        <EmptyMonth />
-        {calendar}
-        <MissingSettingsBanner missingSettings={missingSettings} />
-      </>
-    );
-  }
   return (
     <>
-      <MissingSettingsBanner missingSettings={missingSettings} />
-      {calendar}
-      <MonthRows
-        key={days[0]?.epochDay}
-        rows={rows}
-        firstShownDay={Math.min(todayEpochDay, shownEpochDay ?? todayEpochDay)}
-        onEntryPress={openEntry}
-      />
-      <Footnote>{ROSTER_FORM_STRINGS.formatClockChip(ROSTER_FORM_STRINGS.clocks[clock])}</Footnote>
+      {isEmpty && <EmptyMonth onAdd={onAdd} />}
+      <MonthCalendar days={days} todayEpochDay={todayEpochDay} onDayPress={openDay} />
+      {rows.length > 0 && (
+        <>
+          <MonthRows
+            key={days[0]?.epochDay}
+            rows={rows}
+            firstShownDay={Math.min(todayEpochDay, shownEpochDay ?? todayEpochDay)}
+            onEntryPress={openEntry}
+          />
+          <ChipRow>
+            <ClockChip
+              clock={clock}
+              onChange={(nextClock) => rememberChoices({ clock: nextClock })}
+            />
+          </ChipRow>
+        </>
+      )}
     </>
   );
 }
 
-function EmptyMonth(): ReactElement {
+function EmptyMonth({ onAdd }: Pick<MonthContentProps, 'onAdd'>): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View className="gap-3 rounded-xl bg-surface p-4">
@@ -73,11 +76,15 @@ function EmptyMonth(): ReactElement {
           {STRINGS.emptyMessage}
         </AppText>
       </View>
-      <AppButton
-        icon="tray-arrow-down"
-        label={STRINGS.import}
-        onPress={() => navigation.navigate('Import')}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <AppButton
+          isFlexible
+          icon="tray-arrow-down"
+          label={STRINGS.import}
+          onPress={() => navigation.navigate('Import')}
+        />
+        <AppButton isFlexible mode="outlined" label={STRINGS.addByTyping} onPress={onAdd} />
+      </View>
     </View>
   );
 }

@@ -33,16 +33,18 @@ export function MonthRows({ rows, firstShownDay, onEntryPress }: MonthRowsProps)
       {foldedRowCount > 0 && (
         <FoldedRows rows={rows.slice(0, foldedRowCount)} onPress={() => setIsUnfolded(true)} />
       )}
-      {rows.slice(foldedRowCount).map(({ entry, duty, standby, findings, restBefore }) => (
-        <Fragment key={entry.id}>
-          {restBefore && <RestLine {...restBefore} />}
-          <RosterEntryRow
-            {...{ entry, duty, findings }}
-            tag={standby?.isCalled ? STRINGS.called : undefined}
-            onPress={() => onEntryPress(entry)}
-          />
-        </Fragment>
-      ))}
+      {rows
+        .slice(foldedRowCount)
+        .map(({ entry, duty, standby, findings, restBefore }, rowIndex) => (
+          <Fragment key={entry.id}>
+            {restBefore && (rowIndex > 0 || restBefore.severity) && <RestLine {...restBefore} />}
+            <RosterEntryRow
+              {...{ entry, duty, findings }}
+              tag={standby?.isCalled ? STRINGS.called : undefined}
+              onPress={() => onEntryPress(entry)}
+            />
+          </Fragment>
+        ))}
     </View>
   );
 }

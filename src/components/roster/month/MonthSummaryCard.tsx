@@ -10,6 +10,7 @@ import type { LimitFigure, MonthSummary } from '@/domain/rosterView/summarizeMon
 import type { CalendarMonth } from '@/domain/time/calendarMonth';
 import { formatDuration } from '@/domain/time/typedTime';
 import type { CheckedMonth } from '@/hooks/roster/useRosterMonth';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 interface Gauge {
   label: string;
@@ -24,7 +25,7 @@ const PENDING_GAUGES: Gauge[] = [
   STRINGS.measures.flight,
   STRINGS.measures.work,
   STRINGS.daysOff,
-].map((label) => ({ label, value: '–', detail: '', fraction: 0 }));
+].map((label) => ({ label, value: '–', detail: ' ', fraction: 0 }));
 
 interface MonthSummaryCardProps {
   month: CalendarMonth;
@@ -47,7 +48,7 @@ export function MonthSummaryCard({
         checkedMonth?.rows.length ? <FindingCountBadge findings={checkedMonth.findings} /> : null
       }
     >
-      <View className="mt-2.5 flex-row flex-wrap gap-x-3 gap-y-2">
+      <View className="mt-2.5 flex-row flex-wrap gap-2">
         {gauges.map((gauge) => (
           <GaugeView key={gauge.label} {...gauge} />
         ))}
@@ -77,10 +78,11 @@ function createLimitGauge({ measure, period, totalMin, limitMin }: LimitFigure):
 }
 
 function GaugeView({ label, value, detail, fraction, isExceeded }: Gauge): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View accessible testID={`stat-${label}`} className="grow">
       <CardText variant="bodySmall">{label}</CardText>
-      <View className="flex-row items-baseline gap-1">
+      <View className={isNarrow ? 'flex-col items-start gap-0' : 'flex-row items-baseline gap-1'}>
         <CardText variant="titleLarge">{value}</CardText>
         <CardText variant="bodySmall">{detail}</CardText>
       </View>
