@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { readAsStringAsync } from 'expo-file-system/legacy';
+import { copyAsync, readAsStringAsync } from 'expo-file-system/legacy';
 import type { FileStore } from '@/services/documents/documentAdapters';
 
 // Resolved on each call: iOS moves both base directories when it updates the app.
@@ -30,7 +30,9 @@ export const nativeFileStore: FileStore = {
 
   async stageCopy(sourceUri, fileName) {
     const stagedFile = getStagedFile(fileName);
-    await new File(sourceUri).copy(stagedFile);
+    // From an Android provider, File.copy copies `channel.size()` bytes, which is 0 for a stream.
+    if (sourceUri.startsWith('content:')) await copyAsync({ from: sourceUri, to: stagedFile.uri });
+    else await new File(sourceUri).copy(stagedFile);
     return { uri: stagedFile.uri, byteCount: stagedFile.size };
   },
 

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
-import { files, resetFileSystem } from '@test/native/fileSystemModule';
+import { files, resetFileSystem, STREAMING_PROVIDER } from '@test/native/fileSystemModule';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStore } from './nativeFileStore';
 
@@ -28,6 +28,12 @@ describe('nativeFileStore', () => {
     const stagedFile = await nativeFileStore.stageCopy(PICKED_URI, 'a.pdf');
 
     expect(stagedFile).toEqual({ uri: 'file:///app/cache/import/a.pdf', byteCount: 8 });
+  });
+
+  it('copies all of a file that its provider streams', async () => {
+    files.set(`${STREAMING_PROVIDER}7`, Buffer.from('%PDF-1.7'));
+
+    expect((await nativeFileStore.stageCopy(`${STREAMING_PROVIDER}7`, 'a.pdf')).byteCount).toBe(8);
   });
 
   it('reads a byte range as base64', async () => {

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { getRenderScale, layOutPage, type Size } from '@/domain/documents/viewport';
+import { layOutPage, type Size } from '@/domain/documents/viewport';
 import { useAdapters } from '@/hooks/appContext';
 import { useAnimatedViewport } from '@/hooks/library/useAnimatedViewport';
 import { type PageGestureHandlers, usePageGestures } from '@/hooks/library/usePageGestures';
@@ -30,11 +30,11 @@ export function ZoomablePage(props: ZoomablePageProps): ReactElement {
   const { PdfPageView } = useAdapters();
   // Android's page view returns to page 1 after another screen has covered it, so it is remounted.
   const isFocused = useIsFocused();
-  const layout = useMemo(() => layOutPage(containerSize, pageSize), [containerSize, pageSize]);
+  const layout = useMemo(() => layOutPage(containerSize, pageSize, PixelRatio.get()), [containerSize, pageSize]);
   const viewport = useAnimatedViewport(layout, page, focusRect);
   const gesture = usePageGestures(viewport, layout, handlers);
 
-  const renderScale = getRenderScale(layout.page, PixelRatio.get());
+  const { renderScale } = layout;
   const width = layout.page.width * renderScale;
   const height = layout.page.height * renderScale;
   const { x, y, zoom, swipeOffset } = viewport;

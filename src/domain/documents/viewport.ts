@@ -4,13 +4,17 @@ import type { Point } from './pageGeometry';
 // The functions marked 'worklet' also run in gesture callbacks, on the UI thread.
 
 export const MIN_ZOOM = 1;
-const MAX_ZOOM = 5;
 export const DOUBLE_TAP_ZOOM = 2.5;
 const PAGE_MARGIN = 8;
 
-const PREFERRED_RENDER_SCALE = 2;
-const MAX_RENDER_WIDTH_PIXELS = 2160;
-const MAX_RENDER_HEIGHT_PIXELS = 4096;
+const PREFERRED_RENDER_SCALE = 2.5;
+/** AndroidPdfViewer renders a view in tiles, and leaves those past this count blurred. */
+const MAX_TILE_COUNT = 120;
+const TILE_PIXELS = 256;
+/** Keeps a rounded-up view size from starting another row or column of tiles. */
+const TILE_MARGIN_PIXELS = 4;
+/** Text drawn at this many pixels per dp still looks sharp. */
+const SHARP_PIXEL_RATIO = 2;
 
 export interface Size {
   width: number;
@@ -21,6 +25,9 @@ export interface Size {
 export interface PageLayout {
   container: Size;
   page: Size;
+  /** How much larger than `page` it is drawn, so that zooming in stays sharp. */
+  renderScale: number;
+  maxZoom: number;
 }
 
 /** The page is scaled by `zoom`, and its top left corner is at (`x`, `y`) in the container. */
@@ -30,19 +37,25 @@ export interface Viewport extends Point {
 
 export type OffsetRange = [minimum: number, maximum: number];
 
-/** Fits the page's width to the container. */
-export function layOutPage(container: Size, pageSize: Size): PageLayout {
-  const width = container.width - 2 * PAGE_MARGIN;
-  return { container, page: { width, height: (width * pageSize.height) / pageSize.width } };
+/** Returns the largest scale at which some grid of at most MAX_TILE_COUNT tiles covers `page`. */
+function getMaxRenderScale(page: Size, pixelRatio: number): number {
+  const getScale = (tileCount: number, length: number): number =>
+    (tileCount * TILE_PIXELS - TILE_MARGIN_PIXELS) / (length * pixelRatio);
+  const scales = Array.from({ length: MAX_TILE_COUNT }, (_scale, index) => {
+    const columnCount = index + 1;
+    const rowCount = Math.floor(MAX_TILE_COUNT / columnCount);
+    return Math.min(getScale(columnCount, page.width), getScale(rowCount, page.height));
+  });
+  return Math.max(...scales);
 }
 
-/** Returns how much larger than `page` to draw it, so that zooming in stays sharp. */
-export function getRenderScale(page: Size, pixelRatio: number): number {
-  return Math.min(
-    PREFERRED_RENDER_SCALE,
-    MAX_RENDER_WIDTH_PIXELS / (page.width * pixelRatio),
-    MAX_RENDER_HEIGHT_PIXELS / (page.height * pixelRatio),
-  );
+/** Fits the page's width to the container, on a screen with `pixelRatio` pixels per dp. */
+export function layOutPage(container: Size, pageSize: Size, pixelRatio: number): PageLayout {
+  const width = container.width - 2 * PAGE_MARGIN;
+  const page = { width, height: (width * pageSize.height) / pageSize.width };
+  const renderScale = Math.min(PREFERRED_RENDER_SCALE, getMaxRenderScale(page, pixelRatio));
+  const maxZoom = Math.max(MIN_ZOOM, renderScale * Math.max(1, pixelRatio / SHARP_PIXEL_RATIO));
+  return { container, page, renderScale, maxZoom };
 }
 
 function clampValue(value: number, [minimum, maximum]: OffsetRange): number {
@@ -76,7 +89,7 @@ export function zoomAround(
   layout: PageLayout,
 ): Viewport {
   'worklet';
-  const zoom = clampValue(requestedZoom, [MIN_ZOOM, MAX_ZOOM]);
+  const zoom = clampValue(requestedZoom, [MIN_ZOOM, layout.maxZoom]);
   const ratio = zoom / viewport.zoom;
   const x = focus.x - (focus.x - viewport.x) * ratio;
   const y = focus.y - (focus.y - viewport.y) * ratio;

@@ -41,7 +41,7 @@ export function useAnimatedViewport(
   }
 
   const positionPage = useEffectEvent(() => {
-    const topLeft = { x: Infinity, y: Infinity, zoom: zoom.get() };
+    const topLeft = { x: Infinity, y: Infinity, zoom: Math.min(zoom.get(), layout.maxZoom) };
     const viewport = clampViewport(
       positionedPage.current === page ? getViewport() : topLeft,
       layout,
