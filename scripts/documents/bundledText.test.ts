@@ -22,7 +22,9 @@ const sortCharacters = (text) => [...text].sort().join('');
 function readItems({ fileName }) {
   const script = path.join(PROJECT_ROOT, 'test/documents/printTextItems.mjs');
   const pdfPath = path.join(GENERATED_ASSETS_DIRECTORY, DOCUMENT_ASSETS_NAME, fileName);
-  const output = execFileSync(process.execPath, [script, pdfPath], { maxBuffer: 2 ** 26 }).toString();
+  const output = execFileSync(process.execPath, [script, pdfPath], {
+    maxBuffer: 2 ** 26,
+  }).toString();
   return JSON.parse(output.trim().split('\n').at(-1));
 }
 
@@ -33,7 +35,9 @@ function joinByPosition(items) {
     if (item.y - rows.at(-1)?.[0].y < MAX_BASELINE_SHIFT) rows.at(-1).push(item);
     else rows.push([item]);
   }
-  return removeSpacing(rows.flatMap((row) => row.sort((a, b) => a.x - b.x).map(({ text }) => text)).join(''));
+  return removeSpacing(
+    rows.flatMap((row) => row.sort((a, b) => a.x - b.x).map(({ text }) => text)).join(''),
+  );
 }
 
 /** Returns each page's body items inside and outside its tables. */
@@ -44,7 +48,8 @@ function partitionItems(items, page) {
     .filter((block) => block.kind === 'table')
     .map(({ startLine, endLine }) => getRect(page.lines.slice(startLine, endLine)));
   // A continued table's repeated header stands above its first row.
-  const top = page.blocks[0]?.kind === 'table' && page.blocks[0].isContinuation ? tables[0].y : BODY.top;
+  const top =
+    page.blocks[0]?.kind === 'table' && page.blocks[0].isContinuation ? tables[0].y : BODY.top;
   const bodyItems = items.filter(({ y }) => y > top && y < BODY.bottom);
   const tableItems = bodyItems.filter((item) => tables.some((rect) => isWithin(item, rect)));
   return { tableItems, proseItems: bodyItems.filter((item) => !tableItems.includes(item)) };
@@ -63,7 +68,10 @@ describe.each(catalogue)('the text mode of $id', (document) => {
   }, 120_000);
 
   it('loses, adds and reorders no character of its paragraphs', () => {
-    const expected = partitions.map(({ proseItems }) => joinByPosition(proseItems)).join('').replace(PRINTED_ADDRESS, '');
+    const expected = partitions
+      .map(({ proseItems }) => joinByPosition(proseItems))
+      .join('')
+      .replace(PRINTED_ADDRESS, '');
 
     const shown = removeSpacing(flow.filter((item) => typeof item === 'string').join(''));
 
@@ -72,7 +80,9 @@ describe.each(catalogue)('the text mode of $id', (document) => {
   });
 
   it('loses and adds no character of its tables', () => {
-    const expected = removeSpacing(partitions.flatMap(({ tableItems }) => tableItems.map(({ text }) => text)).join('')).replace(PRINTED_ADDRESS, '');
+    const expected = removeSpacing(
+      partitions.flatMap(({ tableItems }) => tableItems.map(({ text }) => text)).join(''),
+    ).replace(PRINTED_ADDRESS, '');
 
     const shown = removeSpacing(flow.filter(Array.isArray).flat(2).join(''));
 

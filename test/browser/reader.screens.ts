@@ -20,7 +20,10 @@ const LONG_TITLE = 'Manual Geral de Operações, revisão 12, com boletins e ane
 async function openBundled(page: Page, documentId: string) {
   const catalogue = readCatalogue();
   await openLibrary(page);
-  await openDocument(page, (catalogue.find(({ id }) => id === documentId) ?? catalogue.at(-1)).title);
+  await openDocument(
+    page,
+    (catalogue.find(({ id }) => id === documentId) ?? catalogue.at(-1)).title,
+  );
 }
 
 test('text mode and its tools', async ({ page }) => {
@@ -53,9 +56,16 @@ test('tables', async ({ page }) => {
 
 test('search and revoked wording', async ({ page }) => {
   await openLibrary(page);
-  await typeInto(page, 'Buscar nos documentos', readCatalogue().length > 1 ? 'privativa de titulares' : 'repouso');
+  await typeInto(
+    page,
+    'Buscar nos documentos',
+    readCatalogue().length > 1 ? 'privativa de titulares' : 'repouso',
+  );
   await captureScene(page, 'library-search-revoked');
-  await page.getByLabel(/Página \d+.*: /).last().click();
+  await page
+    .getByLabel(/Página \d+.*: /)
+    .last()
+    .click();
   await captureScene(page, 'reader-text-search');
 });
 
@@ -85,7 +95,10 @@ test('a citation without the official PDFs', async ({ page }) => {
   // Renames the law in the bundled catalogue, so that the citation does not find it.
   await page.route(/index\.bundle/, async (route) => {
     const bundle = await (await route.fetch()).text();
-    await route.fulfill({ contentType: 'text/javascript', body: bundle.replace(/"id": ?"lei-13475"/, '"id":"absent"') });
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: bundle.replace(/"id": ?"lei-13475"/, '"id":"absent"'),
+    });
   });
   await openApp(page);
   await pressControl(page, 'Táxi aéreo e executiva');
@@ -100,7 +113,11 @@ test('a scan', async ({ page }) => {
 });
 
 test('a scan with a typed cover', async ({ page }) => {
-  await importAndOpen(page, 'Acordo coletivo', await createScannedPdf([{ stamp: 'Acordo coletivo de 2027' }, {}, {}]));
+  await importAndOpen(
+    page,
+    'Acordo coletivo',
+    await createScannedPdf([{ stamp: 'Acordo coletivo de 2027' }, {}, {}]),
+  );
   await pressControl(page, 'Próxima página');
   await searchDocument(page, 'hidroavião');
   await captureScene(page, 'reader-image-page');

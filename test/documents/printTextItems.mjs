@@ -12,7 +12,11 @@ for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
   pages.push(
     items
       .filter(({ str }) => str.trim() !== '')
-      .map(({ str, transform }) => ({ text: str, x: transform[4] / width, y: 1 - transform[5] / height })),
+      .map(({ str, transform }) => ({
+        text: str,
+        x: transform[4] / width,
+        y: 1 - transform[5] / height,
+      })),
   );
 }
 console.log(JSON.stringify(pages));

@@ -1,21 +1,20 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppButton } from '@/components/primitives/AppButton';
 import { AppText } from '@/components/primitives/AppText';
 import { READER_STRINGS } from '@/constants/strings/library';
 import { selectLines } from '@/domain/documents/highlights';
 import type { BlockParts } from '@/domain/documents/reflow';
 import { listTableRows } from '@/domain/documents/tableRows';
-import { getColumnWidths } from '@/domain/documents/tableWidths';
+import { getColumnWidths, getSpanWidth } from '@/domain/documents/tableWidths';
 import { buildCellRuns } from '@/domain/documents/textRuns';
 import type { PageRect, TableBlock } from '@/models/documentText';
 import { type FlowProps, hasSameContent } from './modeProps';
 import { PageLinkCard } from './PageLinkCard';
 import { PassageBar } from './PassageBar';
-import { RunText } from './RunText';
+import { TableGrid } from './TableGrid';
 
 const FONT_SIZE_RATIO = 0.78;
-const LEADING = 1.3;
 /** In dp: what the padding and border of a cell, and the margin and border of the table, take. */
 const CELL_INSET = 7;
 const TABLE_INSET = 22;
@@ -59,47 +58,14 @@ function Table(props: FlowTableProps): ReactElement {
     padding: CELL_INSET,
     availableWidth,
   });
-  const getWidth = (start: number, count: number): number =>
-    widths.slice(start, start + count).reduce((sum, columnWidth) => sum + columnWidth, 0);
-  const isScrollable = getWidth(0, widths.length) > availableWidth + 1;
+  const isScrollable = getSpanWidth(widths, 0, widths.length) > availableWidth + 1;
 
   return (
     <>
-      <View className="mx-2.5 mt-1 overflow-hidden rounded-lg border border-outline">
-        <ScrollView horizontal persistentScrollbar tabIndex={0} scrollEnabled={isScrollable}>
-          <View testID="flow-table">
-            {listTableRows(parts).map(({ page, cells, lines, isHeader }, rowIndex) => (
-              <View
-                key={rowIndex}
-                className={`flex-row ${isHeader ? 'bg-background' : 'bg-transparent'}`}
-              >
-                {cells.map((cell, cellIndex) => (
-                  <View
-                    key={cellIndex}
-                    className="justify-center border-outlineVariant"
-                    style={{
-                      width: getWidth(cell.column, cell.columnSpan),
-                      borderLeftWidth: cell.column > 0 ? 1 : 0,
-                      borderTopWidth: rowIndex > 0 && !cell.isSpanned ? 1 : 0,
-                    }}
-                  >
-                    <AppText
-                      variant={isHeader ? 'labelMedium' : 'bodyMedium'}
-                      onPress={
-                        onToggleHighlight && (() => onToggleHighlight([selectLines(page, lines)]))
-                      }
-                      className="px-[3px] py-1.5 text-center"
-                      style={{ fontSize, lineHeight: Math.round(LEADING * fontSize) }}
-                    >
-                      <RunText runs={buildCellRuns(page.lines, cell, getMarks(page))} />
-                    </AppText>
-                  </View>
-                ))}
-              </View>
-            ))}
-          </View>
-        </ScrollView>
-      </View>
+      <TableGrid
+        rows={listTableRows(parts)}
+        {...{ widths, availableWidth, isScrollable, fontSize, getMarks, onToggleHighlight }}
+      />
       <View className="flex-row flex-wrap items-center justify-end pl-4 pr-1">
         {isScrollable && (
           <AppText variant="bodySmall" color="onSurfaceVariant" className="grow">

@@ -62,7 +62,7 @@ export function ReaderBar({ file, reader, highlighter }: ReaderBarProps): ReactE
             />
           </View>
         )}
-        <View className="flex-row items-center justify-between">
+        <View className="flex-row items-center justify-between gap-1">
           {hasText ? (
             <View className="max-w-[232px] flex-1">
               <SegmentedChoice

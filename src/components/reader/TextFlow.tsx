@@ -1,5 +1,5 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/primitives/AppText';
 import { CONTENT_MAX_WIDTH } from '@/constants/layout';
 import { READER_STRINGS } from '@/constants/strings/library';
@@ -19,21 +19,37 @@ import { ReadFailedState } from './ReadFailedState';
 const MATCH_INSET_SHARE = 0.3;
 const KEEP_VISIBLE_CONTENT = { minIndexForVisible: 0 };
 
-export function TextFlow(props: ModeProps & { size: Size; textSize: number }): ReactElement {
-  const { opened, reader, getMarks, onToggleHighlight, size, textSize } = props;
+interface TextFlowProps extends ModeProps {
+  size: Size;
+  textSize: number;
+  /** The focus has moved outside the mounted pages. */
+  onDistantFocus(): void;
+}
+
+export function TextFlow(props: TextFlowProps): ReactElement {
+  const { opened, reader, getMarks, onToggleHighlight, size, textSize, onDistantFocus } = props;
   const { file } = opened;
   const { position, focus } = reader;
   const scrollViewRef = useRef<ScrollView>(null);
+  const shownFocus = useRef(focus);
   const [anchor] = useState(position);
-  const isAtMatch = focus.kind === 'match' && anchor === focus.location;
-  const { pages, items, isPositioned, handleItemLayout, handleScroll } = useTextScroll({
-    file,
-    scrollViewRef,
-    viewportHeight: size.height,
-    anchor,
-    anchorInset: isAtMatch ? MATCH_INSET_SHARE * size.height : 0,
-    onPositionChange: reader.setPosition,
+  const isAtMatch = focus.kind === 'match' && position === focus.location;
+  const inset = isAtMatch ? MATCH_INSET_SHARE * size.height : 0;
+  const { pages, items, isPositioned, scrollToLocation, handleItemLayout, handleScroll } =
+    useTextScroll({
+      file,
+      scrollViewRef,
+      viewportHeight: size.height,
+      anchor,
+      anchorInset: inset,
+      onPositionChange: reader.setPosition,
+    });
+  const followFocus = useEffectEvent(() => {
+    if (shownFocus.current !== focus && !scrollToLocation(position, inset)) onDistantFocus();
+    shownFocus.current = focus;
   });
+  useLayoutEffect(() => followFocus(), [focus]);
+
   if (pages.status === 'failed') {
     return <ReadFailedState title={READER_STRINGS.pageFailedTitle} onRetry={pages.retryLoad} />;
   }
@@ -41,6 +57,8 @@ export function TextFlow(props: ModeProps & { size: Size; textSize: number }): R
   const loadedPages = pages.status === 'loaded' ? pages.value : [];
   const currentPage = loadedPages.find(({ number }) => number === position.page);
   const heading = currentPage && getContextHeading(currentPage, position.lineIndex);
+  // A fixed width keeps the measured heights valid until a new size mounts a new view.
+  const width = Math.min(size.width, CONTENT_MAX_WIDTH);
   const openPage = (page: number, rects: PageRect[]): void =>
     reader.goToFocus(focusOnRects(file, page, rects), 'page');
 
@@ -48,7 +66,6 @@ export function TextFlow(props: ModeProps & { size: Size; textSize: number }): R
     const flowProps = { getMarks, onToggleHighlight, textSize };
     if (item.type === 'paragraph') return <FlowParagraph parts={item.parts} {...flowProps} />;
     if (item.type === 'table') {
-      const width = Math.min(size.width, CONTENT_MAX_WIDTH);
       return <FlowTable parts={item.parts} width={width} onOpenPage={openPage} {...flowProps} />;
     }
     const { number } = item.page;
@@ -69,7 +86,7 @@ export function TextFlow(props: ModeProps & { size: Size; textSize: number }): R
         color="primary"
         numberOfLines={1}
         testID="reader-context"
-        className="w-full max-w-content self-center px-4 pb-1 pt-2.5"
+        className="w-full max-w-content shrink-0 self-center px-4 pb-1 pt-2.5"
       >
         {heading
           ? formatHeading(heading)
@@ -86,7 +103,7 @@ export function TextFlow(props: ModeProps & { size: Size; textSize: number }): R
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ width, alignSelf: 'center' }}
       >
         {items.map((item) => (
           <View
@@ -109,7 +126,3 @@ export function TextFlow(props: ModeProps & { size: Size; textSize: number }): R
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center' },
-});

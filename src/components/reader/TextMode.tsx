@@ -5,13 +5,11 @@ import { useTextSize } from '@/hooks/library/useTextSize';
 import type { ModeProps } from './modeProps';
 import { TextFlow } from './TextFlow';
 
-/** Mounts the text anew at the reader's position whenever that jumps or the lines wrap differently. */
+/** Mounts the text anew at the reader's position when that is far away or the lines wrap differently. */
 export function TextMode(props: ModeProps): ReactElement {
-  const { focus } = props.reader;
   const [textSize] = useTextSize();
   const [size, setSize] = useState<Size | null>(null);
-  const [jump, setJump] = useState({ focus, count: 0 });
-  if (jump.focus !== focus) setJump({ focus, count: jump.count + 1 });
+  const [jumpCount, setJumpCount] = useState(0);
 
   return (
     <View
@@ -24,10 +22,11 @@ export function TextMode(props: ModeProps): ReactElement {
     >
       {size && (
         <TextFlow
-          key={`${jump.count}:${size.width}:${textSize}`}
+          key={`${jumpCount}:${size.width}:${textSize}`}
           {...props}
           size={size}
           textSize={textSize}
+          onDistantFocus={() => setJumpCount(jumpCount + 1)}
         />
       )}
     </View>

@@ -30,7 +30,10 @@ export function ZoomablePage(props: ZoomablePageProps): ReactElement {
   const { PdfPageView } = useAdapters();
   // Android's page view returns to page 1 after another screen has covered it, so it is remounted.
   const isFocused = useIsFocused();
-  const layout = useMemo(() => layOutPage(containerSize, pageSize, PixelRatio.get()), [containerSize, pageSize]);
+  const layout = useMemo(
+    () => layOutPage(containerSize, pageSize, PixelRatio.get()),
+    [containerSize, pageSize],
+  );
   const viewport = useAnimatedViewport(layout, page, focusRect);
   const gesture = usePageGestures(viewport, layout, handlers);
 

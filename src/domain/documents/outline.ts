@@ -37,7 +37,7 @@ export function formatHeading({ label, title }: Heading): string {
   return [label, title].filter(Boolean).join(' · ');
 }
 
-/** Lists the headings, less a table of contents and revoked wording that a later entry repeats. */
+/** Lists the headings, less the letterhead, a table of contents and superseded wording. */
 export function buildOutline(
   pages: readonly Pick<DocumentPage, 'number' | 'blocks'>[],
 ): OutlineEntry[] {
@@ -61,7 +61,10 @@ export function buildOutline(
   const getKey = ({ label, title }: Heading): string => foldText(label || title);
   const lastEntries = new Map(entries.map((entry) => [getKey(entry), entry]));
   const currentKeys = new Set(entries.filter((entry) => !entry.isRevoked).map(getKey));
+  const hasNumbers = entries.some((entry) => entry.label !== '');
   return entries.filter((entry) => {
+    const isLetterhead = hasNumbers && entry.page === 1 && entry.label === '';
+    if (isLetterhead) return false;
     const isLast = lastEntries.get(getKey(entry)) === entry;
     if (!entry.isRevoked || entry.level !== PROVISION_LEVEL) return isLast || !contents.has(entry);
     return isLast && !currentKeys.has(getKey(entry));

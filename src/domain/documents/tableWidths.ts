@@ -20,6 +20,14 @@ function measureWord(word: string): number {
 const sum = (values: readonly number[]): number =>
   values.reduce((total, value) => total + value, 0);
 
+export function getSpanWidth(
+  widths: readonly number[],
+  column: number,
+  columnSpan: number,
+): number {
+  return sum(widths.slice(column, column + columnSpan));
+}
+
 /**
  * Returns each column's width: enough for its longest word at `fontSize` plus `padding`, stretched
  * to `availableWidth` if the table is narrower.
@@ -45,7 +53,7 @@ export function getColumnWidths(
   );
   const widths = Array<number>(parts[0]?.block.columnCount ?? 0).fill(0);
   for (const { column, columnSpan, width } of cells.sort((a, b) => a.columnSpan - b.columnSpan)) {
-    const shortfall = width - sum(widths.slice(column, column + columnSpan));
+    const shortfall = width - getSpanWidth(widths, column, columnSpan);
     if (shortfall > 0) widths[column] = (widths[column] ?? 0) + shortfall;
   }
   const stretch = Math.max(1, availableWidth / sum(widths));

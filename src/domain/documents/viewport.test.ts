@@ -74,7 +74,8 @@ it("draws any page on any screen within Android's 120 tiles of 256 pixels", () =
       (width, pageSize, pixelRatio) => {
         const { page, renderScale } = layOutPage({ width, height: 800 }, pageSize, pixelRatio);
 
-        const countTiles = (length) => Math.ceil(Math.ceil(length * renderScale * pixelRatio) / 256);
+        const countTiles = (length) =>
+          Math.ceil(Math.ceil(length * renderScale * pixelRatio) / 256);
         expect(countTiles(page.width) * countTiles(page.height)).toBeLessThanOrEqual(120);
       },
     ),

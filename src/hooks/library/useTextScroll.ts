@@ -15,7 +15,7 @@ interface TextScrollOptions {
   file: TextFile;
   scrollViewRef: RefObject<ScrollView | null>;
   viewportHeight: number;
-  /** Only its first value counts. To move elsewhere, mount a new view. */
+  /** Where the view opens. */
   anchor: LineLocation;
   /** How far below the top of the view the anchor starts, in dp. */
   anchorInset: number;
@@ -27,6 +27,8 @@ export interface TextScroll {
   items: FlowItem[];
   /** False until the view has scrolled to the anchor. */
   isPositioned: boolean;
+  /** Returns false, and does nothing, if the text around `location` is not mounted. */
+  scrollToLocation(location: LineLocation, inset: number): boolean;
   handleItemLayout(key: string, height: number): void;
   handleScroll(offset: number): void;
 }
@@ -71,26 +73,34 @@ export function useTextScroll(options: TextScrollOptions): TextScroll {
     );
   }
 
+  function scrollToLocation(location: LineLocation, inset: number): boolean {
+    const heights = getHeights();
+    const { firstPage, lastPage } = pageWindow;
+    const hasContext = firstPage <= Math.max(1, location.page - 1) && location.page <= lastPage;
+    if (!heights || !hasContext) return false;
+    const offset = Math.max(0, getLocationOffset(items, heights, location) - inset);
+    scroll.current = {
+      offset,
+      location: getOffsetLocation(items, heights, offset + POSITION_INSET),
+    };
+    scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+    updateWindow(heights, offset);
+    return true;
+  }
+
   function handleItemLayout(key: string, height: number): void {
     // A covered screen can report a size of zero.
     if (height === 0) return;
     itemHeights.current.set(key, height);
     const heights = getHeights();
     if (!heights) return;
-    if (!scroll.current) {
-      const offset = Math.max(0, getLocationOffset(items, heights, anchor) - anchorInset);
-      scroll.current = {
-        offset,
-        location: getOffsetLocation(items, heights, offset + POSITION_INSET),
-      };
-      scrollViewRef.current?.scrollTo({ y: offset, animated: false });
-      setIsPositioned(true);
-    }
-    updateWindow(heights, scroll.current.offset);
+    if (scroll.current) updateWindow(heights, scroll.current.offset);
+    else setIsPositioned(scrollToLocation(anchor, anchorInset));
   }
 
   function handleScroll(offset: number): void {
-    if (!scroll.current) return;
+    // A throttled event can arrive after the view has been unmounted.
+    if (!scroll.current || !scrollViewRef.current) return;
     scroll.current.offset = offset;
     const heights = getHeights();
     if (!heights) return;
@@ -106,5 +116,5 @@ export function useTextScroll(options: TextScrollOptions): TextScroll {
     updateWindow(heights, offset);
   }
 
-  return { pages, items, isPositioned, handleItemLayout, handleScroll };
+  return { pages, items, isPositioned, scrollToLocation, handleItemLayout, handleScroll };
 }

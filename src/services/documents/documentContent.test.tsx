@@ -34,7 +34,10 @@ describe('a text file of version 1', () => {
   });
 
   it.each(['stageText', 'commitStagedFile'])('opens when %s fails', async (failingMethod) => {
-    const adapters = injectFault(createAdaptersWithStoredLibrary(), (method) => method === failingMethod);
+    const adapters = injectFault(
+      createAdaptersWithStoredLibrary(),
+      (method) => method === failingMethod,
+    );
 
     expect(await readSecondPage(adapters)).toEqual(['Tripulação simples']);
   });
