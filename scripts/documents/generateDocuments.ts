@@ -21,9 +21,9 @@ const SOURCE_DIRECTORIES = [
   'scripts/guide',
   'src/constants',
   'src/domain/documents',
-  'src/domain/documents/layout',
-  'src/domain/duty',
-  'src/domain/totals',
+  'src/domain/logbook',
+  'src/domain/roster',
+  'src/domain/rules',
 ];
 
 type DocumentLabels = Pick<BundledDocument, 'id' | 'title' | 'description' | 'edition'>;
@@ -37,7 +37,7 @@ const GUIDE_LABELS: DocumentLabels = {
 
 function listSourceFiles(): string[] {
   return SOURCE_DIRECTORIES.flatMap((directory) =>
-    readdirSync(path.join(PROJECT_ROOT, directory))
+    readdirSync(path.join(PROJECT_ROOT, directory), { recursive: true, encoding: 'utf8' })
       .filter((fileName) => /(?<!\.test)\.ts$/.test(fileName))
       .map((fileName) => path.join(PROJECT_ROOT, directory, fileName)),
   );

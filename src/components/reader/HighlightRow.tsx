@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/primitives/AppText';
 import { IconAction } from '@/components/primitives/IconAction';
 import { Touchable } from '@/components/primitives/Touchable';
+import { MAX_HIGHLIGHT_TEXT_LENGTH } from '@/constants/documents';
 import { READER_STRINGS } from '@/constants/strings/library';
 import { useColors } from '@/hooks/useColors';
 import type { Highlight } from '@/models/highlight';
@@ -36,7 +37,9 @@ export function HighlightRow({ highlight, onPress, onDelete }: HighlightRowProps
           <AppText variant="titleSmall" color="primary">
             {location}
           </AppText>
-          <AppText variant="bodyMedium">{text}</AppText>
+          <AppText variant="bodyMedium">
+            {text.length < MAX_HIGHLIGHT_TEXT_LENGTH ? text : `${text}…`}
+          </AppText>
         </View>
       </Touchable>
       <IconAction

@@ -44,41 +44,43 @@ export function ReaderSearchBar({ search, skippedNote }: ReaderSearchBarProps): 
   );
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end">
-      <View className={isSingleRow ? 'flex-1' : 'w-full'}>
-        <SearchField
-          label={READER_STRINGS.searchLabel}
-          query={query}
-          autoFocus={query === ''}
-          onSubmitEditing={() => goToAdjacentMatch(1)}
-          onQueryChange={search.setQuery}
-          accessory={isSingleRow && matchCount}
-        />
+    <>
+      <View className="flex-row flex-wrap items-center justify-end">
+        <View className={isSingleRow ? 'flex-1' : 'w-full'}>
+          <SearchField
+            label={READER_STRINGS.searchLabel}
+            query={query}
+            autoFocus={query === ''}
+            onSubmitEditing={() => goToAdjacentMatch(1)}
+            onQueryChange={search.setQuery}
+            accessory={isSingleRow && matchCount}
+          />
+        </View>
+        {!isSingleRow && <View className="flex-1 px-4">{matchCount}</View>}
+        {hasMatches && (
+          <>
+            <IconAction
+              isRepeatable
+              icon="chevron-up"
+              label={READER_STRINGS.previousMatch}
+              color="onSurface"
+              onPress={() => goToAdjacentMatch(-1)}
+            />
+            <IconAction
+              isRepeatable
+              icon="chevron-down"
+              label={READER_STRINGS.nextMatch}
+              color="onSurface"
+              onPress={() => goToAdjacentMatch(1)}
+            />
+          </>
+        )}
       </View>
-      {!isSingleRow && <View className="flex-1 px-4">{matchCount}</View>}
-      {hasMatches && (
-        <>
-          <IconAction
-            isRepeatable
-            icon="chevron-up"
-            label={READER_STRINGS.previousMatch}
-            color="onSurface"
-            onPress={() => goToAdjacentMatch(-1)}
-          />
-          <IconAction
-            isRepeatable
-            icon="chevron-down"
-            label={READER_STRINGS.nextMatch}
-            color="onSurface"
-            onPress={() => goToAdjacentMatch(1)}
-          />
-        </>
-      )}
       {note && (
-        <AppText variant="bodySmall" color="onSurfaceVariant" className="w-full px-2 pt-1">
+        <AppText variant="bodySmall" color="onSurfaceVariant" className="px-2">
           {note}
         </AppText>
       )}
-    </View>
+    </>
   );
 }
