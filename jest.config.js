@@ -13,7 +13,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'nativewind',
   'standard-navigation',
-  '@exodus/bytes',
 ];
 
 function createPlatformProject(platform) {
@@ -45,7 +44,6 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       moduleNameMapper,
-      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/propertyTests.ts'],
     },
     createPlatformProject('android'),

@@ -1,16 +1,15 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { analyse } from 'chardet';
+import { decode } from 'iconv-lite';
 
-/** What spreadsheets save without a byte order mark, in order of preference. */
-const ENCODINGS = ['UTF-8', 'windows-1252', 'ISO-8859-1'];
+/** What spreadsheets save, in order of preference. The first that chardet finds possible is used. */
+const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'ISO-8859-1'];
 /** chardet takes about 0.5 ms a kilobyte, so it reads only around the first non-ASCII byte. */
 const SAMPLE_RADIUS = 1024;
 
 export function decodeText(bytes: Uint8Array): string {
   const index = bytes.findIndex((byte) => byte > 0x7f);
-  const matches = analyse(
-    bytes.subarray(Math.max(index - SAMPLE_RADIUS, 0), index + SAMPLE_RADIUS),
-  );
+  const matches = analyse(bytes.subarray(Math.max(index - SAMPLE_RADIUS, 0), index + SAMPLE_RADIUS));
   const encoding = ENCODINGS.find((name) => matches.some((match) => match.name === name));
-  return legacyHookDecode(bytes, encoding);
+  // ISO-8859-1 is a subset, and Windows-1252's punctuation may come after the sample.
+  return decode(bytes, encoding === 'ISO-8859-1' || !encoding ? 'windows-1252' : encoding);
 }
