@@ -8,7 +8,9 @@ const SAMPLE_RADIUS = 1024;
 
 export function decodeText(bytes: Uint8Array): string {
   const index = bytes.findIndex((byte) => byte > 0x7f);
-  const matches = analyse(bytes.subarray(Math.max(index - SAMPLE_RADIUS, 0), index + SAMPLE_RADIUS));
+  const matches = analyse(
+    bytes.subarray(Math.max(index - SAMPLE_RADIUS, 0), index + SAMPLE_RADIUS),
+  );
   const encoding = ENCODINGS.find((name) => matches.some((match) => match.name === name));
   // ISO-8859-1 is a subset, and Windows-1252's punctuation may come after the sample.
   return decode(bytes, encoding === 'ISO-8859-1' || !encoding ? 'windows-1252' : encoding);
