@@ -10,6 +10,7 @@ import { MonthContent } from '@/components/roster/month/MonthContent';
 import { MonthSummaryCard } from '@/components/roster/month/MonthSummaryCard';
 import { RosterActions } from '@/components/roster/month/RosterActions';
 import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
+import { LastImportBanner } from '@/components/transfer/LastImportBanner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { ROSTER_STRINGS } from '@/constants/strings/roster';
 import { getFirstEpochDay, getMonthOfDay } from '@/domain/time/calendarMonth';
@@ -47,6 +48,7 @@ export function RosterScreen({
           tabNavigation.setParams({ month: nextMonth, epochDay: undefined })
         }
       />
+      <LastImportBanner isDismissable />
       {roster.status === 'loading' && <LoadingState />}
       {roster.status === 'failed' && <RosterFailureBanner roster={roster} />}
       {checkedMonth && <MissingSettingsBanner missingSettings={checkedMonth.missingSettings} />}
