@@ -35,6 +35,11 @@ it.each([
   ['tableC1', '18:00–06:00'],
   ['tableE2', 'das 02:00 às 06:00'],
   ['B117.27', '14 dias seguidos 100 h'],
+  ['art43', 'Dura de 3 h a 12 h'],
+  ['117.5', 'Até 3 36 h 45 h Até 6 48 h 60 h Até 9 72 h 90 h Até 12 96 h 120 h'],
+  ['B117.11', 'só fora da base, até 14 h de jornada'],
+  ['E117.11', 'mais de 3 h e até 8 h'],
+  ['E117.13', 'até 20 h, com no máximo 14 h de cabine'],
 ])('states under %s "%s"', (citationId, expectedText) => {
   expect(getRuleText(citationId)).toContain(expectedText);
 });

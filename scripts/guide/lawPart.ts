@@ -12,9 +12,8 @@ import {
   LAW,
   STATUTORY_INTERRUPTION,
   STATUTORY_LIMITS,
-  STATUTORY_REST_BANDS,
 } from '@/domain/rules/law';
-import { REST_PER_ZONE_MIN } from '@/domain/rules/restParts';
+import { REST_PER_ZONE_MIN, STATUTORY_REST_BANDS } from '@/domain/rules/restParts';
 import { POST_FLIGHT_RANGE_MIN, STATUTORY_POST_FLIGHT_INTL_MIN } from '@/models/settings';
 import {
   createCrewRows,

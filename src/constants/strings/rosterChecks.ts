@@ -35,12 +35,17 @@ export const CHECK_STRINGS = {
     formatFix: ({ time }) => `Comece a partir de ${time} ou corrija o registro anterior.`,
   },
   regulationNotApplicable: {
-    title: 'Fora do regulamento',
-    formatFigure: ({ variant }) =>
-      variant === 'crew'
-        ? 'Ele não dá limite para esta tripulação'
-        : 'Ele não dá limite tão longe do fuso da base',
-    formatFix: () => 'Confirme com o operador qual apêndice vale para esta jornada.',
+    title: 'Jornada sem limite calculado',
+    formatFigure({ variant }) {
+      if (variant === 'unknownTimeZone') return 'Este aparelho não reconhece um fuso desta jornada';
+      return variant === 'crew'
+        ? 'O regulamento não cobre esta tripulação'
+        : 'O regulamento não cobre voos tão longe do fuso da base';
+    },
+    formatFix: ({ variant }) =>
+      variant === 'unknownTimeZone'
+        ? 'Escolha de novo o aeroporto ou o fuso.'
+        : 'Confirme com o operador qual apêndice vale para esta jornada.',
   },
   dutyLimit: {
     title: 'Jornada',

@@ -2,6 +2,7 @@ import { MAX_SPAN_MIN } from '@/constants/time';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { IN_FLIGHT_REST_MINIMUMS, THREE_LEG_CAP } from '@/domain/rules/appendixB';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
+import { getRegulationOrLaw } from '@/domain/rules/ruleSets';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import { toPeriod } from '@/domain/time/interval';
 import { CREW_COUNT_RANGE, type CrewRestInput } from '@/models/dutyInput';
@@ -68,6 +69,6 @@ function findMaxFlightMin(
   const inputs = { reportUtc, timeZone, crewType, international: true, restClass: 1 } as const;
   if (findInputError(inputs, settings)) return null;
   const calculatorDuty = createCalculatorDuty({ kind: 'taxi', inputs, settings }, []);
-  const regulation = settings.applicableRegulation ?? 'law';
+  const regulation = getRegulationOrLaw(settings);
   return evaluateCalculatorDuty(calculatorDuty, { regulation }).limited?.limit.maxFlightMin ?? null;
 }

@@ -68,7 +68,7 @@ export function evaluateCalculatorDuty(
   const { items } = createSequence([...entries, changedEntry], settings, {
     fromUtc: entry.reportUtc,
   });
-  const item = items.find((candidate) => candidate.entry === changedEntry);
+  const item = items.find((candidate) => candidate.entry.id === entry.id);
   if (item?.kind !== 'duty')
     throw new RangeError(`The sequence lacks the duty of reportUtc ${entry.reportUtc}`);
   return item;

@@ -51,6 +51,7 @@ export interface Duty extends Interval {
   endAirport: Airport;
   /** The zones of all its airports. */
   timeZones: string[];
+  hasUnknownTimeZone: boolean;
   isInternational: boolean;
   flightMin: number;
   operatedLegCount: number;
@@ -130,6 +131,7 @@ export function createDuty(entry: DutyEntry, ruleSet: RuleSet, settings: AppSett
     startAirport,
     endAirport,
     timeZones: [...timeZones],
+    hasUnknownTimeZone: false,
     isInternational: summary?.isInternational || legs.some(isInternationalLeg),
     aircraftCategories:
       categories.length > 0 ? [...new Set(categories)] : [settings.aircraftCategory],

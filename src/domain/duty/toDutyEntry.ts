@@ -2,7 +2,7 @@ import { createAcclimatisedState, reportInZone } from '@/domain/roster/acclimati
 import { createPlaceholderAirport } from '@/domain/roster/airports';
 import { FAR_ZONE_COUNT } from '@/domain/rules/figures';
 import { hasInput, type RuleSet } from '@/domain/rules/ruleSet';
-import { getRuleSet, getSplitDutyRegulation } from '@/domain/rules/ruleSets';
+import { getRegulationOrLaw, getRuleSet } from '@/domain/rules/ruleSets';
 import { toEpochMin } from '@/domain/time/instant';
 import { countZonesBetween } from '@/domain/time/zone';
 import type { CalculationOf } from '@/models/calculationRecord';
@@ -32,7 +32,7 @@ export function getQueryRegulation(query: DutyQuery): Regulation | null {
     case 'taxi':
       return 'law';
     case 'split':
-      return getSplitDutyRegulation(query.settings);
+      return getRegulationOrLaw(query.settings);
     case 'duty':
       return query.settings.applicableRegulation;
   }
@@ -48,14 +48,15 @@ export function toDutyEntry(query: DutyQuery, id: string): DutyEntry {
   const input: AnyDutyInput = query.inputs;
   const regulation = getQueryRegulation(query);
   const { breakStartUtc, breakEndUtc, reserveStartUtc } = input;
-  const hasRuleProfile = (kind === 'taxi' || kind === 'split') && regulation === 'law';
+  const ruleSet = getRuleSet(regulation ?? getRegulationOrLaw(settings));
+  const hasRuleProfile = kind !== 'duty' && hasInput(ruleSet, 'ruleProfile', 'single');
   return omitUndefined({
     kind: 'duty',
     id,
     reportUtc: reserveStartUtc ?? input.reportUtc,
     crewType: kind === 'split' ? 'single' : (input.crewType ?? 'single'),
     activities: listActivities(input),
-    summary: createSummary(input, getRuleSet(regulation ?? 'law'), settings),
+    summary: createSummary(input, ruleSet, settings),
     interruption:
       breakStartUtc && breakEndUtc ? { fromUtc: breakStartUtc, toUtc: breakEndUtc } : undefined,
     originalReportUtc: input.originalReportUtc,

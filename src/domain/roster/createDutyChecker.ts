@@ -1,5 +1,4 @@
-import { createDuty } from '@/domain/duty/duty';
-import { getDutyRuleSet } from '@/domain/rules/ruleSets';
+import { createEntryDuty } from '@/domain/duty/createEntryDuty';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
 import { createDutyResult } from './dutyResult';
@@ -29,7 +28,7 @@ export function createDutyChecker(
 ): DutyChecker {
   const entry = entries.find(({ id }) => id === entryId);
   const sequence = createSequence(entries, settings, { fromUtc: entry && getEntryStartUtc(entry) });
-  const original = sequence.items.find((item) => item.entry === entry);
+  const original = sequence.items.find((item) => item.entry.id === entryId);
   if (original?.kind !== 'duty') throw new RangeError(`entryId "${entryId}" is no duty of entries`);
 
   const { previous, previousDuty, dayOffBlock, occupiedUntilMin, nextEntry, nextWorkEntry } =
@@ -45,7 +44,7 @@ export function createDutyChecker(
   const otherItems = sequence.items.filter((item) => item !== original);
   const otherCounters = createCounters({ ...sequence, items: otherItems }, settings);
   return (candidate) => {
-    const duty = createDuty(candidate, getDutyRuleSet(candidate, settings), settings);
+    const duty = createEntryDuty(candidate, settings);
     const item = createDutyItem(duty, original.ruleSet, neighbours, settings);
     const ownCounters = createCounters({ items: [item], oldEntries: [] }, settings);
     const ledger = combineCounters([otherCounters, ownCounters], settings);

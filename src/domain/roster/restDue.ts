@@ -25,7 +25,7 @@ export function listRestDue(
     });
   }
 
-  const { otherBaseAirportRest } = ruleSet;
+  const { otherBaseAirportRest, localNightRest } = ruleSet;
   if (otherBaseAirportRest) {
     const airportCount = countOtherBaseAirports(duty, nextEntry, context.settings);
     parts.push({
@@ -37,10 +37,10 @@ export function listRestDue(
   const restBeforeNextDuty = nextDuty?.ruleSet.getRestBefore?.(nextDuty);
   if (restBeforeNextDuty) parts.push(restBeforeNextDuty);
 
-  if (ruleSet.restNeedsLocalNight?.(query)) {
+  if (localNightRest?.isNeeded(query)) {
     const untilNightEndMin = findLocalNightEndMin(duty.toMin, duty.endAirport.tz) - duty.toMin;
     const durationMin = untilNightEndMin - sumRestMin(parts);
-    parts.push({ code: 'localNight', durationMin, citationId: 'E117.7' });
+    parts.push({ code: 'localNight', durationMin, citationId: localNightRest.citationId });
   }
   return parts.filter(({ durationMin }) => durationMin > 0);
 }

@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
-import { createDuty } from '@/domain/duty/duty';
+import { createEntryDuty } from '@/domain/duty/createEntryDuty';
 import { isAirlineOperation } from '@/domain/rules/ruleSet';
-import { getDutyRuleSet, getEntryRuleSet } from '@/domain/rules/ruleSets';
+import { getEntryRuleSet } from '@/domain/rules/ruleSets';
 import { toEpochMin } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
 import type { RosterEntry } from '@/models/roster';
@@ -56,7 +56,7 @@ function toTimedEntry(entry: RosterEntry, settings: AppSettings): TimedEntry {
       toMin: toEpochMin(entry.endUtc),
     };
   }
-  const duty = createDuty(entry, getDutyRuleSet(entry, settings), settings);
+  const duty = createEntryDuty(entry, settings);
   return { entry, ruleSet, duty, fromMin: duty.originalReportMin, toMin: duty.toMin };
 }
 

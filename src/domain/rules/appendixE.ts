@@ -97,8 +97,10 @@ export const APPENDIX_E: RuleSet = {
     ...INTERRUPTION,
     lengthRangeMin: { ...INTERRUPTION.lengthRangeMin, max: MAX_INTERRUPTION_MIN },
   }),
-  // E117.7(d)(2).
-  restNeedsLocalNight: ({ duty, context, isLong }) => isLong && meetsWocl(duty, context),
+  localNightRest: {
+    isNeeded: ({ duty, context, isLong }) => isLong && meetsWocl(duty, context),
+    citationId: 'E117.7',
+  },
   endsSeries,
   series: { exemptsTimeAway: false, citationId: 'E117.23' },
   cumulativeLimits: [

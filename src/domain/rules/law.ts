@@ -7,7 +7,7 @@ import { getLengthMin } from '@/domain/time/interval';
 import type { CrewType } from '@/models/dutyInput';
 import { createCumulativeLimit, type CumulativeLimit } from './cumulativeLimits';
 import { DAY_OFF_MIN, EARLY_MORNING_WINDOW, STATUTORY_WEEKLY_WORK_HOURS } from './figures';
-import { createTripZoneRest, findBandRestMin, type RestBand } from './restParts';
+import { createTripZoneRest, findBandRestMin, STATUTORY_REST_BANDS } from './restParts';
 import { ALL_CREWS, type InterruptionRule, type RuleSet, SINGLE_CREW } from './ruleSet';
 import { STATUTORY_NIGHT } from './statutoryNight';
 import { createTableLimit, type LimitCell } from './tableLimit';
@@ -32,13 +32,6 @@ export const STATUTORY_INTERRUPTION: InterruptionRule = {
   isLimitedToOneIn168Hours: false,
   citationId: 'art38',
 };
-
-/** Art. 48. */
-export const STATUTORY_REST_BANDS: readonly RestBand[] = [
-  { maxDutyHours: 12, restHours: 12 },
-  { maxDutyHours: 15, restHours: 16 },
-  { maxDutyHours: Infinity, restHours: 24 },
-];
 
 /** Art. 41 §1: no agreement can raise it. */
 export const MONTHLY_WORK_HOURS = 176;

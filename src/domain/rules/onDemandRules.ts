@@ -3,8 +3,12 @@ import { checkNightOffAroundEarlyMornings } from '@/domain/roster/checks/nightOf
 import { toMinutes } from '@/domain/time/duration';
 import { createFatigueRuleSet } from './fatigueRules';
 import { EARLY_MORNING_WINDOW, EARLY_START_WINDOW } from './figures';
-import { STATUTORY_REST_BANDS } from './law';
-import { createTripZoneRest, findBandRestMin, type RestBand } from './restParts';
+import {
+  createTripZoneRest,
+  findBandRestMin,
+  type RestBand,
+  STATUTORY_REST_BANDS,
+} from './restParts';
 import { ALL_CREWS, type RestQuery, type RuleSet, SINGLE_CREW } from './ruleSet';
 
 /** D117.23(a)(1) and E117.23(a)(1): the law's bands, and a longer rest beyond 18 h. */

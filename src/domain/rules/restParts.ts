@@ -7,6 +7,13 @@ export interface RestBand {
   restHours: number;
 }
 
+/** Lei 13.475, art. 48. */
+export const STATUTORY_REST_BANDS: readonly RestBand[] = [
+  { maxDutyHours: 12, restHours: 12 },
+  { maxDutyHours: 15, restHours: 16 },
+  { maxDutyHours: Infinity, restHours: 24 },
+];
+
 /** Lei 13.475, art. 49, and RBAC 117, B117.23. */
 export const REST_PER_ZONE_MIN = toMinutes(2);
 

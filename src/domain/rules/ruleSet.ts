@@ -141,7 +141,8 @@ export interface RuleSet {
   /** Returns the rest for the duty's length, then any supplement for zones. */
   listRestParts(query: RestQuery): RestPart[];
   restCitationId: CitationId;
-  restNeedsLocalNight?(query: RestQuery): boolean;
+  /** Where a rest must also last until a local night is complete. */
+  localNightRest?: { isNeeded(query: RestQuery): boolean; citationId: CitationId };
   /** Returns what `duty` adds to the rest that precedes it. */
   getRestBefore?(duty: Duty): RestPart | null;
   /** Added before and after a duty at another airport of the base. */

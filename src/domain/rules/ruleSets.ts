@@ -38,13 +38,14 @@ export function getAirTaxiRuleSet(settings: AppSettings, isSplitDuty = false): R
   return settings.ruleProfile === 'operator' ? createOperatorRuleSet(settings, isSplitDuty) : LAW;
 }
 
-export function getSplitDutyRegulation(settings: AppSettings): Regulation {
+/** Returns the profile's regulation for a calculator that takes the law until one is chosen. */
+export function getRegulationOrLaw(settings: AppSettings): Regulation {
   return settings.applicableRegulation ?? 'law';
 }
 
 /** Returns the user's own rule set. `ruleProfile` applies only under the law. */
 export function getSplitDutyRuleSet(settings: AppSettings): RuleSet {
-  const ruleSet = RULE_SETS[getSplitDutyRegulation(settings)];
+  const ruleSet = RULE_SETS[getRegulationOrLaw(settings)];
   return ruleSet === LAW ? getAirTaxiRuleSet(settings, true) : ruleSet;
 }
 

@@ -1,12 +1,15 @@
-import { getReportMin, isEndAssumed } from '@/domain/roster/rosterItem';
+import { type DutyItem, getReportMin, isEndAssumed } from '@/domain/roster/rosterItem';
+import { findBandRestMin, STATUTORY_REST_BANDS } from '@/domain/rules/restParts';
+import type { EpochMin } from '@/domain/time/instant';
 import { type CheckRule, compareToMin } from './check';
-import { isReducedRest } from './reducedRest';
+import { isReducedRest, SHORT_REDUCED_REST } from './reducedRest';
 
 export const checkMinimumRest: CheckRule = (item, context) => {
   const { previous } = item;
   if (item.kind === 'free' || !previous || (previous.kind === 'standby' && previous.isCalled))
     return null;
 
+  const isUncertain = previous.kind === 'duty' && mayYetHaveRest(previous, getReportMin(item));
   const outcome = compareToMin({
     ruleCode: 'minimumRest',
     citationId:
@@ -17,10 +20,19 @@ export const checkMinimumRest: CheckRule = (item, context) => {
     figure: Math.max(0, getReportMin(item) - previous.toMin),
     limit: previous.restEndMin - previous.toMin,
     fixMin: previous.restEndMin,
-    isWarning: isEndAssumed(previous),
+    isWarning: isUncertain,
     variant: isEndAssumed(previous) ? 'assumedEnd' : undefined,
   });
   return outcome.severity === 'violation' && isReducedRest(item, context)
     ? { ...outcome, ruleCode: 'reducedRest', severity: 'warning' }
     : outcome;
 };
+
+/** Whether an open duty can still end early enough for the shortest rest before `reportMin`. */
+function mayYetHaveRest(item: DutyItem, reportMin: EpochMin): boolean {
+  const mayBeReduced = item.duty.ruleSet.allowsReducedRest && !item.endsAtBase;
+  const shortestRestMin = mayBeReduced
+    ? SHORT_REDUCED_REST.rest.lengthMin
+    : findBandRestMin(STATUTORY_REST_BANDS, 0);
+  return item.isEndAssumed && reportMin - item.enteredEndMin >= shortestRestMin;
+}
