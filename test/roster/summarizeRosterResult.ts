@@ -10,11 +10,11 @@ export function summarizeRosterResult({
     .filter(({ severity }) => severity === 'violation')
     .map(({ entryId, ruleCode }) => `${entryId} ${ruleCode}`);
   return {
-    duties: duties.map(({ entryId, flightMin, latestCutoffUtc, earliestNextReportUtc }) => ({
-      entryId,
-      flightMin,
-      latestCutoffUtc,
-      earliestNextReportUtc,
+    duties: duties.map((duty) => ({
+      entryId: duty.entryId,
+      flightMin: duty.flightMin,
+      latestCutoffUtc: duty.lastLegFits ? duty.latestCutoffUtc : null,
+      earliestNextReportUtc: duty.earliestNextReportUtc,
     })),
     violations: [...new Set(violations)].sort(),
   };

@@ -99,7 +99,7 @@ export function countExtraLandings(
   return rule === 'B' && crewType !== 'single' ? legCount - 3 : 0;
 }
 
-/** Checks the limits of `duty`, completes its fields, and returns its latest cut-off. */
+/** Checks the limits of `duty`, completes its fields, and returns its latest cut-off if the leg fits. */
 export function checkDutyLimits(context: Context, duty: Duty): string | null {
   const { crewType, isExtended } = duty.entry;
   const lastLeg = getLimitedLeg(duty);
@@ -138,10 +138,10 @@ export function checkDutyLimits(context: Context, duty: Duty): string | null {
     countExtraLandings(duty.rule, crewType, countOperatedLegs(duty)) - restedLandingCount;
   if (landingExcess > 0) reportExcess('landingLimit', landingExcess === 1);
 
-  let onBlockMin = duty.startMin;
+  let onBlockMin = lastLeg.fromMin;
   for (const stepMin of [HOUR_MIN, 1]) {
     while (isWithinLimit(context, endDutyAt(context, duty, onBlockMin + stepMin)))
       onBlockMin += stepMin;
   }
-  return toIso(onBlockMin);
+  return onBlockMin > lastLeg.fromMin ? toIso(onBlockMin) : null;
 }
