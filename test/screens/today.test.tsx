@@ -201,6 +201,14 @@ it('gives no figure while a month of the roster is unread', async () => {
   ]);
 });
 
+it('names a zone that the device lacks, instead of a figure', async () => {
+  const summary = { timeZone: 'Mars/Olympus', isInternational: false };
+
+  await launchWithRoster([createOpenDuty('09:00', { summary })]);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/não reconhece o fuso Mars\/Olympus/);
+});
+
 describe('"Copiar resumo"', () => {
   it("puts the day's times, legs and totals on the clipboard", async () => {
     const adapters = await launchWithRoster([createThreeLegDuty()], '18:00');

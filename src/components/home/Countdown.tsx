@@ -39,5 +39,11 @@ export function StartCountdownBadge({ startUtc }: { startUtc: string }): ReactEl
 
 export function CountdownHeadline(props: { untilUtc: string; caption: string }): ReactElement {
   const remainingMin = useMinutesUntil(props.untilUtc);
-  return <ResultHeadline value={formatDuration(remainingMin)} caption={props.caption} />;
+  return (
+    <ResultHeadline
+      value={formatDuration(remainingMin)}
+      suffix={STRINGS.hourUnit}
+      caption={props.caption}
+    />
+  );
 }

@@ -41,7 +41,7 @@ export function GroundCard({ state: { entry, result } }: { state: GroundState })
 /** An entry's start, with no limit: it is not a duty, or a limit cannot be given. */
 export function EntryCard({ state: { phase, entry } }: { state: EntryState }): ReactElement {
   const navigation = useAppNavigation();
-  const { baseTimeZone } = useSettings();
+  const { baseTimeZone, isProfilePromptDismissed } = useSettings();
   const startUtc = getEntryStartUtc(entry);
   const timeZone = entry.kind === 'duty' ? getStartAirport(entry, baseTimeZone).tz : baseTimeZone;
   const clock = useClockDisplay(timeZone, startUtc);
@@ -68,13 +68,16 @@ export function EntryCard({ state: { phase, entry } }: { state: EntryState }): R
       <ResultCard label={label}>
         <TimeHeadline utc={startUtc} clock={clock} />
         <CardText>{STRINGS.needsProfileMessage}</CardText>
-        <CardActions
-          primary={{
-            label: TODAY_ACTION_STRINGS.openProfile,
-            icon: 'pencil-outline',
-            onPress: () => navigation.navigate('Profile'),
-          }}
-        />
+        {/* Until it is dismissed, the prompt under the card has this button. */}
+        {isProfilePromptDismissed && (
+          <CardActions
+            primary={{
+              label: TODAY_ACTION_STRINGS.openProfile,
+              icon: 'pencil-outline',
+              onPress: () => navigation.navigate('Profile'),
+            }}
+          />
+        )}
       </ResultCard>
     );
   }

@@ -39,19 +39,25 @@ export function LegCard({ state }: { state: LegState }): ReactElement {
   const { label, badge, headline } = departure
     ? createDepartureHeading(departure, state, clock, formatCode(departure.leg.origin))
     : createArrivalHeading(currentLeg, state, clock);
+  const requiredInterruption = departure?.option?.interruption;
   const bindingLimit = departure?.shortfall ? null : departure?.option?.bindingLimit;
   return (
     <ResultCard label={label} aside={badge}>
       {headline}
       {bindingLimit && <BindingLimit check={bindingLimit} />}
-      <RosterTimeline
-        hasNowMarker
-        entry={forecast}
-        duty={result}
-        highlightedLeg={currentLeg}
-        formatTime={clock.formatTime}
-      />
-      <InterruptionNote state={state} required={departure?.option?.interruption} clock={clock} />
+      {/* The timeline's cut-off is for the expected interruption, and would contradict a longer one. */}
+      {!requiredInterruption && (
+        <RosterTimeline
+          hasNowMarker
+          entry={forecast}
+          duty={result}
+          highlightedLeg={currentLeg}
+          formatTime={clock.formatTime}
+        />
+      )}
+      {(requiredInterruption ?? !departure?.laterOption?.interruption) && (
+        <InterruptionNote state={state} required={requiredInterruption} clock={clock} />
+      )}
       {departure && <DepartureNotes plan={departure} clock={clock} />}
       <ResultStats stats={createStats(currentLeg, state, clock)} />
       <LegControls state={state} clock={clock} />
@@ -83,7 +89,7 @@ function createDepartureHeading(
   return {
     label: STRINGS.formatLatestDeparture(originCode),
     badge: isTooEarly ? (
-      <ResultBadge tone="error" text={STRINGS.outOfLimit} />
+      <ResultBadge tone="warning" text={STRINGS.wait} />
     ) : (
       <MarginBadge marginMin={option.latestMin - getStartMin(leg)} />
     ),

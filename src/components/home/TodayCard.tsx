@@ -1,6 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
+import { Banner } from '@/components/primitives/Banner';
 import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
+import { TODAY_STRINGS } from '@/constants/strings/today';
 import type { DayState, Today } from '@/domain/today/dayState';
 import { useToday } from '@/hooks/today/useToday';
 import { EntryCard, GroundCard } from './EntryCards';
@@ -15,6 +17,9 @@ import { UpcomingCard } from './UpcomingCard';
 export function TodayCard(): ReactElement | null {
   const view = useToday();
   if (view.status === 'failed') return <RosterFailureBanner roster={view} />;
+  if (view.status === 'unknownTimeZone') {
+    return <Banner tone="error" message={TODAY_STRINGS.formatUnknownTimeZone(view.timeZone)} />;
+  }
   return view.status === 'loaded' && view.today ? <TodayContent {...view.today} /> : null;
 }
 

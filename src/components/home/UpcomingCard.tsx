@@ -36,6 +36,7 @@ export function UpcomingCard({ state }: { state: UpcomingState }): ReactElement 
       <CardActions
         secondary={isTracked ? actions.addLeg : actions.openEntry}
         menu={[
+          !isTracked && actions.addLeg,
           isTracked && actions.openEntry,
           actions.edit,
           actions.copySummary,

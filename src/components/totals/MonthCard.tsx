@@ -60,13 +60,13 @@ function Balance({ totals }: { totals: Totals }): ReactElement {
   return (
     <View testID="balance" className="border-t border-resultCardLine pt-2">
       <CardText variant="bodySmall">{STRINGS.balance}</CardText>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-x-3">
         {MEASURES.map((measure) => {
           const { balanceMin } = totals[measure];
           const amount =
             balanceMin === null ? STRINGS.incompleteBalance : formatDuration(balanceMin);
           return (
-            <CardText key={measure} variant="titleSmall" className="flex-1">
+            <CardText key={measure} variant="titleSmall" className="min-w-[48%]">
               {STRINGS.formatBalance(STRINGS.measures[measure], amount)}
             </CardText>
           );

@@ -9,8 +9,10 @@ export const TODAY_STRINGS = {
   doesNotFit: 'Não cabe na jornada',
   outOfLimit: 'fora do limite',
   calledNow: 'Se acionado agora, corte até',
-  callAssumption: 'Para uma etapa nacional. Mais etapas podem reduzir o limite.',
-  rest: 'Repouso restante',
+  callAssumption: 'Para uma etapa nacional; mais etapas podem reduzir.',
+  rest: 'Até o fim do repouso',
+  hourUnit: 'h',
+  wait: 'aguarde',
   unfinished: 'Falta o horário do corte',
   unfinishedMessage: 'O repouso e os totais dependem dele.',
   needsProfileMessage: 'Os limites dependem do regulamento do seu operador.',
@@ -45,6 +47,9 @@ export const TODAY_STRINGS = {
   formatExpired: (duration: string): string => `vencido há ${duration}`,
   formatBindingLimit: (name: string, limit: string): string =>
     `Limite: ${name}, máximo de ${limit}`,
+  formatRuleSet: (name: string): string => `Regra: ${name}`,
+  formatUnknownTimeZone: (timeZone: string): string =>
+    `Este aparelho não reconhece o fuso ${timeZone}. Corrija a base ou o aeródromo para ver os limites.`,
   formatBrokenLimit: (title: string, figures: string): string => `${title}: ${figures}.`,
 
   // Notes under the headline.
@@ -84,8 +89,8 @@ export const TODAY_ACTION_STRINGS = {
   delayLabel: 'Duração do atraso',
   applyDelay: 'Aplicar',
   startInterruption: 'Iniciar interrupção',
-  resumeInterruption: 'Continuar a interrupção',
-  endInterruption: 'Fim da interrupção',
+  resumeInterruption: 'Voltar à interrupção',
+  endInterruption: 'Retomar',
   addLeg: 'Adicionar etapa',
   endDuty: 'Encerrar',
   endDutyEarly: 'Encerrar a jornada agora',

@@ -120,6 +120,12 @@ describe('the latest cut-off', () => {
 });
 
 describe('the rest', () => {
+  it('after a tracked duty that is past its cut-off counts from now', () => {
+    const { result } = getState([createOpenDuty('10:00')], '21:00', AIR_TAXI_SETTINGS);
+
+    expect(result.earliestNextReportUtc).toBe(toUtc('03-11 09:30'));
+  });
+
   it('follows a split duty of 10:00 against 11:00 that was ended at 18:00', () => {
     const splitDuty = createOpenDuty('06:00', { interruption: createPeriod('10:00', '15:00') });
     const endedDuty = endDuty(splitDuty, toMin('18:00'), 30);

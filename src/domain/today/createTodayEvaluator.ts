@@ -10,7 +10,6 @@ import type { DayState, RestState, StandbyState, Today } from './dayState';
 import { callFromStandby } from './dutyChanges';
 import type { IndexedLeg } from './dutyProgress';
 import { forecastCall, getDutyState, getUpcomingState } from './dutyStates';
-import { closeAtLastLeg } from './limitChecker';
 import { listFindings } from './listFindings';
 import { type Focus, RECORD_TIMEOUT_MIN, selectFocus } from './selectFocus';
 
@@ -71,10 +70,8 @@ export function createTodayEvaluator(
 
   /** A delay that nobody has recorded yet already breaks a later entry. */
   function checkForecast(state: DayState): RosterResult {
-    if (state.phase !== 'leg') return roster;
-    const forecast = closeAtLastLeg(state.forecast);
-    if (forecast === state.entry) return roster;
-    return checkRoster(replaceEntry(entries, forecast), settings, checkOptions);
+    if (!('checkedEntry' in state) || state.checkedEntry === state.entry) return roster;
+    return checkRoster(replaceEntry(entries, state.checkedEntry), settings, checkOptions);
   }
 
   return (nowMin) => {

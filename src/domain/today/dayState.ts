@@ -9,7 +9,9 @@ export interface DutyForecast {
   entry: DutyEntry;
   /** With every overdue time moved to now. */
   forecast: DutyEntry;
-  /** Of `forecast`. */
+  /** `forecast`, with an open duty ended by its last leg, or now once its cut-off has passed. */
+  checkedEntry: DutyEntry;
+  /** Of `checkedEntry`. */
   result: DutyResult;
   isInterruptionRunning: boolean;
   hasInterruptionEnded: boolean;

@@ -1,13 +1,13 @@
 import type { DutyChecker } from '@/domain/roster/createDutyChecker';
-import { isOpenDuty } from '@/domain/roster/entries';
-import type { EpochMin } from '@/domain/time/instant';
+import { isOpenDuty, listLegs } from '@/domain/roster/entries';
+import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import type { DutyEntry } from '@/models/roster';
 import type { CallForecast, DutyForecast, DutyState, UpcomingState } from './dayState';
 import { callFromReserve } from './dutyChanges';
 import { findAssumedLeg, listRemainingLegs, projectDuty } from './dutyProgress';
 import { findLatestCutoff, type LatestCutoff } from './findLatestCutoff';
 import { isInterruptionPending, isInterruptionRunning } from './interruptionChanges';
-import { closeAtLastLeg, createLimitChecker } from './limitChecker';
+import { closeAtLastLeg, createLimitChecker, setCutoff } from './limitChecker';
 import { planDeparture } from './planDeparture';
 import { getEndMin, getStartMin } from './spans';
 
@@ -19,8 +19,7 @@ export function getDutyState(
 ): DutyState {
   const dutyForecast = forecastDuty(entry, nowMin, checkDuty);
   const { forecast, result } = dutyForecast;
-  const remainingLegs = listRemainingLegs(entry, nowMin);
-  const [currentLeg] = remainingLegs;
+  const [currentLeg] = listRemainingLegs(entry, nowMin);
 
   if (currentLeg) {
     const { leg } = currentLeg;
@@ -52,7 +51,7 @@ export function getUpcomingState(
   const dutyForecast = forecastDuty(entry, nowMin, checkDuty);
   const { latestCutoffUtc, lastLegFits } = dutyForecast.result;
   const cutoff =
-    isOpenDuty(entry) && entry.activities.length === 0
+    isOpenDuty(entry) && listLegs(entry).length === 0
       ? solveCutoff(entry, nowMin, checkDuty)
       : {
           cutoffUtc: lastLegFits ? latestCutoffUtc : null,
@@ -76,14 +75,23 @@ export function forecastCall(
 
 function forecastDuty(entry: DutyEntry, nowMin: EpochMin, checkDuty: DutyChecker): DutyForecast {
   const forecast = projectDuty(entry, nowMin);
-  const hasRemainingLeg = listRemainingLegs(forecast, nowMin).length > 0;
+  const checkedEntry = closeOpenDuty(forecast, nowMin, checkDuty);
   return {
     entry,
     forecast,
-    result: checkDuty(hasRemainingLeg ? closeAtLastLeg(forecast) : forecast).duty,
+    checkedEntry,
+    result: checkDuty(checkedEntry).duty,
     isInterruptionRunning: isInterruptionRunning(forecast, nowMin),
     hasInterruptionEnded: Boolean(entry.interruption) && !isInterruptionPending(forecast, nowMin),
   };
+}
+
+/** The roster takes an open duty to end at its limit, which is too early once that has passed. */
+function closeOpenDuty(duty: DutyEntry, nowMin: EpochMin, checkDuty: DutyChecker): DutyEntry {
+  if (!isOpenDuty(duty)) return duty;
+  if (listRemainingLegs(duty, nowMin).length > 0) return closeAtLastLeg(duty);
+  const { latestCutoffUtc } = checkDuty(duty).duty;
+  return latestCutoffUtc && toEpochMin(latestCutoffUtc) < nowMin ? setCutoff(duty, nowMin) : duty;
 }
 
 function solveCutoff(duty: DutyEntry, nowMin: EpochMin, checkDuty: DutyChecker): LatestCutoff {

@@ -26,6 +26,7 @@ export function listFindings(
 function isOwnFindingShown(finding: Finding, state: DayState): boolean {
   const isLimit = LIMIT_RULE_CODES.includes(finding.ruleCode);
   if (isLimit && state.phase === 'leg' && state.departure) return false;
+  if ('bindingLimit' in state && state.bindingLimit?.ruleCode === finding.ruleCode) return false;
   if (isCumulativeWarning(finding)) return state.phase !== 'rest';
   return finding.severity === 'violation' && !(isLimit && state.phase === 'open');
 }

@@ -26,7 +26,7 @@ export interface DeparturePlan {
   option: DepartureOption | null;
   /** The next window after `option`, which only a longer wait reaches. */
   laterOption: DepartureOption | null;
-  /** Null when the expected departure breaks no limit. */
+  /** Null when the expected departure breaks no limit, or is only too early for `option`. */
   shortfall: Shortfall | null;
 }
 
@@ -73,7 +73,8 @@ export function planDeparture(
   const option = selectOption(options, expectedMin);
   const laterOption = option && (options[options.indexOf(option) + 1] ?? null);
   const { brokenLimit } = checkLimits(duty);
-  if (!brokenLimit) return { leg, option, laterOption, shortfall: null };
+  const isFixedByWaiting = expectedMin < (option?.earliestMin ?? -Infinity);
+  if (!brokenLimit || isFixedByWaiting) return { leg, option, laterOption, shortfall: null };
 
   const extendedOption = selectOption(listOptions({ ...duty, isExtended: true }), expectedMin);
   const isExtensionUseful =

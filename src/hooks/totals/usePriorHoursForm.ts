@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { PRIOR_HOURS_STRINGS } from '@/constants/strings/totals';
+import { findUnknownTimeZone } from '@/domain/roster/findUnknownTimeZone';
 import { createLedger } from '@/domain/roster/ledger';
 import { getMonthOfDay, getUtcMonthStart } from '@/domain/time/calendarMonth';
 import { parseMonthDays } from '@/domain/time/calendarRange';
@@ -55,7 +56,10 @@ export function usePriorHoursForm(): PriorHoursForm {
   const roster = useRosterForMonth(currentMonth);
   const entries = roster.status === 'loaded' ? roster.entries : null;
   const ledger = useMemo(
-    () => entries && createLedger(entries, settings, { fromUtc: getUtcMonthStart(currentMonth) }),
+    () =>
+      entries && !findUnknownTimeZone(entries, settings)
+        ? createLedger(entries, settings, { fromUtc: getUtcMonthStart(currentMonth) })
+        : null,
     [entries, settings, currentMonth],
   );
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
+import { findUnknownTimeZone } from '@/domain/roster/findUnknownTimeZone';
 import type { CalendarMonth } from '@/domain/time/calendarMonth';
-import { isKnownTimeZone } from '@/domain/time/zone';
 import { calculateTotals, type Totals } from '@/domain/totals/calculateTotals';
 import { type FailedRosterView, useRosterForMonth } from '@/hooks/roster/useRosterPeriod';
 import { useStoredMonths } from '@/hooks/roster/useStoredMonths';
@@ -17,10 +17,12 @@ export function useTotals(month: CalendarMonth): TotalsState {
   const storedMonths = useStoredMonths();
   const settings = useSettings();
   const nowMin = useNowMin();
-  const isZoneKnown = isKnownTimeZone(settings.baseTimeZone);
-  const entries = roster.status === 'loaded' && isZoneKnown ? roster.entries : null;
+  const entries = roster.status === 'loaded' ? roster.entries : null;
   const totals = useMemo(
-    () => entries && calculateTotals(entries, settings, month, nowMin),
+    () =>
+      entries && !findUnknownTimeZone(entries, settings)
+        ? calculateTotals(entries, settings, month, nowMin)
+        : null,
     [entries, settings, month, nowMin],
   );
 
