@@ -84,6 +84,8 @@ export async function generateDocuments(): Promise<void> {
   const officialFiles = findOfficialFiles();
   const inputFiles = [
     path.join(PROJECT_ROOT, 'package-lock.json'),
+    // patch-package changes this file without changing the lock file.
+    require.resolve('pdfjs-dist/legacy/build/pdf.worker.mjs'),
     ...listSourceFiles(),
     ...officialFiles.map(({ filePath }) => filePath),
   ];

@@ -12,6 +12,7 @@ import {
   createInflatingPdf,
   createPasswordProtectedPdf,
   createPdfWithDamagedPage,
+  createPdfWithMissingPage,
   createScannedPdf,
   createTextPdf,
   drawPdf,
@@ -172,12 +173,18 @@ test('recognises a scan with a stamp of text on it', async ({ page }) => {
   expect(textPage).toMatchObject({ hasBodyText: true, isImage: true });
 });
 
-test('reads the other nine pages when one is damaged', async ({ page }) => {
-  const pages = await extractPages(page, await createPdfWithDamagedPage(10, 4));
+for (const [damage, createFile] of Object.entries({
+  'has damaged content': createPdfWithDamagedPage,
+  'is missing': createPdfWithMissingPage,
+})) {
+  test(`reads the other nine pages when one ${damage}`, async ({ page }) => {
+    const pages = await extractPages(page, await createFile(10, 4));
 
-  expect(pages.filter((textPage) => textPage.isImage).map(({ number }) => number)).toEqual([4]);
-  expect(pages).toHaveLength(10);
-});
+    expect(pages.filter((textPage) => !textPage.isImage).map(({ number }) => number)).toEqual([
+      1, 2, 3, 5, 6, 7, 8, 9, 10,
+    ]);
+  });
+}
 
 for (const [name, createFile, errorCode] of [
   ['no pages', () => drawPdf(0, () => {}), 'unreadable'],

@@ -3,6 +3,7 @@ import { type CitationId, CITATIONS } from '@/constants/citations';
 import { LIMITS_GUIDE_ID } from '@/constants/documents';
 import { readCatalogue } from '../../scripts/documents/catalogue';
 import { createTextPdf } from '../documents/createPdf';
+import { readTopItemText } from '../documents/readTopItemText';
 import { pressControl, test } from './appFixture';
 import {
   getDrawnPage,
@@ -32,15 +33,8 @@ const getArticle = (page: Page, number: number) =>
   page.getByTestId('flow-item').filter({ hasText: `Art. ${number}.` });
 
 /** Returns the number of the article at the top of the text. */
-function readTopArticle(page: Page) {
-  return page.getByTestId('reader-scroll').evaluate((view) => {
-    const { x, y } = view.getBoundingClientRect();
-    return Number(
-      /\d+/.exec(
-        document.elementFromPoint(x + 100, y + 4).closest('[data-testid="flow-item"]').textContent,
-      )[0],
-    );
-  });
+async function readTopArticle(page: Page) {
+  return Number(/\d+/.exec(await page.evaluate(readTopItemText))?.[0]);
 }
 
 // The fixture blocks every request to another origin, and fails the test if there is one.

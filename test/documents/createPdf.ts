@@ -110,3 +110,13 @@ export function createInflatingPdf(megabytes: number): Promise<Buffer> {
     page.node.set(PDFName.of('Contents'), context.register(stream));
   });
 }
+
+/** Returns a PDF whose page tree refers to an absent object for page `missingPage`. */
+export async function createPdfWithMissingPage(
+  pageCount: number,
+  missingPage: number,
+): Promise<Buffer> {
+  const pdf = await PDFDocument.load(await createPdfWithDamagedPage(pageCount, missingPage));
+  pdf.context.delete(pdf.getPage(missingPage - 1).ref);
+  return Buffer.from(await pdf.save({ updateFieldAppearances: false }));
+}

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { flushUpdates, pressControl, typeInto } from '@test/app/appDriver';
-import type { FakeAdapters } from '@test/fakes/createFakeAdapters';
+import { flushUpdates, launchApp, pressControl, typeInto } from '@test/app/appDriver';
+import { createFakeAdapters, type FakeAdapters } from '@test/fakes/createFakeAdapters';
 
 /** The fixed-lines extractor's A4 page fills this container, less an 8 dp margin. */
 const CONTAINER_SIZE = { width: 595 + 16, height: 842 + 16 };
@@ -60,4 +60,21 @@ export async function tapLine(lineIndex: number) {
   const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...point, state }));
   act(() => fireGestureHandler(getByGestureTestId('page-tap'), events));
   await flushUpdates();
+}
+
+/** Launches the app, imports "MGO" and opens it in page mode. */
+export async function openImportedDocument(adapters: FakeAdapters = createFakeAdapters()) {
+  await launchApp({ adapters });
+  await pressControl('Biblioteca');
+  await importPdf(adapters, 'MGO.pdf');
+  await openDocument('MGO');
+  return adapters;
+}
+
+export const getPageView = () => screen.getByTestId('pdf-page');
+
+export async function openLibrary(adapters = createFakeAdapters()) {
+  await launchApp({ adapters });
+  await pressControl('Biblioteca');
+  return adapters;
 }

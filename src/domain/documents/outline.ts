@@ -29,7 +29,9 @@ export function getContextHeading(page: DocumentPage, lineIndex: number): Headin
   const block = page.blocks.find(({ endLine }) => endLine > lineIndex);
   const ownHeading = block?.kind === 'heading' ? block.heading : undefined;
   return getHeadingTrail(page, lineIndex)
-    .filter((heading) => heading !== ownHeading && !heading.label.startsWith('Art'))
+    .filter(
+      (heading) => heading !== ownHeading && !heading.isRevoked && !heading.label.startsWith('Art'),
+    )
     .at(-1);
 }
 

@@ -1,7 +1,7 @@
 import type { DocumentPage, PageRect } from '@/models/documentText';
 import type { Highlight } from '@/models/highlight';
 import { getFocusRects, type ReaderFocus } from './readerFocus';
-import { getMatchRects, type SearchMatch } from './search';
+import { getMatchRects, isMatchOnPage, type SearchMatch } from './search';
 
 /** What is drawn over one page. Both modes draw from these rectangles, so they cannot differ. */
 export interface PageMarks {
@@ -33,10 +33,12 @@ export function createMarksGetter({
     const marks = marksByPage.get(page) ?? {
       highlights: highlights.filter((highlight) => highlight.page === page.number),
       matchRects: matches
-        .filter((match) => match.page === page.number)
+        .filter((match) => isMatchOnPage(match, page.number))
         .flatMap((match) => getMatchRects(page, match)),
       selectedMatchRects:
-        selectedMatch?.page === page.number ? getMatchRects(page, selectedMatch) : [],
+        selectedMatch && isMatchOnPage(selectedMatch, page.number)
+          ? getMatchRects(page, selectedMatch)
+          : [],
       passageRects: focus.kind === 'passage' ? getFocusRects(focus, page.number) : [],
     };
     marksByPage.set(page, marks);

@@ -23,6 +23,12 @@ export function focusOnPosition(location: LineLocation): ReaderFocus {
   return { kind: 'position', location, page: location.page, areas: [] };
 }
 
+/** Moves to `location`. A passage stays marked, on each of its pages. */
+export function moveFocus({ kind, areas }: ReaderFocus, location: LineLocation): ReaderFocus {
+  const focus = focusOnPosition(location);
+  return kind === 'passage' ? { ...focus, kind, areas } : focus;
+}
+
 /** Focuses on the article, section or table that starts at `location`. */
 export async function focusOnPassage(file: TextFile, location: LineLocation): Promise<ReaderFocus> {
   const passage = await loadPassage(file, location);

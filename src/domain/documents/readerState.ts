@@ -1,6 +1,6 @@
 import type { ReaderMode } from '@/models/document';
 import type { LineLocation } from '@/models/documentText';
-import type { ReaderFocus } from './readerFocus';
+import { moveFocus, type ReaderFocus } from './readerFocus';
 import type { SearchMatch } from './search';
 
 export interface ReaderState {
@@ -26,10 +26,7 @@ export function changeMode(state: ReaderState, mode: ReaderMode): ReaderState {
   const focusPosition = showFocus(state.mode, focus).position;
   const isAtFocus =
     position.page === focusPosition.page && position.lineIndex === focusPosition.lineIndex;
-  return showFocus(
-    mode,
-    isAtFocus ? { ...focus } : { ...focus, location: position, page: position.page },
-  );
+  return showFocus(mode, isAtFocus ? focus : moveFocus(focus, position));
 }
 
 /**

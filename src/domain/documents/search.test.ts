@@ -60,6 +60,14 @@ describe('findMatches', () => {
     expect(searchPages(pages, 'voo').map((match) => match.page)).toEqual([1, 1, 3]);
   });
 
+  it('finds a phrase across a page break', () => {
+    const pages = createPages([['os parâmetros de'], ['segurança de voo']]);
+
+    expect(searchPages(pages, 'de segurança')).toMatchObject([
+      { page: 1, start: 14, nextPageEnd: 9 },
+    ]);
+  });
+
   it('ranks revoked wording last', () => {
     const lines = setParagraphs(['Função privativa.', 'Outra privativa.']);
     const pages = createPages([createPage(lines, { rules: [createRuleOver(lines[0])] })]);
@@ -108,6 +116,14 @@ it('normalises each distinct character once, not each word', () => {
 });
 
 describe('getMatchRects', () => {
+  it('returns the rest of a match on the next page', () => {
+    const pages = createPages([['aaaaa bbbb'], ['cccc ddddd']]);
+
+    const rects = getMatchRects(pages[1], searchPages(pages, 'bbbb cccc')[0]);
+
+    expect(rects).toEqual([{ x: 0.1, y: 0.1, w: expect.closeTo(0.32), h: 0.02 }]);
+  });
+
   it('returns the matched words of each line', () => {
     const [page] = createPages([['aaaaa bbbb', 'cccc ddddd']]);
 

@@ -1,9 +1,12 @@
+import { MAX_QUERY_LENGTH } from '@/constants/documents';
 import type { DocumentPage, LineLocation, PageRect } from '@/models/documentText';
 import { getProvisionName } from './outline';
 import { getWordRangeRect } from './pageGeometry';
 import { compileQuery, isSearchableQuery } from './queryPattern';
-import { buildSearchPage, type PageWord, type SearchPage } from './searchText';
+import { buildSearchPage, foldText, type PageWord, type SearchPage } from './searchText';
 
+/** Optional separators make a match longer than its query. */
+const MAX_MATCH_LENGTH = 2 * MAX_QUERY_LENGTH;
 const WORD_COUNT_BEFORE_MATCH = 5;
 const WORD_COUNT_AFTER_MATCH = 12;
 
@@ -13,6 +16,8 @@ export interface SearchMatch {
   start: number;
   end: number;
   isRevoked: boolean;
+  /** Set when the phrase crosses a page break: where it ends in the next page's search text. */
+  nextPageEnd?: number;
 }
 
 export interface ExcerptWord {
@@ -31,25 +36,46 @@ export interface Excerpt {
   isCutAtEnd: boolean;
 }
 
+/** Returns the range of an occurrence that starts in `text` and ends in `nextText`, if there is one. */
+function findAcrossPages(
+  pattern: RegExp,
+  text: string,
+  nextText: string,
+): Omit<SearchMatch, 'page' | 'isRevoked'> | undefined {
+  const tail = text.slice(-MAX_MATCH_LENGTH);
+  const joinedText = tail + nextText.slice(0, MAX_MATCH_LENGTH);
+  const match = [...joinedText.matchAll(pattern)].find(
+    ({ index, 0: matchedText }) => index < tail.length && index + matchedText.length > tail.length,
+  );
+  if (!match) return undefined;
+  const start = text.length - tail.length + match.index;
+  return { start, end: text.length, nextPageEnd: start + match[0].length - text.length };
+}
+
 /** Returns every occurrence of the phrase `query` in reading order, with the revoked ones last. */
 export function findMatches(pages: readonly SearchPage[], query: string): SearchMatch[] {
   if (!isSearchableQuery(query)) return [];
   const pattern = compileQuery(query);
+  const isPhrase = foldText(query).includes(' ');
   const currentMatches: SearchMatch[] = [];
   const revokedMatches: SearchMatch[] = [];
   pages.forEach(({ text, revokedRanges }, pageIndex) => {
-    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-      const [start, end] = [match.index, pattern.lastIndex];
+    function addMatch(start: number, end: number, nextPageEnd?: number): void {
       const isRevoked = revokedRanges.some((range) => range[0] < end && start < range[1]);
-      (isRevoked ? revokedMatches : currentMatches).push({
-        page: pageIndex + 1,
-        start,
-        end,
-        isRevoked,
-      });
+      const match = { page: pageIndex + 1, start, end, isRevoked, nextPageEnd };
+      (isRevoked ? revokedMatches : currentMatches).push(match);
     }
+    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+      addMatch(match.index, pattern.lastIndex);
+    }
+    const crossing = isPhrase && findAcrossPages(pattern, text, pages[pageIndex + 1]?.text ?? '');
+    if (crossing) addMatch(crossing.start, crossing.end, crossing.nextPageEnd);
   });
   return currentMatches.concat(revokedMatches);
+}
+
+export function isMatchOnPage(match: SearchMatch, page: number): boolean {
+  return match.page === page || (match.nextPageEnd !== undefined && match.page + 1 === page);
 }
 
 const wordsByPage = new WeakMap<DocumentPage, PageWord[]>();
@@ -61,7 +87,9 @@ function getPageWords(page: DocumentPage): PageWord[] {
 }
 
 function findMatchedWords(page: DocumentPage, match: SearchMatch): PageWord[] {
-  return getPageWords(page).filter((word) => word.end > match.start && word.start < match.end);
+  const [start, end] =
+    page.number === match.page ? [match.start, match.end] : [0, match.nextPageEnd ?? 0];
+  return getPageWords(page).filter((word) => word.end > start && word.start < end);
 }
 
 export function locateMatch(page: DocumentPage, match: SearchMatch): LineLocation {
@@ -103,6 +131,6 @@ export function getExcerpt(page: DocumentPage, match: SearchMatch): Excerpt {
       isRevoked: word.isRevoked,
     })),
     isCutAtStart: startIndex > 0,
-    isCutAtEnd: endIndex < blockWords.length,
+    isCutAtEnd: endIndex < blockWords.length || match.nextPageEnd !== undefined,
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { READER_STRINGS } from '@/constants/strings/library';
-import { focusOnPosition, type ReaderFocus } from '@/domain/documents/readerFocus';
+import { moveFocus, type ReaderFocus } from '@/domain/documents/readerFocus';
 import { changeMode, type ReaderState, showFocus } from '@/domain/documents/readerState';
 import { useShowNotice } from '@/hooks/useShowNotice';
 import type { ReaderMode } from '@/models/document';
@@ -56,9 +56,7 @@ export function useReader({
 
     goToPage(page) {
       if (page < 1 || page > file.pageCount) return;
-      // A passage stays marked on each of its pages.
-      const { kind, areas } = state.focus;
-      moveTo({ ...focusOnPosition({ page, lineIndex: 0 }), kind, areas }, state.mode);
+      moveTo(moveFocus(state.focus, { page, lineIndex: 0 }), state.mode);
     },
 
     chooseMode(mode) {
