@@ -1,4 +1,4 @@
-import { AIRPORTS } from '@test/roster/generatorAirports';
+import { AIRPORTS } from '../roster/generatorAirports';
 import type { LegLog } from '@/models/legLog';
 import type { Activity, DutyEntry, Leg } from '@/models/roster';
 

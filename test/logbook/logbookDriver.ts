@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates, launchApp, pressControl, typeInto } from '@test/app/appDriver';
+import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+import { storeRoster } from '@test/roster/storeRoster';
 
 const KEY_LABELS = {
   '+': 'Somar',
@@ -55,4 +57,12 @@ export async function pressKeys(keys: string) {
 export async function pressUndo() {
   fireEvent.press(await screen.findByText('Desfazer'));
   await flushUpdates();
+}
+
+/** Opens the Diário from Escala, with `entries` stored. Today is 10 March 2027. */
+export async function openLogbook(entries, settings = {}, adapters = createFakeAdapters()) {
+  await storeRoster(adapters.storage, entries);
+  await openTool('Escala', { adapters, settings });
+  await pressControl('Diário');
+  return adapters;
 }
