@@ -13,7 +13,12 @@ const ENTRIES = [
   UNLOGGED_DUTY,
   LOGGED_DUTY,
   createDuty(
-    { kind: 'reserve', airport: AIRPORTS.GRU, startUtc: toUtc('2027-03-03 20:00'), endUtc: toUtc('2027-03-03 23:00') },
+    {
+      kind: 'reserve',
+      airport: AIRPORTS.GRU,
+      startUtc: toUtc('2027-03-03 20:00'),
+      endUtc: toUtc('2027-03-03 23:00'),
+    },
     createLeg('GRU-LIS', '2027-03-04 00:10', '2027-03-04 10:05', {
       flightNumber: 'LA8146',
       takeoffUtc: toUtc('2027-03-04 00:31'),
@@ -22,11 +27,20 @@ const ENTRIES = [
       aircraftType: 'B77W',
       role: 'copilot',
       landingCount: 3,
-      remarks: 'Desvio de 40 NM por formações na zona de convergência, e espera de 12 minutos na chegada.',
+      remarks:
+        'Desvio de 40 NM por formações na zona de convergência, e espera de 12 minutos na chegada.',
     }),
   ),
-  createDuty({ ...createLeg('LIS-GRU', '2027-03-05 12:00', '2027-03-05 22:20'), isPositioning: true }),
-  { kind: 'standby', id: 'standby', startUtc: toUtc('2027-03-01 09:00'), endUtc: toUtc('2027-03-01 21:00') },
+  createDuty({
+    ...createLeg('LIS-GRU', '2027-03-05 12:00', '2027-03-05 22:20'),
+    isPositioning: true,
+  }),
+  {
+    kind: 'standby',
+    id: 'standby',
+    startUtc: toUtc('2027-03-01 09:00'),
+    endUtc: toUtc('2027-03-01 21:00'),
+  },
 ];
 
 async function openLogbook(page: Page, entries = ENTRIES, settings = {}) {

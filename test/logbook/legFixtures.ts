@@ -1,6 +1,6 @@
-import { AIRPORTS } from '../roster/generatorAirports';
 import type { LegLog } from '@/models/legLog';
 import type { Activity, DutyEntry, Leg } from '@/models/roster';
+import { AIRPORTS } from '../roster/generatorAirports';
 
 type AirportCode = keyof typeof AIRPORTS;
 

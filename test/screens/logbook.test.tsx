@@ -126,7 +126,11 @@ describe('recency', () => {
   ])('at %s, 90 days after 10 December at base, says %s', async (nowUtc, expectedText) => {
     const adapters = createFakeAdapters();
     adapters.clock.nowUtc = nowUtc;
-    await openLogbook([DECEMBER_DUTY, LOGGED_DUTY], { baseTimeZone: 'America/Sao_Paulo' }, adapters);
+    await openLogbook(
+      [DECEMBER_DUTY, LOGGED_DUTY],
+      { baseTimeZone: 'America/Sao_Paulo' },
+      adapters,
+    );
 
     await pressControl('Recência');
 
@@ -136,7 +140,9 @@ describe('recency', () => {
 
   it('counts two types together once they share a class', async () => {
     const log = { aircraftType: 'C172', landingCount: 1 };
-    const cessnaDuty = createDuty(createLeg('GRU-GRU', '2027-03-01 13:00', '2027-03-01 14:00', log));
+    const cessnaDuty = createDuty(
+      createLeg('GRU-GRU', '2027-03-01 13:00', '2027-03-01 14:00', log),
+    );
     await openLogbook([cessnaDuty, LOGGED_DUTY]);
     await pressControl('Recência');
 
