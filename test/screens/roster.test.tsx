@@ -62,6 +62,8 @@ describe('the month', () => {
   it.each([
     [['Totais'], /Totais/],
     [['Diário'], /Diário/],
+    [['Importar escala'], /^Importar/],
+    [['Mais opções', 'Exportar CSV'], /^Exportar/],
     [['Digitar'], /Adicionar à escala/],
   ])('leads from %j to its screen', async (labels, expectedHeading) => {
     await openRoster([]);

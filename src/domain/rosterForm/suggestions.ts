@@ -29,6 +29,11 @@ export function findMemberAirport(
   return isRecent && !isPlaceholderAirport(airport) ? airport : settings.baseAirport;
 }
 
+export interface OnBlockSuggestion {
+  text: string;
+  blockMin: number;
+}
+
 /**
  * Returns the on-block of leg `key` if it takes the published time of the last stored leg on its
  * route. Null for a new route, or once the on-block is typed.
@@ -37,7 +42,7 @@ export function suggestOnBlock(
   storedEntries: readonly RosterEntry[],
   { airports, times }: ResolvedFields,
   key: number,
-): { text: string; blockMin: number } | null {
+): OnBlockSuggestion | null {
   const originId = airports[`${key}.origin`]?.airport?.id;
   const destinationId = airports[`${key}.destination`]?.airport?.id;
   const startMin = times[`${key}.start`]?.epochMin ?? null;

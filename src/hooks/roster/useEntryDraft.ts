@@ -8,68 +8,64 @@ import type {
   EntryDraft,
 } from '@/domain/rosterForm/entryDraft';
 import { findNextEmptyField, opensNextLeg } from '@/domain/rosterForm/fieldOrder';
-import { type FieldErrorCode, isMissingValue } from '@/domain/rosterForm/fieldResolver';
+import { isMissingValue } from '@/domain/rosterForm/fieldResolver';
 import { type ResolvedDraft, resolveDraft } from '@/domain/rosterForm/resolveDraft';
-import { type FieldFocus, useFieldFocus } from './useFieldFocus';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import type { FieldForm } from './fieldForm';
+import { useFieldFocus } from './useFieldFocus';
 
-export interface EntryDraftState extends FieldFocus {
+export interface EntryDraftState extends FieldForm {
   draft: EntryDraft;
   resolved: ResolvedDraft;
-  dispatch(action: DraftAction): void;
-  /** A missing value is an error only after an attempt to save. */
-  getVisibleError(field: DraftField): FieldErrorCode | null;
-  /** Moves the focus on from a finished field, and returns the field that takes it. */
-  advanceFocus(field: DraftField): DraftField | null;
-  addActivity(kind: ActivityKind): void;
   changeKind(kind: EntryDraft['kind']): void;
   /** Returns the draft as it would be saved. With errors it shows them and focuses the first. */
   validateDraft(): ResolvedDraft;
 }
 
+/** Connects `draft` to its fields: their values, their errors and the way of the focus. */
 export function useEntryDraft(
   draft: EntryDraft,
   setDraft: (getNextDraft: (draft: EntryDraft) => EntryDraft) => void,
   baseContext: Omit<DraftContext, 'focusedField'>,
   initialField: DraftField | null,
 ): EntryDraftState {
-  const focus = useFieldFocus(initialField);
+  const [focus, focusActions] = useFieldFocus(initialField);
+  const { focusField } = focusActions;
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const context = { ...baseContext, focusedField: focus.focusedField };
   const resolved = resolveDraft(draft, context);
+  const errors = Object.fromEntries(
+    [...resolved.errors].filter(([, errorCode]) => hasTriedSaving || !isMissingValue(errorCode)),
+  );
 
-  function dispatch(action: DraftAction): void {
+  const dispatch = useStableCallback((action: DraftAction) => {
     setDraft((current) => reduceDraft(current, action, context));
-  }
+  });
 
-  function getVisibleError(field: DraftField): FieldErrorCode | null {
-    const errorCode = resolved.errors.get(field) ?? null;
-    return isMissingValue(errorCode) && !hasTriedSaving ? null : errorCode;
-  }
-
-  function addActivity(kind: ActivityKind): void {
+  const addActivity = useStableCallback((kind: ActivityKind) => {
     const action = { type: 'addActivity', kind } as const;
     dispatch(action);
     const nextDraft = reduceDraft(draft, action, context);
     const key = nextDraft.activities.at(-1)?.key ?? 0;
     const hasOrigin = resolveDraft(nextDraft, context).airports[`${key}.origin`]?.airport;
-    focus.focusField(hasOrigin ? `${key}.start` : `${key}.origin`);
-  }
+    focusField(hasOrigin ? `${key}.start` : `${key}.origin`);
+  });
+
+  const advanceFocus = useStableCallback((field: DraftField) => {
+    // The focus stays with a mistake, beside its message.
+    if (field in errors) return null;
+    const nextField = findNextEmptyField(draft, resolved, field);
+    if (nextField) focusField(nextField);
+    else if (opensNextLeg(draft, field)) addActivity('leg');
+    else Keyboard.dismiss();
+    return nextField;
+  });
 
   function changeKind(kind: EntryDraft['kind']): void {
     dispatch({ type: 'setKind', kind });
     // Days off and leave start complete.
-    if (kind === 'standby') focus.focusField('periodStart');
+    if (kind === 'standby') focusField('periodStart');
     else Keyboard.dismiss();
-  }
-
-  function advanceFocus(field: DraftField): DraftField | null {
-    // The focus stays with a mistake, beside its message.
-    if (resolved.errors.has(field) && getVisibleError(field)) return null;
-    const nextField = findNextEmptyField(draft, resolved, field);
-    if (nextField) focus.focusField(nextField);
-    else if (opensNextLeg(draft, field)) addActivity('leg');
-    else Keyboard.dismiss();
-    return nextField;
   }
 
   function validateDraft(): ResolvedDraft {
@@ -77,19 +73,18 @@ export function useEntryDraft(
     const [firstErrorField] = finalDraft.errors.keys();
     if (firstErrorField) {
       setHasTriedSaving(true);
-      focus.focusField(firstErrorField);
+      focusField(firstErrorField);
     }
     return finalDraft;
   }
 
+  const { times, airports } = resolved;
+  const { epochDay, airportCodeKind } = draft;
   return {
-    ...focus,
+    values: { ...focus, times, airports, errors, epochDay, airportCodeKind },
+    actions: { ...focusActions, dispatch, addActivity, advanceFocus },
     draft,
     resolved,
-    dispatch,
-    getVisibleError,
-    advanceFocus,
-    addActivity,
     changeKind,
     validateDraft,
   };

@@ -93,7 +93,7 @@ export function useEntryForm(params: RosterEntryFormParams, source: FormSource |
   }
 
   function changeClock(clock: RosterClock): void {
-    state.dispatch({ type: 'setClock', clock });
+    state.actions.dispatch({ type: 'setClock', clock });
     rememberChoices({ clock });
   }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
 import { LegLogFields } from '@/components/logbook/LegLogFields';
@@ -12,32 +12,38 @@ import { ACTIVITY_ICONS } from '@/components/roster/activityIcons';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
 import { describeExcessiveDuration } from '@/domain/flight/excessiveDuration';
 import { isPlaceholderAirport } from '@/domain/roster/airports';
-import {
-  ACTIVITY_KINDS,
-  type ActivityDraft,
-  isBlankActivity,
-  isFlown,
-} from '@/domain/rosterForm/entryDraft';
-import { suggestOnBlock } from '@/domain/rosterForm/suggestions';
+import { ACTIVITY_KINDS, type ActivityDraft, isFlown } from '@/domain/rosterForm/entryDraft';
+import type { OnBlockSuggestion } from '@/domain/rosterForm/suggestions';
 import { toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
-import type { EntryForm } from '@/hooks/roster/useEntryForm';
+import type { FieldForm } from '@/hooks/roster/fieldForm';
 import type { Activity } from '@/models/roster';
 import { DateChip } from './DateChip';
 import { type Cell, FieldRow } from './FieldRow';
 
 interface ActivityProps {
-  form: EntryForm;
+  /** Narrowed to this activity's fields. */
+  form: FieldForm;
   activity: ActivityDraft;
+  /** Undefined while a field is missing or has an error. */
+  resolvedActivity: Activity | undefined;
   /** "Etapa 2" */
   name: string;
+  isOptional: boolean;
+  isInitiallyExpanded: boolean;
+  suggestion: OnBlockSuggestion | null;
 }
 
+/** Its props are plain data and constant actions, so a key renders only the rows that it changes. */
+export const ActivityFields = memo(
+  ActivityRow,
+  (previousProps, props) => JSON.stringify(previousProps) === JSON.stringify(props),
+);
+
 /** One leg, ground activity or reserve: its cells in a row, and its details on request. */
-export function ActivityFields(props: ActivityProps): ReactElement {
-  const { form, activity, name } = props;
-  const [isExpanded, setIsExpanded] = useState(activity.key === form.expandedActivityKey);
-  const resolvedActivity = form.resolved.activities.get(activity.key);
+function ActivityRow(props: ActivityProps): ReactElement {
+  const { form, activity, resolvedActivity, name } = props;
+  const [isExpanded, setIsExpanded] = useState(props.isInitiallyExpanded);
   const warning = resolvedActivity && describeLongLeg(resolvedActivity);
   return (
     <View className="border-b border-outlineVariant pb-3">
@@ -60,7 +66,7 @@ export function ActivityFields(props: ActivityProps): ReactElement {
       <View className="gap-2 px-3">
         <FieldRow form={form} cells={listCells(activity, name)} />
         {warning && <Banner tone="warning" message={warning} />}
-        <OnBlockSuggestion {...props} />
+        <SuggestionChip {...props} />
         {isExpanded && <ActivityDetails {...props} />}
       </View>
     </View>
@@ -88,10 +94,10 @@ function listCells({ key, kind }: ActivityDraft, name: string): Cell[] {
 }
 
 /** The cities confirm the typed codes. */
-function describePlaces({ form: { draft, resolved }, activity }: ActivityProps): string {
-  if (isBlankActivity(draft, activity) && draft.activities[0] !== activity) return STRINGS.optional;
-  const { key } = activity;
-  return [resolved.airports[`${key}.origin`], resolved.airports[`${key}.destination`]]
+function describePlaces({ form, activity: { key }, isOptional }: ActivityProps): string {
+  if (isOptional) return STRINGS.optional;
+  const { airports } = form.values;
+  return [airports[`${key}.origin`], airports[`${key}.destination`]]
     .map((content) => content?.airport?.city ?? content?.airport?.name)
     .filter(Boolean)
     .join(' – ');
@@ -109,8 +115,11 @@ function describeLongLeg(activity: Activity): string | null {
   return describeExcessiveDuration(getDurationMin(activity), origin, destination);
 }
 
-function OnBlockSuggestion({ form, activity: { key } }: ActivityProps): ReactElement | null {
-  const suggestion = suggestOnBlock(form.storedEntries, form.resolved, key);
+function SuggestionChip({
+  form,
+  activity: { key },
+  suggestion,
+}: ActivityProps): ReactElement | null {
   if (!suggestion) return null;
   return (
     <View className="-my-2 flex-row justify-end">
@@ -119,19 +128,21 @@ function OnBlockSuggestion({ form, activity: { key } }: ActivityProps): ReactEle
         icon="history"
         label={STRINGS.formatBlockSuggestion(suggestion.text, formatDuration(suggestion.blockMin))}
         onPress={() => {
-          // A focused field that fills advances the focus, as if the digits were typed.
-          form.focusField(`${key}.end`);
-          form.dispatch({ type: 'setTimeText', field: `${key}.end`, text: suggestion.text });
+          form.actions.dispatch({
+            type: 'setTimeText',
+            field: `${key}.end`,
+            text: suggestion.text,
+          });
+          form.actions.advanceFocus(`${key}.end`);
         }}
       />
     </View>
   );
 }
 
-function ActivityDetails({ form, activity, name }: ActivityProps): ReactElement {
+function ActivityDetails({ form, activity, resolvedActivity, name }: ActivityProps): ReactElement {
   const { key, kind } = activity;
   const labels = isFlown(kind) ? STRINGS.legCells : STRINGS.groundCells;
-  const resolvedActivity = form.resolved.activities.get(key);
   return (
     <View className="pt-1">
       <SegmentedChoice
@@ -139,7 +150,9 @@ function ActivityDetails({ form, activity, name }: ActivityProps): ReactElement 
         values={ACTIVITY_KINDS}
         valueLabels={STRINGS.activityKinds}
         value={kind}
-        onChange={(nextKind) => form.dispatch({ type: 'setActivityKind', key, kind: nextKind })}
+        onChange={(nextKind) =>
+          form.actions.dispatch({ type: 'setActivityKind', key, kind: nextKind })
+        }
       />
       <ChipRow>
         {(['start', 'end'] as const).map((part) => (
@@ -155,7 +168,7 @@ function ActivityDetails({ form, activity, name }: ActivityProps): ReactElement 
       {kind === 'leg' && (
         <LegLogFields
           leg={resolvedActivity?.kind === 'leg' ? resolvedActivity : null}
-          onChange={(log) => form.dispatch({ type: 'setLegLog', key, log })}
+          onChange={(log) => form.actions.dispatch({ type: 'setLegLog', key, log })}
         />
       )}
       <View className="-mb-2 items-end">
@@ -164,7 +177,7 @@ function ActivityDetails({ form, activity, name }: ActivityProps): ReactElement 
           icon="delete-outline"
           color="error"
           label={STRINGS.formatRemove(name.toLowerCase())}
-          onPress={() => form.dispatch({ type: 'removeActivity', key })}
+          onPress={() => form.actions.dispatch({ type: 'removeActivity', key })}
         />
       </View>
     </View>

@@ -1,40 +1,62 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/primitives/Chip';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
-import { ACTIVITY_KINDS, type ActivityDraft } from '@/domain/rosterForm/entryDraft';
+import {
+  ACTIVITY_KINDS,
+  type ActivityDraft,
+  type ActivityKind,
+  isBlankActivity,
+  listActivityFields,
+} from '@/domain/rosterForm/entryDraft';
+import { suggestOnBlock } from '@/domain/rosterForm/suggestions';
+import { selectFields } from '@/hooks/roster/fieldForm';
 import type { EntryForm } from '@/hooks/roster/useEntryForm';
 import { ActivityFields } from './ActivityFields';
 
 /** The duty's activities, and a chip that adds each kind. */
 export function ActivityList({ form }: { form: EntryForm }): ReactElement {
-  const { activities } = form.draft;
+  const { draft, resolved, storedEntries } = form;
   return (
     <View className="overflow-hidden rounded-xl bg-surface">
-      {activities.map((activity) => (
+      {draft.activities.map((activity, activityIndex) => (
         <ActivityFields
           key={activity.key}
-          form={form}
+          form={selectFields(form, listActivityFields(activity))}
           activity={activity}
-          name={formatActivityName(activity, activities)}
+          resolvedActivity={resolved.activities.get(activity.key)}
+          name={formatActivityName(activity, draft.activities)}
+          isOptional={activityIndex > 0 && isBlankActivity(draft, activity)}
+          isInitiallyExpanded={activity.key === form.expandedActivityKey}
+          suggestion={suggestOnBlock(storedEntries, resolved, activity.key)}
         />
       ))}
-      <View className="px-3">
-        <ChipRow>
-          {ACTIVITY_KINDS.map((kind) => (
-            <Chip
-              key={kind}
-              isLink
-              label={`+ ${STRINGS.activityKinds[kind]}`}
-              accessibilityLabel={STRINGS.addActivity[kind]}
-              onPress={() => form.addActivity(kind)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <AddChips onAdd={form.actions.addActivity} />
     </View>
   );
 }
+
+const AddChips = memo(function AddChips({
+  onAdd,
+}: {
+  onAdd(kind: ActivityKind): void;
+}): ReactElement {
+  return (
+    <View className="px-3">
+      <ChipRow>
+        {ACTIVITY_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            isLink
+            label={`+ ${STRINGS.activityKinds[kind]}`}
+            accessibilityLabel={STRINGS.addActivity[kind]}
+            onPress={() => onAdd(kind)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+});
 
 /** Each kind is numbered apart, so that "Etapa 2" is the second operated leg. */
 function formatActivityName(activity: ActivityDraft, activities: readonly ActivityDraft[]): string {

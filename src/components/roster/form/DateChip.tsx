@@ -5,10 +5,11 @@ import { TIME_STRINGS } from '@/constants/strings/time';
 import type { TimeField } from '@/domain/rosterForm/entryDraft';
 import { formatDay, formatRelativeDay, formatShortDay } from '@/domain/time/calendarDay';
 import { useAdapters } from '@/hooks/appContext';
-import type { EntryForm } from '@/hooks/roster/useEntryForm';
+import type { FieldForm } from '@/hooks/roster/fieldForm';
+import { useRosterToday } from '@/hooks/roster/useRosterToday';
 
 interface DateChipProps {
-  form: EntryForm;
+  form: FieldForm;
   field: TimeField;
   /** The label of `field`. */
   label: string;
@@ -19,9 +20,10 @@ interface DateChipProps {
 /** The date of a time, which opens the picker. That of the first time moves the whole entry. */
 export function DateChip({ form, field, label, prefix }: DateChipProps): ReactElement {
   const { DateTimePicker } = useAdapters();
+  const todayEpochDay = useRosterToday();
   const [isOpen, setIsOpen] = useState(false);
-  const epochDay = form.resolved.times[field]?.epochDay ?? form.draft.epochDay;
-  const dateText = formatRelativeDay(epochDay, form.todayEpochDay);
+  const epochDay = form.values.times[field]?.epochDay ?? form.values.epochDay;
+  const dateText = formatRelativeDay(epochDay, todayEpochDay);
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -30,7 +32,7 @@ export function DateChip({ form, field, label, prefix }: DateChipProps): ReactEl
 
   function applyDate(pickedDay: number): void {
     setIsOpen(false);
-    form.dispatch(
+    form.actions.dispatch(
       field === 'report' || field === 'periodStart'
         ? { type: 'setDate', epochDay: pickedDay }
         : { type: 'setTimeDate', field, epochDay: pickedDay },
@@ -41,7 +43,7 @@ export function DateChip({ form, field, label, prefix }: DateChipProps): ReactEl
     <>
       <Chip
         icon="calendar"
-        label={`${prefix ?? formatDay(epochDay, 'EEEE').slice(0, 3)} ${formatShortDay(epochDay, form.todayEpochDay)}`}
+        label={`${prefix ?? formatDay(epochDay, 'EEEE').slice(0, 3)} ${formatShortDay(epochDay, todayEpochDay)}`}
         accessibilityLabel={TIME_STRINGS.formatDateChip(label, dateText)}
         onPress={openPicker}
       />

@@ -28,7 +28,7 @@ export function DutyFormFields({ form }: { form: EntryForm }): ReactElement {
             label={STRINGS.hasSummary}
             hint={summary ? STRINGS.hasSummaryHint : undefined}
             value={summary !== null}
-            onChange={(hasSummary) => form.dispatch({ type: 'setHasSummary', hasSummary })}
+            onChange={(hasSummary) => form.actions.dispatch({ type: 'setHasSummary', hasSummary })}
           />
           {summary && <SummaryFields form={form} summary={summary} />}
         </View>

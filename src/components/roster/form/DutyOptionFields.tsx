@@ -30,7 +30,7 @@ function createCell(field: EntryTimeField): Cell {
 
 /** The inputs that few duties have. The rule set decides which of them apply. */
 export function DutyOptionFields({ form }: { form: EntryForm }): ReactElement {
-  const { draft, dispatch } = form;
+  const { draft, actions } = form;
   const { options } = draft;
   const settings = useSettings();
   const ruleSet = draft.source
@@ -39,7 +39,7 @@ export function DutyOptionFields({ form }: { form: EntryForm }): ReactElement {
   const usesInput = (input: RuleInput): boolean => hasInput(ruleSet, input, options.crewType);
   const isTyped = (field: EntryTimeField): boolean => draft.times[field] !== undefined;
   const setOptions = (changes: Partial<DutyOptions>): void =>
-    dispatch({ type: 'setOptions', changes });
+    actions.dispatch({ type: 'setOptions', changes });
   const showsDelay = usesInput('delay') || isTyped('originalReport');
 
   return (
@@ -107,7 +107,7 @@ export function DutyOptionFields({ form }: { form: EntryForm }): ReactElement {
 function describeOptions(form: EntryForm): string {
   const { draft } = form;
   const { crewType, isLongDuty, isExtended, isTrainingFlight } = draft.options;
-  const errorField = OPTION_TIME_FIELDS.find(form.getVisibleError);
+  const errorField = OPTION_TIME_FIELDS.find((field) => field in form.values.errors);
   if (errorField) return STRINGS.formatCheckField(STRINGS.timeLabels[errorField]);
   return [
     DUTY_FORM_STRINGS.crewTypes[crewType],

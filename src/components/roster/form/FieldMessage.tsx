@@ -7,19 +7,19 @@ import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { formatAirportCode } from '@/domain/rosterForm/airportCode';
 import { type AirportField, type DraftField, isAirportField } from '@/domain/rosterForm/entryDraft';
-import type { EntryForm } from '@/hooks/roster/useEntryForm';
+import type { FieldForm } from '@/hooks/roster/fieldForm';
 import type { Airport } from '@/models/airport';
 import { DateChip } from './DateChip';
 
-export function describeFieldError(form: EntryForm, field: DraftField): string | null {
-  const errorCode = form.getVisibleError(field);
-  if (errorCode !== 'ambiguousTime') return errorCode && STRINGS.errors[errorCode];
-  const text = isAirportField(field) ? '' : form.resolved.times[field]?.text;
+export function describeFieldError(form: FieldForm, field: DraftField): string | null {
+  const errorCode = form.values.errors[field];
+  if (errorCode !== 'ambiguousTime') return errorCode ? STRINGS.errors[errorCode] : null;
+  const text = isAirportField(field) ? '' : form.values.times[field]?.text;
   return TIME_STRINGS.formatAmbiguousTime(Number(text));
 }
 
 interface FieldMessageProps<Field = DraftField> {
-  form: EntryForm;
+  form: FieldForm;
   field: Field;
   label: string;
 }
@@ -42,7 +42,7 @@ export function FieldMessage(props: FieldMessageProps): ReactElement | null {
 
 function RemedyChip({ form, field, label }: FieldMessageProps): ReactElement | null {
   if (isAirportField(field)) return <SearchChip form={form} field={field} label={label} />;
-  switch (form.getVisibleError(field)) {
+  switch (form.values.errors[field]) {
     case 'outOfOrder':
     case 'endNotAfterStart':
     case 'spanTooLong':
@@ -56,8 +56,8 @@ function RemedyChip({ form, field, label }: FieldMessageProps): ReactElement | n
           icon="earth"
           label={TIME_STRINGS.enterInUtc}
           onPress={() => {
-            form.dispatch({ type: 'switchTimeToUtc', field });
-            form.focusField(field);
+            form.actions.dispatch({ type: 'switchTimeToUtc', field });
+            form.actions.focusField(field);
           }}
         />
       );
@@ -75,8 +75,8 @@ function SearchChip({ form, field, label }: FieldMessageProps<AirportField>): Re
   }
 
   function selectAirport(airport: Airport): void {
-    const text = formatAirportCode(airport, form.draft.airportCodeKind);
-    form.dispatch({ type: 'setAirport', field, text, airport });
+    const text = formatAirportCode(airport, form.values.airportCodeKind);
+    form.actions.dispatch({ type: 'setAirport', field, text, airport });
   }
 
   return (
@@ -85,7 +85,7 @@ function SearchChip({ form, field, label }: FieldMessageProps<AirportField>): Re
       {isOpen && (
         <AirportPicker
           title={label}
-          initialQuery={form.resolved.airports[field]?.text}
+          initialQuery={form.values.airports[field]?.text}
           onChange={selectAirport}
           onDismiss={() => setIsOpen(false)}
         />

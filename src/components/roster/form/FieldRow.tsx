@@ -4,7 +4,7 @@ import { AppText } from '@/components/primitives/AppText';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
 import { type DraftField, isAirportField } from '@/domain/rosterForm/entryDraft';
 import { formatDayCount } from '@/domain/time/clockDisplay';
-import type { EntryForm } from '@/hooks/roster/useEntryForm';
+import type { FieldForm } from '@/hooks/roster/fieldForm';
 import { AirportInput } from './AirportInput';
 import { FieldMessage } from './FieldMessage';
 import { TimeInput } from './TimeInput';
@@ -18,7 +18,7 @@ export interface Cell {
 }
 
 interface FieldRowProps {
-  form: EntryForm;
+  form: FieldForm;
   cells: readonly Cell[];
   /** Chips beside the fields, which then take only the width that they need. */
   children?: ReactNode;
@@ -26,7 +26,7 @@ interface FieldRowProps {
 
 /** Labelled fields side by side, over the message of the first one with an error. */
 export function FieldRow({ form, cells, children }: FieldRowProps): ReactElement {
-  const invalidCell = cells.find(({ field }) => form.getVisibleError(field));
+  const invalidCell = cells.find(({ field }) => form.values.errors[field]);
   return (
     <View className="gap-1">
       <View className={`flex-row items-end gap-x-1.5 ${children ? 'flex-wrap' : 'flex-nowrap'}`}>
@@ -48,9 +48,9 @@ export function FieldRow({ form, cells, children }: FieldRowProps): ReactElement
 }
 
 /** After the label of a time come "+1" and "UTC", where they differ from the entry's. */
-function CellLabel({ form, field, label }: Cell & { form: EntryForm }): ReactElement {
-  const time = isAirportField(field) ? undefined : form.resolved.times[field];
-  const dayCount = time?.text ? time.epochDay - form.draft.epochDay : 0;
+function CellLabel({ form, field, label }: Cell & { form: FieldForm }): ReactElement {
+  const time = isAirportField(field) ? undefined : form.values.times[field];
+  const dayCount = time?.text ? time.epochDay - form.values.epochDay : 0;
   const suffix = [formatDayCount(dayCount), time?.isUtc ? STRINGS.clocks.utc : ''].join(' ').trim();
   return (
     <AppText

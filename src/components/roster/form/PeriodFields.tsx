@@ -20,7 +20,8 @@ const STANDBY_DAY_RANGE = { min: 1, max: 31 };
 
 /** A standby, days off or leave. */
 export function PeriodFields({ form }: { form: EntryForm }): ReactElement {
-  const { draft, resolved, dispatch } = form;
+  const { draft, resolved } = form;
+  const { dispatch } = form.actions;
   const endLabel = STRINGS.timeLabels.periodEnd;
   return (
     <View className="gap-3 rounded-xl bg-surface p-3">
@@ -74,8 +75,8 @@ function EarliestStartChip({ form }: { form: EntryForm }): ReactElement | null {
           `${formatShortDay(epochDay, form.todayEpochDay)}, ${text}`,
         )}
         onPress={() => {
-          form.dispatch({ type: 'setDate', epochDay });
-          form.dispatch({ type: 'setTimeText', field: 'periodStart', text });
+          form.actions.dispatch({ type: 'setDate', epochDay });
+          form.actions.dispatch({ type: 'setTimeText', field: 'periodStart', text });
         }}
       />
     </ChipRow>

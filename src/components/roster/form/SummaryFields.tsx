@@ -20,7 +20,7 @@ export function SummaryFields({ form, summary }: SummaryFieldsProps): ReactEleme
   const { timeZone, cutoffTimeZone = timeZone } = summary;
   const { report: reportLabel, cutoff: cutoffLabel } = STRINGS.timeLabels;
   const updateSummary = (changes: Partial<SummaryDraft>): void =>
-    form.dispatch({ type: 'setSummary', changes });
+    form.actions.dispatch({ type: 'setSummary', changes });
   return (
     <>
       <FieldRow form={form} cells={[{ field: 'cutoff', label: cutoffLabel }]}>

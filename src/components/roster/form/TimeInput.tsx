@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { MaskedTimeInput } from '@/components/forms/MaskedTimeInput';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import type { TimeField } from '@/domain/rosterForm/entryDraft';
-import type { EntryForm } from '@/hooks/roster/useEntryForm';
+import type { FieldForm } from '@/hooks/roster/fieldForm';
 import { describeFieldError } from './FieldMessage';
 
 interface TimeInputProps {
-  form: EntryForm;
+  form: FieldForm;
   field: TimeField;
   label: string;
 }
@@ -15,19 +15,20 @@ interface TimeInputProps {
 export function TimeInput({ form, field, label }: TimeInputProps): ReactElement {
   return (
     <MaskedTimeInput
-      {...form.getInputProps(field)}
+      {...form.actions.getInputProps(field)}
+      autoFocus={field === form.values.pendingField}
       isCell
       format="clock"
       placeholder={TIME_STRINGS.emptyFigure}
       label={label}
-      value={form.resolved.times[field]?.text ?? ''}
+      value={form.values.times[field]?.text ?? ''}
       error={describeFieldError(form, field)}
       maxFontSizeMultiplier={1.15}
       returnKeyType="next"
       submitBehavior="submit"
-      onChangeText={(text) => form.dispatch({ type: 'setTimeText', field, text })}
-      onFilled={() => form.advanceFocus(field)}
-      onSubmitEditing={() => form.advanceFocus(field)}
+      onChangeText={(text) => form.actions.dispatch({ type: 'setTimeText', field, text })}
+      onFilled={() => form.actions.advanceFocus(field)}
+      onSubmitEditing={() => form.actions.advanceFocus(field)}
     />
   );
 }
