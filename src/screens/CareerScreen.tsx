@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { LoadFailedState, LoadingState } from '@/components/layouts/EmptyState';
 import { Screen } from '@/components/layouts/Screen';
 import { CareerGroups, OpeningBalanceList } from '@/components/logbook/CareerSections';
-import { createTotalStats } from '@/components/logbook/describeTotals';
-import { ResultCard, ResultHeadline, ResultStats } from '@/components/results/ResultCard';
+import { TotalStats } from '@/components/logbook/TotalStats';
+import { ResultCard, ResultHeadline } from '@/components/results/ResultCard';
 import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
 import { LEG_LOG_STRINGS } from '@/constants/strings/legLog';
 import { CAREER_STRINGS as STRINGS } from '@/constants/strings/logbook';
@@ -12,11 +12,9 @@ import { sumTotals } from '@/domain/logbook/logTotals';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useStores } from '@/hooks/appContext';
 import { useFlownCareer } from '@/hooks/logbook/useFlownCareer';
-import { useSettings } from '@/hooks/settings/useSettings';
 import { useLoadedStore } from '@/hooks/useLoadedStore';
 
 export function CareerScreen(): ReactElement {
-  const { crewRole } = useSettings();
   const { roster, parts: flownParts } = useFlownCareer();
   const balances = useLoadedStore(useStores().openingBalances);
 
@@ -36,7 +34,7 @@ export function CareerScreen(): ReactElement {
             value={formatDuration(totals.blockMin)}
             caption={LEG_LOG_STRINGS.blockCaption}
           />
-          <ResultStats stats={createTotalStats(totals, crewRole)} />
+          <TotalStats totals={totals} hasBalance={balances.items.length > 0} />
         </ResultCard>
         <OpeningBalanceList balances={balances.items} />
         {parts.length > 0 && <CareerGroups parts={parts} />}

@@ -33,6 +33,25 @@ test('Flight Time, warning and saved record', async ({ page }) => {
   await captureScene(page, 'flight-record');
 });
 
+test('Flight Time, mistyped and corrected legs', async ({ page }) => {
+  await openTool(page, /^Tempo de voo/);
+  await enterLeg(page, '0130', '0120', ['SBGO', 'SBBR']);
+  await captureScene(page, 'flight-too-long', { scrollTo: '23:50' });
+  await typeInto(page, 'Corte', '0210');
+  await pressControl(page, 'Salvar');
+  await typeInto(page, 'Corte', '0215');
+  await pressControl(page, 'Salvar');
+  await captureScene(page, 'flight-replace');
+  await pressControl(page, 'Substituir');
+  await pressControl(page, 'Próxima etapa');
+  await typeInto(page, 'Partida', '0205');
+  await captureScene(page, 'flight-overlap');
+  await pressControl(page, /^Fuso de Partida/);
+  await captureScene(page, 'zone-picker-list');
+  await typeInto(page, 'Cidade, estado ou aeródromo', 'parana');
+  await captureScene(page, 'zone-picker-state');
+});
+
 test('Flight Time, pickers and dialogs', async ({ page }) => {
   await openTool(page, /^Tempo de voo/);
   await chooseAirport(page, 'Origem', 'SBRF');

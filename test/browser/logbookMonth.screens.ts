@@ -64,7 +64,7 @@ test('Diário, month and leg', async ({ page }) => {
   await captureScene(page, 'logbook-long-leg', { scrollTo: 'LIS' });
   await pressControl(page, /^9 de março, GRU/);
   await captureScene(page, 'leg-form');
-  await pressControl(page, 'Noturno pelo sol');
+  await pressControl(page, 'Noturno (sol)');
   await typeInto(page, 'Tempo noturno', '010');
   await captureScene(page, 'leg-form-pilot', { scrollTo: 'Pilotagem' });
   await typeInto(page, 'Decolagem', '0950');

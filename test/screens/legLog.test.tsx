@@ -127,7 +127,7 @@ describe('the aircraft', () => {
 describe('night figures', () => {
   async function overrideNight() {
     await openLeg(NIGHT_LEG);
-    await pressControl('Noturno pelo sol');
+    await pressControl('Noturno (sol)');
     await typeInto('Tempo noturno', '130');
     await pressControl('Diminuir: Pousos noturnos');
   }

@@ -56,7 +56,7 @@ describe('the month', () => {
 
     await openLogbook([LOGGED_DUTY], {}, adapters);
 
-    expect(getHeadline()).toHaveTextContent('–:––');
+    expect(getHeadline()).toHaveTextContent('—');
     expect(screen.getByLabelText('Tentar de novo')).toBeOnTheScreen();
   });
 
@@ -157,7 +157,7 @@ it("gives the month's payable hours with the night hour reduced", async () => {
 
   await pressControl('A pagar');
 
-  expect(getFigure('Voo noturno de pagamento (2:00 no relógio)')).toHaveTextContent(/2:17$/);
+  expect(getFigure('Voo noturno de pagamento\n(2:00 no relógio)')).toHaveTextContent(/2:17$/);
   expect(getFigure('Em solo entre etapas')).toHaveTextContent(/8:15$/);
   expect(getHeadline()).toHaveTextContent('4:02');
 });

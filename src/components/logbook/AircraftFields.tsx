@@ -67,7 +67,7 @@ export function AircraftFields({ form }: { form: LegForm }): ReactElement {
         value={log.aircraftCategory}
         onChange={(aircraftCategory) => updateLog({ aircraftCategory })}
       />
-      <Footnote>{STRINGS.formatProfileCategory(profileCategory)}</Footnote>
+      <Footnote>{log.aircraftCategory ? STRINGS.categoryEffect : STRINGS.formatProfileCategory(profileCategory)}</Footnote>
     </Section>
   );
 }

@@ -15,6 +15,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { OpeningBalance } from '@/models/logbook';
 import type { CrewRole } from '@/models/settings';
 import { describeAirTime, describeConditions } from './describeTotals';
+import { joinFacts } from './joinFacts';
 
 /** The career by aircraft type, by role and by year. */
 export function CareerGroups({ parts }: { parts: readonly CareerPart[] }): ReactElement {
@@ -71,7 +72,7 @@ function describeGroup(totals: LogTotals, crewRole: CrewRole): string | undefine
     ...describeConditions(totals, crewRole),
     hasLandings && LEG_LOG_STRINGS.formatLandingCount(totals.landingCount),
   ];
-  return parts.filter(Boolean).join(' · ') || undefined;
+  return joinFacts(parts) || undefined;
 }
 
 export function OpeningBalanceList({ balances }: { balances: OpeningBalance[] }): ReactElement {

@@ -19,7 +19,6 @@ export function ChoiceChips<Value extends string>(props: ChoiceChipsProps<Value>
           <Chip
             key={value}
             label={valueLabels[value]}
-            icon={value === selectedValue ? 'check' : undefined}
             isSelected={value === selectedValue}
             onPress={() => onChange(value === selectedValue ? undefined : value)}
           />

@@ -11,6 +11,7 @@ import type { LegLog } from '@/models/legLog';
 import type { Leg } from '@/models/roster';
 import type { LegLogResult } from '@/models/routes/logbookRoutes';
 import { describeLegLog } from './describeLegLog';
+import { joinFacts } from './joinFacts';
 
 type FormRoute = RouteProp<Record<string, { legLogResult?: LegLogResult } | undefined>>;
 
@@ -38,7 +39,7 @@ export function LegLogFields({ leg, onChange }: LegLogFieldsProps): ReactElement
   }
 
   const summary = leg
-    ? describeLegLog(leg.log, crewRole) || STRINGS.emptySummary
+    ? joinFacts(describeLegLog(leg.log, crewRole)) || STRINGS.emptySummary
     : STRINGS.needsLeg;
   return (
     <View>

@@ -8,6 +8,7 @@ import type { LogbookDay } from '@/domain/logbook/logbookDays';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { describeAirTime, describeConditions } from './describeTotals';
+import { joinFacts } from './joinFacts';
 import { LogbookLegRow } from './LogbookLegRow';
 
 /** A date's legs, and their subtotal when there are several. */
@@ -40,7 +41,7 @@ export function LogbookDayCard({ day }: { day: LogbookDay }): ReactElement {
             className="flex-row items-center gap-3 border-t border-outlineVariant px-3 py-2"
           >
             <View className="flex-1">
-              <Footnote>{subtotalParts.filter(Boolean).join(' · ')}</Footnote>
+              <Footnote>{joinFacts(subtotalParts)}</Footnote>
             </View>
             <AppText variant="titleMedium" color="primary">
               {formatDuration(totals.blockMin)}

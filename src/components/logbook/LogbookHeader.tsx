@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/primitives/Chip';
-import { CardText, ResultCard, ResultHeadline, ResultStats } from '@/components/results/ResultCard';
+import { ResultCard, ResultHeadline } from '@/components/results/ResultCard';
 import { ClockChip } from '@/components/roster/form/ClockChip';
 import { MonthSwitcher } from '@/components/roster/MonthSwitcher';
 import { LEG_LOG_STRINGS } from '@/constants/strings/legLog';
@@ -18,7 +18,7 @@ import { useRosterChoices } from '@/hooks/roster/useRosterChoices';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useRememberedChoices } from '@/hooks/useRememberedChoices';
-import { createTotalStats } from './describeTotals';
+import { TotalStats } from './TotalStats';
 
 interface LogbookHeaderProps {
   month: CalendarMonth;
@@ -33,7 +33,6 @@ export function LogbookHeader({ month, totals, onMonthChange }: LogbookHeaderPro
   const { crewRole } = useSettings();
   const { clock } = useRosterChoices();
   const [, updateChoices] = useRememberedChoices('roster');
-  const isAirPartial = totals && totals.airLegCount > 0 && totals.airLegCount < totals.legCount;
   return (
     <View className="gap-1">
       <ResultCard label={<MonthSwitcher month={month} onChange={onMonthChange} />}>
@@ -41,12 +40,7 @@ export function LogbookHeader({ month, totals, onMonthChange }: LogbookHeaderPro
           value={totals ? formatDuration(totals.blockMin) : LEG_LOG_STRINGS.noFigure}
           caption={totals ? STRINGS.formatBlockCaption(totals.legCount) : undefined}
         />
-        {totals && <ResultStats stats={createTotalStats(totals, crewRole)} />}
-        {isAirPartial && (
-          <CardText variant="bodySmall">
-            {STRINGS.formatAirCoverage(totals.airLegCount, totals.legCount)}
-          </CardText>
-        )}
+        {totals && <TotalStats totals={totals} />}
       </ResultCard>
       <View className="-mb-1">
         <ChipRow>

@@ -21,6 +21,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Leg } from '@/models/roster';
 import { describeLegLog } from './describeLegLog';
 import { describeConditions } from './describeTotals';
+import { joinFacts } from './joinFacts';
 import { LegRoute } from './LegRoute';
 
 interface LogbookLegRowProps {
@@ -43,14 +44,7 @@ export function LogbookLegRow({ flownLeg, epochDay }: LogbookLegRowProps): React
   const chips = listTimeChips(leg, epochDay, useClockSettings());
   const blockText = formatDuration(times.blockMin);
   const airText = times.airMin === null ? '' : STRINGS.formatAir(formatDuration(times.airMin));
-  const hasNightLandings = crewRole === 'flight' && times.nightLandingCount > 0;
-  const details = [
-    describeLegLog(leg.log, crewRole) +
-      (hasNightLandings ? ` (${STRINGS.formatNightLandings(times.nightLandingCount)})` : ''),
-    ...describeConditions(times, crewRole),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const details = joinFacts([...describeLegLog(leg.log, crewRole, times.nightLandingCount), ...describeConditions(times, crewRole)]);
   const label = [
     formatDay(epochDay, "d 'de' MMMM"),
     ROSTER_STRINGS.formatRoute(formatCode(leg.origin), formatCode(leg.destination)),

@@ -2,14 +2,18 @@ import { LEG_LOG_STRINGS as STRINGS } from '@/constants/strings/legLog';
 import type { LegLog } from '@/models/legLog';
 import type { CrewRole } from '@/models/settings';
 
-/** "LA3000 · PR-ZZA · A320 · Copiloto · 1 pouso", or "" for an empty log. */
-export function describeLegLog(log: LegLog | undefined, crewRole: CrewRole): string {
-  const { flightNumber, registration, aircraftType, role, landingCount } = log ?? {};
-  const pilotParts = [
+/** Returns those of "LA3000", "PR-ZZA", "A320", "Copiloto" and "1 pouso" that `log` has. */
+export function describeLegLog(
+  log: LegLog | undefined,
+  crewRole: CrewRole,
+  nightLandingCount = 0,
+): string[] {
+  const { flightNumber, registration, aircraftType, role, landingCount = 0 } = log ?? {};
+  const pilotFacts = [
     role && STRINGS.roles[role],
-    landingCount && STRINGS.formatLandingCount(landingCount),
+    landingCount > 0 ? STRINGS.formatLandingCount(landingCount, nightLandingCount) : undefined,
   ];
-  return [flightNumber, registration, aircraftType, ...(crewRole === 'flight' ? pilotParts : [])]
-    .filter(Boolean)
-    .join(' · ');
+  return [flightNumber, registration, aircraftType, ...(crewRole === 'flight' ? pilotFacts : [])].filter(
+    (fact) => fact !== undefined,
+  );
 }

@@ -13,7 +13,7 @@ export const LEG_LOG_STRINGS = {
   missingTitle: 'Etapa não encontrada',
   missingMessage: 'Ela foi excluída ou mudou de horário.',
   noRoute: 'Sem aeródromos',
-  noFigure: '–:––',
+  noFigure: '—',
   blockCaption: 'calço a calço',
   air: 'No ar',
   times: { offBlock: 'Partida', takeoff: 'Decolagem', landing: 'Pouso', onBlock: 'Corte' },
@@ -21,6 +21,7 @@ export const LEG_LOG_STRINGS = {
   flightNumber: 'Nº do voo',
   registration: 'Matrícula',
   aircraftType: 'Tipo',
+  categoryEffect: 'A categoria define os limites de voo.',
   piloting: 'Pilotagem',
   roles: {
     pilotInCommand: 'Comandante',
@@ -33,7 +34,7 @@ export const LEG_LOG_STRINGS = {
   atControls: 'Nos comandos',
   ifr: 'Tempo IFR',
   wholeLeg: 'Toda a etapa',
-  sunNight: 'Noturno pelo sol',
+  sunNight: 'Noturno (sol)',
   nightTime: 'Tempo noturno',
   nightTakeoffCount: 'Decolagens noturnas',
   nightLandingCount: 'Pousos noturnos',
@@ -44,9 +45,9 @@ export const LEG_LOG_STRINGS = {
   errors: {
     ...ROSTER_FORM_STRINGS.errors,
     ambiguousTime: 'Digite horas e minutos, como 0930.',
-    outsideBlock: 'Fora da ordem: partida, decolagem, pouso e corte.',
-    beforePrevious: 'Antes da apresentação ou da atividade anterior. Use "Editar jornada".',
-    afterNext: 'Depois do início da atividade seguinte. Use "Editar jornada".',
+    outsideBlock: 'Fora da ordem entre a partida e o corte.',
+    beforePrevious: 'Antes da apresentação ou da atividade anterior.',
+    afterNext: 'Invade a atividade seguinte.',
     invalidDuration: TIME_STRINGS.invalidDuration,
     aboveBlock: 'Maior que o tempo da etapa.',
   },
@@ -56,8 +57,12 @@ export const LEG_LOG_STRINGS = {
     `Partida ${offBlock}, corte ${onBlock}`,
   formatUseAircraft: (name: string): string => `Usar a aeronave ${name}`,
   formatProfileCategory: (category: string): string =>
-    `Sem escolha, vale a categoria do perfil: ${category}.`,
+    `Vale a do perfil: ${category}.`,
   formatComputedNight: (duration: string): string => `Calculado: ${duration}`,
   formatEnteredNight: (duration: string): string => `Informado: ${duration}`,
-  formatLandingCount: (count: number): string => (count === 1 ? '1 pouso' : `${count} pousos`),
+  formatLandingCount(count: number, nightCount = 0): string {
+    const landings = count === 1 ? '1 pouso' : `${count} pousos`;
+    if (nightCount === 0) return landings;
+    return nightCount === count ? `${landings} à noite` : `${landings}, ${nightCount} à noite`;
+  },
 };

@@ -8,7 +8,6 @@ function formatControlCounts(takeoffCount: number, landingCount: number): string
 
 export const LOGBOOK_STRINGS = {
   title: 'Diário',
-  sunNight: 'Noturno (sol)',
   ifr: 'IFR',
   landings: 'Pousos',
   emptyTitle: 'Nenhuma etapa voada',
@@ -17,15 +16,14 @@ export const LOGBOOK_STRINGS = {
   correctHint: 'Abre a etapa para corrigir',
   formatLegCount: (count: number): string => formatCount(count, 'etapa', 'etapas'),
   formatBlockCaption: (legCount: number): string =>
-    `calço a calço · ${formatCount(legCount, 'etapa', 'etapas')}`,
+    `calço a calço, ${formatCount(legCount, 'etapa', 'etapas').replace(' ', '\u00a0')}`,
   formatAir: (duration: string): string => `${duration} no ar`,
   formatPartialAir: (duration: string, airLegCount: number, legCount: number): string =>
     `${duration} no ar em ${airLegCount} de ${legCount}`,
-  formatAirCoverage: (airLegCount: number, legCount: number): string =>
-    `Tempo no ar de ${airLegCount} das ${legCount} etapas.`,
+  formatAirCoverage: (airLegCount: number): string =>
+    `No ar: só de ${formatCount(airLegCount, 'etapa', 'etapas')} com decolagem e pouso.`,
   formatNight: (duration: string): string => `${duration} noturno`,
   formatIfr: (duration: string): string => `${duration} IFR`,
-  formatNightLandings: (count: number): string => `${count} à noite`,
 };
 
 export const CAREER_STRINGS = {
@@ -104,7 +102,7 @@ export const PAYABLE_STRINGS = {
   groundNote: 'Fora do total: o valor é o do contrato ou do acordo coletivo.',
   notes:
     'Só horas, no mês da base e pela lei; seu contrato pode pagar mais. A reserva acionada conta até a partida. O sobreaviso acionado conta até o fim lançado na escala: lance a hora em que você saiu de casa.',
-  formatConverted: (label: string, duration: string): string => `${label} (${duration} no relógio)`,
+  formatConverted: (label: string, duration: string): string => `${label}\n(${duration} no relógio)`,
   formatStandby: (duration: string): string => `Sobreaviso (1/3 de ${duration})`,
   formatSummaryDuties: (count: number): string =>
     `${formatCount(count, 'jornada sem etapas fica', 'jornadas sem etapas ficam')} fora da conta.`,
@@ -112,7 +110,7 @@ export const PAYABLE_STRINGS = {
 
 export const NIGHT_KIND_STRINGS = {
   title: 'Os três noturnos',
-  sun: { name: 'Noturno pelo sol', description: 'O do diário de bordo e da experiência recente.' },
+  sun: { name: 'Noturno (sol)', description: 'O do diário de bordo e da experiência recente.' },
   duty: {
     name: 'Trabalho noturno',
     description: 'O que encurta a jornada e conta no trabalho do mês (art. 39).',

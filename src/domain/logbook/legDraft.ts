@@ -92,6 +92,8 @@ function findTimeErrors(times: Record<LegTimeField, ResolvedTime>, bounds: Inter
     const errorCode = findTimeError(field, times, bounds);
     if (errorCode) errors[field] = errorCode;
   }
+  // The landing is dated after the takeoff, so it would only repeat this error.
+  if (errors.takeoff === 'outsideBlock') delete errors.landing;
   return errors;
 }
 
