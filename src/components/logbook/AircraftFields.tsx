@@ -67,7 +67,11 @@ export function AircraftFields({ form }: { form: LegForm }): ReactElement {
         value={log.aircraftCategory}
         onChange={(aircraftCategory) => updateLog({ aircraftCategory })}
       />
-      <Footnote>{log.aircraftCategory ? STRINGS.categoryEffect : STRINGS.formatProfileCategory(profileCategory)}</Footnote>
+      <Footnote>
+        {log.aircraftCategory
+          ? STRINGS.categoryEffect
+          : STRINGS.formatProfileCategory(profileCategory)}
+      </Footnote>
     </Section>
   );
 }

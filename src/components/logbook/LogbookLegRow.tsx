@@ -44,7 +44,10 @@ export function LogbookLegRow({ flownLeg, epochDay }: LogbookLegRowProps): React
   const chips = listTimeChips(leg, epochDay, useClockSettings());
   const blockText = formatDuration(times.blockMin);
   const airText = times.airMin === null ? '' : STRINGS.formatAir(formatDuration(times.airMin));
-  const details = joinFacts([...describeLegLog(leg.log, crewRole, times.nightLandingCount), ...describeConditions(times, crewRole)]);
+  const details = joinFacts([
+    ...describeLegLog(leg.log, crewRole, times.nightLandingCount),
+    ...describeConditions(times, crewRole),
+  ]);
   const label = [
     formatDay(epochDay, "d 'de' MMMM"),
     ROSTER_STRINGS.formatRoute(formatCode(leg.origin), formatCode(leg.destination)),

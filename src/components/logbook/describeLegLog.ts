@@ -13,7 +13,10 @@ export function describeLegLog(
     role && STRINGS.roles[role],
     landingCount > 0 ? STRINGS.formatLandingCount(landingCount, nightLandingCount) : undefined,
   ];
-  return [flightNumber, registration, aircraftType, ...(crewRole === 'flight' ? pilotFacts : [])].filter(
-    (fact) => fact !== undefined,
-  );
+  return [
+    flightNumber,
+    registration,
+    aircraftType,
+    ...(crewRole === 'flight' ? pilotFacts : []),
+  ].filter((fact) => fact !== undefined);
 }

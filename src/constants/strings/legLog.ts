@@ -56,8 +56,7 @@ export const LEG_LOG_STRINGS = {
   formatBlockTimes: (offBlock: string, onBlock: string): string =>
     `Partida ${offBlock}, corte ${onBlock}`,
   formatUseAircraft: (name: string): string => `Usar a aeronave ${name}`,
-  formatProfileCategory: (category: string): string =>
-    `Vale a do perfil: ${category}.`,
+  formatProfileCategory: (category: string): string => `Vale a do perfil: ${category}.`,
   formatComputedNight: (duration: string): string => `Calculado: ${duration}`,
   formatEnteredNight: (duration: string): string => `Informado: ${duration}`,
   formatLandingCount(count: number, nightCount = 0): string {

@@ -102,7 +102,8 @@ export const PAYABLE_STRINGS = {
   groundNote: 'Fora do total: o valor é o do contrato ou do acordo coletivo.',
   notes:
     'Só horas, no mês da base e pela lei; seu contrato pode pagar mais. A reserva acionada conta até a partida. O sobreaviso acionado conta até o fim lançado na escala: lance a hora em que você saiu de casa.',
-  formatConverted: (label: string, duration: string): string => `${label}\n(${duration} no relógio)`,
+  formatConverted: (label: string, duration: string): string =>
+    `${label}\n(${duration} no relógio)`,
   formatStandby: (duration: string): string => `Sobreaviso (1/3 de ${duration})`,
   formatSummaryDuties: (count: number): string =>
     `${formatCount(count, 'jornada sem etapas fica', 'jornadas sem etapas ficam')} fora da conta.`,
