@@ -25,7 +25,8 @@ export function HistoryScreen(): ReactElement {
 
   function renderEmptyState(): ReactElement {
     if (status === 'loading') return <LoadingState />;
-    if (status === 'failed') return <LoadFailedState onRetry={load} />;
+    if (!hasRecords && (status === 'failed' || unreadCount > 0))
+      return <LoadFailedState onRetry={load} />;
     if (hasRecords) {
       return (
         <EmptyState

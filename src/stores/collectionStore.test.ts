@@ -77,6 +77,14 @@ it('stores an item before a long load has ended', async () => {
   expect(getItems.mock.calls.length).toBeLessThan(4);
 });
 
+it('stays usable when every entry is damaged', async () => {
+  const { store, storage } = createItemStore();
+  storage.entries.set('item:a', '{"ver').set('item:b', '{"ver');
+  await store.getState().load();
+
+  expect(store.getState()).toMatchObject({ status: 'loaded', items: [], unreadCount: 2 });
+});
+
 it('reads the missing rows on a second load', async () => {
   const { store, storage, getIds } = createItemStore();
   storage.shouldFail = (_method, key) => key === 'item:a';

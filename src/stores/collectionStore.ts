@@ -6,6 +6,7 @@ import {
   listKeys,
   quarantineEntry,
   readEntries,
+  type ReadFailure,
   updateEntry,
 } from '@/services/storedEntries';
 import { createTaskQueue, reportWrite } from './storageQueue';
@@ -27,7 +28,7 @@ export const KEY_BATCH_SIZE = 250;
 export interface CollectionState<Item extends CollectionItem> extends RestorableState<Item> {
   /** Oldest first once loaded. While a large collection loads, its newest items are here already. */
   items: Item[];
-  /** `failed`: the keys could not be listed, or none of the entries could be read. */
+  /** `failed`: the keys could not be listed, or storage rejected a read and gave no item. */
   status: 'loading' | 'loaded' | 'failed';
   /** The number of stored items that `items` lacks after a load. */
   unreadCount: number;
@@ -52,14 +53,13 @@ export function createCollectionStore<Item extends CollectionItem>(
   const enqueueTask = createTaskQueue();
   let itemsByKey = new Map<string, Item>();
 
-  /** Resolves to the number of entries that could not be read. */
-  async function loadBatch(keys: readonly string[]): Promise<number> {
-    let unreadCount = 0;
+  async function loadBatch(keys: readonly string[]): Promise<ReadFailure[]> {
+    const failures: ReadFailure[] = [];
     for (const [key, outcome] of await readEntries(storage, keys, definition)) {
       if (outcome.status === 'loaded') itemsByKey.set(key, outcome.value);
-      else if (outcome.status !== 'absent') unreadCount++;
+      else if (outcome.status !== 'absent') failures.push(outcome.status);
     }
-    return unreadCount;
+    return failures;
   }
 
   async function restoreBatch(items: readonly Item[]): Promise<void> {
@@ -94,14 +94,16 @@ export function createCollectionStore<Item extends CollectionItem>(
         .filter((key) => !itemsByKey.has(key))
         .sort()
         .reverse();
-      let unreadCount = 0;
+      const failures: ReadFailure[] = [];
       for (const [batchIndex, batch] of splitIntoBatches(newestFirst, KEY_BATCH_SIZE).entries()) {
         if (batchIndex === 1) set({ items: [...itemsByKey.values()], status: 'loading' });
-        unreadCount += await enqueueTask(() => loadBatch(batch));
+        failures.push(...(await enqueueTask(() => loadBatch(batch))));
       }
+      const unreadCount = failures.length;
       if (unreadCount > 0) dependencies.showNotice({ message: COMMON_STRINGS.readFailed });
       itemsByKey = new Map([...itemsByKey].sort(([keyA], [keyB]) => (keyA < keyB ? -1 : 1)));
-      const status = unreadCount > 0 && itemsByKey.size === 0 ? 'failed' : 'loaded';
+      // No retry repairs a damaged entry, so it must not keep the collection from being used.
+      const status = failures.includes('unreadable') && itemsByKey.size === 0 ? 'failed' : 'loaded';
       set({ items: [...itemsByKey.values()], status, unreadCount });
     }
 

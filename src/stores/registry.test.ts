@@ -3,8 +3,8 @@ import storedTexts from '@test/fixtures/calculations-v1.json';
 import { SAMPLE_RECORDS } from '@test/storage/sampleRecords';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { decodeEntry, encodeEntry } from '@/services/storedEntries';
+import { INDEX_KEY, SHARD_KEY_PREFIX } from './definitions/roster';
 import { STORE_DEFINITIONS } from './registry';
-import { INDEX_KEY, SHARD_KEY_PREFIX } from './roster/rosterFormats';
 
 const { history, settings } = STORE_DEFINITIONS;
 

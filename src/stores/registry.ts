@@ -3,18 +3,19 @@ import { BACKUP_DEFINITIONS } from './definitions/backup';
 import { HISTORY_DEFINITIONS } from './definitions/history';
 import { LIBRARY_DEFINITIONS } from './definitions/library';
 import { LOGBOOK_DEFINITIONS } from './definitions/logbook';
-import { ROSTER_DEFINITIONS } from './definitions/roster';
 import { SETTINGS_DEFINITIONS } from './definitions/settings';
 import { TRANSFER_DEFINITIONS } from './definitions/transfer';
 import type { CollectionDefinition, StoreDefinition, ValueDefinition } from './storeDefinition';
 import type { StoreDependencies } from './storeDependencies';
 import { createValueStore, type ValueStore } from './valueStore';
 
-/** Each definition becomes the store of the same name, and a part of every backup. */
+/**
+ * Each definition becomes the store of the same name, and a part of every backup. The roster's
+ * formats are in `definitions/roster.ts`, and have a store of their own.
+ */
 export const STORE_DEFINITIONS = {
   ...SETTINGS_DEFINITIONS,
   ...HISTORY_DEFINITIONS,
-  ...ROSTER_DEFINITIONS,
   ...TRANSFER_DEFINITIONS,
   ...LOGBOOK_DEFINITIONS,
   ...LIBRARY_DEFINITIONS,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -7,10 +8,7 @@ import { useStores } from '@/hooks/appContext';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { KEYBOARD_TOOLBAR_HEIGHT } from './AppKeyboardToolbar';
 
-/** The wrapper reaches from the top of the window to the first obstacle, and lets touches pass. */
 const WRAPPER_STYLE = {
-  top: 0,
-  justifyContent: 'flex-end',
   maxWidth: CONTENT_MAX_WIDTH,
   alignSelf: 'center',
   paddingBottom: 0,
@@ -30,16 +28,19 @@ export function AppSnackbar(): ReactElement | null {
   return (
     // A new Portal is the topmost, so the notice also shows over an open dialog.
     <Portal key={noticeCount}>
-      <Snackbar
-        visible
-        onDismiss={() => dismissNotice(notice)}
-        action={notice.action}
-        duration={notice.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-        wrapperStyle={[WRAPPER_STYLE, { bottom, maxHeight }]}
-        style={SNACKBAR_STYLE}
-      >
-        {notice.message}
-      </Snackbar>
+      {/* Reaches from the top of the window to the first obstacle, and lets touches pass. */}
+      <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, { bottom, maxHeight }]}>
+        <Snackbar
+          visible
+          onDismiss={() => dismissNotice(notice)}
+          action={notice.action}
+          duration={notice.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
+          wrapperStyle={WRAPPER_STYLE}
+          style={SNACKBAR_STYLE}
+        >
+          {notice.message}
+        </Snackbar>
+      </View>
     </Portal>
   );
 }

@@ -11,6 +11,7 @@ export function selectMissingEntries(
   stored: readonly StoredEntry[],
   restored: readonly StoredEntry[],
 ): StoredEntry[] {
+  if (stored.length === 0) return [...restored];
   const storedIds = new Set(stored.map(({ id }) => id));
   const latestFirst = stored
     .filter(({ source }) => !source)

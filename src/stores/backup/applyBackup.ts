@@ -7,6 +7,7 @@ import { BackupError } from '@/services/backup/backupError';
 import { readZipEntry } from '@/services/backup/zipReader';
 import type { FileReader } from '@/services/files/fileTransfer';
 import { writeStagedFile } from '@/services/files/stagedTransfer';
+import { readEntry } from '@/services/storedEntries';
 import { yieldToEventLoop } from '@/services/yieldToEventLoop';
 import type { LibraryStores } from '@/stores/library/createLibraryStores';
 import { type RegisteredStores, STORE_DEFINITIONS } from '@/stores/registry';
@@ -84,11 +85,11 @@ async function restoreDocument(
   reader: FileReader,
   { document, files }: BackupContent['documents'][number],
 ): Promise<void> {
-  await stores.importedDocuments.getState().load();
-  const { status, unreadCount, items } = stores.importedDocuments.getState();
+  const definition = STORE_DEFINITIONS.importedDocuments;
+  const stored = await readEntry(adapters.storage, definition.keyPrefix + document.id, definition);
   // Adding over a document that is stored but unread could purge it.
-  if (status === 'failed' || unreadCount > 0) throw new BackupError('unreadData');
-  const storedStatus = items.find(({ id }) => id === document.id)?.status;
+  if (stored.status === 'unreadable') throw new Error(`Document "${document.id}" is unreadable`);
+  const storedStatus = stored.status === 'loaded' ? stored.value.status : undefined;
   if (storedStatus === 'ready') return;
   // A document whose "Desfazer" is still shown would be purged again when that expires.
   if (storedStatus === 'deleted') await stores.documentActions.purgeDeletedDocuments();

@@ -149,6 +149,16 @@ describe('a backup restored into a used app', () => {
     expect(settings).toMatchObject({ applicableRegulation: 'B', postFlightDomesticMin: 40 });
   });
 
+  it('repairs a record and a document that are damaged on the phone', async () => {
+    const { adapters } = usedApp;
+    const dataBefore = await readAllData(adapters);
+    adapters.storage.entries.set('document:m1-mgo', '{"ver');
+    adapters.storage.entries.set(`calculation:${SAMPLE_RECORDS.taxi.id}`, '{"ver');
+    await restoreBackupFile(createTestApp(adapters), backupFile);
+
+    expect(await readAllData(adapters)).toEqual(dataBefore);
+  });
+
   it('brings back what was deleted since', async () => {
     const dataBefore = await readAllData(usedApp.adapters);
     const { roster, historyActions, documentActions } = usedApp.stores;

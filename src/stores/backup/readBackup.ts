@@ -12,8 +12,8 @@ import {
 } from '@/services/backup/zipReader';
 import type { FileReader } from '@/services/files/fileTransfer';
 import { decodeEntry, isNewerEntry, type StoredFormat } from '@/services/storedEntries';
+import { SHARD_FORMAT, SHARD_KEY_PREFIX } from '@/stores/definitions/roster';
 import type { STORE_DEFINITIONS } from '@/stores/registry';
-import { SHARD_FORMAT, SHARD_KEY_PREFIX } from '@/stores/roster/rosterFormats';
 import {
   BACKED_UP_STORES,
   BACKUP_VERSION,

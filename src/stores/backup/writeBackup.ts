@@ -10,9 +10,9 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { splitIntoBatches } from '@/services/splitIntoBatches';
 import { encodeEntry, readEntries } from '@/services/storedEntries';
 import { KEY_BATCH_SIZE } from '@/stores/collectionStore';
+import { encodeShard, SHARD_KEY_PREFIX } from '@/stores/definitions/roster';
 import { STORE_DEFINITIONS } from '@/stores/registry';
 import type { RosterDatabase, RosterSnapshot } from '@/stores/roster/rosterDatabase';
-import { encodeShard, SHARD_KEY_PREFIX } from '@/stores/roster/rosterFormats';
 import type { StoreDefinition } from '@/stores/storeDefinition';
 import {
   BACKED_UP_STORES,

@@ -1,3 +1,4 @@
+import { sortEntries } from '@/domain/roster/entries';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { encodeEntry } from '@/services/storedEntries';
 import {
@@ -6,7 +7,7 @@ import {
   INDEX_FORMAT,
   INDEX_KEY,
   type RosterIndex,
-} from './rosterFormats';
+} from '@/stores/definitions/roster';
 import { describeShard } from './rosterIndex';
 import type { Shards } from './storedChange';
 
@@ -26,7 +27,7 @@ export async function commitShards(
   const shards: Shards = {};
   try {
     for (const [month, entries] of Object.entries(changedShards)) {
-      const shard = encodeShard(entries);
+      const shard = encodeShard(sortEntries(entries));
       shards[month] = shard.entries;
       if (entries.length === 0) continue;
       await storage.setItem(getShardKey(month, revision), shard.text);

@@ -6,10 +6,10 @@ import type { StoredEntry } from '@/models/storedRoster';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { splitIntoBatches } from '@/services/splitIntoBatches';
 import { quarantineEntry, readEntries, type ReadFailure } from '@/services/storedEntries';
+import { getShardKey, type RosterIndex, SHARD_FORMAT } from '@/stores/definitions/roster';
 import { createTaskQueue } from '@/stores/storageQueue';
 import { UnreadEntriesError } from '@/stores/unreadEntriesError';
 import { commitShards } from './commitShards';
-import { getShardKey, type RosterIndex, SHARD_FORMAT } from './rosterFormats';
 import { getLatestRevision, readIndex } from './rosterIndex';
 import { applyChange, listReferences, type Shards, type StoredChange } from './storedChange';
 

@@ -2,7 +2,6 @@ import { type CalendarMonth, getUtcMonth } from '@/domain/time/calendarMonth';
 import type { StoredEntry } from '@/models/storedRoster';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { listKeys, readEntry } from '@/services/storedEntries';
-import { UnreadEntriesError } from '@/stores/unreadEntriesError';
 import {
   INDEX_FORMAT,
   INDEX_KEY,
@@ -10,7 +9,8 @@ import {
   SHARD_FORMAT,
   SHARD_KEY_PREFIX,
   type ShardInfo,
-} from './rosterFormats';
+} from '@/stores/definitions/roster';
+import { UnreadEntriesError } from '@/stores/unreadEntriesError';
 
 export async function readIndex(storage: KeyValueStorage): Promise<RosterIndex> {
   const outcome = await readEntry(storage, INDEX_KEY, INDEX_FORMAT);

@@ -5,7 +5,7 @@ import { toEpochMin } from '@/domain/time/instant';
 import type { RosterEntry } from '@/models/roster';
 import type { StoredEntry } from '@/models/storedRoster';
 import type { Period } from '@/models/time';
-import type { RosterIndex } from './rosterFormats';
+import type { RosterIndex } from '@/stores/definitions/roster';
 import type { RosterState } from './rosterStore';
 
 export interface RosterContent {

@@ -1,4 +1,4 @@
-import { getEntryStartUtc, sortEntries } from '@/domain/roster/entries';
+import { getEntryStartUtc } from '@/domain/roster/entries';
 import { type CalendarMonth, getUtcMonth } from '@/domain/time/calendarMonth';
 import type { RosterEntry, RosterEntryReference } from '@/models/roster';
 import type { StoredEntry } from '@/models/storedRoster';
@@ -40,9 +40,6 @@ export function applyChange(
     const month = getUtcMonth(getEntryStartUtc(entry));
     changedShards[month] ??= [...(shards[month] ?? [])];
     changedShards[month].push(entry);
-  }
-  for (const [month, entries] of Object.entries(changedShards)) {
-    changedShards[month] = sortEntries(entries);
   }
   const inverse = { save: previousEntries, remove: change.save.map(toEntryReference) };
   return { changedShards, inverse };
