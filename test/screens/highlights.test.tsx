@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, pressText, restartApp } from '@test/app/appDriver';
+import {
+  flushUpdates,
+  pressControl,
+  pressText,
+  restartApp,
+  TAB_SETTLE_DELAY_MS,
+} from '@test/app/appDriver';
 import {
   getPageView,
   getShownPage,
@@ -68,6 +74,7 @@ describe('highlights list', () => {
     await tapLine(0);
     await pressControl('Próxima página');
     await pressControl('Marcações');
+    await flushUpdates(TAB_SETTLE_DELAY_MS);
     return adapters;
   }
 
