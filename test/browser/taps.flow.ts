@@ -1,0 +1,62 @@
+import { expect, type Page } from '@playwright/test';
+import {
+  getControl,
+  getHeadline,
+  openConfiguredApp,
+  pressControl,
+  test,
+  typeInto,
+} from './appFixture';
+
+const SECOND_TAP_DELAY_MS = 150;
+
+/** Taps the centre of a control twice, wherever the first tap moves it. */
+async function doubleTap(page: Page, label: string | RegExp) {
+  const control = getControl(page, label);
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.waitForTimeout(SECOND_TAP_DELAY_MS);
+  await page.mouse.click(x + width / 2, y + height / 2);
+}
+
+test.beforeEach(({ page }) => openConfiguredApp(page));
+
+test('a double tap on "Calcular" does not start tracking', async ({ page }) => {
+  await pressControl(page, 'Apêndice E Jatos privados');
+  await pressControl(page, 'Operador com treinamento e autorização');
+  await typeInto(page, 'Apresentação', '1500');
+  await doubleTap(page, 'Calcular');
+
+  await expect(getControl(page, 'Acompanhar')).toBeVisible();
+  await expect(getControl(page, 'Salvar')).toBeEnabled();
+});
+
+test('a double tap on a tile presses nothing on the next screen', async ({ page }) => {
+  await doubleTap(page, 'Calculadora de horas');
+
+  await expect(getHeadline(page)).toHaveText('00:00');
+});
+
+test('a double tap on a row leaves its dialog open', async ({ page }) => {
+  await pressControl(page, 'Ajustes');
+  await doubleTap(page, /^Limites do táxi aéreo/);
+
+  await expect(getControl(page, 'Operador')).toBeVisible();
+});
+
+test('a stepper counts both taps', async ({ page }) => {
+  await pressControl(page, 'Descanso a bordo');
+  await doubleTap(page, /^Aumentar: Tripulantes/);
+
+  await expect(page.getByText('5', { exact: true })).toBeVisible();
+});
+
+test('words', async ({ page }) => {
+  await pressControl(page, 'Interrupção de jornada');
+  await typeInto(page, 'Apresentação', '0600');
+  await typeInto(page, 'Início da interrupção', '1000');
+  await typeInto(page, 'Fim da interrupção', '1500');
+  const text = await page.locator('body').innerText();
+  console.log(text.split(/\s+/).filter((w) => /[\p{L}\d]/u.test(w)).length, text.replace(/\n/g,' ').slice(0,150));
+});
