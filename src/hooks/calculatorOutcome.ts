@@ -4,6 +4,8 @@ import type { Calculation } from '@/models/calculationRecord';
 export interface PendingOutcome {
   status: 'incomplete' | 'invalid';
   message: string;
+  /** The field that an error is about, where the form has several. */
+  fieldName?: string;
 }
 
 export type CalculatorOutcome<Value extends Calculation = Calculation> =

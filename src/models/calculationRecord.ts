@@ -22,7 +22,7 @@ export const MAX_TITLE_LENGTH = 80;
 /** A calculation keeps the settings that decided its figures, so later ones never change them. */
 const calculationBaseSchema = z.object({ settings: recordedSettingsSchema });
 
-const limitedCalculationSchema = z.discriminatedUnion('kind', [
+const cutoffCalculationSchema = z.discriminatedUnion('kind', [
   calculationBaseSchema.extend({
     kind: z.literal('rbac117'),
     inputs: rbac117InputSchema,
@@ -52,7 +52,7 @@ const crewDutyCalculationSchema = calculationBaseSchema.extend({
 });
 
 const calculationSchema = z.discriminatedUnion('kind', [
-  limitedCalculationSchema,
+  cutoffCalculationSchema,
   crewDutyCalculationSchema,
   calculationBaseSchema.extend({
     kind: z.literal('rest'),
@@ -70,10 +70,10 @@ export type Calculation = z.infer<typeof calculationSchema>;
 export type CalculationKind = Calculation['kind'];
 export type CalculationOf<Kind extends CalculationKind> = Extract<Calculation, { kind: Kind }>;
 
-/** A look-up of the longest duty from a report time. */
-export type LimitCalculation = CalculationOf<'rbac117' | 'appE' | 'taxi'>;
+/** The result of any of the five duty calculators. */
+export type DutyCalculation = CalculationOf<'rbac117' | 'appE' | 'taxi' | 'split' | 'duty'>;
 /** Any calculation with a latest cut-off. */
-export type LimitedCalculation = z.infer<typeof limitedCalculationSchema>;
+export type CutoffCalculation = z.infer<typeof cutoffCalculationSchema>;
 
 export const calculationRecordSchema = calculationSchema.and(
   z.object({

@@ -15,3 +15,8 @@ export function getDisplayTimeZone({ inputs }: Calculation): string {
 export function getDutyEndTimeZone({ inputs }: Calculation): string {
   return ('cutoffTimeZone' in inputs && inputs.cutoffTimeZone) || inputs.timeZone;
 }
+
+/** Returns the final cut-off of a performed duty, or undefined for a look-up of its limit. */
+export function getFinalCutoffUtc({ inputs }: Calculation): string | undefined {
+  return 'lastCutoffUtc' in inputs ? inputs.lastCutoffUtc : undefined;
+}

@@ -25,8 +25,6 @@ export const rememberedChoicesSchema = z
       .pick({
         ...CREW_FIELDS,
         legCount: true,
-        acclimatised: true,
-        crewRole: true,
         restClass: true,
         pilotCount: true,
       })
@@ -71,8 +69,6 @@ export function createDefaultChoices(settings: AppSettings): FormChoices {
       ...DEFAULT_CREW,
       appendix: null,
       legCount: 2,
-      acclimatised: true,
-      crewRole: settings.crewRole,
       restClass: 3,
       pilotCount: 1,
     },
@@ -109,7 +105,6 @@ type SettingLink = {
 
 /** The choices whose default is a setting. */
 const SETTING_LINKS: SettingLink[] = [
-  { setting: 'crewRole', form: 'rbac117', choice: 'crewRole' },
   { setting: 'defaultSpeedKt', form: 'flight', choice: 'speedKt' },
   { setting: 'defaultSunType', form: 'flight', choice: 'sunType' },
   { setting: 'timeDisplay', form: 'roster', choice: 'clock' },

@@ -12,6 +12,7 @@ import { Section } from '@/components/layouts/Section';
 import { ChipRow } from '@/components/primitives/Chip';
 import { CREW_REST_STRINGS as LABELS } from '@/constants/strings/crewRest';
 import { CALCULATOR_TITLES, DUTY_FORM_STRINGS } from '@/constants/strings/duty';
+import { getRuleLabel } from '@/domain/rules/ruleTexts';
 import { useCrewRestForm } from '@/hooks/duty/useCrewRestForm';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { CREW_COUNT_RANGE } from '@/models/dutyInput';
@@ -19,13 +20,14 @@ import { CREW_COUNT_RANGE } from '@/models/dutyInput';
 const EXCLUDED_RANGE_MIN = { min: 0, max: 240 };
 
 export function CrewRestScreen({ route }: ScreenProps<'CrewRest'>): ReactElement {
-  const draft = route.params?.draft;
+  const { draft, title } = route.params ?? {};
   const form = useCrewRestForm(draft);
   const { choices, updateChoices } = form;
   const flightTimeRef = useRef<TextInput>(null);
   return (
     <CalculatorScreen
       title={CALCULATOR_TITLES.rest}
+      recordTitle={title}
       citationId="B117.13"
       outcome={form.outcome}
       cardLabels={CREW_REST_CARD_LABELS}
@@ -77,7 +79,7 @@ export function CrewRestScreen({ route }: ScreenProps<'CrewRest'>): ReactElement
           onChange={(restGroupSize) => updateChoices({ restGroupSize })}
         />
         <SwitchRow
-          label={LABELS.isDutyAbove16Hours}
+          label={getRuleLabel('isDutyAbove16Hours')}
           hint={LABELS.isDutyAbove16HoursHint}
           value={form.isDutyAbove16Hours}
           disabled={form.isDutyLengthKnown}

@@ -1,81 +1,85 @@
 import { type ReactElement, useRef } from 'react';
-import type { TextInput } from 'react-native';
-import { InternationalField, LocalTimeField, RuleProfileField } from '@/components/duty/DutyFields';
+import { type TextInput, View } from 'react-native';
+import {
+  LegCountField,
+  LocalTimeField,
+  ReportField,
+  RuleProfileField,
+} from '@/components/duty/DutyFields';
+import { DutyOptions } from '@/components/duty/DutyOptions';
 import { LimitScreen } from '@/components/duty/LimitScreen';
+import { PilotCountField, TripFields } from '@/components/duty/MainDutyFields';
 import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
 import { Footnote, Section } from '@/components/layouts/Section';
-import { BaseZonePrompt } from '@/components/settings/BaseZonePrompt';
-import { SettingChips } from '@/components/settings/SettingControls';
 import { CALCULATOR_TITLES, DUTY_FORM_STRINGS as LABELS } from '@/constants/strings/duty';
 import { useSplitDutyForm } from '@/hooks/duty/useSplitDutyForm';
-import { useSettings } from '@/hooks/settings/useSettings';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { serviceTypeSchema } from '@/models/dutyInput';
 
 export function SplitDutyScreen({ route }: ScreenProps<'SplitDuty'>): ReactElement {
-  const draft = route.params?.draft;
+  const { draft, title } = route.params ?? {};
   const form = useSplitDutyForm(draft);
-  const { applicableRegulation } = useSettings();
-  const { zone, choices, updateChoices } = form;
   const breakStartRef = useRef<TextInput>(null);
   const breakEndRef = useRef<TextInput>(null);
   return (
-    <LimitScreen
-      title={CALCULATOR_TITLES.split}
-      citationId="art38"
-      regulation={applicableRegulation}
-      form={form}
-    >
-      <BaseZonePrompt />
+    <LimitScreen title={CALCULATOR_TITLES.split} recordTitle={title} citationId="art38" form={form}>
       <Section>
-        <LocalTimeField
-          label={LABELS.report}
-          field={form.report}
-          zone={zone}
-          autoFocus={!draft}
-          nextInputRef={breakStartRef}
-        />
-        <LocalTimeField
-          label={LABELS.breakStart}
-          field={form.breakStart}
-          zone={zone}
-          hasZoneChip={false}
-          hint={LABELS.breakHelp}
-          inputRef={breakStartRef}
-          nextInputRef={breakEndRef}
-        />
-        <LocalTimeField
-          label={LABELS.breakEnd}
-          field={form.breakEnd}
-          zone={zone}
-          hasZoneChip={false}
-          inputRef={breakEndRef}
-        />
+        <ReportField form={form} autoFocus={!draft} nextInputRef={breakStartRef} />
+        <View className="gap-1">
+          <Footnote>{LABELS.breakHelp}</Footnote>
+          <View className="flex-row gap-2">
+            <View className="flex-1">
+              <LocalTimeField
+                isCompact
+                label={LABELS.breakStart}
+                shortLabel={LABELS.breakStartShort}
+                field={form.breakStart}
+                zone={form.breakZone}
+                hasDateChip={false}
+                inputRef={breakStartRef}
+                nextInputRef={breakEndRef}
+              />
+            </View>
+            <View className="flex-1">
+              <LocalTimeField
+                isCompact
+                label={LABELS.breakEnd}
+                shortLabel={LABELS.breakEndShort}
+                field={form.breakEnd}
+                zone={form.breakZone}
+                hasDateChip={false}
+                hasZoneChip={false}
+                inputRef={breakEndRef}
+              />
+            </View>
+          </View>
+        </View>
         <LocalTimeField
           label={LABELS.finalCutoff}
+          shortLabel={LABELS.optionalFinalCutoff}
           field={form.cutoff}
-          zone={zone}
-          hasZoneChip={false}
-          hint={LABELS.finalCutoffHint}
+          zone={form.cutoffZone}
+          hasDateChip={false}
         />
+        {form.usesInput('legCount') && (
+          <LegCountField
+            value={form.choices.legCount}
+            onChange={(legCount) => form.updateChoices({ legCount })}
+          />
+        )}
+        {form.usesInput('pilotCount') && <PilotCountField form={form} />}
+        {form.usesInput('ruleProfile') && <RuleProfileField />}
+        <TripFields form={form} hasDestination={false} />
       </Section>
-      <Section>
+      <DutyOptions form={form}>
         <SegmentedChoice
           label={LABELS.serviceType}
           values={serviceTypeSchema.options}
           valueLabels={LABELS.serviceTypes}
-          value={choices.serviceType}
-          onChange={(serviceType) => updateChoices({ serviceType })}
+          value={form.serviceType}
+          onChange={form.setServiceType}
         />
-        <RuleProfileField />
-        <Footnote>{LABELS.splitScope}</Footnote>
-        <InternationalField
-          timeZones={[form.zone.localTimeZone]}
-          value={choices.international}
-          onChange={(international) => updateChoices({ international })}
-        />
-        <SettingChips names={['baseTimeZone', 'aircraftCategory', 'applicableRegulation']} />
-      </Section>
+      </DutyOptions>
     </LimitScreen>
   );
 }

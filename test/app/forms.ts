@@ -36,3 +36,9 @@ export async function saveAndReturnHome() {
   await pressControl('Salvar');
   await pressControl('Voltar');
 }
+
+/** Needs a profile with an appendix. */
+export async function fillRbac117(reportTime: string) {
+  await pressControl('RBAC 117 Jornada máx.');
+  await typeInto('Apresentação', reportTime);
+}

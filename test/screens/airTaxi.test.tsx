@@ -56,6 +56,7 @@ describe('the result', () => {
 
   it('follows a change of aircraftCategory from its chip', async () => {
     await openAirTaxi('0600');
+    await pressControl('Mais opções');
     await pressControl('Aeronave: Jato');
     await pressControl('Helicóptero');
 
@@ -90,12 +91,23 @@ describe('a double crew', () => {
 
     expect(screen.getByRole('switch', { name: 'Voo internacional', checked: false })).toBeEnabled();
     expect(
-      getResultCardQueries().getByText(/revezamento só é permitida em voo internacional/),
+      getResultCardQueries().getByText(/Revezamento só é permitido em voo internacional/),
     ).toBeVisible();
   });
 });
 
 describe('the secondary figures', () => {
+  it('stay open, with their values, while the report is retyped', async () => {
+    await openAirTaxi('0600');
+    await pressControl('Última saída');
+    await typeInto('Duração da última etapa', '145');
+    await pressControl('Extensão do comandante');
+    await typeInto('Apresentação', '1000');
+
+    expect(getFigure('Sair até')).toHaveTextContent(/18:26 Brasília$/);
+    expect(getFigure('Corte com extensão até')).toHaveTextContent(/21:03 Brasília$/);
+  });
+
   it('subtract the last leg from the cut-off for the latest departure', async () => {
     await openAirTaxi('1000');
     await pressControl('Última saída');

@@ -1,10 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { getHeadline, getStat, launchApp, pressControl, typeInto } from '@test/app/appDriver';
+import {
+  getHeadline,
+  getResultCardQueries,
+  getStat,
+  launchApp,
+  pressControl,
+  typeInto,
+} from '@test/app/appDriver';
 
 const AUTHORISATION = 'Operador com treinamento e autorização';
 
 async function fillAppendixE(reportTime: string) {
-  await launchApp();
+  await launchApp({ settings: { hasAgreementAbove12Hours: true } });
   await pressControl('Apêndice E Jatos privados');
   await pressControl(AUTHORISATION);
   await typeInto('Apresentação', reportTime);
@@ -12,16 +19,30 @@ async function fillAppendixE(reportTime: string) {
 
 it('withholds the first result until "Calcular"', async () => {
   await fillAppendixE('0800');
-  expect(getHeadline()).toHaveTextContent('--:--');
 
+  expect(getHeadline()).toHaveTextContent('--:--');
+});
+
+it('reveals the result on "Calcular"', async () => {
+  await fillAppendixE('0800');
   await pressControl('Calcular');
 
   expect(getHeadline()).toHaveTextContent('21:30');
 });
 
+it('needs only the report on a repeat use', async () => {
+  await fillAppendixE('0800');
+  await pressControl('Voltar');
+  await pressControl('Apêndice E Jatos privados');
+  await typeInto('Apresentação', '0900');
+
+  expect(getHeadline()).toHaveTextContent('22:30');
+});
+
 it('updates live after "Calcular"', async () => {
   await fillAppendixE('0800');
   await pressControl('Calcular');
+  await pressControl('Mais opções');
   await pressControl('Jornada longa');
 
   expect(getHeadline()).toHaveTextContent('22:30');
@@ -42,7 +63,7 @@ it('explains when the WOCL ends the duty', async () => {
   await pressControl('Calcular');
 
   expect(getHeadline()).toHaveTextContent('01:29');
-  expect(screen.getByText(/A WOCL encerra esta jornada/)).toBeVisible();
+  expect(getResultCardQueries().getByText(/A WOCL encerra esta jornada/)).toBeVisible();
 });
 
 it('says when the extension gains nothing because of the WOCL', async () => {

@@ -7,9 +7,10 @@ import {
   launchApp,
   pressControl,
   selectZone,
+  submitField,
   typeInto,
 } from '@test/app/appDriver';
-import { fillCrewDuty } from '@test/app/forms';
+import { fillCrewDuty, saveAndReturnHome } from '@test/app/forms';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 
 it('takes an undated report as its most recent past occurrence', async () => {
@@ -77,7 +78,7 @@ describe('the minimum rest', () => {
     await selectZone('Fuso de Corte final: Brasília', 'Paris');
     await pressControl('Repouso após a jornada');
 
-    expect(getFigure('Acréscimo por fusos')).toHaveTextContent(/4:00$/);
+    expect(getFigure('Pelos fusos cruzados')).toHaveTextContent(/4:00$/);
   });
 });
 
@@ -112,12 +113,37 @@ it('shows the next report in the zone of the cut-off', async () => {
   expect(getStat('Reapresentação')).toHaveTextContent(/03:30 \+1Manaus$/);
 });
 
-it('takes the unknown state of acclimatisation from the RBAC 117 form', async () => {
+it('inherits no state of acclimatisation from a look-up in RBAC 117', async () => {
   await launchApp({ settings: { applicableRegulation: 'B' } });
   await pressControl('RBAC 117 Jornada máx.');
+  await pressControl('Mais opções');
   await pressControl('Aclimatado');
   await pressControl('Voltar');
   await fillCrewDuty('0800', '1800');
 
-  expect(getStat('Repouso mín.')).toHaveTextContent(/14:00$/);
+  expect(getStat('Repouso mín.')).toHaveTextContent(/12:00$/);
+});
+
+it('warns of a cut-off that rolls over to nearly a whole day', async () => {
+  await launchApp();
+  await fillCrewDuty('0800', '0710');
+
+  expect(getResultCardQueries().getByText(/Jornada de 23:40: confira/)).toBeVisible();
+});
+
+it('keeps the date and name of a duplicate whose report changes', async () => {
+  await launchApp();
+  await fillCrewDuty('1800', '2300');
+  await saveAndReturnHome();
+  await pressControl('Histórico');
+  await pressControl(/^Jornada realizada, /);
+  await pressControl('Renomear');
+  await typeInto('Nome', 'Ponte aérea');
+  await submitField('Nome');
+  await pressControl('Duplicar');
+  await typeInto('Apresentação', '1500');
+  await saveAndReturnHome();
+  await pressControl(/^Ponte aérea, .*15:00 a 23:00/);
+
+  expect(getFigure('Apresentação')).toHaveTextContent(/9 mar, 15:00 Brasília$/);
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   getHeadline,
   getResultCardQueries,
+  getStat,
   launchApp,
   pressControl,
   submitField,
@@ -54,4 +55,18 @@ it('applies the minimums above 16 h when the flight alone implies such a duty', 
   expect(
     screen.getByRole('switch', { name: 'Jornada acima de 16 h', checked: true }),
   ).toBeDisabled();
+});
+
+it('returns to 3 pilots when a double crew becomes an augmented one', async () => {
+  await fillCrewRest('2200', '1100');
+  await pressControl('Revezamento');
+  await pressControl('Composta');
+
+  expect(getStat('Turnos')).toHaveTextContent(/3$/);
+});
+
+it("warns of a flight above the crew's flight time limit", async () => {
+  await fillCrewRest('2200', '1201');
+
+  expect(screen.getByText('O voo passa do limite de 12:00 desta tripulação.')).toBeVisible();
 });

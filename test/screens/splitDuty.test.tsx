@@ -6,6 +6,7 @@ import {
   getStat,
   launchApp,
   pressControl,
+  selectZone,
 } from '@test/app/appDriver';
 import { fillSplitDuty } from '@test/app/forms';
 
@@ -14,7 +15,7 @@ it('gives the latest cut-off before the final cut-off is known', async () => {
   await fillSplitDuty('0600', '1000', '1500');
 
   expect(getHeadline()).toHaveTextContent('18:52');
-  expect(screen.getByText(/local de descanso separado do público/)).toBeVisible();
+  expect(screen.getByText(/Local reservado, com luz e temperatura/)).toBeVisible();
 });
 
 it('breaks down a duty that exceeds the limit', async () => {
@@ -58,6 +59,7 @@ it.each([
     ['0600', '0600', '1000'],
     'Início da interrupção: precisa ser depois da apresentação, às 06:00.',
   ],
+  [['0600', '1000', '1300'], 'Fim da interrupção: ela dura 3:00, e o mínimo é 3:01.'],
   [['0600', '1000', '1000'], 'Fim da interrupção: precisa ser depois do início, às 10:00.'],
   [
     ['0600', '1000', '1500', '1500'],
@@ -71,20 +73,41 @@ it.each([
   expect(getHeadline()).toHaveTextContent('--:--');
 });
 
-it('accepts exactly 3 h only under the operator profile', async () => {
+it('accepts exactly 3 h under the operator profile', async () => {
   await launchApp();
   await fillSplitDuty('0600', '1000', '1300');
-  expect(getHeadline()).toHaveTextContent('--:--');
-
   await pressControl('Operador');
 
   expect(getHeadline()).toHaveTextContent('20:00');
   expect(screen.getByText('Pela Lei 13.475, o corte é até 16:30 Brasília.')).toBeVisible();
 });
 
-it('takes a report as the next occurrence once no split duty could still be running', async () => {
+it('dates a report by its nearest occurrence', async () => {
   await launchApp();
   await fillSplitDuty('2200', '0100', '0500');
 
   expect(screen.getByLabelText('Data de Apresentação: Hoje, 10 mar')).toBeVisible();
+});
+
+it('dates a report with a final cut-off by its last occurrence', async () => {
+  await launchApp();
+  await fillSplitDuty('2200', '0100', '0500', '0800');
+
+  expect(screen.getByLabelText('Data de Apresentação: Ontem, 9 mar')).toBeVisible();
+});
+
+it('counts "+1" from the report in every later field', async () => {
+  await launchApp();
+  await fillSplitDuty('2200', '0100', '0500', '0800');
+
+  expect(screen.getAllByText('+1')).toHaveLength(3);
+});
+
+it('reads the interruption in a zone of its own', async () => {
+  await launchApp();
+  await fillSplitDuty('0600', '1400', '1800', '2100');
+  await selectZone('Fuso de Início da interrupção: Brasília', 'Manaus');
+
+  // The interruption ends at 19:00 in Brasília, which leaves 2 h of night flight instead of 3.
+  expect(getFigure('Trabalho noturno (2:00), convertido')).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { Screen } from '@/components/layouts/Screen';
 import { ListRow } from '@/components/lists/ListRow';
 import { AppText } from '@/components/primitives/AppText';
 import { CALCULATOR_TITLES, DUTY_FORM_STRINGS } from '@/constants/strings/duty';
+import { PROFILE_STRINGS } from '@/constants/strings/profile';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { type Appendix, appendixSchema } from '@/models/dutyInput';
 
@@ -26,7 +27,7 @@ export function AppendixQuestion({
           label={DUTY_FORM_STRINGS.appendix}
           values={appendixSchema.options}
           valueLabels={DUTY_FORM_STRINGS.appendices}
-          valueHints={DUTY_FORM_STRINGS.appendixHints}
+          valueHints={PROFILE_STRINGS.regulationHints}
           value={null}
           onChange={onSelect}
         />

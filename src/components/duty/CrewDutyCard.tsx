@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import type { CardLabels } from '@/components/results/PendingCard';
 import { ResultCard, ResultHeadline, ResultStats } from '@/components/results/ResultCard';
+import { FindingCountBadge } from '@/components/roster/StatusBadges';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
 import { formatDuration } from '@/domain/time/typedTime';
-import { useCalculationClock, useClockDisplay } from '@/hooks/time/useClockDisplay';
+import { useCalculationClock, useCutoffClock } from '@/hooks/time/useClockDisplay';
 import type { CalculationOf } from '@/models/calculationRecord';
-import { getDutyEndTimeZone } from '@/models/calculationTimes';
-import { DutyTimeline } from './DutyTimeline';
+import { type DutyCardProps, DutyCardSlot } from './DutyCardSlot';
+import { DutyContextLine } from './DutyContextLine';
 import { createRestStat } from './LimitCard';
 
 const { duty, counted, dutyEnd, nextReport } = DUTY_RESULT_STRINGS;
@@ -14,15 +15,13 @@ const { duty, counted, dutyEnd, nextReport } = DUTY_RESULT_STRINGS;
 export const CREW_DUTY_CARD_LABELS: CardLabels = {
   label: duty,
   statLabels: [dutyEnd, DUTY_RESULT_STRINGS.minimumRest, nextReport],
+  hasContext: true,
 };
 
-export function CrewDutyCard({
-  calculation,
-}: {
-  calculation: CalculationOf<'duty'>;
-}): ReactElement {
+export function CrewDutyCard(props: DutyCardProps<CalculationOf<'duty'>>): ReactElement {
+  const { calculation, findings = [] } = props;
   const clock = useCalculationClock(calculation);
-  const endClock = useClockDisplay(getDutyEndTimeZone(calculation), calculation.inputs.reportUtc);
+  const endClock = useCutoffClock(calculation);
   const { dutyMin, postFlightMin, dutyEndUtc, countedDuty, minimumRest } = calculation.outputs;
   const stats = [
     countedDuty
@@ -39,13 +38,14 @@ export function CrewDutyCard({
   return (
     <ResultCard
       label={duty}
-      aside={`${clock.formatDate(calculation.inputs.reportUtc)} · ${clock.zoneLabel}`}
+      aside={findings.length > 0 ? <FindingCountBadge findings={findings} /> : clock.zoneLabel}
     >
       <ResultHeadline
         value={formatDuration(dutyMin)}
         caption={DUTY_RESULT_STRINGS.formatPostFlight(postFlightMin)}
       />
-      <DutyTimeline calculation={calculation} />
+      <DutyContextLine calculation={calculation} />
+      <DutyCardSlot {...props} />
       <ResultStats stats={stats} />
     </ResultCard>
   );

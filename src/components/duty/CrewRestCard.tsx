@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/primitives/Banner';
 import type { CardLabels } from '@/components/results/PendingCard';
-import { ResultCard, ResultHeadline, ResultStats } from '@/components/results/ResultCard';
+import { CardSlot, ResultCard, ResultHeadline, ResultStats } from '@/components/results/ResultCard';
 import { Timeline, type TimelineSegment } from '@/components/results/Timeline';
 import type { ColorToken } from '@/constants/colors';
 import { CREW_REST_STRINGS } from '@/constants/strings/crewRest';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
+import { listCrewRestWarnings } from '@/domain/duty/verdicts';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useCalculationClock } from '@/hooks/time/useClockDisplay';
 import type { CalculationOf } from '@/models/calculationRecord';
@@ -25,8 +26,13 @@ interface CrewRestCardProps {
 export function CrewRestCard({ calculation, isLive }: CrewRestCardProps): ReactElement {
   const clock = useCalculationClock(calculation);
   const { takeoffUtc } = calculation.inputs;
-  const { slotMin, slots, availableMin, landingUtc, minimumSlotMin, minimumLandingPilotSlotMin } =
-    calculation.outputs;
+  const { slotMin, slots, availableMin, landingUtc, maxFlightMin = 0 } = calculation.outputs;
+  const [warning] = listCrewRestWarnings(calculation);
+  const warningMessages = {
+    flightAboveLimit: CREW_REST_STRINGS.formatFlightAboveLimit(formatDuration(maxFlightMin)),
+    belowMinimum: CREW_REST_STRINGS.belowMinimum,
+    belowLandingMinimum: CREW_REST_STRINGS.belowLandingMinimum,
+  };
   const startLabel = CREW_REST_STRINGS.formatTakeoffLabel(clock.formatTime(takeoffUtc));
   const endLabel = CREW_REST_STRINGS.formatLandingLabel(clock.formatTime(landingUtc));
   const stats = [
@@ -37,23 +43,19 @@ export function CrewRestCard({ calculation, isLive }: CrewRestCardProps): ReactE
   return (
     <ResultCard label={cardLabel} aside={`${clock.formatDate(takeoffUtc)} · ${clock.zoneLabel}`}>
       <ResultHeadline value={formatDuration(slotMin)} />
-      {slotMin < minimumLandingPilotSlotMin && (
-        <Banner
-          tone="warning"
-          message={
-            slotMin < minimumSlotMin
-              ? CREW_REST_STRINGS.belowMinimum
-              : CREW_REST_STRINGS.belowLandingMinimum
-          }
-        />
-      )}
-      <Timeline
-        segments={createSegments(calculation)}
-        accessibilityLabel={DUTY_RESULT_STRINGS.formatTimeline(startLabel, endLabel)}
-        startLabel={startLabel}
-        endLabel={endLabel}
-        hasNowMarker={isLive}
-      />
+      <CardSlot>
+        {warning ? (
+          <Banner isCompact tone="warning" message={warningMessages[warning]} />
+        ) : (
+          <Timeline
+            segments={createSegments(calculation)}
+            accessibilityLabel={DUTY_RESULT_STRINGS.formatTimeline(startLabel, endLabel)}
+            startLabel={startLabel}
+            endLabel={endLabel}
+            hasNowMarker={isLive}
+          />
+        )}
+      </CardSlot>
       <ResultStats stats={stats} />
     </ResultCard>
   );

@@ -46,12 +46,12 @@ export function CrewRestDetails({ calculation }: CrewRestDetailsProps): ReactEle
       </Section>
       <Section title={CREW_REST_STRINGS.minimumsTitle}>
         <MinimumBanner
-          who={CREW_REST_STRINGS.minimumForAll}
+          groupName={CREW_REST_STRINGS.minimumForAll}
           slotMin={outputs.slotMin}
           minimumMin={outputs.minimumSlotMin}
         />
         <MinimumBanner
-          who={CREW_REST_STRINGS.minimumForLandingPilots}
+          groupName={CREW_REST_STRINGS.minimumForLandingPilots}
           slotMin={outputs.slotMin}
           minimumMin={outputs.minimumLandingPilotSlotMin}
         />
@@ -87,17 +87,23 @@ function RestSlots({ calculation }: CrewRestDetailsProps): ReactElement {
   );
 }
 
-function MinimumBanner(props: { who: string; slotMin: number; minimumMin: number }): ReactElement {
-  const { who, slotMin, minimumMin } = props;
+function MinimumBanner(props: {
+  groupName: string;
+  slotMin: number;
+  minimumMin: number;
+}): ReactElement {
+  const { groupName, slotMin, minimumMin } = props;
   const minimumText = formatDuration(minimumMin);
   if (slotMin >= minimumMin) {
-    return <Banner tone="success" message={CREW_REST_STRINGS.formatMinimumMet(who, minimumText)} />;
+    return (
+      <Banner tone="success" message={CREW_REST_STRINGS.formatMinimumMet(groupName, minimumText)} />
+    );
   }
   const shortfallText = formatDuration(minimumMin - slotMin);
   return (
     <Banner
       tone="warning"
-      message={CREW_REST_STRINGS.formatMinimumMissed(who, minimumText, shortfallText)}
+      message={CREW_REST_STRINGS.formatMinimumMissed(groupName, minimumText, shortfallText)}
     />
   );
 }

@@ -9,15 +9,12 @@ import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { getTimeZoneLabel, isForeignTimeZone } from '@/constants/timeZones';
+import { getRuleLabel } from '@/domain/rules/ruleTexts';
+import type { DutyFormProps } from '@/hooks/duty/useDutyForm';
 import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import type { EntryZone } from '@/hooks/time/useEntryZone';
-import {
-  type CrewType,
-  crewTypeSchema,
-  LEG_COUNT_RANGE,
-  ZONES_CROSSED_RANGE,
-} from '@/models/dutyInput';
-import { type Regulation, ruleProfileSchema } from '@/models/settings';
+import { type CrewType, crewTypeSchema, LEG_COUNT_RANGE } from '@/models/dutyInput';
+import { ruleProfileSchema } from '@/models/settings';
 
 interface FieldProps<Value> {
   value: Value;
@@ -42,6 +39,20 @@ export function LocalTimeField(
         />
       )}
     </TimeField>
+  );
+}
+
+export function ReportField(
+  props: DutyFormProps & Pick<TimeFieldProps, 'autoFocus' | 'nextInputRef'>,
+): ReactElement {
+  const { form, ...fieldProps } = props;
+  return (
+    <LocalTimeField
+      {...fieldProps}
+      label={DUTY_FORM_STRINGS.report}
+      field={form.report}
+      zone={form.zone}
+    />
   );
 }
 
@@ -86,22 +97,12 @@ export function LegCountField(props: FieldProps<number> & { hint?: string }): Re
   return <Stepper {...props} label={DUTY_FORM_STRINGS.legCount} range={LEG_COUNT_RANGE} />;
 }
 
-export function AcclimatisedField(props: FieldProps<boolean>): ReactElement {
-  return (
-    <SwitchRow
-      {...props}
-      label={DUTY_FORM_STRINGS.acclimatised}
-      hint={props.value ? undefined : DUTY_FORM_STRINGS.unknownAcclimatisationHint}
-    />
-  );
-}
-
 export function LongDutyField(props: FieldProps<boolean>): ReactElement {
   return (
     <SwitchRow
       {...props}
       label={DUTY_FORM_STRINGS.isLongDuty}
-      hint={DUTY_FORM_STRINGS.isLongDutyHint}
+      hint={getRuleLabel('longDutyHint')}
     />
   );
 }
@@ -110,28 +111,8 @@ export function LocalWoclField(props: FieldProps<boolean>): ReactElement {
   return (
     <SwitchRow
       {...props}
-      label={DUTY_FORM_STRINGS.usesLocalWocl}
+      label={getRuleLabel('usesLocalWocl')}
       hint={DUTY_FORM_STRINGS.usesLocalWoclHint}
-    />
-  );
-}
-
-/** Renders nothing where the regulation's rest does not depend on zones. */
-export function ZonesCrossedField(
-  props: FieldProps<number> & { regulation: Regulation | null },
-): ReactElement | null {
-  const { regulation, ...stepperProps } = props;
-  if (regulation === null || regulation === 'C') return null;
-  return (
-    <Stepper
-      {...stepperProps}
-      label={DUTY_FORM_STRINGS.zonesCrossed}
-      hint={
-        regulation === 'B'
-          ? DUTY_FORM_STRINGS.zonesCrossedAppendixBHint
-          : DUTY_FORM_STRINGS.zonesCrossedHint
-      }
-      range={ZONES_CROSSED_RANGE}
     />
   );
 }

@@ -3,7 +3,7 @@ import { Timeline } from '@/components/results/Timeline';
 import type { ColorToken } from '@/constants/colors';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
 import { useCalculationClock } from '@/hooks/time/useClockDisplay';
-import type { CalculationOf, LimitedCalculation } from '@/models/calculationRecord';
+import type { DutyCalculation } from '@/models/calculationRecord';
 import type { DutySegment } from '@/models/dutyOutput';
 
 const SEGMENT_COLORS: Record<DutySegment['kind'], ColorToken> = {
@@ -19,36 +19,43 @@ const SEGMENT_COLORS: Record<DutySegment['kind'], ColorToken> = {
 const LEGEND_KINDS = ['break', 'wocl'] as const;
 
 interface DutyTimelineProps {
-  calculation: LimitedCalculation | CalculationOf<'duty'>;
+  calculation: DutyCalculation;
   hasNowMarker?: boolean;
-  hasLabels?: boolean;
 }
 
 export function DutyTimeline(props: DutyTimelineProps): ReactElement {
-  const { calculation, hasNowMarker, hasLabels = true } = props;
+  const { calculation, hasNowMarker } = props;
   const clock = useCalculationClock(calculation);
-  const { segments, dutyEndUtc } = calculation.outputs;
+  const { reportUtc } = calculation.inputs;
+  const { segments, dutyStartUtc = reportUtc, dutyEndUtc } = calculation.outputs;
   const endUtc = segments.at(-1)?.toUtc ?? dutyEndUtc;
   const formatEndLabel =
     endUtc > dutyEndUtc
       ? DUTY_RESULT_STRINGS.formatWoclEndLabel
       : DUTY_RESULT_STRINGS.formatDutyEndLabel;
-  const startLabel = DUTY_RESULT_STRINGS.formatReportLabel(
-    clock.formatTime(calculation.inputs.reportUtc),
-  );
-  const endLabel = formatEndLabel(clock.formatTime(endUtc));
-  const legend = LEGEND_KINDS.filter((kind) =>
-    segments.some((segment) => segment.kind === kind),
-  ).map((kind) => ({
-    color: SEGMENT_COLORS[kind],
-    label: DUTY_RESULT_STRINGS.segmentLabels[kind],
-  }));
+  const startTime = clock.formatTime(dutyStartUtc);
+  const endTime = clock.formatTime(endUtc);
+  const formatStartLabel =
+    dutyStartUtc === reportUtc
+      ? DUTY_RESULT_STRINGS.formatReportLabel
+      : DUTY_RESULT_STRINGS.formatDutyStartLabel;
+  const startLabel = formatStartLabel(startTime);
+  const endLabel = formatEndLabel(endTime);
+  const legendKind = LEGEND_KINDS.find((kind) => segments.some((segment) => segment.kind === kind));
   return (
     <Timeline
       segments={segments.map((segment) => ({ ...segment, color: SEGMENT_COLORS[segment.kind] }))}
       accessibilityLabel={DUTY_RESULT_STRINGS.formatTimeline(startLabel, endLabel)}
       hasNowMarker={hasNowMarker}
-      {...(hasLabels && { startLabel, endLabel, legend })}
+      // A legend lies between the labels, which then have room only for the times.
+      startLabel={legendKind ? startTime : startLabel}
+      endLabel={legendKind ? endTime : endLabel}
+      centerLegend={
+        legendKind && {
+          color: SEGMENT_COLORS[legendKind],
+          label: DUTY_RESULT_STRINGS.segmentLabels[legendKind],
+        }
+      }
     />
   );
 }

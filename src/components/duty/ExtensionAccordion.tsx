@@ -6,15 +6,15 @@ import { CitationLinks } from '@/components/results/CitationLinks';
 import { FigureRows } from '@/components/results/FigureRows';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
 import { formatDuration } from '@/domain/time/typedTime';
-import { useCalculationClock } from '@/hooks/time/useClockDisplay';
-import type { LimitedCalculation } from '@/models/calculationRecord';
+import { useCutoffClock } from '@/hooks/time/useClockDisplay';
+import type { CutoffCalculation } from '@/models/calculationRecord';
 
 export function ExtensionAccordion({
   calculation,
 }: {
-  calculation: LimitedCalculation;
+  calculation: CutoffCalculation;
 }): ReactElement {
-  const clock = useCalculationClock(calculation);
+  const clock = useCutoffClock(calculation);
   const { extensionMin, latestCutoffUtc, statutoryCutoffUtc, citationId } =
     calculation.outputs.extension;
   const rows = [

@@ -1,58 +1,67 @@
 import type { ReactElement } from 'react';
 import { DurationField } from '@/components/forms/DurationField';
 import { Accordion } from '@/components/layouts/Accordion';
-import { type FigureRow, FigureRows } from '@/components/results/FigureRows';
-import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
+import { Footnote } from '@/components/layouts/Section';
+import { AppButton, type AppButtonProps } from '@/components/primitives/AppButton';
+import { Banner } from '@/components/primitives/Banner';
+import { FigureRows } from '@/components/results/FigureRows';
+import { DUTY_RESULT_STRINGS as STRINGS } from '@/constants/strings/dutyResults';
 import { calculateLatestDeparture } from '@/domain/duty/dutyDeadline';
 import { toUtcIso } from '@/domain/time/instant';
 import { getDeadline } from '@/hooks/duty/getDeadline';
 import { useCalculationClock } from '@/hooks/time/useClockDisplay';
 import { useDurationField } from '@/hooks/time/useDurationField';
-import type { LimitedCalculation } from '@/models/calculationRecord';
+import type { CutoffCalculation } from '@/models/calculationRecord';
 
-export function LatestDepartureAccordion(props: {
-  calculation: LimitedCalculation;
-}): ReactElement | null {
-  const { calculation } = props;
-  const clock = useCalculationClock(calculation);
+interface LatestDepartureAccordionProps {
+  /** Null while the form has no result. */
+  calculation: CutoffCalculation | null;
+  trackAction: AppButtonProps;
+}
+
+/** The latest departure of one leg, and the way to that of a whole day on Home. */
+export function LatestDepartureAccordion(props: LatestDepartureAccordionProps): ReactElement {
+  const { calculation, trackAction } = props;
   const block = useDurationField();
-  const deadline = getDeadline(calculation);
-  if (!deadline) return null;
-
-  const rows: FigureRow[] = [];
-  const { statutoryCutoffUtc } = calculation.outputs;
-  const departure = block.minutes ? calculateLatestDeparture(deadline, block.minutes) : null;
-  if (departure?.ok) {
-    rows.push({
-      label: DUTY_RESULT_STRINGS.departBy,
-      value: clock.formatZonedTime(toUtcIso(departure.value)),
-    });
-  }
-  if (departure?.ok && block.minutes && statutoryCutoffUtc) {
-    const lawful = calculateLatestDeparture(
-      { ...deadline, latestCutoffUtc: statutoryCutoffUtc },
-      block.minutes,
-    );
-    rows.push({
-      label: DUTY_RESULT_STRINGS.byLaw,
-      value: lawful.ok
-        ? clock.formatZonedTime(toUtcIso(lawful.value))
-        : DUTY_RESULT_STRINGS.noLawfulDeparture,
-    });
-  }
-  const error =
-    departure?.ok === false
-      ? DUTY_RESULT_STRINGS.departureErrors[departure.errorCode]
-      : block.error;
-
   return (
-    <Accordion icon="airplane-takeoff" title={DUTY_RESULT_STRINGS.departureTitle}>
-      <DurationField
-        label={DUTY_RESULT_STRINGS.lastLegBlock}
-        hint={DUTY_RESULT_STRINGS.lastLegBlockHint}
-        field={{ ...block, error }}
-      />
-      {rows.length > 0 && <FigureRows rows={rows} />}
+    <Accordion icon="airplane-takeoff" title={STRINGS.departureTitle}>
+      <Footnote>{STRINGS.trackLegsHint}</Footnote>
+      <AppButton {...trackAction} label={STRINGS.trackLegs} />
+      <DurationField label={STRINGS.lastLegBlock} hint={STRINGS.lastLegBlockHint} field={block} />
+      {calculation && block.minutes ? (
+        <DepartureFigures calculation={calculation} blockMin={block.minutes} />
+      ) : null}
     </Accordion>
   );
+}
+
+interface DepartureFiguresProps {
+  calculation: CutoffCalculation;
+  blockMin: number;
+}
+
+function DepartureFigures({ calculation, blockMin }: DepartureFiguresProps): ReactElement {
+  const clock = useCalculationClock(calculation);
+  const deadline = getDeadline(calculation);
+  const departure = deadline && calculateLatestDeparture(deadline, blockMin);
+  if (!deadline || !departure?.ok) {
+    const errorCode = departure?.ok === false ? departure.errorCode : 'legDoesNotFit';
+    return <Banner tone="error" message={STRINGS.departureErrors[errorCode]} />;
+  }
+
+  const rows = [
+    { label: STRINGS.departBy, value: clock.formatZonedTime(toUtcIso(departure.value)) },
+  ];
+  const { statutoryCutoffUtc } = calculation.outputs;
+  if (statutoryCutoffUtc) {
+    const lawful = calculateLatestDeparture(
+      { ...deadline, latestCutoffUtc: statutoryCutoffUtc },
+      blockMin,
+    );
+    const value = lawful.ok
+      ? clock.formatZonedTime(toUtcIso(lawful.value))
+      : STRINGS.noLawfulDeparture;
+    rows.push({ label: STRINGS.byLaw, value });
+  }
+  return <FigureRows rows={rows} />;
 }

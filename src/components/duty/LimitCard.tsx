@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Banner } from '@/components/primitives/Banner';
 import type { CardLabels } from '@/components/results/PendingCard';
 import {
   ResultBadge,
@@ -8,24 +7,27 @@ import {
   type ResultStat,
   ResultStats,
 } from '@/components/results/ResultCard';
+import { FindingCountBadge } from '@/components/roster/StatusBadges';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { type DutyDeadline, getDutyProgress } from '@/domain/duty/dutyDeadline';
+import { getSplitDutyFigures } from '@/domain/duty/splitDutyFigures';
 import { formatClockCaption } from '@/domain/time/clockDisplay';
 import { formatDuration } from '@/domain/time/typedTime';
 import { getDeadline } from '@/hooks/duty/getDeadline';
-import { useCalculationClock } from '@/hooks/time/useClockDisplay';
+import { useCalculationClock, useCutoffClock } from '@/hooks/time/useClockDisplay';
 import { useNowMin } from '@/hooks/time/useNowMin';
-import type { LimitedCalculation } from '@/models/calculationRecord';
+import type { CutoffCalculation } from '@/models/calculationRecord';
 import type { MinimumRest } from '@/models/dutyOutput';
-import { DutyAlerts } from './DutyAlerts';
-import { DutyTimeline } from './DutyTimeline';
+import { type DutyCardProps, DutyCardSlot } from './DutyCardSlot';
+import { DutyContextLine } from './DutyContextLine';
 
 const { latestCutoff, maxDuty, maxFlight, minimumRest, noFlightLimit } = DUTY_RESULT_STRINGS;
 
 export const LIMIT_CARD_LABELS: CardLabels = {
   label: latestCutoff,
   statLabels: [maxDuty, maxFlight, minimumRest],
+  hasContext: true,
 };
 
 const COUNTDOWN_BADGES = {
@@ -35,54 +37,50 @@ const COUNTDOWN_BADGES = {
   expired: { tone: 'error' },
 } as const;
 
-interface LimitCardProps {
-  calculation: LimitedCalculation;
-  isLive: boolean;
-}
-
 /** The card of every result whose headline is the latest cut-off. */
-export function LimitCard({ calculation, isLive }: LimitCardProps): ReactElement {
-  const clock = useCalculationClock(calculation);
-  const { kind, inputs, outputs } = calculation;
+export function LimitCard(props: DutyCardProps<CutoffCalculation>): ReactElement {
+  const { calculation, isLive, findings = [] } = props;
+  const { outputs } = calculation;
   const deadline = getDeadline(calculation);
+  const maxDutyMin =
+    calculation.kind === 'split'
+      ? getSplitDutyFigures(calculation).limitMin
+      : calculation.outputs.maxDutyMin;
   const stats = [
-    {
-      label: maxDuty,
-      value: formatDuration(kind === 'split' ? outputs.limitMin : outputs.maxDutyMin),
-    },
+    { label: maxDuty, value: formatDuration(maxDutyMin) },
     {
       label: maxFlight,
       value: outputs.maxFlightMin === null ? noFlightLimit : formatDuration(outputs.maxFlightMin),
     },
     createRestStat(outputs.minimumRest),
   ];
+  const countdown = isLive && deadline && <CountdownBadge deadline={deadline} />;
   return (
     <ResultCard
       label={latestCutoff}
-      aside={
-        isLive && deadline ? (
-          <CountdownBadge deadline={deadline} />
-        ) : (
-          clock.formatDate(inputs.reportUtc)
-        )
-      }
+      aside={findings.length > 0 ? <FindingCountBadge findings={findings} /> : countdown}
     >
-      {deadline ? (
-        <ResultHeadline
-          value={clock.formatDigits(deadline.latestCutoffUtc)}
-          suffix={clock.formatDayOffset(deadline.latestCutoffUtc)}
-          caption={formatClockCaption(clock, deadline.latestCutoffUtc)}
-        />
-      ) : (
-        <>
-          <ResultHeadline value={TIME_STRINGS.emptyFigure} />
-          <Banner tone="error" message={DUTY_RESULT_STRINGS.noFlightAfterBreak} />
-        </>
-      )}
-      <DutyAlerts calculation={calculation} isLive={isLive} />
-      <DutyTimeline calculation={calculation} hasNowMarker={isLive} />
+      <CutoffHeadline calculation={calculation} />
+      <DutyContextLine calculation={calculation} />
+      <DutyCardSlot {...props} />
       <ResultStats stats={stats} />
     </ResultCard>
+  );
+}
+
+/** The cut-off at the destination, beside the report's clock where that is another. */
+function CutoffHeadline({ calculation }: { calculation: CutoffCalculation }): ReactElement {
+  const clock = useCutoffClock(calculation);
+  const reportClock = useCalculationClock(calculation);
+  const { latestCutoffUtc } = calculation.outputs;
+  if (!latestCutoffUtc) return <ResultHeadline value={TIME_STRINGS.emptyFigure} />;
+  const otherClock = reportClock.timeZone === clock.timeZone ? clock.otherClock : reportClock;
+  return (
+    <ResultHeadline
+      value={clock.formatDigits(latestCutoffUtc)}
+      suffix={clock.formatDayOffset(latestCutoffUtc)}
+      caption={formatClockCaption({ ...clock, otherClock }, latestCutoffUtc)}
+    />
   );
 }
 

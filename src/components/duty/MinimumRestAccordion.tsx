@@ -3,16 +3,16 @@ import { Accordion } from '@/components/layouts/Accordion';
 import { Footnote } from '@/components/layouts/Section';
 import { CitationLinks } from '@/components/results/CitationLinks';
 import { type FigureRow, FigureRows } from '@/components/results/FigureRows';
-import { SettingChips } from '@/components/settings/SettingControls';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
+import { REST_PART_STRINGS } from '@/constants/strings/rosterChecks';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useClockDisplay } from '@/hooks/time/useClockDisplay';
-import type { CalculationOf, LimitedCalculation } from '@/models/calculationRecord';
-import { getDutyEndTimeZone } from '@/models/calculationTimes';
+import type { DutyCalculation } from '@/models/calculationRecord';
+import { getDutyEndTimeZone, getFinalCutoffUtc } from '@/models/calculationTimes';
 import type { MinimumRest } from '@/models/dutyOutput';
 
 interface MinimumRestAccordionProps {
-  calculation: LimitedCalculation | CalculationOf<'duty'>;
+  calculation: DutyCalculation;
   restFields?: ReactNode;
 }
 
@@ -21,9 +21,7 @@ export function MinimumRestAccordion({
   restFields,
 }: MinimumRestAccordionProps): ReactElement {
   const { minimumRest } = calculation.outputs;
-  const assumesWholeLimit = !(
-    'lastCutoffUtc' in calculation.inputs && calculation.inputs.lastCutoffUtc
-  );
+  const assumesWholeLimit = !getFinalCutoffUtc(calculation);
   return (
     <Accordion icon="bed-outline" title={DUTY_RESULT_STRINGS.restTitle}>
       {minimumRest && (
@@ -35,14 +33,12 @@ export function MinimumRestAccordion({
           <CitationLinks citationIds={minimumRest.citationIds} />
         </>
       )}
-      {!minimumRest && !restFields && (
-        <Footnote>{DUTY_RESULT_STRINGS.restWithoutRegulation}</Footnote>
-      )}
-      {!minimumRest && restFields && (
-        <>
-          <Footnote>{DUTY_RESULT_STRINGS.restNeedsRegulation}</Footnote>
-          <SettingChips names={['applicableRegulation']} />
-        </>
+      {!minimumRest && (
+        <Footnote>
+          {restFields
+            ? DUTY_RESULT_STRINGS.restNeedsRegulation
+            : DUTY_RESULT_STRINGS.restWithoutRegulation}
+        </Footnote>
       )}
     </Accordion>
   );
@@ -50,18 +46,9 @@ export function MinimumRestAccordion({
 
 function RestFigures({ rest, timeZone }: { rest: MinimumRest; timeZone: string }): ReactElement {
   const clock = useClockDisplay(timeZone, rest.earliestReportUtc);
-  const zoneRows: FigureRow[] =
-    rest.zoneSupplementMin > 0
-      ? [
-          {
-            label: DUTY_RESULT_STRINGS.restZoneSupplement,
-            value: formatDuration(rest.zoneSupplementMin),
-          },
-        ]
-      : [];
   const rows = [
     { label: DUTY_RESULT_STRINGS.restBasis, value: formatDuration(rest.basisDutyMin) },
-    ...zoneRows,
+    ...listPartRows(rest),
     { label: DUTY_RESULT_STRINGS.restTotal, value: formatDuration(rest.restMin), isTotal: true },
     {
       label: DUTY_RESULT_STRINGS.nextReport,
@@ -69,4 +56,14 @@ function RestFigures({ rest, timeZone }: { rest: MinimumRest; timeZone: string }
     },
   ];
   return <FigureRows rows={rows} />;
+}
+
+/** The additions to the rest. A record of storage version 1 has only that for zones. */
+function listPartRows({ parts, zoneSupplementMin }: MinimumRest): FigureRow[] {
+  return (parts ?? [{ code: 'zones', durationMin: zoneSupplementMin } as const])
+    .filter(({ code, durationMin }) => code !== 'base' && durationMin > 0)
+    .map(({ code, durationMin }) => ({
+      label: REST_PART_STRINGS[code],
+      value: formatDuration(durationMin),
+    }));
 }

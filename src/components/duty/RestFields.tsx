@@ -1,51 +1,39 @@
 import type { ReactElement } from 'react';
-import type { RestChoices } from '@/hooks/duty/useCrewDutyForm';
-import type { UpdateChoices } from '@/hooks/useRememberedChoices';
-import type { Regulation } from '@/models/settings';
-import {
-  AcclimatisedField,
-  CrewTypeField,
-  LocalWoclField,
-  LongDutyField,
-  ZonesCrossedField,
-} from './DutyFields';
+import { Stepper } from '@/components/forms/Stepper';
+import { SwitchRow } from '@/components/forms/SwitchRow';
+import { DUTY_FORM_STRINGS as LABELS } from '@/constants/strings/duty';
+import { assumesTripEndAtBase } from '@/domain/duty/toDutyEntry';
+import { FAR_ZONE_COUNT } from '@/domain/rules/figures';
+import { toEpochMin } from '@/domain/time/instant';
+import { countZonesBetween } from '@/domain/time/zone';
+import type { DutyFormProps } from '@/hooks/duty/useDutyForm';
+import { useSettings } from '@/hooks/settings/useSettings';
+import { ZONES_CROSSED_RANGE } from '@/models/dutyInput';
 
-interface RestFieldsProps {
-  regulation: Regulation | null;
-  choices: RestChoices;
-  onChange: UpdateChoices<RestChoices>;
-}
+/** The inputs that change only the rest after the duty. */
+export function RestFields({ form }: DutyFormProps): ReactElement | null {
+  const { input, choices, updateChoices, usesInput } = form;
+  const settings = useSettings();
+  if ('status' in input || !usesInput('zonesCrossed')) return null;
 
-/** The inputs that `regulation` needs for the rest after a performed duty. */
-export function RestFields({ regulation, choices, onChange }: RestFieldsProps): ReactElement {
-  const dependsOnCrewType = regulation === 'D' || regulation === 'E';
-  const isSingleCrew = choices.crewType === 'single';
+  const { reportUtc, timeZone, cutoffTimeZone = timeZone } = input;
+  const minZoneCount = countZonesBetween(toEpochMin(reportUtc), timeZone, cutoffTimeZone);
+  const zoneCount = Math.max(minZoneCount, choices.zonesCrossed);
+  const countsWholeTrip = usesInput('endsTripAtBase');
   return (
     <>
-      {dependsOnCrewType && (
-        <CrewTypeField value={choices.crewType} onChange={(crewType) => onChange({ crewType })} />
-      )}
-      <ZonesCrossedField
-        regulation={regulation}
-        value={choices.zonesCrossed}
-        onChange={(zonesCrossed) => onChange({ zonesCrossed })}
+      <Stepper
+        label={LABELS.zonesCrossed}
+        hint={countsWholeTrip ? LABELS.tripZonesHint : LABELS.dutyZonesHint}
+        range={{ ...ZONES_CROSSED_RANGE, min: minZoneCount }}
+        value={zoneCount}
+        onChange={(zonesCrossed) => updateChoices({ zonesCrossed })}
       />
-      {regulation === 'B' && (
-        <AcclimatisedField
-          value={choices.acclimatised}
-          onChange={(acclimatised) => onChange({ acclimatised })}
-        />
-      )}
-      {regulation === 'E' && isSingleCrew && (
-        <LongDutyField
-          value={choices.isLongDuty}
-          onChange={(isLongDuty) => onChange({ isLongDuty })}
-        />
-      )}
-      {dependsOnCrewType && isSingleCrew && (
-        <LocalWoclField
-          value={choices.usesLocalWocl}
-          onChange={(usesLocalWocl) => onChange({ usesLocalWocl })}
+      {countsWholeTrip && zoneCount >= FAR_ZONE_COUNT && (
+        <SwitchRow
+          label={LABELS.endsTripAtBase}
+          value={choices.endsTripAtBase ?? assumesTripEndAtBase(input, settings)}
+          onChange={(endsTripAtBase) => updateChoices({ endsTripAtBase })}
         />
       )}
     </>

@@ -5,67 +5,53 @@ import {
   ResultHeadline,
   ResultStats,
 } from '@/components/results/ResultCard';
-import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
+import { DUTY_RESULT_STRINGS as STRINGS } from '@/constants/strings/dutyResults';
+import { getSplitDutyFigures } from '@/domain/duty/splitDutyFigures';
+import { getSplitDutyVerdict, type SplitDutyVerdict } from '@/domain/duty/verdicts';
 import { formatDuration } from '@/domain/time/typedTime';
-import { useCalculationClock } from '@/hooks/time/useClockDisplay';
+import { useCutoffClock } from '@/hooks/time/useClockDisplay';
 import type { CalculationOf } from '@/models/calculationRecord';
-import { DutyAlerts } from './DutyAlerts';
-import { DutyTimeline } from './DutyTimeline';
+import { type DutyCardProps, DutyCardSlot } from './DutyCardSlot';
+import { DutyContextLine } from './DutyContextLine';
 import { createRestStat, LimitCard } from './LimitCard';
 
-interface SplitDutyCardProps {
-  calculation: CalculationOf<'split'>;
-  isLive: boolean;
-}
+/** With a final cut-off the headline is the duty's length; without one, the latest cut-off. */
+export function SplitDutyCard(props: DutyCardProps<CalculationOf<'split'>>): ReactElement {
+  const { calculation } = props;
+  const clock = useCutoffClock(calculation);
+  const verdict = getSplitDutyVerdict(calculation);
+  if (!verdict) return <LimitCard {...props} />;
 
-/** With a final cut-off the headline is the counted duty; without one, the latest cut-off. */
-export function SplitDutyCard({ calculation, isLive }: SplitDutyCardProps): ReactElement {
-  const clock = useCalculationClock(calculation);
-  if (!calculation.inputs.lastCutoffUtc)
-    return <LimitCard calculation={calculation} isLive={isLive} />;
-
-  const { totalDutyMin, limitMin, latestCutoffUtc, minimumRest } = calculation.outputs;
+  const { latestCutoffUtc, minimumRest } = calculation.outputs;
+  const { isElapsed, dutyMin, limitMin } = getSplitDutyFigures(calculation);
   const stats = [
-    { label: DUTY_RESULT_STRINGS.limit, value: formatDuration(limitMin) },
-    {
-      label: DUTY_RESULT_STRINGS.cutoffBy,
-      value: latestCutoffUtc ? clock.formatTime(latestCutoffUtc) : '–',
-    },
+    { label: STRINGS.limit, value: formatDuration(limitMin) },
+    { label: STRINGS.cutoffBy, value: latestCutoffUtc ? clock.formatTime(latestCutoffUtc) : '–' },
     createRestStat(minimumRest),
   ];
   return (
     <ResultCard
-      label={DUTY_RESULT_STRINGS.countedDuty}
-      aside={<MarginBadge calculation={calculation} />}
+      label={isElapsed ? STRINGS.duty : STRINGS.countedDuty}
+      aside={<VerdictBadge {...verdict} />}
     >
-      <ResultHeadline
-        value={formatDuration(totalDutyMin)}
-        caption={`${clock.formatDate(calculation.inputs.reportUtc)} · ${clock.zoneLabel}`}
-      />
-      <DutyAlerts calculation={calculation} isLive={false} />
-      <DutyTimeline calculation={calculation} hasNowMarker={isLive} />
+      <ResultHeadline value={formatDuration(dutyMin)} caption={clock.zoneLabel} />
+      <DutyContextLine calculation={calculation} />
+      <DutyCardSlot {...props} />
       <ResultStats stats={stats} />
     </ResultCard>
   );
 }
 
-function MarginBadge({ calculation }: Pick<SplitDutyCardProps, 'calculation'>): ReactElement {
-  const { lastCutoffUtc = '' } = calculation.inputs;
-  const { excessMin, statutoryCutoffUtc } = calculation.outputs;
-  if (excessMin > 0) {
-    return (
-      <ResultBadge
-        tone="error"
-        text={DUTY_RESULT_STRINGS.formatExcess(formatDuration(excessMin))}
-      />
-    );
+function VerdictBadge({ status, durationMin }: SplitDutyVerdict): ReactElement {
+  const durationText = formatDuration(durationMin);
+  switch (status) {
+    case 'exceeded':
+      return <ResultBadge tone="error" text={STRINGS.formatExcess(durationText)} />;
+    case 'beyondLaw':
+      return <ResultBadge tone="warning" text={STRINGS.beyondLaw} />;
+    case 'atLimit':
+      return <ResultBadge tone="success" text={STRINGS.atLimit} />;
+    case 'within':
+      return <ResultBadge tone="success" text={STRINGS.formatMargin(durationText)} />;
   }
-  if (statutoryCutoffUtc && lastCutoffUtc > statutoryCutoffUtc) {
-    return <ResultBadge tone="warning" text={DUTY_RESULT_STRINGS.beyondLaw} />;
-  }
-  const text =
-    excessMin === 0
-      ? DUTY_RESULT_STRINGS.atLimit
-      : DUTY_RESULT_STRINGS.formatMargin(formatDuration(-excessMin));
-  return <ResultBadge tone="success" text={text} />;
 }

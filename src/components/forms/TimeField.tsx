@@ -18,8 +18,14 @@ import { ZoneChip } from './ZoneChip';
 
 export interface TimeFieldProps {
   label: string;
+  /** Drawn in place of `label`, which screen readers still get. */
+  shortLabel?: string;
   field: TimeFieldState;
-  onTimeZoneChange(timeZone: string): void;
+  /** Without it the zone is fixed, and has no chip. */
+  onTimeZoneChange?(timeZone: string): void;
+  /** False for a time within a day of another field, which shows only "+1" or "−1". */
+  hasDateChip?: boolean;
+  hasNowChip?: boolean;
   /** False where another field's chip sets the zone. */
   hasZoneChip?: boolean;
   /** For half a row: a short date, then the zone chip or "Agora" but not both. */
@@ -35,11 +41,19 @@ export interface TimeFieldProps {
 
 /** A clock time with its date and zone: masked digits, the native picker, and chips. */
 export function TimeField(props: TimeFieldProps): ReactElement {
-  const { label, field, onTimeZoneChange, hasZoneChip = true, children } = props;
+  const {
+    label,
+    field,
+    onTimeZoneChange,
+    shortLabel = label,
+    hasDateChip = true,
+    children,
+  } = props;
   const { isCompact, hint, autoFocus, inputRef, nextInputRef } = props;
   const { clock, DateTimePicker } = useAdapters();
   const [picker, setPicker] = useState<{ mode: 'date' | 'time'; value: LocalTime } | null>(null);
-  const hasNowChip = !(isCompact && hasZoneChip);
+  const { hasZoneChip = onTimeZoneChange !== undefined } = props;
+  const { hasNowChip = !(isCompact && hasZoneChip) } = props;
   const dateText = formatRelativeDay(field.epochDay, field.todayEpochDay);
 
   function openPicker(mode: 'date' | 'time'): void {
@@ -63,7 +77,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
 
   function changeTimeZone(timeZone: string): void {
     field.setIsUtcEntry(false);
-    onTimeZoneChange(timeZone);
+    onTimeZoneChange?.(timeZone);
   }
 
   /** Closing the keyboard after the last field uncovers the result and the action bar. */
@@ -76,7 +90,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
     <View className="-mb-2">
       <MaskedTimeInput
         format="clock"
-        label={field.timeZone === UTC_TIME_ZONE ? `${label} (UTC)` : label}
+        label={field.timeZone === UTC_TIME_ZONE ? `${shortLabel} (UTC)` : shortLabel}
         accessibilityLabel={label}
         value={field.text}
         error={field.error}
@@ -99,12 +113,14 @@ export function TimeField(props: TimeFieldProps): ReactElement {
         }
       />
       <ChipRow>
-        <Chip
-          icon={isCompact ? undefined : 'calendar'}
-          label={isCompact ? formatShortDay(field.epochDay, field.todayEpochDay) : dateText}
-          accessibilityLabel={TIME_STRINGS.formatDateChip(label, dateText)}
-          onPress={() => openPicker('date')}
-        />
+        {hasDateChip && (
+          <Chip
+            icon={isCompact ? undefined : 'calendar'}
+            label={isCompact ? formatShortDay(field.epochDay, field.todayEpochDay) : dateText}
+            accessibilityLabel={TIME_STRINGS.formatDateChip(label, dateText)}
+            onPress={() => openPicker('date')}
+          />
+        )}
         {hasZoneChip && (
           <ZoneChip
             label={getTimeZoneLabel(field.timeZone)}

@@ -8,6 +8,7 @@ import { PinnedResult } from '@/components/results/PinnedResult';
 import type { CitationId } from '@/constants/citations';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { RESULT_STRINGS } from '@/constants/strings/results';
+import type { Finding } from '@/domain/roster/results';
 import type { CalculatorOutcome } from '@/hooks/calculatorOutcome';
 import { type SavePlan, useSaveCalculation } from '@/hooks/history/useSaveCalculation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -28,6 +29,8 @@ export interface CalculatorScreenProps {
   /** Replaces both buttons. */
   footer?: ReactNode;
   restFields?: ReactNode;
+  /** What the roster says of a duty, for the card. */
+  findings?: readonly Finding[];
   /** Runs before a save. Resolving to null cancels it. */
   planSave?(): Promise<SavePlan | null>;
   onSaved?(record: CalculationRecord): void;
@@ -80,7 +83,7 @@ export function CalculatorScreen(props: CalculatorScreenProps): ReactElement {
       footer={props.footer ?? buttons}
     >
       {outcome.status === 'ready' ? (
-        <CalculationCard isLive calculation={outcome.calculation} />
+        <CalculationCard isLive calculation={outcome.calculation} findings={props.findings} />
       ) : (
         <PendingCard {...cardLabels} outcome={outcome} />
       )}

@@ -62,6 +62,15 @@ export function ResultHeadline({ value, suffix, caption }: ResultHeadlineProps):
   );
 }
 
+/** One line under the headline. An empty one keeps its height. */
+export function CardContext({ text }: { text?: string }): ReactElement {
+  return (
+    <CardText variant="labelMedium" className="-mb-1 -mt-3 min-h-[18px]">
+      {text}
+    </CardText>
+  );
+}
+
 /**
  * Holds a card's timeline, or the message that replaces it. Its fixed height keeps the form below
  * from moving when a choice brings a warning.

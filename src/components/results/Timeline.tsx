@@ -18,6 +18,11 @@ export interface TimelineTick {
   label: string;
 }
 
+interface LegendEntry {
+  color: ColorToken;
+  label: string;
+}
+
 export interface TimelineProps {
   /** Consecutive, and at least one. */
   segments: readonly TimelineSegment[];
@@ -26,7 +31,9 @@ export interface TimelineProps {
   endLabel?: string;
   /** A label under the bar. The caller checks that it clears startLabel and endLabel. */
   tick?: TimelineTick;
-  legend?: readonly { color: ColorToken; label: string }[];
+  legend?: readonly LegendEntry[];
+  /** Drawn between the labels, so that it adds no line. */
+  centerLegend?: LegendEntry;
   hasNowMarker?: boolean;
 }
 
@@ -59,6 +66,7 @@ export function Timeline(props: TimelineProps): ReactElement {
           <CardText variant="bodySmall" className="shrink">
             {startLabel}
           </CardText>
+          {props.centerLegend && <LegendItem {...props.centerLegend} />}
           {tick && (
             <View className="absolute -ml-10 w-20" style={{ left: toPercent(tick.positionRatio) }}>
               <CardText variant="bodySmall" className="text-center">
@@ -73,14 +81,21 @@ export function Timeline(props: TimelineProps): ReactElement {
       )}
       {legend.length > 0 && (
         <View className="flex-row flex-wrap gap-x-3">
-          {legend.map(({ color, label }) => (
-            <View key={label} className="flex-row items-center gap-1">
-              <View className="h-2.5 w-2.5 rounded-sm" style={{ backgroundColor: colors[color] }} />
-              <CardText variant="bodySmall">{label}</CardText>
-            </View>
+          {legend.map((entry) => (
+            <LegendItem key={entry.label} {...entry} />
           ))}
         </View>
       )}
+    </View>
+  );
+}
+
+function LegendItem({ color, label }: LegendEntry): ReactElement {
+  const colors = useColors();
+  return (
+    <View className="flex-row items-center gap-1">
+      <View className="h-2.5 w-2.5 rounded-sm" style={{ backgroundColor: colors[color] }} />
+      <CardText variant="bodySmall">{label}</CardText>
     </View>
   );
 }

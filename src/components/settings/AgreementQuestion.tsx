@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
 import { PROFILE_STRINGS } from '@/constants/strings/profile';
+import { getRuleLabel } from '@/domain/rules/ruleTexts';
 
 interface AgreementQuestionProps {
   /** Null while unanswered. */
@@ -14,8 +15,8 @@ export function AgreementQuestion({ value, onChange }: AgreementQuestionProps): 
   return (
     <SegmentedChoice
       isLabelVisible
-      label={PROFILE_STRINGS.agreementQuestion}
-      hint={PROFILE_STRINGS.agreementHint}
+      label={getRuleLabel('agreementQuestion')}
+      hint={getRuleLabel('agreementHint')}
       values={['yes', 'no']}
       valueLabels={PROFILE_STRINGS.agreementAnswers}
       value={value === null ? null : answer}

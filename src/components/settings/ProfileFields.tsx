@@ -8,7 +8,8 @@ import { Footnote, Section } from '@/components/layouts/Section';
 import { AppText } from '@/components/primitives/AppText';
 import { PROFILE_STRINGS as STRINGS } from '@/constants/strings/profile';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
-import { dependsOnAgreement, listRegulations } from '@/domain/rules/profileRules';
+import { listRegulations } from '@/domain/rules/profileRules';
+import { getRuleSet } from '@/domain/rules/ruleSets';
 import type { ProfileForm } from '@/hooks/settings/useProfileForm';
 import { aircraftCategorySchema, crewRoleSchema } from '@/models/settings';
 import { AgreementQuestion } from './AgreementQuestion';
@@ -84,7 +85,7 @@ export function OperationFields({ form }: { form: ProfileForm }): ReactElement {
           onChange={(applicableRegulation) => updateProfile({ applicableRegulation })}
         />
       </View>
-      {regulation && dependsOnAgreement(regulation) ? (
+      {regulation && getRuleSet(regulation).needsAgreementAbove12Hours ? (
         <AgreementQuestion
           value={profile.hasAgreementAbove12Hours}
           onChange={(hasAgreementAbove12Hours) => updateProfile({ hasAgreementAbove12Hours })}

@@ -10,7 +10,6 @@ export const CREW_REST_STRINGS = {
   excludedHint: 'Minutos em que ninguém descansa.',
   excludedAfterTakeoff: 'Após a decolagem',
   excludedBeforeLanding: 'Antes do pouso',
-  isDutyAbove16Hours: 'Jornada acima de 16 h',
   isDutyAbove16HoursHint: 'Muda os mínimos do Apêndice B.',
   errors: {
     spanTooLong: 'O tempo de voo passa de 48 h.',
@@ -30,14 +29,16 @@ export const CREW_REST_STRINGS = {
   belowMinimum: 'Abaixo do mínimo do Apêndice B para cada tripulante.',
   belowLandingMinimum: 'Abaixo do mínimo do Apêndice B para os pilotos do pouso.',
   notChecked: 'Não foram verificados: a classe da acomodação e o manual do operador.',
+  formatFlightAboveLimit: (limit: string): string =>
+    `O voo passa do limite de ${limit} desta tripulação.`,
   formatTakeoffLabel: (time: string): string => `${time} decolagem`,
   formatLandingLabel: (time: string): string => `${time} pouso`,
   formatSlotName: (slotNumber: number): string => `${slotNumber}º turno`,
   formatMemberCount: (count: number): string =>
     COMMON_STRINGS.formatCount(count, 'tripulante', 'tripulantes'),
   formatSlotDivision: (slotCount: number): string => `Dividido em ${slotCount} turnos`,
-  formatMinimumMet: (who: string, minimum: string): string =>
-    `${who}: atende ao mínimo de ${minimum}.`,
-  formatMinimumMissed: (who: string, minimum: string, shortfall: string): string =>
-    `${who}: faltam ${shortfall} para o mínimo de ${minimum}.`,
+  formatMinimumMet: (groupName: string, minimum: string): string =>
+    `${groupName}: atende ao mínimo de ${minimum}.`,
+  formatMinimumMissed: (groupName: string, minimum: string, shortfall: string): string =>
+    `${groupName}: faltam ${shortfall} para o mínimo de ${minimum}.`,
 };

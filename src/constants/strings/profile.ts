@@ -19,8 +19,6 @@ export const PROFILE_STRINGS = {
     D: 'Operações aeromédicas. Exige GRF.',
     E: 'Jatos da aviação geral, com dois pilotos ou mais.',
   },
-  agreementQuestion: 'Há acordo coletivo para jornada acima de 12 h?',
-  agreementHint: 'Sem ele, a tripulação simples fica em 12 h (art.\u00A019,\u00A0§\u00A04º).',
   agreementAnswers: { yes: 'Há acordo', no: 'Não há' },
 };
 

@@ -54,7 +54,12 @@ export const APPENDIX_A: RuleSet = {
   ...LAW,
   regulation: 'A',
   isAirline: true,
-  inputs: { legCount: ALL_CREWS, aircraftCategory: ALL_CREWS, zonesCrossed: ALL_CREWS },
+  inputs: {
+    legCount: ALL_CREWS,
+    aircraftCategory: ALL_CREWS,
+    zonesCrossed: ALL_CREWS,
+    endsTripAtBase: ALL_CREWS,
+  },
   readTable,
   scopeCitationId: 'tableA4',
   getInterruptionRule: () => null,

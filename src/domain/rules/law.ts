@@ -72,6 +72,7 @@ export const LAW: RuleSet = {
   inputs: {
     aircraftCategory: ALL_CREWS,
     zonesCrossed: ALL_CREWS,
+    endsTripAtBase: ALL_CREWS,
     ruleProfile: ALL_CREWS,
     interruption: SINGLE_CREW,
   },

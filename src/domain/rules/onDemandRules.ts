@@ -40,7 +40,12 @@ export function createOnDemandRuleSet(
   const ruleSet = createFatigueRuleSet(appendix);
   return {
     ...ruleSet,
-    inputs: { ...ruleSet.inputs, zonesCrossed: ALL_CREWS, usesLocalWocl: SINGLE_CREW },
+    inputs: {
+      ...ruleSet.inputs,
+      zonesCrossed: ALL_CREWS,
+      endsTripAtBase: ALL_CREWS,
+      usesLocalWocl: SINGLE_CREW,
+    },
     bodyClock: 'localOnLongTrip',
     delay: {
       maxPostponementMin: toMinutes(3),

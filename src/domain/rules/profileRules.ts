@@ -1,11 +1,9 @@
-import type { Regulation } from '@/models/settings';
+import { type Regulation, regulationSchema } from '@/models/settings';
+import { getRuleSet } from './ruleSets';
 
-/** The regulations that an airline, or any other operator, can follow. */
+/** Returns the regulations that an airline, or any other operator, can follow. */
 export function listRegulations(isAirline: boolean): Regulation[] {
-  return isAirline ? ['A', 'B', 'C'] : ['law', 'B', 'C', 'D', 'E'];
-}
-
-/** Whether Lei 13.475, art. 19 §4 can lower a limit of `regulation`. */
-export function dependsOnAgreement(regulation: Regulation): boolean {
-  return regulation !== 'law' && regulation !== 'A';
+  return regulationSchema.options.filter(
+    (regulation) => (getRuleSet(regulation).isAirline ?? isAirline) === isAirline,
+  );
 }

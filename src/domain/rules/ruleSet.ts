@@ -21,6 +21,7 @@ export type RuleInput =
   | 'aircraftCategory'
   | 'acclimatisation'
   | 'zonesCrossed'
+  | 'endsTripAtBase'
   | 'usesLocalWocl'
   | 'isLongDuty'
   | 'isTrainingFlight'

@@ -16,13 +16,16 @@ export interface EntryContext {
   nowMin: EpochMin;
   /** Makes the entry an end: it is the first occurrence at or after this instant. */
   startUtc?: string | null;
+  /** Makes the entry precede another: it is the last occurrence at or before this instant. */
+  endUtc?: string | null;
   /** Which occurrence an undated start means. Defaults to the most recent past one. */
   occurrence?: 'past' | 'nearest';
 }
 
 export function inferDay(minuteOfDay: number, context: EntryContext): number {
-  const { timeZone, nowMin, startUtc, occurrence } = context;
+  const { timeZone, nowMin, startUtc, endUtc, occurrence } = context;
   if (startUtc) return findRolloverDay(minuteOfDay, timeZone, toEpochMin(startUtc));
+  if (endUtc) return findPastDay(minuteOfDay, timeZone, toEpochMin(endUtc));
 
   const pastDay = findPastDay(minuteOfDay, timeZone, nowMin);
   if (occurrence !== 'nearest') return pastDay;
@@ -32,13 +35,14 @@ export function inferDay(minuteOfDay: number, context: EntryContext): number {
 }
 
 /**
- * Returns the entry that resolves to `utc`. An end is undated where inference gives the same day,
- * so that it still rolls over when edited. A start is dated, so that it keeps its day.
+ * Returns the entry that resolves to `utc`. One that depends on another field is undated where
+ * inference gives the same day, so that it still follows that field. A start keeps its day.
  */
 export function createTimeEntry(utc: string | undefined, context: EntryContext): TimeEntry {
   if (!utc) return { text: '', chosenDay: null };
   const { epochDay, minuteOfDay } = toLocalTime(toEpochMin(utc), context.timeZone);
-  const isInferred = context.startUtc && inferDay(minuteOfDay, context) === epochDay;
+  const isInferred =
+    (context.startUtc ?? context.endUtc) && inferDay(minuteOfDay, context) === epochDay;
   return { text: formatClockTime(minuteOfDay), chosenDay: isInferred ? null : epochDay };
 }
 
@@ -51,7 +55,7 @@ export function findAlternativeDay(
   { epochDay, inferredDay }: { epochDay: number; inferredDay: number },
   context: EntryContext,
 ): number | null {
-  if (context.startUtc) return null;
+  if (context.startUtc ?? context.endUtc) return null;
   if (epochDay !== inferredDay) return inferredDay;
   if (context.occurrence !== 'nearest') return null;
   const pastDay = findPastDay(minuteOfDay, context.timeZone, context.nowMin);

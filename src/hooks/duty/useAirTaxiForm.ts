@@ -1,26 +1,21 @@
 import { calculateAirTaxiLimit } from '@/domain/duty/calculateAirTaxiLimit';
+import { getAirTaxiRuleSet } from '@/domain/rules/ruleSets';
+import { createReadyOutcome } from '@/hooks/calculatorOutcome';
 import { useSettings } from '@/hooks/settings/useSettings';
-import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedChoices';
+import { useRememberedChoices } from '@/hooks/useRememberedChoices';
 import type { AirTaxiInput } from '@/models/dutyInput';
-import type { FormChoices } from '@/models/formChoices';
-import { isInternational, type LimitForm, useLimitForm } from './useLimitForm';
+import { calculateLimitOutcome, describeLimitError, type LimitForm } from './dutyOutcome';
+import { useDutyForm } from './useDutyForm';
 
-export interface AirTaxiForm extends LimitForm {
-  choices: FormChoices['taxi'];
-  updateChoices: UpdateChoices<FormChoices['taxi']>;
-  /** Under the operator profile a domestic double crew is a warning instead. */
-  enforcesArticle17: boolean;
-}
-
-export function useAirTaxiForm(draft?: AirTaxiInput): AirTaxiForm {
-  const [choices, updateChoices] = useRememberedChoices('taxi', draft);
-  const enforcesArticle17 = useSettings().ruleProfile === 'statutory';
-  const international = enforcesArticle17 ? isInternational(choices) : choices.international;
-  const form = useLimitForm({
-    kind: 'taxi',
-    draft,
-    createInput: (reportInput) => ({ ...reportInput, ...choices, international }),
-    calculate: calculateAirTaxiLimit,
+export function useAirTaxiForm(draft?: AirTaxiInput): LimitForm {
+  const settings = useSettings();
+  const remembered = useRememberedChoices('taxi', draft);
+  const form = useDutyForm({ ruleSet: getAirTaxiRuleSet(settings), remembered, draft });
+  const outcome = calculateLimitOutcome(form, (input, entries) => {
+    const inputs = { ...input, crewType: form.choices.crewType };
+    const result = calculateAirTaxiLimit(inputs, settings, entries);
+    if (!result.ok) return describeLimitError(result.errorCode);
+    return createReadyOutcome({ kind: 'taxi', inputs, outputs: result.value, settings });
   });
-  return { ...form, choices, updateChoices, enforcesArticle17 };
+  return { ...form, outcome };
 }

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { CREW_REST_STRINGS } from '@/constants/strings/crewRest';
-import { calculateCrewRest } from '@/domain/duty/calculateCrewRest';
-import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
-import { toMinutes } from '@/domain/time/duration';
+import {
+  calculateCrewRest,
+  impliesDutyAbove16Hours,
+  PILOT_COUNTS,
+} from '@/domain/duty/calculateCrewRest';
 import {
   type CalculatorOutcome,
   createInvalidOutcome,
@@ -16,12 +18,6 @@ import { type TimeFieldState, useTimeField } from '@/hooks/time/useTimeField';
 import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedChoices';
 import type { CrewRestInput } from '@/models/dutyInput';
 import type { FormChoices } from '@/models/formChoices';
-import { POST_FLIGHT_RANGE_MIN } from '@/models/settings';
-
-/** Lei 13.475, art. 17: two pilots more than a single crew. */
-const DOUBLE_CREW_PILOT_COUNT = 4;
-/** RBAC 117, B117.13(c)(2): a longer duty has higher rest minimums. */
-const LONG_DUTY_THRESHOLD_MIN = toMinutes(16);
 
 export interface CrewRestForm {
   zone: EntryZone;
@@ -52,24 +48,29 @@ export function useCrewRestForm(draft?: CrewRestInput): CrewRestForm {
     occurrence: 'nearest',
   });
 
-  const shortestDutyMin = PRE_FLIGHT_MIN + (flightTime.minutes ?? 0) + POST_FLIGHT_RANGE_MIN.min;
-  const isDutyLengthKnown = shortestDutyMin > LONG_DUTY_THRESHOLD_MIN;
+  const isDutyLengthKnown = impliesDutyAbove16Hours(flightTime.minutes ?? 0);
   const isDutyAbove16Hours = isMarkedAbove16Hours || isDutyLengthKnown;
+
+  function getCountChoices(crewCount: number): Partial<FormChoices['rest']> {
+    return { crewCount, restGroupSize: Math.min(choices.restGroupSize, crewCount - 1) };
+  }
+
+  /** A count of pilots follows the crew type. A larger one, as of a cabin crew, stays. */
+  function setCrewType(crewType: CrewRestInput['crewType']): void {
+    const isPilotCount = choices.crewCount <= PILOT_COUNTS[choices.crewType];
+    const crewCount = isPilotCount ? PILOT_COUNTS[crewType] : choices.crewCount;
+    updateChoices({ crewType, ...getCountChoices(crewCount) });
+  }
 
   const form = {
     isDutyLengthKnown,
-    setCrewType: (crewType: CrewRestInput['crewType']) =>
-      updateChoices({
-        crewType,
-        crewCount: Math.max(choices.crewCount, crewType === 'double' ? DOUBLE_CREW_PILOT_COUNT : 0),
-      }),
+    setCrewType,
     zone,
     takeoff,
     flightTime,
     choices,
     updateChoices,
-    setCrewCount: (crewCount: number) =>
-      updateChoices({ crewCount, restGroupSize: Math.min(choices.restGroupSize, crewCount - 1) }),
+    setCrewCount: (crewCount: number) => updateChoices(getCountChoices(crewCount)),
     isDutyAbove16Hours,
     setIsDutyAbove16Hours,
   };

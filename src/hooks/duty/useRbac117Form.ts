@@ -1,85 +1,41 @@
 import { useState } from 'react';
-import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { calculateRbac117Limit } from '@/domain/duty/calculateRbac117Limit';
-import { toEpochMin } from '@/domain/time/instant';
-import { countZonesBetween, isKnownTimeZone } from '@/domain/time/zone';
-import { createPendingOutcome } from '@/hooks/calculatorOutcome';
+import { getRuleSet } from '@/domain/rules/ruleSets';
+import { createReadyOutcome } from '@/hooks/calculatorOutcome';
 import { useSettings } from '@/hooks/settings/useSettings';
-import type { UpdateChoices } from '@/hooks/useRememberedChoices';
-import type { Appendix, Rbac117Input } from '@/models/dutyInput';
-import type { FormChoices } from '@/models/formChoices';
-import { isInternational, type LimitForm, useLimitForm } from './useLimitForm';
+import { useRememberedChoices } from '@/hooks/useRememberedChoices';
+import { type Appendix, appendixSchema, type Rbac117Input } from '@/models/dutyInput';
+import { calculateLimitOutcome, describeLimitError, type LimitForm } from './dutyOutcome';
+import { useDutyForm } from './useDutyForm';
 
-/** RBAC 117, 117.5(c): from this many zones on, a crew member stays acclimatised to the origin. */
-const ACCLIMATISATION_ZONE_COUNT = 3;
+/**
+ * The appendix starts from the profile's, and another one lasts only for this use. The remembered
+ * one applies to a profile without an appendix. Null until the user has chosen.
+ */
+export function useAppendix(draft?: Rbac117Input): [Appendix | null, (appendix: Appendix) => void] {
+  const profileAppendix = appendixSchema.safeParse(useSettings().applicableRegulation).data;
+  const [remembered, updateRemembered] = useRememberedChoices('rbac117', draft);
+  const [selectedAppendix, setSelectedAppendix] = useState(draft?.appendix);
 
-export interface Rbac117Choices {
-  choices: FormChoices['rbac117'] & { appendix: Appendix };
-  updateChoices: UpdateChoices<FormChoices['rbac117']>;
+  function selectAppendix(appendix: Appendix): void {
+    setSelectedAppendix(appendix);
+    updateRemembered({ appendix });
+  }
+
+  return [selectedAppendix ?? profileAppendix ?? remembered.appendix, selectAppendix];
 }
 
-export interface Rbac117Form extends LimitForm {
-  /** The zone that selects Appendix B's row. Appendix C needs it to be near the local zone. */
-  acclimatisationZone: string;
-  setAcclimatisationZone(timeZone: string): void;
-  /** True while the duty is too far from the base to assume either zone. There is no result then. */
-  needsAcclimatisationZone: boolean;
-}
-
-export function usesAcclimatisation(appendix: Appendix): boolean {
-  return appendix === 'B' || appendix === 'C';
-}
-
-function areFarApart(utc: string, zoneA: string, zoneB: string): boolean {
-  return (
-    [zoneA, zoneB].every(isKnownTimeZone) &&
-    countZonesBetween(toEpochMin(utc), zoneA, zoneB) >= ACCLIMATISATION_ZONE_COUNT
-  );
-}
-
-export function useRbac117Form(
-  choices: Rbac117Choices['choices'],
-  draft?: Rbac117Input,
-): Rbac117Form {
-  const { baseTimeZone } = useSettings();
-  const [chosenZone, setAcclimatisationZone] = useState(draft?.acclimatisationTimeZone);
-  // In the unknown state the last acclimatisation was elsewhere, most likely at the base.
-  const getAcclimatisationZone = (localTimeZone: string): string =>
-    chosenZone ?? (choices.acclimatised ? localTimeZone : baseTimeZone);
-
-  const form = useLimitForm({
-    kind: 'rbac117',
-    draft,
-    createInput(reportInput) {
-      const input = { ...reportInput, ...choices, international: isInternational(choices) };
-      const timeZone = getAcclimatisationZone(input.timeZone);
-      if (choices.appendix === 'C') {
-        const acclimatised =
-          choices.acclimatised && !areFarApart(input.reportUtc, timeZone, input.timeZone);
-        // Appendix C has no field for zones, so a count entered under another appendix is dropped.
-        return { ...input, acclimatised, zonesCrossed: 0 };
-      }
-      return choices.appendix === 'B' && timeZone !== input.timeZone
-        ? { ...input, acclimatisationTimeZone: timeZone }
-        : input;
-    },
-    calculate: calculateRbac117Limit,
+export function useRbac117Form(appendix: Appendix, draft?: Rbac117Input): LimitForm {
+  const settings = useSettings();
+  const remembered = useRememberedChoices('rbac117', draft);
+  const form = useDutyForm({ ruleSet: getRuleSet(appendix), remembered, draft });
+  const outcome = calculateLimitOutcome(form, (input, entries) => {
+    const { crewType, legCount, crewRole, restClass } = form.choices;
+    const { acclimatised = true } = input;
+    const inputs = { ...input, appendix, crewType, legCount, crewRole, restClass, acclimatised };
+    const result = calculateRbac117Limit(inputs, settings, entries);
+    if (!result.ok) return describeLimitError(result.errorCode);
+    return createReadyOutcome({ kind: 'rbac117', inputs, outputs: result.value, settings });
   });
-
-  const { zone, report } = form;
-  const needsAcclimatisationZone =
-    usesAcclimatisation(choices.appendix) &&
-    choices.acclimatised &&
-    !chosenZone &&
-    report.utc !== null &&
-    areFarApart(report.utc, zone.localTimeZone, baseTimeZone);
-  return {
-    ...form,
-    outcome: needsAcclimatisationZone
-      ? createPendingOutcome(null, DUTY_FORM_STRINGS.acclimatisationPrompt)
-      : form.outcome,
-    acclimatisationZone: getAcclimatisationZone(zone.localTimeZone),
-    setAcclimatisationZone,
-    needsAcclimatisationZone,
-  };
+  return { ...form, outcome };
 }

@@ -5,6 +5,7 @@ import {
   getBreakRangeMin,
   type SplitDutyErrorCode,
 } from '@/domain/duty/calculateSplitDuty';
+import { getSplitDutyRuleSet } from '@/domain/rules/ruleSets';
 import { toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import {
@@ -13,81 +14,90 @@ import {
   createReadyOutcome,
 } from '@/hooks/calculatorOutcome';
 import { useSettings } from '@/hooks/settings/useSettings';
-import { useEntryZone } from '@/hooks/time/useEntryZone';
+import { getDifferingTimeZone, useDependentZone } from '@/hooks/time/useDependentZone';
+import type { EntryZone } from '@/hooks/time/useEntryZone';
 import { type TimeFieldState, useTimeField } from '@/hooks/time/useTimeField';
-import { type UpdateChoices, useRememberedChoices } from '@/hooks/useRememberedChoices';
+import { useRememberedChoices } from '@/hooks/useRememberedChoices';
 import type { SplitDutyInput } from '@/models/dutyInput';
-import type { FormChoices } from '@/models/formChoices';
 import type { AppSettings } from '@/models/settings';
-import type { LimitForm } from './useLimitForm';
+import { calculateLimitOutcome, type LimitForm } from './dutyOutcome';
+import { useDutyForm } from './useDutyForm';
 
 type FieldName = 'report' | 'breakStart' | 'breakEnd' | 'cutoff';
 type Fields = Record<FieldName, TimeFieldState>;
 
 export interface SplitDutyForm extends LimitForm, Fields {
-  choices: FormChoices['split'];
-  updateChoices: UpdateChoices<FormChoices['split']>;
+  breakZone: EntryZone;
+  serviceType: SplitDutyInput['serviceType'];
+  setServiceType(serviceType: SplitDutyInput['serviceType']): void;
 }
 
 export function useSplitDutyForm(draft?: SplitDutyInput): SplitDutyForm {
   const settings = useSettings();
-  const [choices, updateChoices] = useRememberedChoices('split', draft);
-  const [zonesCrossed, setZonesCrossed] = useState(draft?.zonesCrossed ?? 0);
-  const zone = useEntryZone(draft?.timeZone);
-  const timeZone = zone.entryTimeZone;
-  const [hasCutoff, setHasCutoff] = useState(false);
-  const report = useTimeField({
-    timeZone,
-    initialUtc: draft?.reportUtc,
-    occurrence: hasCutoff ? 'past' : 'nearest',
+  const remembered = useRememberedChoices('split', draft);
+  const [{ serviceType }, updateRemembered] = remembered;
+  const [isPerformed, setIsPerformed] = useState(draft?.lastCutoffUtc !== undefined);
+  const ruleSet = getSplitDutyRuleSet(settings);
+  const form = useDutyForm({ ruleSet, remembered, draft, isPerformed });
+  const { report, zone } = form;
+  const breakZone = useDependentZone(zone, draft?.breakTimeZone);
+  const breakStart = useTimeField({
+    timeZone: breakZone.entryTimeZone,
+    initialUtc: draft?.breakStartUtc,
+    start: report,
   });
-  const breakStart = useTimeField({ timeZone, initialUtc: draft?.breakStartUtc, start: report });
   const breakEnd = useTimeField({
-    timeZone,
+    timeZone: breakZone.entryTimeZone,
     initialUtc: draft?.breakEndUtc,
     start: breakStart,
     dayOrigin: report,
   });
   const cutoff = useTimeField({
-    timeZone,
+    timeZone: form.cutoffZone.entryTimeZone,
     initialUtc: draft?.lastCutoffUtc,
     start: breakEnd,
     dayOrigin: report,
   });
-  // The report's date depends on this field, which is resolved after it.
-  if (hasCutoff !== (cutoff.text !== '')) setHasCutoff(!hasCutoff);
-  const fields = { report, breakStart, breakEnd, cutoff };
-  const form = { ...fields, zone, choices, updateChoices, zonesCrossed, setZonesCrossed };
+  // The report's date depends on the final cut-off, which is resolved after it.
+  if (isPerformed !== (cutoff.text !== '')) setIsPerformed(!isPerformed);
 
-  function createPendingForm(field: TimeFieldState, prompt: string): SplitDutyForm {
-    return { ...form, outcome: createPendingOutcome(field.error, prompt) };
-  }
-  if (!report.utc) return createPendingForm(report, DUTY_FORM_STRINGS.reportPrompt);
-  if (!breakStart.utc) return createPendingForm(breakStart, DUTY_FORM_STRINGS.breakStartPrompt);
-  if (!breakEnd.utc) return createPendingForm(breakEnd, DUTY_FORM_STRINGS.breakEndPrompt);
-  if (!cutoff.utc && cutoff.text.trim()) {
-    return createPendingForm(cutoff, DUTY_FORM_STRINGS.finalCutoffPrompt);
-  }
+  const fields: Fields = { report, breakStart, breakEnd, cutoff };
+  const outcome = calculateLimitOutcome(form, (input, entries) => {
+    const { breakStartPrompt, breakEndPrompt, finalCutoffPrompt } = DUTY_FORM_STRINGS;
+    if (!breakStart.utc) return createPendingOutcome(breakStart.error, breakStartPrompt);
+    if (!breakEnd.utc) return createPendingOutcome(breakEnd.error, breakEndPrompt);
+    if (!cutoff.utc && cutoff.text.trim()) {
+      return createPendingOutcome(cutoff.error, finalCutoffPrompt);
+    }
+    const inputs: SplitDutyInput = {
+      ...input,
+      serviceType,
+      breakStartUtc: breakStart.utc,
+      breakEndUtc: breakEnd.utc,
+      breakTimeZone: getDifferingTimeZone(breakZone, zone),
+      lastCutoffUtc: cutoff.utc ?? undefined,
+    };
+    const result = calculateSplitDuty(inputs, settings, entries);
+    if (result.ok) {
+      return createReadyOutcome({ kind: 'split', inputs, outputs: result.value, settings });
+    }
+    const [fieldName, message] = describeError(result.errorCode, inputs, fields, settings);
+    return { ...createInvalidOutcome(message), fieldName };
+  });
 
-  const inputs: SplitDutyInput = {
-    ...choices,
-    zonesCrossed,
-    timeZone: zone.localTimeZone,
-    reportUtc: report.utc,
-    breakStartUtc: breakStart.utc,
-    breakEndUtc: breakEnd.utc,
-    lastCutoffUtc: cutoff.utc ?? undefined,
-  };
-  const result = calculateSplitDuty(inputs, settings);
-  if (result.ok) {
-    const outputs = result.value;
-    return { ...form, outcome: createReadyOutcome({ kind: 'split', inputs, outputs, settings }) };
-  }
-  const [fieldName, error] = describeError(result.errorCode, inputs, fields, settings);
+  const withError = (name: FieldName): TimeFieldState =>
+    outcome.status === 'invalid' && outcome.fieldName === name
+      ? { ...fields[name], error: outcome.message }
+      : fields[name];
   return {
     ...form,
-    [fieldName]: { ...fields[fieldName], error },
-    outcome: createInvalidOutcome(error),
+    breakStart: withError('breakStart'),
+    breakEnd: withError('breakEnd'),
+    cutoff: withError('cutoff'),
+    breakZone,
+    serviceType,
+    setServiceType: (value) => updateRemembered({ serviceType: value }),
+    outcome,
   };
 }
 

@@ -3,9 +3,10 @@ import { CALCULATOR_TITLES, DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
 import { HISTORY_STRINGS } from '@/constants/strings/history';
 import { TIME_STRINGS } from '@/constants/strings/time';
+import { getSplitDutyFigures } from '@/domain/duty/splitDutyFigures';
 import { type ClockDisplay, createClockDisplay } from '@/domain/time/clockDisplay';
 import { formatDuration } from '@/domain/time/typedTime';
-import type { Calculation, CalculationOf, LimitedCalculation } from '@/models/calculationRecord';
+import type { Calculation, CalculationOf, CutoffCalculation } from '@/models/calculationRecord';
 import { getDisplayTimeZone, getStartUtc } from '@/models/calculationTimes';
 import type { AppSettings } from '@/models/settings';
 
@@ -78,7 +79,7 @@ export function summarizeCalculation(
 
 type Figure = Omit<CalculationSummary, 'description'>;
 
-function summarizeCutoff({ outputs }: LimitedCalculation, clock: ClockDisplay): Figure {
+function summarizeCutoff({ outputs }: CutoffCalculation, clock: ClockDisplay): Figure {
   const { latestCutoffUtc, statutoryCutoffUtc } = outputs;
   if (!latestCutoffUtc) {
     const alert = { tone: 'error', text: HISTORY_STRINGS.noCutoff } as const;
@@ -91,10 +92,10 @@ function summarizeCutoff({ outputs }: LimitedCalculation, clock: ClockDisplay): 
   };
 }
 
-function summarizeCountedSplit({ outputs }: CalculationOf<'split'>, clock: ClockDisplay): Figure {
-  const { totalDutyMin, excessMin, statutoryCutoffUtc } = outputs;
+function summarizeCountedSplit(calculation: CalculationOf<'split'>, clock: ClockDisplay): Figure {
+  const { excessMin, statutoryCutoffUtc } = calculation.outputs;
   return {
-    value: formatDuration(totalDutyMin),
+    value: formatDuration(getSplitDutyFigures(calculation).dutyMin),
     valueLabel: HISTORY_STRINGS.ofDuty,
     alert:
       excessMin > 0

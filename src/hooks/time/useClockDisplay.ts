@@ -3,7 +3,7 @@ import { type ClockDisplay, createClockDisplay } from '@/domain/time/clockDispla
 import { isKnownTimeZone } from '@/domain/time/zone';
 import { useSettings } from '@/hooks/settings/useSettings';
 import type { Calculation } from '@/models/calculationRecord';
-import { getDisplayTimeZone, getStartUtc } from '@/models/calculationTimes';
+import { getDisplayTimeZone, getDutyEndTimeZone, getStartUtc } from '@/models/calculationTimes';
 import { useTodayEpochDay } from './useNowMin';
 
 /** Formats times for `timeZone` in the user's timeDisplay, with days counted from `referenceUtc`. */
@@ -17,4 +17,9 @@ export function useClockDisplay(timeZone: string, referenceUtc: string): ClockDi
 
 export function useCalculationClock(calculation: Calculation): ClockDisplay {
   return useClockDisplay(getDisplayTimeZone(calculation), getStartUtc(calculation));
+}
+
+/** The clock of the zone in which the duty ends. */
+export function useCutoffClock(calculation: Calculation): ClockDisplay {
+  return useClockDisplay(getDutyEndTimeZone(calculation), getStartUtc(calculation));
 }

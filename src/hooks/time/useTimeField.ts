@@ -49,16 +49,16 @@ interface TimeFieldOptions extends Pick<EntryContext, 'occurrence'> {
   /** A zone that the device knows. */
   timeZone: string;
   initialUtc?: string;
-  /** Whether `initialUtc`, like "Agora", keeps its instant when the zone changes. */
-  isInitialInstantFixed?: boolean;
   /** Makes this field an end. */
   start?: TimeFieldState;
+  /** Makes this field precede another. */
+  end?: TimeFieldState;
   /** The field that "+1" counts from. Defaults to `start`. */
   dayOrigin?: TimeFieldState;
 }
 
 export function useTimeField(options: TimeFieldOptions): TimeFieldState {
-  const { initialUtc, isInitialInstantFixed, start, dayOrigin = start, occurrence } = options;
+  const { initialUtc, start, end, dayOrigin = start, occurrence } = options;
   const { clock } = useAdapters();
   const [isUtcEntry, setIsUtcEntry] = useState(false);
   const timeZone = isUtcEntry ? UTC_TIME_ZONE : options.timeZone;
@@ -66,14 +66,14 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
     timeZone,
     nowMin,
     startUtc: start?.utc,
+    endUtc: end?.utc,
     occurrence,
   });
 
   const [{ source, editedAtMin }, setContent] = useState((): FieldContent => {
     const nowMin = getNowMin(clock);
-    const fixedUtc = isInitialInstantFixed ? initialUtc : undefined;
     return {
-      source: fixedUtc ?? createTimeEntry(initialUtc, createContext(nowMin)),
+      source: createTimeEntry(initialUtc, createContext(nowMin)),
       editedAtMin: nowMin,
     };
   });
@@ -84,7 +84,9 @@ export function useTimeField(options: TimeFieldOptions): TimeFieldState {
   const minuteOfDay = isPartial ? null : parseClockTime(text);
   const todayEpochDay = useTodayEpochDay(timeZone);
   const inferredDay =
-    minuteOfDay === null ? (start?.epochDay ?? todayEpochDay) : inferDay(minuteOfDay, context);
+    minuteOfDay === null
+      ? ((start ?? end)?.epochDay ?? todayEpochDay)
+      : inferDay(minuteOfDay, context);
   const epochDay = chosenDay ?? inferredDay;
   const instant =
     minuteOfDay === null ? null : resolveLocalTime({ epochDay, minuteOfDay }, timeZone);

@@ -7,6 +7,7 @@ import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
 import { LIMIT_STEP_STRINGS, REST_PART_STRINGS } from '@/constants/strings/rosterChecks';
 import type { DutyResult } from '@/domain/roster/results';
+import { describeCondition } from '@/domain/rules/ruleTexts';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useRosterClockDisplay } from '@/hooks/roster/useRosterChoices';
 import type { DutyEntry } from '@/models/roster';
@@ -49,7 +50,7 @@ export function LimitDetails({
     >
       {limitRows.length > 0 && <FigureRows rows={limitRows} />}
       {conditionCodes.map((code) => (
-        <Footnote key={code}>{DUTY_RESULT_STRINGS.conditions[code]}</Footnote>
+        <Footnote key={code}>{describeCondition(code)}</Footnote>
       ))}
       <SectionTitle>{DUTY_RESULT_STRINGS.restTitle}</SectionTitle>
       <FigureRows rows={restRows} />
