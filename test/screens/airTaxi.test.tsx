@@ -91,7 +91,7 @@ describe('a double crew', () => {
 
     expect(screen.getByRole('switch', { name: 'Voo internacional', checked: false })).toBeEnabled();
     expect(
-      getResultCardQueries().getByText(/Revezamento só é permitido em voo internacional/),
+      screen.getByText(/Revezamento só é permitido em voo internacional/),
     ).toBeVisible();
   });
 });

@@ -172,6 +172,7 @@ describe('a report in Lisboa under Appendix B', () => {
   it('counts the zones to the destination in the rest of an unknown state', async () => {
     await typeInto('Apresentação', '2100');
     await pressControl('Composta');
+    await pressControl('Classe 1');
     await enterTrip();
     await selectZone('Destino: Lisboa', 'Brasília');
 

@@ -76,7 +76,7 @@ export function useDutyForm(options: DutyFormOptions): DutyForm {
   const acclimatisation = useAcclimatisation({
     report,
     localTimeZone: timeZone,
-    needsAnswer: isFar && usesInput('acclimatisation') && !isPerformed,
+    needsAnswer: isFar && ruleSet?.bodyClock === 'acclimatisation' && !isPerformed,
     draft,
   });
   const roster = useRosterForMonth(getMonthOfDay(report.epochDay));
