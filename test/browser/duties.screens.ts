@@ -29,8 +29,10 @@ test('Crew Duty', async ({ page }) => {
   await typeInto(page, 'Corte final', '0410');
   await captureScene(page, 'crew-duty-result');
   await pressControl(page, 'Regulamento: Escolher');
-  await captureScene(page, 'regulation-dialog');
-  await pressControl(page, 'Lei 13.475');
+  await pressControl(page, 'Apêndice B');
+  await pressControl(page, 'Salvar');
+  await typeInto(page, 'Corte final', '0800');
+  await captureScene(page, 'crew-duty-findings');
   await pressControl(page, 'Repouso após a jornada');
   await captureScene(page, 'crew-duty-rest', { scrollTo: 'Como foi calculado' });
 });

@@ -93,3 +93,16 @@ test('one tap and twelve digits fill in Split Duty, with the focus advancing', a
   await expect(getControl(page, 'Início da interrupção')).toHaveValue('10:00');
   await expect(getHeadline(page)).toHaveText('18:52');
 });
+
+test('Split Duty shows a result in at most 142 words', async ({ page }) => {
+  await pressControl(page, 'Interrupção de jornada');
+  await typeInto(page, 'Apresentação', '0600');
+  await typeInto(page, 'Início da interrupção', '1000');
+  await typeInto(page, 'Fim da interrupção', '1500');
+  await pressControl(page, 'Confirmar');
+  await expect(getControl(page, 'Confirmar')).toBeHidden();
+
+  const text = await page.locator('body').innerText();
+  const words = text.split(/\s+/).filter((word) => /[\p{L}\d]/u.test(word));
+  expect(words.length, words.join(' ')).toBeLessThanOrEqual(142);
+});

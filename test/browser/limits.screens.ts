@@ -1,27 +1,44 @@
-import { openConfiguredApp, pressControl, test, typeInto } from './appFixture';
+import type { Page } from '@playwright/test';
+import { AIRPORTS } from '../roster/generatorAirports';
+import { openApp, openConfiguredApp, pressControl, test, typeInto } from './appFixture';
 import { captureScene } from './captureScene';
+import { openAppWith } from './openAppWith';
 
-test.beforeEach(({ page }) => openConfiguredApp(page));
+const CARD = { scrollTo: 'Corte dos motores até' };
+const APPENDIX_B = {
+  applicableRegulation: 'B',
+  baseAirport: AIRPORTS.GRU,
+  isBaseTimeZoneConfirmed: true,
+} as const;
+
+async function selectZone(page: Page, chipLabel: string, zoneLabel: string) {
+  await pressControl(page, chipLabel);
+  await typeInto(page, 'Cidade, estado ou aeródromo', zoneLabel);
+  await page.getByLabel(new RegExp(`^${zoneLabel}: UTC`)).first().click();
+}
 
 test('Air Taxi', async ({ page }) => {
+  await openConfiguredApp(page);
   await pressControl(page, 'Táxi aéreo e executiva');
   await captureScene(page, 'air-taxi-incomplete');
   await typeInto(page, 'Apresentação', '2575');
   await captureScene(page, 'air-taxi-invalid');
   await typeInto(page, 'Apresentação', '1000');
   await captureScene(page, 'air-taxi-result');
-  await captureScene(page, 'air-taxi-breakdown', { scrollTo: 'Como foi calculado' });
   await pressControl(page, 'Última saída');
   await typeInto(page, 'Duração da última etapa', '145');
+  await captureScene(page, 'air-taxi-departure', { scrollTo: 'Mais opções' });
   await pressControl(page, 'Extensão do comandante');
   await pressControl(page, 'Repouso após a jornada');
-  await captureScene(page, 'air-taxi-secondary-figures', { scrollTo: 'Última saída' });
+  await pressControl(page, 'Regras aplicadas');
+  await captureScene(page, 'air-taxi-secondary-figures', { scrollTo: 'Repouso após a jornada' });
   await pressControl(page, 'Operador');
   await pressControl(page, 'Revezamento');
-  await captureScene(page, 'air-taxi-operator', { scrollTo: 'Corte dos motores até' });
+  await captureScene(page, 'air-taxi-operator', CARD);
 });
 
 test('zone picker and UTC entry', async ({ page }) => {
+  await openApp(page);
   await pressControl(page, 'Táxi aéreo e executiva');
   await pressControl(page, 'Fuso de Apresentação: Brasília');
   await captureScene(page, 'zone-picker');
@@ -31,44 +48,57 @@ test('zone picker and UTC entry', async ({ page }) => {
   await pressControl(page, /^UTC: /);
   await typeInto(page, 'Apresentação', '2300');
   await captureScene(page, 'air-taxi-utc-entry');
-});
-
-test('RBAC 117', async ({ page }) => {
-  await pressControl(page, 'RBAC 117 Jornada máx.');
-  await captureScene(page, 'rbac-appendix-question');
-  await pressControl(page, 'Apêndice B');
-  await typeInto(page, 'Apresentação', '0800');
-  await captureScene(page, 'rbac-b-result');
-  await pressControl(page, 'Revezamento');
-  await pressControl(page, 'Aclimatado');
-  await captureScene(page, 'rbac-b-double', { scrollTo: 'Etapas' });
-  await captureScene(page, 'rbac-b-breakdown', { scrollTo: 'Condições' });
-  await pressControl(page, 'C');
-  await captureScene(page, 'rbac-c-no-row', { scrollTo: 'Corte dos motores até' });
-  await pressControl(page, 'Simples');
-  await pressControl(page, 'D');
-  await captureScene(page, 'rbac-d-result', { scrollTo: 'Corte dos motores até' });
-});
-
-test('RBAC 117 far from the base', async ({ page }) => {
-  await pressControl(page, 'RBAC 117 Jornada máx.');
-  await pressControl(page, 'Apêndice B');
-  await typeInto(page, 'Apresentação', '0800');
-  await pressControl(page, 'Fuso de Apresentação: Brasília');
-  await typeInto(page, 'Cidade, estado ou aeródromo', 'frankfurt');
-  await pressControl(page, /^Frankfurt: UTC/);
-  await captureScene(page, 'rbac-acclimatisation-question');
   await pressControl(page, 'Escolher no relógio: Apresentação');
   await captureScene(page, 'time-picker');
 });
 
+test('RBAC 117', async ({ page }) => {
+  await openConfiguredApp(page);
+  await pressControl(page, 'RBAC 117 Jornada máx.');
+  await captureScene(page, 'rbac-appendix-question');
+  await pressControl(page, 'Apêndice B');
+  await typeInto(page, 'Apresentação', '0800');
+  await captureScene(page, 'rbac-b-agreement-question');
+  await pressControl(page, 'Mais opções');
+  await typeInto(page, 'Sobreaviso desde', '2330');
+  await captureScene(page, 'rbac-b-options', { scrollTo: 'Mais opções' });
+  await pressControl(page, 'Revezamento');
+  await captureScene(page, 'rbac-b-double', CARD);
+  await captureScene(page, 'rbac-b-breakdown', { scrollTo: 'Última saída' });
+  await pressControl(page, 'C');
+  await captureScene(page, 'rbac-c-no-row', CARD);
+});
+
+test('RBAC 117 far from the base', async ({ page }) => {
+  await openAppWith(page, { settings: APPENDIX_B });
+  await pressControl(page, 'RBAC 117 Jornada máx.');
+  await typeInto(page, 'Apresentação', '0800');
+  await selectZone(page, 'Fuso de Apresentação: Brasília', 'Lisboa');
+  await captureScene(page, 'rbac-trip-question', CARD);
+  await pressControl(page, 'Voo internacional');
+  await typeInto(page, 'Saída da base', '0600');
+  await typeInto(page, 'Duração do último repouso', '1200');
+  await captureScene(page, 'rbac-trip-answered', { scrollTo: 'Sua aclimatação depende da viagem' });
+});
+
+test('a report inside a rest, under another regulation than the profile', async ({ page }) => {
+  const summary = { timeZone: 'America/Sao_Paulo', isInternational: false, cutoffUtc: '2027-03-10T11:30:00.000Z' };
+  const duty = { kind: 'duty', id: 'night', reportUtc: '2027-03-10T05:00:00.000Z', crewType: 'single', activities: [], summary };
+  await openAppWith(page, { settings: APPENDIX_B, entries: [duty] });
+  await pressControl(page, 'Táxi aéreo e executiva');
+  await typeInto(page, 'Apresentação', '1800');
+  await captureScene(page, 'limit-in-rest');
+  await captureScene(page, 'limit-findings', { scrollTo: 'Mais opções' });
+});
+
 test('Appendix E', async ({ page }) => {
+  await openConfiguredApp(page);
   await pressControl(page, 'Apêndice E Jatos privados');
   await captureScene(page, 'appendix-e-blocked');
   await pressControl(page, 'Operador com treinamento e autorização');
-  await typeInto(page, 'Apresentação', '1300');
+  await typeInto(page, 'Apresentação', '1430');
   await pressControl(page, 'Calcular');
-  await captureScene(page, 'appendix-e-ended-by-wocl', { scrollTo: 'Corte dos motores até' });
+  await captureScene(page, 'appendix-e-ended-by-wocl', CARD);
   await typeInto(page, 'Apresentação', '2000');
-  await captureScene(page, 'appendix-e-in-wocl', { scrollTo: 'Corte dos motores até' });
+  await captureScene(page, 'appendix-e-in-wocl', CARD);
 });

@@ -52,11 +52,13 @@ test('a stepper counts both taps', async ({ page }) => {
   await expect(page.getByText('5', { exact: true })).toBeVisible();
 });
 
-test('words', async ({ page }) => {
-  await pressControl(page, 'Interrupção de jornada');
+test('the form stays in position while a choice changes the result card', async ({ page }) => {
+  await pressControl(page, 'Táxi aéreo e executiva');
+  const control = getControl(page, 'Operador');
+  const boxWithoutResult = await control.boundingBox();
   await typeInto(page, 'Apresentação', '0600');
-  await typeInto(page, 'Início da interrupção', '1000');
-  await typeInto(page, 'Fim da interrupção', '1500');
-  const text = await page.locator('body').innerText();
-  console.log(text.split(/\s+/).filter((w) => /[\p{L}\d]/u.test(w)).length, text.replace(/\n/g,' ').slice(0,150));
+  await doubleTap(page, 'Operador');
+
+  await expect(getHeadline(page)).toHaveText('18:30');
+  expect(await control.boundingBox()).toEqual(boxWithoutResult);
 });

@@ -121,7 +121,7 @@ describe('a report in Lisboa under Appendix B', () => {
       epochDay: MARCH_8_EPOCH_DAY,
       minuteOfDay: 0,
     });
-    await typeInto('Último repouso', '2800');
+    await typeInto('Duração do último repouso', '2800');
   }
 
   it('has no result until the trip is known', () => {
@@ -137,7 +137,7 @@ describe('a report in Lisboa under Appendix B', () => {
 
   it('refuses a rest longer than the trip', async () => {
     await typeInto('Saída da base', '1300');
-    await typeInto('Último repouso', '2800');
+    await typeInto('Duração do último repouso', '2800');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/O repouso é maior que a viagem/);
   });
@@ -149,7 +149,7 @@ describe('a report in Lisboa under Appendix B', () => {
     await pressControl(/^RBAC 117 · Apêndice B, /);
 
     expect(getFigure('Saída da base')).toHaveTextContent(/8 mar, 13:00 Brasília$/);
-    expect(getFigure('Último repouso')).toHaveTextContent(/28:00$/);
+    expect(getFigure('Duração do último repouso')).toHaveTextContent(/28:00$/);
     expect(getFigure('Aclimatado')).toHaveTextContent(/Não$/);
   });
 

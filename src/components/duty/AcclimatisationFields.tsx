@@ -12,7 +12,7 @@ import { getInputAcclimatisation } from '@/domain/duty/toDutyEntry';
 import type { DutyFormProps } from '@/hooks/duty/useDutyForm';
 import { useSettings } from '@/hooks/settings/useSettings';
 
-/** States the acclimatisation, or far from the base works it out from the trip. */
+/** States the acclimatisation, or shows the state that the trip gives. */
 export function AcclimatisationFields({ form }: DutyFormProps): ReactElement {
   const { acclimatisation, input } = form;
   const settings = useSettings();
@@ -21,8 +21,6 @@ export function AcclimatisationFields({ form }: DutyFormProps): ReactElement {
     ? LABELS.formatAcclimatisationZone(getTimeZoneLabel(state.timeZone), state.isKnown)
     : LABELS.stateAcclimatisationZone;
   return (
-    <>
-      {acclimatisation.asksForTrip && <TripQuestion form={form} />}
       <View>
         <SwitchRow
           label={LABELS.acclimatised}
@@ -41,11 +39,11 @@ export function AcclimatisationFields({ form }: DutyFormProps): ReactElement {
           />
         </ChipRow>
       </View>
-    </>
   );
 }
 
-function TripQuestion({ form }: DutyFormProps): ReactElement {
+/** Far from the base, asks what the state of acclimatisation is worked out from. */
+export function TripQuestion({ form }: DutyFormProps): ReactElement {
   const { tripStart, tripRest } = form.acclimatisation;
   const restRef = useRef<TextInput>(null);
   return (

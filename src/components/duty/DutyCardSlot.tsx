@@ -6,7 +6,7 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { DUTY_RESULT_STRINGS as STRINGS } from '@/constants/strings/dutyResults';
 import { INTERRUPTION_STRINGS } from '@/constants/strings/rosterChecks';
 import { isImplausibleDuty } from '@/domain/duty/isImplausibleDuty';
-import type { Finding } from '@/domain/roster/results';
+import type { CheckDescription, Finding } from '@/domain/roster/results';
 import { describeCondition, getRuleLabel } from '@/domain/rules/ruleTexts';
 import type { ClockDisplay } from '@/domain/time/clockDisplay';
 import { toEpochMin } from '@/domain/time/instant';
@@ -47,10 +47,9 @@ export function DutyCardSlot({ calculation, isLive, findings = [] }: DutyCardPro
   const nowMin = useNowMin();
   const describeCheck = useDescribeCheck();
   const violation = findings.find(({ severity }) => severity === 'violation');
-  const description = violation && describeCheck(violation);
   const alert: CardAlert | undefined =
     findResultAlert(calculation, clock, isLive ? nowMin : null) ??
-    (description && { tone: 'error', message: `${description.title}. ${description.fixText}` }) ??
+    (violation && createViolationAlert(describeCheck(violation), calculation)) ??
     findAgreementAlert(calculation, clock, isLive) ??
     findConditionAlert(calculation);
   return (
@@ -102,6 +101,15 @@ function findResultAlert(
   }
   const rejection = calculation.kind === 'split' ? calculation.outputs.breakRejection : undefined;
   return rejection && { tone: 'warning', message: INTERRUPTION_STRINGS.rejections[rejection] };
+}
+
+/** A duty that is still ahead gets what would fix it; a performed one gets its figures. */
+function createViolationAlert(
+  { title, figureText, fixText }: CheckDescription,
+  calculation: DutyCalculation,
+): CardAlert {
+  const isPerformed = getFinalCutoffUtc(calculation) !== undefined;
+  return { tone: 'error', message: isPerformed ? `${title}: ${figureText}` : `${title}. ${fixText}` };
 }
 
 /** Lei 13.475, art. 19 §4: gives the table's cut-off, and asks for the agreement once. */

@@ -15,6 +15,7 @@ import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import type { EntryZone } from '@/hooks/time/useEntryZone';
 import { type CrewType, crewTypeSchema, LEG_COUNT_RANGE } from '@/models/dutyInput';
 import { ruleProfileSchema } from '@/models/settings';
+import { TripQuestion } from './AcclimatisationFields';
 
 interface FieldProps<Value> {
   value: Value;
@@ -46,14 +47,10 @@ export function ReportField(
   props: DutyFormProps & Pick<TimeFieldProps, 'autoFocus' | 'nextInputRef'>,
 ): ReactElement {
   const { form, ...fieldProps } = props;
-  return (
-    <LocalTimeField
-      {...fieldProps}
-      label={DUTY_FORM_STRINGS.report}
-      field={form.report}
-      zone={form.zone}
-    />
-  );
+  return (<>
+<LocalTimeField {...fieldProps} label={DUTY_FORM_STRINGS.report} field={form.report} zone={form.zone} />
+{form.acclimatisation.asksForTrip && <TripQuestion form={form} />}
+</>);
 }
 
 export function CrewTypeField(props: FieldProps<CrewType>): ReactElement {

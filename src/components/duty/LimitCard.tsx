@@ -75,11 +75,14 @@ function CutoffHeadline({ calculation }: { calculation: CutoffCalculation }): Re
   const { latestCutoffUtc } = calculation.outputs;
   if (!latestCutoffUtc) return <ResultHeadline value={TIME_STRINGS.emptyFigure} />;
   const otherClock = reportClock.timeZone === clock.timeZone ? clock.otherClock : reportClock;
+  const suffix = clock.formatDayOffset(latestCutoffUtc);
+  const caption = formatClockCaption({ ...clock, otherClock }, latestCutoffUtc);
   return (
     <ResultHeadline
       value={clock.formatDigits(latestCutoffUtc)}
-      suffix={clock.formatDayOffset(latestCutoffUtc)}
-      caption={formatClockCaption({ ...clock, otherClock }, latestCutoffUtc)}
+      suffix={suffix}
+      // Beside a suffix, each clock takes a line.
+caption={suffix ? caption.replace(' · ', '\n') : caption}
     />
   );
 }

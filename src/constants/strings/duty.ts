@@ -30,7 +30,7 @@ export const DUTY_FORM_STRINGS = {
   rosterLoading: 'Lendo a escala…',
 
   options: 'Mais opções',
-  optionsHint: 'Reserva, aeronave',
+  optionsHint: 'Reserva e outras',
   optionsHintWithDelay: 'Sobreaviso, reserva, atraso, instrução',
   optionNames: {
     standby: 'sobreaviso',
@@ -63,10 +63,10 @@ export const DUTY_FORM_STRINGS = {
   unknownAcclimatisationHint: 'Estado desconhecido de aclimatação.',
   acclimatisationZone: 'Fuso de aclimatação',
   stateAcclimatisationZone: 'Informar o fuso de aclimatação',
-  tripQuestion: 'Longe da base, a aclimatação depende da viagem',
+  tripQuestion: 'Sua aclimatação depende da viagem',
   tripPrompt: 'Informe a saída da base e o último repouso.',
   tripStart: 'Saída da base',
-  tripRest: 'Último repouso',
+  tripRest: 'Duração do último repouso',
   restClass: 'Acomodação a bordo',
   restClasses: { 1: 'Classe 1', 2: 'Classe 2', 3: 'Classe 3' },
   pilotCount: 'Pilotos',

@@ -62,7 +62,7 @@ export const DUTY_RESULT_STRINGS = {
   manualNotice: 'O manual do operador pode restringir mais.',
 
   departureTitle: 'Última saída',
-  trackLegsHint: 'O Início mostra a última saída de cada etapa do dia.',
+  trackLegsHint: 'Ao acompanhar, você vê a última saída de cada etapa.',
   trackLegs: 'Acompanhar com as etapas',
   lastLegBlock: 'Duração da última etapa',
   lastLegBlockHint: 'Para uma etapa só, calço a calço.',
