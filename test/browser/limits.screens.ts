@@ -14,7 +14,10 @@ const APPENDIX_B = {
 async function selectZone(page: Page, chipLabel: string, zoneLabel: string) {
   await pressControl(page, chipLabel);
   await typeInto(page, 'Cidade, estado ou aeródromo', zoneLabel);
-  await page.getByLabel(new RegExp(`^${zoneLabel}: UTC`)).first().click();
+  await page
+    .getByLabel(new RegExp(`^${zoneLabel}: UTC`))
+    .first()
+    .click();
 }
 
 test('Air Taxi', async ({ page }) => {
@@ -82,8 +85,19 @@ test('RBAC 117 far from the base', async ({ page }) => {
 });
 
 test('a report inside a rest, under another regulation than the profile', async ({ page }) => {
-  const summary = { timeZone: 'America/Sao_Paulo', isInternational: false, cutoffUtc: '2027-03-10T11:30:00.000Z' };
-  const duty = { kind: 'duty', id: 'night', reportUtc: '2027-03-10T05:00:00.000Z', crewType: 'single', activities: [], summary };
+  const summary = {
+    timeZone: 'America/Sao_Paulo',
+    isInternational: false,
+    cutoffUtc: '2027-03-10T11:30:00.000Z',
+  };
+  const duty = {
+    kind: 'duty',
+    id: 'night',
+    reportUtc: '2027-03-10T05:00:00.000Z',
+    crewType: 'single',
+    activities: [],
+    summary,
+  };
   await openAppWith(page, { settings: APPENDIX_B, entries: [duty] });
   await pressControl(page, 'Táxi aéreo e executiva');
   await typeInto(page, 'Apresentação', '1800');

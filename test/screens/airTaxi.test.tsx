@@ -90,9 +90,7 @@ describe('a double crew', () => {
     await pressControl('Revezamento');
 
     expect(screen.getByRole('switch', { name: 'Voo internacional', checked: false })).toBeEnabled();
-    expect(
-      screen.getByText(/Revezamento só é permitido em voo internacional/),
-    ).toBeVisible();
+    expect(screen.getByText(/Revezamento só é permitido em voo internacional/)).toBeVisible();
   });
 });
 

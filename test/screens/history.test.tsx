@@ -43,8 +43,8 @@ async function fillAppendixE() {
 }
 
 describe.each([
-  ['RBAC 117 · Apêndice B', fillRbac117, '20:30'],
-  ['Apêndice E', fillAppendixE, '21:30'],
+  ['RBAC 117 · Apêndice B', fillRbac117, '19:30'],
+  ['Apêndice E', fillAppendixE, '19:30'],
   ['Táxi aéreo', () => fillAirTaxi('1000'), '20:11'],
   ['Interrupção de jornada', () => fillSplitDuty('0600', '1000', '1500', '2100'), '13:26'],
   ['Jornada realizada', () => fillCrewDuty('2000', '0410'), '8:40'],

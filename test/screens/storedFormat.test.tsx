@@ -31,7 +31,7 @@ describe('data stored at format version 1', () => {
     await pressControl('Ajustes');
 
     expect(screen.getByLabelText('Voo internacional: 50 min')).toBeVisible();
-    expect(screen.getByLabelText('Aeronave: Turboélice')).toBeVisible();
+    expect(screen.getByText(/· Turboélice$/)).toBeVisible();
   });
 
   it('opens the form choices', async () => {

@@ -21,24 +21,24 @@ export function AcclimatisationFields({ form }: DutyFormProps): ReactElement {
     ? LABELS.formatAcclimatisationZone(getTimeZoneLabel(state.timeZone), state.isKnown)
     : LABELS.stateAcclimatisationZone;
   return (
-      <View>
-        <SwitchRow
-          label={LABELS.acclimatised}
-          hint={state?.isKnown === false ? LABELS.unknownAcclimatisationHint : undefined}
-          value={state?.isKnown ?? acclimatisation.isAcclimatised}
-          disabled={acclimatisation.input.trip !== undefined}
-          onChange={acclimatisation.setIsAcclimatised}
+    <View>
+      <SwitchRow
+        label={LABELS.acclimatised}
+        hint={state?.isKnown === false ? LABELS.unknownAcclimatisationHint : undefined}
+        value={state?.isKnown ?? acclimatisation.isAcclimatised}
+        disabled={acclimatisation.input.trip !== undefined}
+        onChange={acclimatisation.setIsAcclimatised}
+      />
+      <ChipRow>
+        <ZoneChip
+          icon="sleep"
+          title={LABELS.acclimatisationZone}
+          label={chipLabel}
+          timeZone={state?.timeZone ?? null}
+          onChange={acclimatisation.setStatedTimeZone}
         />
-        <ChipRow>
-          <ZoneChip
-            icon="sleep"
-            title={LABELS.acclimatisationZone}
-            label={chipLabel}
-            timeZone={state?.timeZone ?? null}
-            onChange={acclimatisation.setStatedTimeZone}
-          />
-        </ChipRow>
-      </View>
+      </ChipRow>
+    </View>
   );
 }
 

@@ -109,7 +109,10 @@ function createViolationAlert(
   calculation: DutyCalculation,
 ): CardAlert {
   const isPerformed = getFinalCutoffUtc(calculation) !== undefined;
-  return { tone: 'error', message: isPerformed ? `${title}: ${figureText}` : `${title}. ${fixText}` };
+  return {
+    tone: 'error',
+    message: isPerformed ? `${title}: ${figureText}` : `${title}. ${fixText}`,
+  };
 }
 
 /** Lei 13.475, art. 19 §4: gives the table's cut-off, and asks for the agreement once. */

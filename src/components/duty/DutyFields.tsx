@@ -47,10 +47,17 @@ export function ReportField(
   props: DutyFormProps & Pick<TimeFieldProps, 'autoFocus' | 'nextInputRef'>,
 ): ReactElement {
   const { form, ...fieldProps } = props;
-  return (<>
-<LocalTimeField {...fieldProps} label={DUTY_FORM_STRINGS.report} field={form.report} zone={form.zone} />
-{form.acclimatisation.asksForTrip && <TripQuestion form={form} />}
-</>);
+  return (
+    <>
+      <LocalTimeField
+        {...fieldProps}
+        label={DUTY_FORM_STRINGS.report}
+        field={form.report}
+        zone={form.zone}
+      />
+      {form.acclimatisation.asksForTrip && <TripQuestion form={form} />}
+    </>
+  );
 }
 
 export function CrewTypeField(props: FieldProps<CrewType>): ReactElement {

@@ -82,7 +82,7 @@ function CutoffHeadline({ calculation }: { calculation: CutoffCalculation }): Re
       value={clock.formatDigits(latestCutoffUtc)}
       suffix={suffix}
       // Beside a suffix, each clock takes a line.
-caption={suffix ? caption.replace(' · ', '\n') : caption}
+      caption={suffix ? caption.replace(' · ', '\n') : caption}
     />
   );
 }

@@ -5,7 +5,7 @@ import { LIMIT_STEP_STRINGS } from '@/constants/strings/rosterChecks';
 import { getSplitDutyFigures } from '@/domain/duty/splitDutyFigures';
 import type { ClockDisplay } from '@/domain/time/clockDisplay';
 import { formatDuration } from '@/domain/time/typedTime';
-import type { CalculationOf, DutyCalculation, CutoffCalculation } from '@/models/calculationRecord';
+import type { CalculationOf, CutoffCalculation, DutyCalculation } from '@/models/calculationRecord';
 import type { CountedDuty } from '@/models/dutyOutput';
 
 const LABELS = DUTY_RESULT_STRINGS.rows;
