@@ -1,7 +1,9 @@
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
-import type { DutyEntry, Leg, PeriodEntry } from '@/models/roster';
+import type { Activity, DutyEntry, Leg, PeriodEntry } from '@/models/roster';
 import { type AppSettings, DEFAULT_SETTINGS } from '@/models/settings';
 import { AIRPORTS } from '../roster/generatorAirports';
+
+type AirportCode = keyof typeof AIRPORTS;
 
 /** Converts "09:00" (on 10 March 2027) or "03-11 09:00", in Brasília, to epoch minutes. */
 export function toMin(time: string) {
@@ -23,12 +25,13 @@ export function createPeriod(from: string, to: string) {
 
 /** `route` is two IATA codes, as in "GRU-BSB". */
 export function createLeg(route: string, start: string, end: string, fields = {}): Leg {
-  const [origin, destination] = route.split('-').map((code) => AIRPORTS[code]);
+  const [originCode, destinationCode] = route.split('-') as [AirportCode, AirportCode];
+  const [origin, destination] = [AIRPORTS[originCode], AIRPORTS[destinationCode]];
   const span = createSpan(start, end);
   return { kind: 'leg', origin, destination, isPositioning: false, ...span, ...fields };
 }
 
-export function createDuty(report: string, activities, fields = {}): DutyEntry {
+export function createDuty(report: string, activities: Activity[], fields = {}): DutyEntry {
   const reportUtc = toUtc(report);
   return {
     kind: 'duty',

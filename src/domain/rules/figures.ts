@@ -44,6 +44,9 @@ export const COLLECTIVE_AGREEMENT_THRESHOLD_MIN = toMinutes(12);
 /** Art. 38, II. Exactly 6 h is in neither clause, so it takes the stricter accommodation. */
 export const PRIVATE_ROOM_THRESHOLD_MIN = toMinutes(6);
 
+/** Lei 13.475, art. 43: a member on standby reports within 90 min of the call. */
+export const CALL_TO_REPORT_MIN = 90;
+
 /** Lei 13.475, art. 43 §1: the longest time from a call to the report. */
 export const MAX_CALL_TO_REPORT_MIN = 150;
 /** Lei 13.475, art. 41, II: this many minutes of standby count as one of work. */

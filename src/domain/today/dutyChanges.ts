@@ -1,12 +1,10 @@
 import type { BaseSettings } from '@/domain/roster/airports';
+import { CALL_TO_REPORT_MIN } from '@/domain/rules/figures';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { Activity, DutyEntry, PeriodEntry } from '@/models/roster';
 import { listRemainingLegs, projectDuty } from './dutyProgress';
 import { closeInterruption, openInterruption, setInterruptionEnd } from './interruptionChanges';
 import { clipActivities, getEndMin, getStartMin, isLeg } from './spans';
-
-/** Lei 13.475, art. 43: a member on standby reports within 90 min of the call. */
-export const CALL_TO_REPORT_MIN = 90;
 
 export function startInterruption(
   duty: DutyEntry,
