@@ -154,7 +154,7 @@ function createCover(contents: readonly ContentsEntry[], fonts: GuideFonts): Box
     ]),
     createGap(6),
     createParagraph(
-      `Baseado em: ${RULE_EDITION}. Não cobre sobreaviso, reserva, folgas, atraso de apresentação nem a interrupção de jornada dos apêndices B a E.`,
+      `Baseado em: ${RULE_EDITION}. Não cobre acomodação, refeições, operações agrícolas nem limites alterados por um SGRF.`,
       noteStyle,
     ),
   ]);

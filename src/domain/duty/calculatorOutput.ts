@@ -19,7 +19,10 @@ type DutyOutput = Omit<CrewDutyOutput, 'dutyMin' | 'countedDuty'>;
 export function createDutyOutput(item: DutyItem, evaluation: DutyEvaluation = item): DutyOutput {
   const { duty } = evaluation;
   const { timeZone, isKnown } = item.acclimatisationAtStart;
-  const nightCitationIds: CitationId[] = duty.ruleSet.night ? ['art39'] : [];
+  const citationIds: CitationId[] = duty.ruleSet.night ? ['art39', 'art35'] : ['art35'];
+  const isTrainingFlight = item.entry.isTrainingFlight && item.duty.ruleSet !== item.ruleSet;
+  if (isTrainingFlight) citationIds.push('117.11');
+  if (timeZone !== duty.startAirport.tz) citationIds.push('117.5');
   return {
     dutyStartUtc: toUtcIso(duty.fromMin),
     dutyEndUtc: toUtcIso(duty.toMin),
@@ -28,7 +31,7 @@ export function createDutyOutput(item: DutyItem, evaluation: DutyEvaluation = it
     segments: createTimeline(evaluation, item.context),
     minimumRest: createMinimumRest(item),
     conditionCodes: duty.ruleSet.night?.hasStrictReading ? ['strictNightReading'] : [],
-    citationIds: [...nightCitationIds, 'art35'],
+    citationIds,
   };
 }
 

@@ -1,6 +1,7 @@
 import { MAX_SPAN_MIN, MINUTES_PER_HOUR } from '@/constants/time';
 import { getLegPostFlightMin } from '@/domain/roster/entries';
-import { NIGHT_HOUR_MIN } from '@/domain/rules/figures';
+import { NIGHT_HOUR_MIN, WOCL_WINDOW } from '@/domain/rules/figures';
+import { resolveDailyWindow } from '@/domain/time/dailyWindow';
 import type { EpochMin } from '@/domain/time/instant';
 import { findLastSatisfyingNear } from '@/domain/time/search';
 import type { AppSettings } from '@/models/settings';
@@ -11,6 +12,8 @@ import { measureLimit } from './measureLimit';
 export interface FinalLeg {
   offBlockMin: EpochMin;
   onBlockMin: EpochMin;
+  /** The destination's zone, where the WOCL selects the limit. */
+  woclTimeZone: string | null;
   /** Returns the duty with this leg on blocks at `cutoffMin`, and no activity after it. */
   endDutyAt(cutoffMin: EpochMin): Duty;
 }
@@ -27,6 +30,7 @@ export function findFinalLeg(duty: Duty, settings: AppSettings): FinalLeg | null
         legs.at(-1)?.fromMin ?? -Infinity,
       ),
       onBlockMin: unknownSpan.toMin,
+      woclTimeZone: duty.ruleSet.isLimitedByWocl ? duty.endAirport.tz : null,
       endDutyAt: (cutoffMin) => ({
         ...duty,
         activities: clipActivities(activities, cutoffMin),
@@ -48,6 +52,7 @@ export function findFinalLeg(duty: Duty, settings: AppSettings): FinalLeg | null
   return {
     offBlockMin: leg.fromMin,
     onBlockMin: leg.toMin,
+    woclTimeZone: duty.ruleSet.isLimitedByWocl ? leg.destination.tz : null,
     endDutyAt: (cutoffMin) => ({
       ...duty,
       activities: clipActivities([...earlierActivities, { ...leg, toMin: cutoffMin }], cutoffMin),
@@ -67,8 +72,9 @@ function clipActivities(activities: TimedActivity[], cutoffMin: EpochMin): Timed
 }
 
 /**
- * Returns the last on-block of `finalLeg` that is within the limit plus `extensionMin`. It lies
- * before the off-block when the leg does not fit. `estimateMin` changes only the search's speed.
+ * Returns the minute before the first on-block of `finalLeg` that breaks the limit plus
+ * `extensionMin`. It lies before the off-block when the leg does not fit. `estimateMin` changes
+ * only the search's speed.
  */
 export function findLatestCutoffMin(
   finalLeg: FinalLeg,
@@ -90,10 +96,23 @@ export function findLatestCutoffMin(
   // An estimate in elapsed time is off by the night time near it, which passes faster.
   const refinedMin =
     estimateMin + Math.round((getMarginMin(estimateMin) * NIGHT_HOUR_MIN) / MINUTES_PER_HOUR);
-  // A later on-block never returns to within the limit, so the boundary is unique.
-  return findLastSatisfyingNear(
-    refinedMin,
-    MAX_SPAN_MIN,
-    (cutoffMin) => getMarginMin(cutoffMin) >= 0,
+  const isWithinLimit = (cutoffMin: EpochMin): boolean => getMarginMin(cutoffMin) >= 0;
+  const boundaryMin = findLastSatisfyingNear(refinedMin, MAX_SPAN_MIN, isWithinLimit);
+  const earlierBreachMin = listLastWoclCutoffs(finalLeg, boundaryMin).find(
+    (cutoffMin) => !isWithinLimit(cutoffMin),
   );
+  return earlierBreachMin === undefined
+    ? boundaryMin
+    : findLastSatisfyingNear(earlierBreachMin, MAX_SPAN_MIN, isWithinLimit);
+}
+
+/**
+ * Post-flight time is on the destination's clock, so a later on-block can leave the WOCL again and
+ * return to within the limit. Nothing else does. Returns the last on-block in each such WOCL.
+ */
+function listLastWoclCutoffs(finalLeg: FinalLeg, untilMin: EpochMin): EpochMin[] {
+  const { woclTimeZone, offBlockMin } = finalLeg;
+  if (!woclTimeZone) return [];
+  const range = { fromMin: offBlockMin, toMin: untilMin };
+  return resolveDailyWindow(WOCL_WINDOW, woclTimeZone, range).map(({ toMin }) => toMin - 1);
 }

@@ -106,7 +106,7 @@ function getCreditedRestMin(timeZone: string, surroundings: Surroundings): numbe
   const { freePeriodBefore, previous, startsAtBase } = surroundings;
   let restMin = getLengthMin(freePeriodBefore);
   if (startsAtBase) return restMin;
-  for (let item = previous; item && restMin < MAX_ADAPTATION_MIN; item = item.previous) {
+  for (let item = previous; item?.previous && restMin < MAX_ADAPTATION_MIN; item = item.previous) {
     if (!isNearbyNightRest(item.freePeriodBefore, timeZone)) break;
     restMin += ADAPTATION_REDUCTION_MIN;
   }

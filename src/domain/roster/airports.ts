@@ -27,7 +27,7 @@ export function isPlaceholderAirport(airport: Airport): boolean {
   return airport.id === PLACEHOLDER_CODE;
 }
 
-export function isInBrazil(airport: Airport): boolean {
+function isInBrazil(airport: Airport): boolean {
   return airport.country ? airport.country === 'BR' : BRAZILIAN_TIME_ZONE.test(airport.tz);
 }
 

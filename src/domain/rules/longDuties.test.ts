@@ -3,6 +3,7 @@ import {
   createRouteDuty,
   createSettings,
   getLastDuty,
+  toMarchUtc,
 } from '@test/roster/ruleFixtures';
 
 describe('Appendix D, D117.7(b)', () => {
@@ -100,6 +101,16 @@ describe('the body clock of Appendices D and E, 117.3(m)-III', () => {
       expect(getLastDuty(entries, createSettings('E')).maxDutyMin).toBe(maxDutyMin);
     },
   );
+
+  it("cuts off before the destination's WOCL, although a later on-block would leave it again", () => {
+    // Long by its flight time, it has 12:30 for on-blocks up to 07:00 (06:00 in Cuiabá), then 15 h.
+    const entries = [
+      createRouteDuty('1 08:00', 'GRU-AKL 09:00 22:00', { crewType: 'double' }),
+      createRouteDuty('6 18:59', 'AKL-CGB 19:59 07:30'),
+    ];
+
+    expect(getLastDuty(entries, createSettings('E')).latestCutoffUtc).toBe(toMarchUtc('7 06:44'));
+  });
 
   it('keeps the base clock on a long trip of two zones', () => {
     // 01:00 in São Paulo is 03:00 on Sal.

@@ -3,7 +3,7 @@ import { listWorkSince } from '@/domain/roster/rosterItem';
 import { type CheckRule, compareToMax } from './check';
 import { isSingleDayOff } from './singleDayOffReport';
 
-export const SINGLE_DAYS_OFF_PERIOD_DAY_COUNT = 30;
+const SINGLE_DAYS_OFF_PERIOD_DAY_COUNT = 30;
 
 export const checkAgreementSingleDaysOff: CheckRule = (item, { settings }) => {
   const limit = settings.ownAgreement.maxSingleDayOffCountIn30Days;
