@@ -61,10 +61,6 @@ const dutyInputSchema = z.object({
   originalReportUtc: utcInstantSchema.optional(),
 });
 export type DutyInput = z.infer<typeof dutyInputSchema>;
-export type DutyStart = Pick<
-  DutyInput,
-  'reportUtc' | 'timeZone' | 'international' | 'zonesCrossed' | 'cutoffTimeZone'
->;
 
 export const airTaxiInputSchema = dutyInputSchema.required({ crewType: true });
 export type AirTaxiInput = z.infer<typeof airTaxiInputSchema>;

@@ -97,13 +97,12 @@ export const minimumRestSchema = z.object({
 });
 export type MinimumRest = z.infer<typeof minimumRestSchema>;
 
-export const extensionSchema = z.object({
+const extensionSchema = z.object({
   extensionMin: minutesSchema,
   latestCutoffUtc: utcInstantSchema.nullable(),
   statutoryCutoffUtc: utcInstantSchema.nullable(),
   citationId: citationIdSchema,
 });
-export type Extension = z.infer<typeof extensionSchema>;
 
 const dutyOutputSchema = z.object({
   /** Earlier than the report after a reserve or a long delay. */

@@ -189,7 +189,8 @@ export function listLocalSpans(duty: Duty): (ZoneSpan & { isLeg: boolean })[] {
     addSpan(activity.toMin, activity.origin.tz, activity.kind === 'leg');
     timeZone = activity.destination.tz;
   }
-  if (duty.unknownSpan) addSpan(duty.unknownSpan.toMin, timeZone, false);
+  // Only a summary, or a duty that is cut short, has time left between here and its cut-off.
+  if (duty.cutoffMin !== null) addSpan(duty.cutoffMin, timeZone, false);
   addSpan(duty.toMin, duty.endAirport.tz, false);
   return spans;
 }

@@ -32,7 +32,7 @@ export function checkRoster(
   };
 }
 
-export function isFinding(check: RosterCheck): check is Finding {
+function isFinding(check: RosterCheck): check is Finding {
   return check.severity !== null;
 }
 

@@ -159,7 +159,7 @@ export function combineCounters(counterSets: readonly Counters[], settings: AppS
   };
 }
 
-export function getPeriodStartDay(period: LimitPeriod, toDay: number): number {
+function getPeriodStartDay(period: LimitPeriod, toDay: number): number {
   switch (period.unit) {
     case 'days':
       return toDay - period.dayCount + 1;

@@ -55,6 +55,13 @@ describe('dutyLimit', () => {
     });
   });
 
+  it("reads the wait for a last leg that barely fits on its origin's clock", () => {
+    // 22:00 there is midnight at the base. On blocks at 00:06, it has 640 min, 133 at night.
+    const entry = createRouteDuty('1 13:56', 'GRU-RBR 15:00 19:37, RBR-GRU 00:02 04:00');
+
+    expect(getLastDuty([entry], createSettings('law')).latestCutoffUtc).toBe(toMarchUtc('2 00:06'));
+  });
+
   it.each([
     ['B', 660],
     ['D', 660],
