@@ -82,6 +82,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
         )}
       </ResultCard>
       {roster.status === 'failed' && <RosterFailureBanner roster={roster} />}
+      {outcome && <Banner {...outcome} />}
       <Section title={STRINGS.scope}>
         <SegmentedChoice
           label={STRINGS.scope}
@@ -93,7 +94,6 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
         {scope === 'days' && <DayRangeChips days={chosenDays} onChange={setChosenDays} />}
         <Footnote>{STRINGS.note}</Footnote>
       </Section>
-      {outcome && <Banner {...outcome} />}
     </Screen>
   );
 }

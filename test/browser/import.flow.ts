@@ -15,10 +15,12 @@ import {
 import { openRosterWith } from './rosterActions';
 
 const PDF_LAYOUTS = {
-  'a landscape PDF of several pages': { rotation: 'none' },
-  'a PDF with rotated pages': { rotation: 'page', alignment: 'top' },
-  'a PDF with sideways text': { rotation: 'content', rowsPerPage: 7 },
-} as const;
+  'published.txt': {
+    'a landscape PDF of several pages': { rotation: 'none' },
+    'a PDF with rotated pages': { rotation: 'page', alignment: 'top' },
+  },
+  'flown.txt': { 'a PDF with sideways text': { rotation: 'content', rowsPerPage: 7 } },
+};
 
 async function openImport(page: Page) {
   await openRosterWith(page, [], { crewRole: 'cabin', hasAgreementAbove12Hours: false });
@@ -58,7 +60,7 @@ for (const { name, entries, expected } of REPORT_CASES) {
     await expectCase(page);
   });
 
-  for (const [layoutName, options] of Object.entries(PDF_LAYOUTS)) {
+  for (const [layoutName, options] of Object.entries(PDF_LAYOUTS[name])) {
     test(`imports ${name} from ${layoutName}`, async ({ page }) => {
       await openImport(page);
       await pickFile(page, 'roster.pdf', await createReportPdf(readSample(name), options));

@@ -42,7 +42,7 @@ test('a first roster', async ({ page }) => {
 test('a revised roster', async ({ page }) => {
   const revised = PUBLISHED.replace('05:10(+1) LA9043', '00:10(+1) LA9043')
     .replace(/^13-Mar.*\n/m, '')
-    .replace('BEL 17:45(+1)', 'BLX 17:45(+1)');
+    .replace('BEL 17:45(+1)', 'QQQ 17:45(+1)');
   await openImport(page, PUBLISHED_ENTRIES);
   await pickFile(page, 'escala.txt', revised);
   await expect(getReview(page)).toBeVisible();
@@ -52,8 +52,9 @@ test('a revised roster', async ({ page }) => {
   await captureScene(page, 'import-changed', { scrollTo: 'Alteradas 1' });
   await pressControl(page, /^Removidas/);
   await captureScene(page, 'import-removed', { scrollTo: 'Removidas 1' });
-  await pressControl(page, /^Linhas/);
-  await captureScene(page, 'import-problems', { scrollTo: 'Linhas 2' });
+  await pressControl(page, 'Ver as linhas');
+  await expect(page.getByText(/^Linha 10/)).toBeInViewport();
+  await captureScene(page, 'import-problems');
 });
 
 test('a logbook', async ({ page }) => {

@@ -9,6 +9,7 @@ import {
 } from '@/components/results/ResultCard';
 import { FindingCountBadge } from '@/components/roster/StatusBadges';
 import { REVIEW_STRINGS as STRINGS } from '@/constants/strings/import';
+import { isLineSkipped } from '@/domain/import/lineProblem';
 import { getImportDays } from '@/domain/import/plan/planImport';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useSettings } from '@/hooks/settings/useSettings';
@@ -63,7 +64,10 @@ export function ReviewCard({ review }: { review: ReviewedImport }): ReactElement
       />
       <CardText>{hasChanges(review) ? describeStatuses(review) : STRINGS.nothingNew}</CardText>
       <ResultStats stats={stats} />
-      {totalsDiffer && <Banner tone="warning" message={STRINGS.totalsDiffer} />}
+      {/* Skipped lines have their own banner, and explain the difference. */}
+      {totalsDiffer && !parsed.problems.some(isLineSkipped) && (
+        <Banner tone="warning" message={STRINGS.totalsDiffer} />
+      )}
     </ResultCard>
   );
 }

@@ -23,8 +23,7 @@ export interface ReviewHeaderProps {
   review: ReviewedImport;
   keepsMissing: boolean;
   onKeepsMissingChange(keepsMissing: boolean): void;
-  /** Absent while the lines are shown. */
-  onShowProblems?(): void;
+  onShowProblems(): void;
 }
 
 function describeProblems(problems: readonly LineProblem[]): string {
@@ -62,14 +61,12 @@ export function ReviewHeader(props: ReviewHeaderProps): ReactElement {
       <ReviewCard review={review} />
       {entries.length > 0 && problems.length > 0 && (
         <Banner tone="warning" message={describeProblems(problems)}>
-          {onShowProblems && (
-            <AppButton
-              mode="text"
-              color="warning"
-              label={STRINGS.showProblems}
-              onPress={onShowProblems}
-            />
-          )}
+          <AppButton
+            mode="text"
+            color="warning"
+            label={STRINGS.showProblems}
+            onPress={onShowProblems}
+          />
         </Banner>
       )}
       <UnknownAirports

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { SCREEN_STYLES } from '@/components/layouts/Screen';
 import { Footnote, SectionTitle } from '@/components/layouts/Section';
@@ -12,11 +12,16 @@ import { ReviewHeader, type ReviewHeaderProps } from './ReviewHeader';
 import { REVIEW_FILTERS, type ReviewFilter, type ReviewItem, selectItems } from './reviewItems';
 import { ProblemRow, ReviewEntryRow } from './ReviewRows';
 
+/** Keeps the filters in view above the first line. */
+const FILTERS_HEIGHT = 104;
+
 /** The header, the filters and the rows of a review. */
 export function ReviewList(props: Omit<ReviewHeaderProps, 'onShowProblems'>): ReactElement {
   const { review } = props;
   const clockSettings = useClockSettings();
   const [chosenFilter, setChosenFilter] = useState<ReviewFilter>('all');
+  const listRef = useRef<FlatList<ReviewItem>>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
   // A filter that selects every row, or none, is left out.
   const options = useMemo(
     () =>
@@ -29,6 +34,11 @@ export function ReviewList(props: Omit<ReviewHeaderProps, 'onShowProblems'>): Re
   );
   const { filter, items = [] } =
     options.find((option) => option.filter === chosenFilter) ?? options[0] ?? {};
+
+  function showProblems(): void {
+    setChosenFilter('problems');
+    listRef.current?.scrollToOffset({ offset: headerHeight - FILTERS_HEIGHT });
+  }
 
   function getMonthTitle(item: ReviewItem | undefined): string | null {
     return item && 'entry' in item ? formatMonth(getEntryDay(item.entry, clockSettings)) : null;
@@ -48,6 +58,7 @@ export function ReviewList(props: Omit<ReviewHeaderProps, 'onShowProblems'>): Re
 
   return (
     <FlatList
+      ref={listRef}
       testID="review-list"
       tabIndex={0}
       data={items}
@@ -58,11 +69,11 @@ export function ReviewList(props: Omit<ReviewHeaderProps, 'onShowProblems'>): Re
       windowSize={7}
       contentContainerStyle={SCREEN_STYLES.content}
       ListHeaderComponent={
-        <View className="gap-3">
-          <ReviewHeader
-            {...props}
-            onShowProblems={filter === 'problems' ? undefined : () => setChosenFilter('problems')}
-          />
+        <View
+          className="gap-3"
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+        >
+          <ReviewHeader {...props} onShowProblems={showProblems} />
           {options.length > 1 && (
             <ChipRow>
               {options.map((option) => (

@@ -6,7 +6,7 @@ import type { DutyEntry, RosterEntry } from '@/models/roster';
 import { type ActivityRow, type FailedRow, isActivity } from './activityRow';
 import type { IncrementalTask } from './incrementalTask';
 import type { LineProblem, ProblemCode } from './lineProblem';
-import { createTimeIndex } from './timeIndex';
+import { createTimeIndex, toUtcDay } from './timeIndex';
 
 /** The shortest rest of any rule set is 10 h, and pre- and post-flight time add 1 h. */
 export const SAME_DUTY_GAP_MIN = 11 * MINUTES_PER_HOUR;
@@ -24,7 +24,7 @@ interface DutyRows {
 }
 
 function createProblem(row: ActivityRow, code: ProblemCode, otherLineNumber?: number): LineProblem {
-  const epochDay = Math.floor(row.startMin / MINUTES_PER_DAY);
+  const epochDay = toUtcDay(row.startMin);
   return { ...row.line, code, value: String(otherLineNumber ?? ''), epochDay };
 }
 

@@ -1,5 +1,6 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
-import { toEpochMin } from '@/domain/time/instant';
+import { listDays } from '@/domain/time/calendarRange';
+import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
 
 export interface Span {
@@ -26,10 +27,15 @@ export interface TimeIndex<Item> {
   findNear(interval: Interval): Item[];
 }
 
-function listDays({ fromMin, toMin }: Interval, marginDayCount: number): number[] {
-  const firstDay = Math.floor(fromMin / MINUTES_PER_DAY) - marginDayCount;
-  const lastDay = Math.floor(toMin / MINUTES_PER_DAY) + marginDayCount;
-  return Array.from({ length: lastDay - firstDay + 1 }, (_day, index) => firstDay + index);
+export function toUtcDay(epochMin: EpochMin): number {
+  return Math.floor(epochMin / MINUTES_PER_DAY);
+}
+
+function listUtcDays({ fromMin, toMin }: Interval, marginDayCount: number): number[] {
+  return listDays({
+    fromDay: toUtcDay(fromMin) - marginDayCount,
+    toDay: toUtcDay(toMin) + marginDayCount,
+  });
 }
 
 /** Buckets items by day, which keeps matching linear. */
@@ -37,11 +43,11 @@ export function createTimeIndex<Item>(): TimeIndex<Item> {
   const itemsByDay = new Map<number, Item[]>();
   return {
     add(item, interval) {
-      for (const day of listDays(interval, 0))
+      for (const day of listUtcDays(interval, 0))
         itemsByDay.set(day, [...(itemsByDay.get(day) ?? []), item]);
     },
     findNear: (interval) => [
-      ...new Set(listDays(interval, 1).flatMap((day) => itemsByDay.get(day) ?? [])),
+      ...new Set(listUtcDays(interval, 1).flatMap((day) => itemsByDay.get(day) ?? [])),
     ],
   };
 }

@@ -16,7 +16,8 @@ export function replaceActivities(duty: DutyEntry, activities: readonly Activity
     result.reportUtc = toUtcIso(toEpochMin(first.startUtc) - preFlightMin);
     result.originalReportUtc = undefined;
   }
-  if (last && duty.releaseUtc && toEpochMin(duty.releaseUtc) < toEpochMin(last.endUtc)) {
+  const hasNewEnd = last && last.endUtc !== duty.activities.at(-1)?.endUtc;
+  if (hasNewEnd && duty.releaseUtc && toEpochMin(duty.releaseUtc) < toEpochMin(last.endUtc)) {
     result.releaseUtc = undefined;
   }
   // An interruption that no longer fits would still extend the limit.

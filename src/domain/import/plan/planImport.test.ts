@@ -78,6 +78,17 @@ describe('importing a file again', () => {
     );
   });
 
+  it('changes nothing after a leg has landed later than its published release', () => {
+    const [duty] = apply(ROSTER);
+    const [leg] = duty.activities;
+    const planned = { startUtc: leg.startUtc, endUtc: leg.endUtc };
+    const flownLeg = { ...leg, planned, progress: 'arrived', endUtc: toUtc('2027-03-20T12:50') };
+
+    expect(listStatuses(plan(ROSTER, [{ ...duty, activities: [flownLeg] }]))).toEqual([
+      'unchanged',
+    ]);
+  });
+
   it('changes nothing for an export of the stored entries', () => {
     fc.assert(
       fc.property(entriesArbitrary, (entries) => {
@@ -198,6 +209,14 @@ describe('a revised roster', () => {
       );
 
       expect(listStatuses(plan(parsed, [createStoredDuty()]))).toEqual(['kept', 'new']);
+    });
+
+    it('keeps it when only a mistyped year puts it inside a table', () => {
+      const parsed = parseTable(
+        'Data;Atividade;De;Para;Partida;Corte\n20/2/26;Folga;;;;\n20/5/27;Folga;;;;',
+      );
+
+      expect(listStatuses(plan(parsed, [createStoredDuty()]))).toEqual(['new', 'kept', 'new']);
     });
 
     it('leaves it alone outside the period', () => {

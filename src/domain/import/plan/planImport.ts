@@ -2,9 +2,9 @@ import { MINUTES_PER_DAY } from '@/constants/time';
 import type { IncrementalTask } from '@/domain/import/incrementalTask';
 import { isLineSkipped } from '@/domain/import/lineProblem';
 import type { ParsedImport } from '@/domain/import/parsedImport';
-import { getOverlapMin } from '@/domain/import/timeIndex';
+import { getOverlapMin, toUtcDay } from '@/domain/import/timeIndex';
 import { getEntryStartMin } from '@/domain/roster/entries';
-import { type DayRange, resolveDays } from '@/domain/time/calendarRange';
+import { type DayRange, listDays, resolveDays } from '@/domain/time/calendarRange';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import type { Interval } from '@/domain/time/interval';
 import { toLocalTime } from '@/domain/time/zone';
@@ -15,6 +15,7 @@ import { matchLegs } from './matchLegs';
 import { planEntries, type RemovalScope } from './planEntries';
 import { planLogbookDuties } from './planLogbookDuties';
 
+const MAX_REMOVAL_DISTANCE_DAYS = 7;
 const NO_REMOVAL: RemovalScope = { period: null, isProtected: () => true };
 
 export interface PlanOptions {
@@ -54,18 +55,22 @@ function markArrivedLegs(entry: RosterEntry, nowMin: EpochMin): RosterEntry {
   return { ...entry, activities };
 }
 
-/** A line that was not understood may stand for a stored entry of its day, in any zone. */
 function createRemovalScope(
-  { problems }: ParsedImport,
+  { header, entries, problems }: ParsedImport,
   period: Interval | null,
   keepsMissing: boolean,
 ): RemovalScope {
   const problemDays = new Set(problems.filter(isLineSkipped).map(({ epochDay }) => epochDay));
+  const entryDays = new Set(entries.map((entry) => toUtcDay(getEntryStartMin(entry))));
   function isProtected(startMin: EpochMin): boolean {
-    const epochDay = Math.floor(startMin / MINUTES_PER_DAY);
-    return (
-      keepsMissing || [epochDay - 1, epochDay, epochDay + 1].some((day) => problemDays.has(day))
-    );
+    const listNearDays = (dayCount: number): number[] =>
+      listDays({ fromDay: toUtcDay(startMin) - dayCount, toDay: toUtcDay(startMin) + dayCount });
+    // A line that was not understood may stand for a stored entry of its day, in any zone.
+    const isNearProblem = listNearDays(1).some((day) => problemDays.has(day));
+    // One mistyped year would stretch the period of a file that states none.
+    const isInGap =
+      !header && !listNearDays(MAX_REMOVAL_DISTANCE_DAYS).some((day) => entryDays.has(day));
+    return keepsMissing || isNearProblem || isInGap;
   }
   return { period, isProtected };
 }

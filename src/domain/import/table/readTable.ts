@@ -1,4 +1,3 @@
-import { MINUTES_PER_DAY } from '@/constants/time';
 import type { CodeReading } from '@/domain/import/activityCodes';
 import {
   type ActivityRow,
@@ -17,6 +16,7 @@ import {
 } from '@/domain/import/lineProblem';
 import { parseDate } from '@/domain/import/parseDate';
 import type { ParsedImport } from '@/domain/import/parsedImport';
+import { toUtcDay } from '@/domain/import/timeIndex';
 import type { DateOrder, TableFormat } from '@/models/importFormat';
 import { TIME_FIELDS } from './columnTitles';
 import type { AddNote, GetCell } from './readLogCells';
@@ -122,7 +122,7 @@ export function* readTable(
       });
     } catch (error) {
       const sortMin = cursor.row?.startMin ?? 0;
-      const epochDay = cursor.epochDay ?? (cursor.row && Math.floor(sortMin / MINUTES_PER_DAY));
+      const epochDay = cursor.epochDay ?? (cursor.row && toUtcDay(sortMin));
       const problem = toLineProblem(error, toSourceLine(tableRow), epochDay);
       // A logbook's legs stand alone. So do a roster's, where no report says what a duty holds.
       const isPartOfDuty =
