@@ -139,7 +139,8 @@ export function checkDutyLimits(context: Context, duty: Duty): string | null {
   if (landingExcess > 0) reportExcess('landingLimit', landingExcess === 1);
 
   let onBlockMin = lastLeg.fromMin;
-  for (const stepMin of [HOUR_MIN, 1]) {
+  // Under E a later on-block can fit again, by leaving the destination's WOCL, so none is skipped.
+  for (const stepMin of duty.rule === 'E' ? [1] : [HOUR_MIN, 1]) {
     while (isWithinLimit(context, endDutyAt(context, duty, onBlockMin + stepMin)))
       onBlockMin += stepMin;
   }
