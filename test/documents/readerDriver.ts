@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { flushUpdates, launchApp, pressControl, typeInto } from '@test/app/appDriver';
@@ -78,3 +78,8 @@ export async function openLibrary(adapters = createFakeAdapters()) {
   await pressControl('Biblioteca');
   return adapters;
 }
+
+/** The paragraphs and tables that the margin marks as the cited passage. */
+export const listMarkedItems = () =>
+  screen.getAllByTestId('flow-item').filter((item) => within(item).queryByTestId('passage-bar'));
+

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   flushUpdates,
   launchApp,
@@ -20,6 +20,7 @@ import {
   getShownPage,
   importPdf,
   layOutReader,
+  listMarkedItems,
   openDocument,
   searchDocument,
   tapParagraph,
@@ -75,9 +76,6 @@ async function goToArticle(query) {
   await submitField('Artigo, seção ou página');
   await layOutReader();
 }
-
-const listMarkedItems = () =>
-  screen.getAllByTestId('flow-item').filter((item) => within(item).queryByTestId('passage-bar'));
 
 it('is the default for a bundled document', async () => {
   await launchApp();
