@@ -20,7 +20,11 @@ const SETTLE_DELAY_MS = 350;
  * Saves the current state as screenshots/<viewport>-<theme>/<name>.png at every size in both
  * themes, and fails on a serious axe violation. `scrollTo` names text to bring into view first.
  */
-export async function captureScene(page: Page, name: string, options: { scrollTo?: string } = {}) {
+export async function captureScene(
+  page: Page,
+  name: string,
+  options: { scrollTo?: string; waitUntilDrawn?(): Promise<void> } = {},
+) {
   // Leaves no control in its hover state.
   await page.mouse.move(0, 0);
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -38,6 +42,7 @@ export async function captureScene(page: Page, name: string, options: { scrollTo
           });
       }
       await page.waitForTimeout(SETTLE_DELAY_MS);
+      await options.waitUntilDrawn?.();
       await page.screenshot({
         path: `screenshots/${viewportName}-${colorScheme}/${name}.png`,
         style: HIDE_DEV_OVERLAY,

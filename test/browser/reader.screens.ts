@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { readCatalogue } from '../../scripts/documents/catalogue';
 import { createScannedPdf, createTextPdf } from '../documents/createPdf';
+import { readTopItemText } from '../documents/readTopItemText';
 import { openApp, pressControl, test, typeInto } from './appFixture';
 import { captureScene } from './captureScene';
 import {
@@ -26,6 +27,12 @@ async function openBundled(page: Page, documentId: string) {
   );
 }
 
+/** A change of size lays the text out again, which can outlast the scene's own delay. */
+function captureText(page: Page, name: string) {
+  const waitUntilDrawn = () => expect.poll(() => page.evaluate(readTopItemText)).not.toBe('');
+  return captureScene(page, name, { waitUntilDrawn });
+}
+
 test('text mode and its tools', async ({ page }) => {
   await openBundled(page, 'lei-13475');
   await pressControl(page, 'Índice');
@@ -38,19 +45,19 @@ test('text mode and its tools', async ({ page }) => {
   await getMarkedItems(page).nth(1).click();
   await pressControl(page, 'Rosa');
   await getMarkedItems(page).nth(2).click();
-  await captureScene(page, 'reader-text-highlighting');
+  await captureText(page, 'reader-text-highlighting');
   await pressControl(page, 'Marcar linhas');
-  await captureScene(page, 'reader-text');
+  await captureText(page, 'reader-text');
   await pressControl(page, 'Ajustar o tamanho do texto');
   for (let count = 0; count < 9; count++) await pressControl(page, /^Aumentar/);
-  await captureScene(page, 'reader-text-size');
+  await captureText(page, 'reader-text-size');
 });
 
 test('tables', async ({ page }) => {
   await openBundled(page, 'rbac-117');
   for (const entry of ['Tabela B.1', 'Tabela B.2', 'Tabela E.2', 'B117.23']) {
     await goToEntry(page, entry);
-    await captureScene(page, `reader-${entry.replace(/\W/g, '-').toLowerCase()}`);
+    await captureText(page, `reader-${entry.replace(/\W/g, '-').toLowerCase()}`);
   }
 });
 
@@ -66,7 +73,7 @@ test('search and revoked wording', async ({ page }) => {
     .getByLabel(/Página \d+.*: /)
     .last()
     .click();
-  await captureScene(page, 'reader-text-search');
+  await captureText(page, 'reader-text-search');
 });
 
 test('page mode and highlights', async ({ page }) => {
@@ -104,7 +111,7 @@ test('a citation without the official PDFs', async ({ page }) => {
   await pressControl(page, 'Táxi aéreo e executiva');
   await pressControl(page, 'Ler a regra');
   await expect(page.getByText(/^Guia não oficial/)).toBeVisible();
-  await captureScene(page, 'reader-unofficial-guide');
+  await captureText(page, 'reader-unofficial-guide');
 });
 
 test('a scan', async ({ page }) => {
@@ -122,7 +129,7 @@ test('a scan with a typed cover', async ({ page }) => {
   await searchDocument(page, 'hidroavião');
   await captureScene(page, 'reader-image-page');
   await getModeSegment(page, 'Texto').click();
-  await captureScene(page, 'reader-text-image-pages');
+  await captureText(page, 'reader-text-image-pages');
   await pressControl(page, 'Voltar');
   await typeInto(page, 'Buscar nos documentos', 'hidroavião a vapor');
   await captureScene(page, 'library-search-skipped');

@@ -82,4 +82,3 @@ export async function openLibrary(adapters = createFakeAdapters()) {
 /** The paragraphs and tables that the margin marks as the cited passage. */
 export const listMarkedItems = () =>
   screen.getAllByTestId('flow-item').filter((item) => within(item).queryByTestId('passage-bar'));
-

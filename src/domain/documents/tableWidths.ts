@@ -2,12 +2,14 @@ import type { TableBlock } from '@/models/documentText';
 import type { PageBlock } from './passage';
 
 /** Upper bounds of Nunito's glyph widths, in em. */
-const NARROW_GLYPH = /[.,:;()[\]|'ijlIrtf-]/g;
+const NARROW_GLYPH = /[.,:;()[\]|'ijlIrtf -]/g;
 const WIDE_GLYPH = /[mwMW%]|\p{Lu}/gu;
 const GLYPH_WIDTHS = { narrow: 0.38, regular: 0.61, wide: 0.86 };
 /** A column of long text gets at least this many em, even if the table then scrolls. */
 const MAX_TEXT_COLUMN_WIDTH = 11;
 const CHARACTERS_PER_EXTRA_EM = 8;
+/** A line this short, such as "13 (9,5)", wraps only if that lets the table fit. */
+const MAX_FIGURE_LENGTH = 10;
 
 function measureWord(word: string): number {
   const narrowCount = word.match(NARROW_GLYPH)?.length ?? 0;
@@ -28,20 +30,22 @@ export function getSpanWidth(
   return sum(widths.slice(column, column + columnSpan));
 }
 
-/**
- * Returns each column's width: enough for its longest word at `fontSize` plus `padding`, stretched
- * to `availableWidth` if the table is narrower.
- */
-export function getColumnWidths(
+type TableMetrics = Record<'fontSize' | 'padding' | 'availableWidth', number>;
+
+/** Returns the widths at which no word, and no line of up to `unbrokenLength` characters, wraps. */
+function measureColumns(
   parts: readonly PageBlock<TableBlock>[],
-  { fontSize, padding, availableWidth }: Record<'fontSize' | 'padding' | 'availableWidth', number>,
+  { fontSize, padding }: TableMetrics,
+  unbrokenLength: number,
 ): number[] {
   const cells = parts.flatMap(({ page, block }) =>
     block.rows.flat().map(({ column, columnSpan, startLine, endLine }) => {
       const words = page.lines
         .slice(startLine, endLine)
-        .flatMap((line) =>
-          line.text.split(' ').filter((_word, i) => !line.addressWords?.includes(i)),
+        .flatMap(({ text, addressWords }) =>
+          text.length <= unbrokenLength
+            ? text
+            : text.split(' ').filter((_word, index) => !addressWords?.includes(index)),
         );
       const textWidth = Math.min(
         MAX_TEXT_COLUMN_WIDTH,
@@ -56,6 +60,20 @@ export function getColumnWidths(
     const shortfall = width - getSpanWidth(widths, column, columnSpan);
     if (shortfall > 0) widths[column] = (widths[column] ?? 0) + shortfall;
   }
-  const stretch = Math.max(1, availableWidth / sum(widths));
-  return widths.map((width) => width * stretch);
+  return widths;
+}
+
+/** Returns each column's width. Together they fill `availableWidth`, or exceed it if words must. */
+export function getColumnWidths(
+  parts: readonly PageBlock<TableBlock>[],
+  metrics: TableMetrics,
+): number[] {
+  const { availableWidth } = metrics;
+  const preferredWidths = measureColumns(parts, metrics, MAX_FIGURE_LENGTH);
+  const minimumWidths = measureColumns(parts, metrics, 0);
+  const fitsOnlyWrapped =
+    sum(preferredWidths) > availableWidth && sum(minimumWidths) <= availableWidth;
+  const widths = fitsOnlyWrapped ? minimumWidths : preferredWidths;
+  const extraWidth = Math.max(0, availableWidth - sum(widths)) / widths.length;
+  return widths.map((width) => width + extraWidth);
 }
