@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 import { CalculatorDisplay } from '@/components/hours/CalculatorDisplay';
 import { Keypad } from '@/components/hours/Keypad';
 import { OperationRow } from '@/components/hours/OperationRow';
+import { LoadFailedState } from '@/components/layouts/EmptyState';
 import { Screen, SCREEN_STYLES } from '@/components/layouts/Screen';
 import { Footnote, SectionTitle } from '@/components/layouts/Section';
 import { AppButton } from '@/components/primitives/AppButton';
@@ -13,7 +14,7 @@ import { useDeviceTimeZone } from '@/hooks/time/useDeviceTimeZone';
 import type { HourOperation } from '@/models/hourOperation';
 
 export function HourCalculatorScreen(): ReactElement {
-  const { operations, isLoading, addOperation, deleteOperation, clearOperations } =
+  const { operations, status, load, addOperation, deleteOperation, clearOperations } =
     useHourOperations();
   const { state, pressKey, reuseOperation } = useHourCalculator(addOperation);
   const deviceTimeZone = useDeviceTimeZone();
@@ -25,6 +26,12 @@ export function HourCalculatorScreen(): ReactElement {
     },
     [reuseOperation],
   );
+
+  function renderEmptyHistory(): ReactElement | null {
+    if (status === 'loading') return null;
+    if (status === 'unreadable') return <LoadFailedState onRetry={load} />;
+    return <Footnote>{HOUR_CALCULATOR_STRINGS.emptyHistory}</Footnote>;
+  }
 
   return (
     <Screen title={HOUR_CALCULATOR_STRINGS.title} isScrollable={false}>
@@ -51,9 +58,7 @@ export function HourCalculatorScreen(): ReactElement {
             </View>
           </>
         }
-        ListEmptyComponent={
-          isLoading ? null : <Footnote>{HOUR_CALCULATOR_STRINGS.emptyHistory}</Footnote>
-        }
+        ListEmptyComponent={renderEmptyHistory()}
         renderItem={({ item }) => (
           <OperationRow
             operation={item}

@@ -137,6 +137,13 @@ it('does not call a history empty when none of its records can be read', async (
   expect(screen.getByText('Não foi possível ler os dados')).toBeVisible();
 });
 
+it('does not call the hour operations empty when they cannot be read', async () => {
+  failCalls('getItem');
+  await pressControl(/^Calculadora de horas/);
+
+  expect(screen.getByText('Não foi possível ler os dados')).toBeVisible();
+});
+
 it('leaves another screen open when a slow deletion ends', async () => {
   await pressControl('Histórico');
   await pressControl(/^Jornada realizada, /);

@@ -12,11 +12,14 @@ import {
 } from '@/models/hourOperation';
 import { createTimestamp } from '@/services/clock';
 import { createId } from '@/services/createId';
+import type { ValueState } from '@/stores/valueStore';
 
 export interface HourOperations {
   /** Newest first. */
   operations: HourOperation[];
-  isLoading: boolean;
+  status: ValueState<unknown>['status'];
+  /** Reads the operations again after a failure. */
+  load(): Promise<void>;
   addOperation(sequence: HourTerm[]): Promise<boolean>;
   deleteOperation(operation: HourOperation): Promise<void>;
   /** Asks for confirmation first. */
@@ -25,7 +28,7 @@ export interface HourOperations {
 
 export function useHourOperations(): HourOperations {
   const { clock, confirm } = useAdapters();
-  const { value: operations, status, update } = useLoadedStore(useStores().hourOperations);
+  const { value: operations, status, load, update } = useLoadedStore(useStores().hourOperations);
   const offerUndo = useOfferUndo();
 
   const deleteOperations = useCallback(
@@ -38,7 +41,8 @@ export function useHourOperations(): HourOperations {
 
   return {
     operations,
-    isLoading: status === 'loading',
+    status,
+    load,
     addOperation(sequence) {
       const createdAt = createTimestamp(clock);
       const operation = { id: createId(clock), sequence, resultMin: sumTerms(sequence), createdAt };
