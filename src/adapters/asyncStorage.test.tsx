@@ -67,9 +67,14 @@ it('rejects a value above the maximum size in UTF-8 and keeps the stored value',
   expect(await asyncStorage.getItem('highlights')).toBe('stored');
 });
 
+it('rejects setItems, with the array of errors of the library, when the disk is full', async () => {
+  asyncStorageModule.isDiskFull = true;
+
+  await expect(asyncStorage.setItems([['a', '1']])).rejects.toHaveLength(1);
+});
+
 it.each([
   ['setItem', () => asyncStorage.setItem('a', '1')],
-  ['setItems', () => asyncStorage.setItems([['a', '1']])],
   ['removeItem', () => asyncStorage.removeItem('a')],
 ])('rejects %s when the disk is full', async (_name, write) => {
   asyncStorageModule.isDiskFull = true;

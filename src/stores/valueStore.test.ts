@@ -44,6 +44,15 @@ it('refuses to store a value that it could not read back', async () => {
   expect(storage.entries.size).toBe(0);
 });
 
+it('logs a value that fails its schema, and does not blame the disk', async () => {
+  const logError = jest.spyOn(console, 'error').mockClear().mockImplementationOnce(() => undefined);
+  const { store, showNotice } = createListStore();
+  await store.getState().update(() => [Number.NaN]);
+
+  expect(logError).toHaveBeenCalledTimes(1);
+  expect(showNotice).toHaveBeenCalledWith({ message: expect.stringContaining('erro interno') });
+});
+
 it('builds on a stored value that failed to load earlier', async () => {
   const { store, storage } = createListStore('{"version":1,"value":[1]}');
   storage.shouldFail = () => true;
