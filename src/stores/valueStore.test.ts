@@ -45,7 +45,10 @@ it('refuses to store a value that it could not read back', async () => {
 });
 
 it('logs a value that fails its schema, and does not blame the disk', async () => {
-  const logError = jest.spyOn(console, 'error').mockClear().mockImplementationOnce(() => undefined);
+  const logError = jest
+    .spyOn(console, 'error')
+    .mockClear()
+    .mockImplementationOnce(() => undefined);
   const { store, showNotice } = createListStore();
   await store.getState().update(() => [Number.NaN]);
 

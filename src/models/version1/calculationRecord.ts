@@ -71,7 +71,6 @@ export const calculationRecordV1Schema = calculationSchema.and(
     createdAt: instantV1Schema,
   }),
 );
-export type CalculationRecordV1 = z.infer<typeof calculationRecordV1Schema>;
 
 /** The value of the `activeDuty` key, unless it is null. */
 export const activeDutyV1Schema = z.object({
