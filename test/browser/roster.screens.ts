@@ -1,9 +1,7 @@
 import { expect } from '@playwright/test';
-import { CAREER_SETTINGS } from '../roster/generateCareer';
 import { createMarchDuty, SAMPLE_MONTH } from '../rosterForm/sampleMonth';
 import { getControl, pressControl, test, typeInto } from './appFixture';
 import { captureScene } from './captureScene';
-import { openAppWith } from './openAppWith';
 import { getDayCell, openRosterWith, typeKeys } from './rosterActions';
 
 test('Escala with a month', async ({ page }) => {
@@ -27,26 +25,27 @@ test('Escala without a profile', async ({ page }) => {
   await captureScene(page, 'roster-needs-profile');
 });
 
-test('Escala while loading and after a failed read', async ({ page }) => {
-  const oldDuty = createMarchDuty(-600, '08:00', 'GRU 09:00 SDU 10:00');
-  await openAppWith(page, { settings: CAREER_SETTINGS, entries: [oldDuty] });
-  await pressControl(page, 'Escala');
-  await expect(page.getByTestId('month-calendar')).toBeVisible();
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.get = () => {
-      throw new Error('Simulated read failure');
-    };
+for (const state of ['loading', 'read-failed']) {
+  test(`Escala in the state ${state}`, async ({ page }) => {
+    // This duty is stored in a month that only March 2026 needs.
+    await openRosterWith(page, [createMarchDuty(-600, '08:00', 'GRU 09:00 SDU 10:00')]);
+    await page.evaluate((isLoading) => {
+      const readItem = () => {
+        // A request that never fires an event.
+        if (isLoading) return {};
+        throw new Error('Simulated read failure');
+      };
+      Object.assign(IDBObjectStore.prototype, { get: readItem });
+    }, state === 'loading');
+    await pressControl(page, /Escolher outro mês/);
+    await pressControl(page, 'Ano anterior');
+    await pressControl(page, 'Março de 2026');
+    await expect(
+      getControl(page, state === 'loading' ? 'Carregando' : 'Tentar de novo'),
+    ).toBeVisible();
+    await captureScene(page, `roster-${state}`);
   });
-  await pressControl(page, /Escolher outro mês/);
-  await pressControl(page, 'Ano anterior');
-  await pressControl(page, 'Março de 2026');
-  await expect(getControl(page, 'Tentar de novo')).toBeVisible();
-  await captureScene(page, 'roster-read-failed');
-  // A request that never fires an event.
-  await page.evaluate(() => Object.assign(IDBObjectStore.prototype, { get: () => ({}) }));
-  await pressControl(page, 'Tentar de novo');
-  await captureScene(page, 'roster-loading');
-});
+}
 
 test('entries of each kind', async ({ page }) => {
   await openRosterWith(page, SAMPLE_MONTH);

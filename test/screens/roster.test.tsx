@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getHeadline, getStat, pressControl, pressText } from '@test/app/appDriver';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+import { createSummary } from '@test/roster/entryBuilders';
 import { matchDay, openRoster } from '@test/rosterForm/rosterDriver';
 import { createMarchDuty, EARLY_DUTY, LONG_DUTY, SAMPLE_MONTH } from '@test/rosterForm/sampleMonth';
 
@@ -121,6 +122,16 @@ describe("an entry's screen", () => {
     await pressControl('Há acordo');
 
     expect(getHeadline()).toHaveTextContent('21:30');
+  });
+
+  it('shows the times of a duty known only by its report and cut-off', async () => {
+    await openRoster([
+      { ...LONG_DUTY, activities: [], summary: createSummary('2027-03-10T21:00') },
+    ]);
+
+    await pressControl(matchDay(10));
+
+    expect(screen.getByLabelText('Até o corte, 09:00 a 18:00, 9:00')).toBeVisible();
   });
 
   it('copies the summary', async () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/primitives/AppText';
-import { formatDay } from '@/domain/time/calendarDay';
+import { formatDay, formatWeekday } from '@/domain/time/calendarDay';
 
 /** The day of the month over its weekday, at the start of a dated row. */
 export function DayColumn({ epochDay }: { epochDay: number }): ReactElement {
@@ -9,8 +9,7 @@ export function DayColumn({ epochDay }: { epochDay: number }): ReactElement {
     <View className="min-w-14 items-center border-r border-outlineVariant">
       <AppText variant="titleLarge">{formatDay(epochDay, 'd')}</AppText>
       <AppText variant="labelSmall" color="onSurfaceVariant" className="uppercase">
-        {/* date-fns's short weekday drops the accent of "sáb". */}
-        {formatDay(epochDay, 'EEEE').slice(0, 3)}
+        {formatWeekday(epochDay)}
       </AppText>
     </View>
   );

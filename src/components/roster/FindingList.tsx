@@ -76,7 +76,7 @@ interface CheckRowProps {
 }
 
 /** One check: its figure and limit, what would fix it, and a chip that opens its article. */
-export function CheckRow({ check, context, ...props }: CheckRowProps): ReactElement {
+function CheckRow({ check, context, ...props }: CheckRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { figureText, fixText, note, ...description } = useDescribeCheck()(check);
   const title = props.title ?? description.title;

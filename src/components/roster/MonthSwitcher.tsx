@@ -38,12 +38,12 @@ export function MonthSwitcher({ month, onChange }: MonthSwitcherProps): ReactEle
         onPress={() => onChange(addMonths(month, -1))}
       />
       {/* A fixed width keeps the arrows in position from month to month. */}
-      <View className="-mx-2.5">
+      <View className="-mx-3">
         <Touchable
           accessibilityLabel={STRINGS.formatMonthButton(monthText)}
           borderRadius={8}
           onPress={() => setIsPickerOpen(true)}
-          className={`items-center justify-center ${isNarrow ? 'min-w-[68px]' : 'min-w-[116px]'}`}
+          className={`items-center justify-center ${isNarrow ? 'min-w-[64px]' : 'min-w-[120px]'}`}
         >
           <CardLabel>{formatDay(getFirstEpochDay(month), isNarrow ? 'MMM y' : 'MMMM y')}</CardLabel>
         </Touchable>

@@ -19,7 +19,7 @@ import {
   selectTimeZone,
 } from '@/domain/rosterView/entryClock';
 import { createZoneClock } from '@/domain/time/clockDisplay';
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { getSpanMin, toUtcIso } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import type { Airport } from '@/models/airport';
 import type { DutyEntry, PeriodEntry, RosterEntry } from '@/models/roster';
@@ -106,10 +106,10 @@ function describePeriod(entry: PeriodEntry, settings: DescriptionSettings): Entr
 export function describePeriodLength(
   entry: PeriodEntry,
 ): Pick<EntryDescription, 'value' | 'valueLabel'> {
-  const { kind, startUtc, endUtc } = entry;
+  const { kind } = entry;
   const dayCount = countWholeDays(entry);
   if (kind === 'standby' || dayCount === 0) {
-    return { value: formatDuration(toEpochMin(endUtc) - toEpochMin(startUtc)), valueLabel: '' };
+    return { value: formatDuration(getSpanMin(entry)), valueLabel: '' };
   }
   const formatUnit = kind === 'dayOff' ? STRINGS.formatDayOffUnit : STRINGS.formatDayUnit;
   return { value: String(dayCount), valueLabel: formatUnit(dayCount) };

@@ -70,6 +70,7 @@ export const ROSTER_STRINGS = {
   noChecks: 'Nenhuma regra da escala se aplica a esta programação.',
   nextRest: 'Repouso seguinte',
   durationCaption: 'de duração',
+  untilCutoff: 'Até o corte',
   dutyEnd: 'Fim da jornada',
   interruption: 'Interrupção',
   nextReport: 'Reapresentação a partir de',

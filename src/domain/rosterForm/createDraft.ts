@@ -58,7 +58,8 @@ function addDutyFields(draft: EntryDraft, duty: DutyEntry): EntryDraft {
   duty.activities.forEach((activity, key) => {
     const origin = getOrigin(activity);
     // An origin left out follows the previous destination when that is edited.
-    if (origin.id !== previousAirport?.id) setAirport(`${key}.origin`, origin);
+    const isFollowing = origin.id === previousAirport?.id && origin.tz === previousAirport.tz;
+    if (!isFollowing) setAirport(`${key}.origin`, origin);
     previousAirport = getDestination(activity);
     if (activity.kind === 'leg') setAirport(`${key}.destination`, activity.destination);
   });

@@ -11,12 +11,6 @@ export interface Position {
   epochMin: EpochMin | null;
 }
 
-export interface ResolvedActivity {
-  key: number;
-  /** Null while a field is missing or has an error. */
-  activity: Activity | null;
-}
-
 export function resolveActivity(
   resolver: FieldResolver,
   activityDraft: ActivityDraft,

@@ -80,7 +80,7 @@ export function resolveDuty(
 }
 
 /** A duty that opens with ground work or reserve may leave the report out: it is that start. */
-export function canOmitReport({ summary, activities: [first] }: EntryDraft): boolean {
+function canOmitReport({ summary, activities: [first] }: EntryDraft): boolean {
   return !summary && first !== undefined && !isFlown(first.kind);
 }
 

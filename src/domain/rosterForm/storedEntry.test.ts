@@ -10,6 +10,7 @@ import {
   toEpochDay,
   typeTime,
 } from '@test/rosterForm/draftDriver';
+import { createPlaceholderAirport } from '@/domain/roster/airports';
 import type { DutyEntry, Leg } from '@/models/roster';
 import { rosterClockSchema } from '@/models/rosterChoices';
 import { duplicateEntry } from './duplicateEntry';
@@ -107,6 +108,19 @@ it('opens a time that daylight saving repeats in UTC', () => {
   const draft = openEntry({ ...DUTY, reportUtc: '2027-10-30T15:00:00.000Z', activities: [leg] });
 
   expect(draft.times['0.end']).toEqual({ text: '01:30', dayOffset: null, isUtc: true });
+});
+
+it('keeps the zone of each leg that was saved without airports', () => {
+  const createLeg = (timeZone: string, startUtc: string, endUtc: string): Leg => {
+    const airport = createPlaceholderAirport(timeZone);
+    return { ...LEG, origin: airport, destination: airport, startUtc, endUtc };
+  };
+  const activities = [
+    createLeg('America/Sao_Paulo', '2027-03-27T21:00:00.000Z', '2027-03-27T22:00:00.000Z'),
+    createLeg('America/Manaus', '2027-03-27T23:00:00.000Z', '2027-03-28T00:00:00.000Z'),
+  ];
+
+  expect(getDuty(openEntry({ ...DUTY, activities })).activities).toEqual(activities);
 });
 
 it('needs no cut-off for a tracked duty that has not ended', () => {

@@ -3,7 +3,7 @@ import { isPlaceholderAirport } from '@/domain/roster/airports';
 import { getEndAirport, getEntryStartMin, listLegs } from '@/domain/roster/entries';
 import { countCalendarDays } from '@/domain/rosterView/buildMonth';
 import { type ClockSettings, getEntryDay } from '@/domain/rosterView/entryClock';
-import { type EpochMin, toEpochMin } from '@/domain/time/instant';
+import { type EpochMin, getSpanMin } from '@/domain/time/instant';
 import { formatClockTime } from '@/domain/time/typedTime';
 import { toLocalTime } from '@/domain/time/zone';
 import type { Airport } from '@/models/airport';
@@ -52,8 +52,7 @@ export function suggestOnBlock(
     .flatMap((entry) => (entry.kind === 'duty' ? listLegs(entry) : []))
     .findLast((leg) => leg.origin.id === originId && leg.destination.id === destinationId);
   if (!lastLeg) return null;
-  const { startUtc, endUtc } = lastLeg.planned ?? lastLeg;
-  const blockMin = toEpochMin(endUtc) - toEpochMin(startUtc);
+  const blockMin = getSpanMin(lastLeg.planned ?? lastLeg);
   const { minuteOfDay } = toLocalTime(startMin + blockMin, end.timeZone);
   return { text: formatClockTime(minuteOfDay), blockMin };
 }

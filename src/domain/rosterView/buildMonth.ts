@@ -3,7 +3,7 @@ import { isPlaceholderAirport } from '@/domain/roster/airports';
 import { getEndAirport, getStartAirport, listLegs } from '@/domain/roster/entries';
 import type { Finding, Severity } from '@/domain/roster/results';
 import { addMonths, type CalendarMonth, getFirstEpochDay } from '@/domain/time/calendarMonth';
-import { toEpochMin } from '@/domain/time/instant';
+import { getSpanMin, toEpochMin } from '@/domain/time/instant';
 import type { Airport } from '@/models/airport';
 import type { PeriodEntry, RosterEntry } from '@/models/roster';
 import {
@@ -54,8 +54,8 @@ export function getEntryDayKind(entry: RosterEntry): EntryDayKind {
 }
 
 /** Returns the whole 24 h of a period. */
-export function countWholeDays({ startUtc, endUtc }: PeriodEntry): number {
-  return Math.floor((toEpochMin(endUtc) - toEpochMin(startUtc)) / MINUTES_PER_DAY);
+export function countWholeDays(entry: PeriodEntry): number {
+  return Math.floor(getSpanMin(entry) / MINUTES_PER_DAY);
 }
 
 /** `entries` are in time order, and `result` covers MONTH_MARGIN_DAY_COUNT days before `month`. */
@@ -99,8 +99,7 @@ function isNear(entry: RosterEntry, firstDay: number, endDay: number): boolean {
 /** Days off and leave fill one calendar day for each 24 h, from the day on which they start. */
 export function countCalendarDays(entry: RosterEntry): number {
   if (entry.kind === 'duty' || entry.kind === 'standby') return 1;
-  const durationMin = toEpochMin(entry.endUtc) - toEpochMin(entry.startUtc);
-  return Math.max(1, Math.round(durationMin / MINUTES_PER_DAY));
+  return Math.max(1, Math.round(getSpanMin(entry) / MINUTES_PER_DAY));
 }
 
 function buildDay(

@@ -12,6 +12,11 @@ export function formatDay(epochDay: number, pattern: string): string {
   return format(noon, pattern, { locale: ptBR });
 }
 
+/** "sáb". date-fns's own short weekday drops the accent. */
+export function formatWeekday(epochDay: number): string {
+  return formatDay(epochDay, 'EEEE').slice(0, 3);
+}
+
 /** "21 jun", or "21 jun 2026" in another year. */
 export function formatShortDay(epochDay: number, todayEpochDay: number): string {
   const isSameYear = formatDay(epochDay, 'y') === formatDay(todayEpochDay, 'y');

@@ -14,6 +14,10 @@ export function toUtcIso(epochMin: EpochMin): string {
   return new Date(epochMin * MS_PER_MINUTE).toISOString();
 }
 
+export function getSpanMin({ startUtc, endUtc }: { startUtc: string; endUtc: string }): number {
+  return toEpochMin(endUtc) - toEpochMin(startUtc);
+}
+
 export function findSpanError(startMin: EpochMin, endMin: EpochMin): SpanErrorCode | null {
   if (endMin <= startMin) return 'endNotAfterStart';
   return endMin - startMin > MAX_SPAN_MIN ? 'spanTooLong' : null;

@@ -5,6 +5,7 @@ import { AppText } from '@/components/primitives/AppText';
 import { Icon, type IconName } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
 import { ACTIVITY_ICONS } from '@/components/roster/activityIcons';
+import { listDutyOptions } from '@/components/roster/listDutyOptions';
 import { RouteText } from '@/components/roster/RouteText';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
 import { ROSTER_FORM_STRINGS } from '@/constants/strings/rosterForm';
@@ -13,7 +14,11 @@ import { getDestination, getOrigin } from '@/domain/roster/entries';
 import { getActivityKind } from '@/domain/rosterForm/createDraft';
 import { toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
-import { useEntryClock, useFormatAirportCode } from '@/hooks/roster/useRosterChoices';
+import {
+  useEntryClock,
+  useFormatAirportCode,
+  useRosterChoices,
+} from '@/hooks/roster/useRosterChoices';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Activity, DutyEntry } from '@/models/roster';
 import type { Period } from '@/models/time';
@@ -44,6 +49,7 @@ export function ActivityRows({
   const navigation = useAppNavigation();
   const formatCode = useFormatAirportCode();
   const { formatTime } = useEntryClock(entry);
+  const { clock } = useRosterChoices();
   const reference = toEntryReference(entry);
 
   function createActivityRow(activity: Activity, activityIndex: number): SpanRow {
@@ -79,7 +85,7 @@ export function ActivityRows({
   }
 
   const rows = entry.activities.map(createActivityRow);
-  const { interruption } = entry;
+  const { interruption, summary, originalReportUtc } = entry;
   if (interruption) {
     const earlierRows = rows.filter(({ period }) => period.fromUtc < interruption.fromUtc);
     const timeZone = earlierRows.at(-1)?.timeZones[1] ?? startTimeZone;
@@ -91,9 +97,27 @@ export function ActivityRows({
       onPress: () => navigation.navigate('RosterEntryForm', { entry: reference }),
     });
   }
+  if (summary?.cutoffUtc) {
+    rows.unshift({
+      period: { fromUtc: entry.reportUtc, toUtc: summary.cutoffUtc },
+      timeZones: [summary.timeZone, summary.cutoffTimeZone ?? summary.timeZone],
+      icon: 'timer-outline',
+      name: STRINGS.untilCutoff,
+      onPress: () => navigation.navigate('RosterEntryForm', { entry: reference }),
+    });
+  }
+  const captionParts = [
+    ...listDutyOptions(entry),
+    originalReportUtc &&
+      `${ROSTER_FORM_STRINGS.timeLabels.originalReport} ${formatTime(originalReportUtc, startTimeZone)}`,
+    ROSTER_FORM_STRINGS.clocks[clock],
+  ];
 
   return (
     <View className="overflow-hidden rounded-xl bg-surface">
+      <View className="-mb-1 px-3 pt-2.5">
+        <Footnote>{captionParts.filter(Boolean).join(' · ')}</Footnote>
+      </View>
       {rows.map((row) => (
         <SpanRowView key={`${row.name} ${row.period.fromUtc}`} row={row} entry={entry} />
       ))}

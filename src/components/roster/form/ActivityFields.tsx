@@ -14,7 +14,7 @@ import { describeExcessiveDuration } from '@/domain/flight/excessiveDuration';
 import { isPlaceholderAirport } from '@/domain/roster/airports';
 import { ACTIVITY_KINDS, type ActivityDraft, isFlown } from '@/domain/rosterForm/entryDraft';
 import type { OnBlockSuggestion } from '@/domain/rosterForm/suggestions';
-import { toEpochMin } from '@/domain/time/instant';
+import { getSpanMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import type { FieldForm } from '@/hooks/roster/fieldForm';
 import type { Activity } from '@/models/roster';
@@ -59,7 +59,7 @@ function ActivityRow(props: ActivityProps): ReactElement {
           {describePlaces(props)}
         </AppText>
         {resolvedActivity && (
-          <AppText variant="labelLarge">{formatDuration(getDurationMin(resolvedActivity))}</AppText>
+          <AppText variant="labelLarge">{formatDuration(getSpanMin(resolvedActivity))}</AppText>
         )}
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
@@ -103,16 +103,12 @@ function describePlaces({ form, activity: { key }, isOptional }: ActivityProps):
     .join(' – ');
 }
 
-function getDurationMin({ startUtc, endUtc }: Activity): number {
-  return toEpochMin(endUtc) - toEpochMin(startUtc);
-}
-
 function describeLongLeg(activity: Activity): string | null {
   if (activity.kind !== 'leg') return null;
   const [origin, destination] = [activity.origin, activity.destination].map((airport) =>
     isPlaceholderAirport(airport) ? undefined : airport,
   );
-  return describeExcessiveDuration(getDurationMin(activity), origin, destination);
+  return describeExcessiveDuration(getSpanMin(activity), origin, destination);
 }
 
 function SuggestionChip({

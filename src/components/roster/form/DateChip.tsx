@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { Chip } from '@/components/primitives/Chip';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import type { TimeField } from '@/domain/rosterForm/entryDraft';
-import { formatDay, formatRelativeDay, formatShortDay } from '@/domain/time/calendarDay';
+import { formatRelativeDay, formatShortDay, formatWeekday } from '@/domain/time/calendarDay';
 import { useAdapters } from '@/hooks/appContext';
 import type { FieldForm } from '@/hooks/roster/fieldForm';
 import { useRosterToday } from '@/hooks/roster/useRosterToday';
@@ -43,7 +43,7 @@ export function DateChip({ form, field, label, prefix }: DateChipProps): ReactEl
     <>
       <Chip
         icon="calendar"
-        label={`${prefix ?? formatDay(epochDay, 'EEEE').slice(0, 3)} ${formatShortDay(epochDay, todayEpochDay)}`}
+        label={`${prefix ?? formatWeekday(epochDay)} ${formatShortDay(epochDay, todayEpochDay)}`}
         accessibilityLabel={TIME_STRINGS.formatDateChip(label, dateText)}
         onPress={openPicker}
       />

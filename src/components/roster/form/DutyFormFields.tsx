@@ -23,7 +23,7 @@ export function DutyFormFields({ form }: { form: EntryForm }): ReactElement {
       </View>
       {activities.length > 0 && <ActivityList form={form} />}
       {offersSummary && (
-        <View className="gap-3 rounded-xl bg-surface px-3 py-1">
+        <View className={`gap-3 rounded-xl bg-surface px-3 ${summary ? 'py-3' : 'py-1'}`}>
           <SwitchRow
             label={STRINGS.hasSummary}
             hint={summary ? STRINGS.hasSummaryHint : undefined}

@@ -4,6 +4,7 @@ import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { Accordion } from '@/components/layouts/Accordion';
 import { Footnote } from '@/components/layouts/Section';
+import { listDutyOptions } from '@/components/roster/listDutyOptions';
 import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
 import {
@@ -106,17 +107,13 @@ export function DutyOptionFields({ form }: { form: EntryForm }): ReactElement {
 /** Names what is set, so that nothing folded away changes a limit unseen. */
 function describeOptions(form: EntryForm): string {
   const { draft } = form;
-  const { crewType, isLongDuty, isExtended, isTrainingFlight } = draft.options;
   const errorField = OPTION_TIME_FIELDS.find((field) => field in form.values.errors);
   if (errorField) return STRINGS.formatCheckField(STRINGS.timeLabels[errorField]);
   return [
-    DUTY_FORM_STRINGS.crewTypes[crewType],
+    ...listDutyOptions(draft.options),
     hasTypedText(draft, 'interruptionStart') && STRINGS.interruption,
     hasTypedText(draft, 'originalReport') && STRINGS.delay,
     hasTypedText(draft, 'release') && STRINGS.timeLabels.release,
-    isLongDuty && DUTY_FORM_STRINGS.isLongDuty,
-    isExtended && STRINGS.isExtended,
-    isTrainingFlight && STRINGS.isTrainingFlight,
   ]
     .filter(Boolean)
     .join(' · ');
