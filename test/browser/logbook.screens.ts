@@ -1,4 +1,4 @@
-import { pressControl, test, typeInto } from './appFixture';
+import { getControl, pressControl, saveCalculation, test, typeInto } from './appFixture';
 import { captureScene } from './captureScene';
 import {
   chooseAirport,
@@ -36,13 +36,14 @@ test('Flight Time, warning and saved record', async ({ page }) => {
 test('Flight Time, mistyped and corrected legs', async ({ page }) => {
   await openTool(page, /^Tempo de voo/);
   await enterLeg(page, '0130', '0120', ['SBGO', 'SBBR']);
-  await captureScene(page, 'flight-too-long', { scrollTo: '23:50' });
+  await captureScene(page, 'flight-too-long', { scrollTo: '88 NM · crepúsculo civil' });
   await typeInto(page, 'Corte', '0210');
-  await pressControl(page, 'Salvar');
+  await saveCalculation(page);
   await typeInto(page, 'Corte', '0215');
   await pressControl(page, 'Salvar');
   await captureScene(page, 'flight-replace');
   await pressControl(page, 'Substituir');
+  await getControl(page, 'Salvo').waitFor();
   await pressControl(page, 'Próxima etapa');
   await typeInto(page, 'Partida', '0205');
   await captureScene(page, 'flight-overlap');

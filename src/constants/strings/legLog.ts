@@ -1,3 +1,4 @@
+import { COMMON_STRINGS } from './common';
 import { ROSTER_FORM_STRINGS } from './rosterForm';
 import { TIME_STRINGS } from './time';
 
@@ -60,7 +61,7 @@ export const LEG_LOG_STRINGS = {
   formatComputedNight: (duration: string): string => `Calculado: ${duration}`,
   formatEnteredNight: (duration: string): string => `Informado: ${duration}`,
   formatLandingCount(count: number, nightCount = 0): string {
-    const landings = count === 1 ? '1 pouso' : `${count} pousos`;
+    const landings = COMMON_STRINGS.formatCount(count, 'pouso', 'pousos');
     if (nightCount === 0) return landings;
     return nightCount === count ? `${landings} à noite` : `${landings}, ${nightCount} à noite`;
   },

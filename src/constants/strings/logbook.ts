@@ -1,6 +1,6 @@
-function formatCount(count: number, singular: string, plural: string): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
+import { COMMON_STRINGS } from './common';
+
+const { formatCount } = COMMON_STRINGS;
 
 function formatControlCounts(takeoffCount: number, landingCount: number): string {
   return `${formatCount(takeoffCount, 'decolagem', 'decolagens')} e ${formatCount(landingCount, 'pouso', 'pousos')}`;

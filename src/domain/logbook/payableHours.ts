@@ -1,6 +1,7 @@
 import { MINUTES_PER_HOUR, UTC_TIME_ZONE } from '@/constants/time';
 import { listLegs, sortEntries } from '@/domain/roster/entries';
-import { type DailyWindow, resolveDailyWindow } from '@/domain/time/dailyWindow';
+import { getActivityInterval, getEntryInterval } from '@/domain/savedWork/workIntervals';
+import { createDailyWindow, resolveDailyWindow } from '@/domain/time/dailyWindow';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import {
   clipIntervals,
@@ -12,10 +13,7 @@ import type { DutyEntry, Leg, RosterEntry } from '@/models/roster';
 import { hasArrived } from './flownLegs';
 
 /** Lei 13.475, art. 59 §1: night flight for pay, in UTC. It is neither the sun's nor art. 39's. */
-export const PAY_NIGHT_WINDOW: DailyWindow = {
-  startMin: 21 * MINUTES_PER_HOUR,
-  endMin: 9 * MINUTES_PER_HOUR,
-};
+export const PAY_NIGHT_WINDOW = createDailyWindow('21:00', '09:00');
 /** Art. 59 §2. */
 const PAY_NIGHT_HOUR_MIN = 52.5;
 /** Art. 43 §2: standby is paid at a third of the flight hour. */
@@ -80,12 +78,8 @@ export function calculatePayableHours(
   };
 }
 
-function toInterval({ startUtc, endUtc }: { startUtc: string; endUtc: string }): Interval {
-  return { fromMin: toEpochMin(startUtc), toMin: toEpochMin(endUtc) };
-}
-
 function splitByPayNight(legs: readonly Leg[], range: Interval): PayableFlight {
-  const intervals = clipIntervals(legs.map(toInterval), range);
+  const intervals = clipIntervals(legs.map(getActivityInterval), range);
   const nightRawMin = sumIntervalMinutes(
     intervals.flatMap((interval) => resolveDailyWindow(PAY_NIGHT_WINDOW, UTC_TIME_ZONE, interval)),
   );
@@ -102,7 +96,7 @@ function listReserves({ activities }: DutyEntry): Interval[] {
     if (activity.kind !== 'reserve') return [];
     const next = activities[index + 1];
     const endUtc = next?.kind === 'leg' ? next.startUtc : activity.endUtc;
-    return [toInterval({ startUtc: activity.startUtc, endUtc })];
+    return [getActivityInterval({ ...activity, endUtc })];
   });
 }
 
@@ -111,7 +105,7 @@ function listStandbys(entries: readonly RosterEntry[]): Interval[] {
   const sortedEntries = sortEntries(entries);
   return sortedEntries.flatMap((entry, index) => {
     if (entry.kind !== 'standby') return [];
-    const { fromMin, toMin } = toInterval(entry);
+    const { fromMin, toMin } = getEntryInterval(entry);
     const next = sortedEntries[index + 1];
     const reportMin = next?.kind === 'duty' ? toEpochMin(next.reportUtc) : toMin;
     return [{ fromMin, toMin: Math.min(toMin, reportMin) }];
@@ -120,7 +114,7 @@ function listStandbys(entries: readonly RosterEntry[]): Interval[] {
 
 /** Art. 57: from each on-block to the next off-block of the duty, less a reserve between them. */
 function listGroundTimes(duty: DutyEntry): Interval[] {
-  const legs = listLegs(duty).map(toInterval);
+  const legs = listLegs(duty).map(getActivityInterval);
   const reserves = listReserves(duty);
   return legs.flatMap(({ toMin: fromMin }, index) => {
     const nextLeg = legs[index + 1];

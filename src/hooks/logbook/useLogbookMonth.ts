@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
-import { MINUTES_PER_DAY } from '@/constants/time';
+import { UTC_TIME_ZONE } from '@/constants/time';
 import { listFlownLegs } from '@/domain/logbook/flownLegs';
 import { groupLegsByDay, type LogbookDay } from '@/domain/logbook/logbookDays';
-import { addMonths, type CalendarMonth, getFirstEpochDay } from '@/domain/time/calendarMonth';
+import type { CalendarMonth } from '@/domain/time/calendarMonth';
+import { parseMonthDays, resolveDays } from '@/domain/time/calendarRange';
 import { toPeriod } from '@/domain/time/interval';
 import { useClockSettings } from '@/hooks/roster/useRosterChoices';
 import { type RosterView, useRosterPeriod } from '@/hooks/roster/useRosterPeriod';
@@ -11,12 +12,9 @@ import { useNowMin } from '@/hooks/time/useNowMin';
 
 /** Loads the entries of `month` in any zone, and no other month. */
 export function useMonthEntries(month: CalendarMonth): RosterView {
-  return useRosterPeriod(
-    toPeriod({
-      fromMin: (getFirstEpochDay(month) - 1) * MINUTES_PER_DAY,
-      toMin: (getFirstEpochDay(addMonths(month, 1)) + 1) * MINUTES_PER_DAY,
-    }),
-  );
+  const { fromDay, toDay } = parseMonthDays(month);
+  const days = { fromDay: fromDay - 1, toDay: toDay + 1 };
+  return useRosterPeriod(toPeriod(resolveDays(days, UTC_TIME_ZONE)));
 }
 
 /** Returns the days of `month` that have a flown leg, latest first. */
@@ -27,11 +25,10 @@ export function useLogbookMonth(month: CalendarMonth): { roster: RosterView; day
   const nowMin = useNowMin();
   const entries = roster.status === 'loaded' ? roster.entries : null;
   const days = useMemo(() => {
-    const fromDay = getFirstEpochDay(month);
-    const toDay = getFirstEpochDay(addMonths(month, 1));
+    const { fromDay, toDay } = parseMonthDays(month);
     const legs = listFlownLegs(entries ?? [], settings, nowMin);
     return groupLegsByDay(legs, { clock, baseTimeZone }).filter(
-      ({ epochDay }) => epochDay >= fromDay && epochDay < toDay,
+      ({ epochDay }) => epochDay >= fromDay && epochDay <= toDay,
     );
   }, [entries, month, settings, nowMin, clock, baseTimeZone]);
   return { roster, days };

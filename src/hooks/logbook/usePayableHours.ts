@@ -1,7 +1,7 @@
 import { calculatePayableHours, type PayableHours } from '@/domain/logbook/payableHours';
 import { selectTimeZone } from '@/domain/rosterView/entryClock';
-import { addMonths, type CalendarMonth, getFirstEpochDay } from '@/domain/time/calendarMonth';
-import { findDayStartMin } from '@/domain/time/zone';
+import type { CalendarMonth } from '@/domain/time/calendarMonth';
+import { parseMonthDays, resolveDays } from '@/domain/time/calendarRange';
 import type { RosterView } from '@/hooks/roster/useRosterPeriod';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { useNowMin } from '@/hooks/time/useNowMin';
@@ -20,10 +20,7 @@ export function usePayableHours(month: CalendarMonth): PayableView {
   const roster = useMonthEntries(month);
   const nowMin = useNowMin();
   const timeZone = selectTimeZone({ clock: 'base', baseTimeZone });
-  const range = {
-    fromMin: findDayStartMin(getFirstEpochDay(month), timeZone),
-    toMin: findDayStartMin(getFirstEpochDay(addMonths(month, 1)), timeZone),
-  };
+  const range = resolveDays(parseMonthDays(month), timeZone);
   return {
     roster,
     hours: roster.status === 'loaded' ? calculatePayableHours(roster.entries, range, nowMin) : null,
