@@ -9,6 +9,7 @@ import {
 } from '@test/app/appDriver';
 import { fillCrewDuty, fillRbac117, saveAndReturnHome } from '@test/app/forms';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+import { AIRPORTS } from '@test/roster/generatorAirports';
 import { storeRoster } from '@test/roster/storeRoster';
 import type { RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
@@ -54,6 +55,28 @@ describe('a look-up', () => {
 
     expect(getHeadline()).toHaveTextContent('19:00');
     expect(getFigure('Após o sobreaviso ou atraso')).toHaveTextContent(/8:30$/);
+  });
+
+  it('starts with a stored reserve that covers the report', async () => {
+    const startUtc = '2027-03-10T09:00:00.000Z';
+    const reserve = { kind: 'reserve', startUtc, endUtc: '2027-03-10T15:00:00.000Z', airport: AIRPORTS.GRU };
+    await launchWith([{ kind: 'duty', id: 'reserve', reportUtc: startUtc, crewType: 'single', activities: [reserve] }]);
+    await fillRbac117('1100');
+
+    // Table B.1 gives 11 h from 06:00.
+    expect(getHeadline()).toHaveTextContent('16:30');
+    expect(screen.queryByTestId('finding-list')).toBeNull();
+  });
+
+  it.each([
+    ['delay', { originalReportUtc: '2027-03-10T09:00:00.000Z' }, {}, '20:30'],
+    ['standby', {}, { standbyMin: 450 }, '19:00'],
+  ])('keeps the %s of a stored duty with the same report', async (_, fields, summaryFields, expectedCutoff) => {
+    const summary = { timeZone: 'America/Sao_Paulo', isInternational: false, ...summaryFields };
+    await launchWith([{ ...EVENING_DUTY, reportUtc: '2027-03-10T14:00:00.000Z', summary, ...fields }]);
+    await fillRbac117('1100');
+
+    expect(getHeadline()).toHaveTextContent(expectedCutoff);
   });
 
   it('says on the card when the report falls inside a rest', async () => {

@@ -1,4 +1,5 @@
 import { DUTY_ERROR_STRINGS, DUTY_FORM_STRINGS } from '@/constants/strings/duty';
+import { addStoredStart } from '@/domain/duty/addStoredStart';
 import type { AppendixEErrorCode } from '@/domain/duty/calculateAppendixELimit';
 import {
   type CalculatorOutcome,
@@ -24,7 +25,7 @@ export function calculateLimitOutcome(
   calculate: (input: DutyInput, entries: readonly RosterEntry[]) => LimitOutcome,
 ): LimitOutcome {
   if ('status' in input) return input;
-  if (roster.status === 'loaded') return calculate(input, roster.entries);
+  if (roster.status === 'loaded') { return calculate(addStoredStart(input, roster.entries), roster.entries); }
   const error = roster.status === 'failed' ? DUTY_ERROR_STRINGS.rosterUnread : null;
   return createPendingOutcome(error, DUTY_FORM_STRINGS.rosterLoading);
 }
