@@ -59,8 +59,21 @@ describe('a look-up', () => {
 
   it('starts with a stored reserve that covers the report', async () => {
     const startUtc = '2027-03-10T09:00:00.000Z';
-    const reserve = { kind: 'reserve', startUtc, endUtc: '2027-03-10T15:00:00.000Z', airport: AIRPORTS.GRU };
-    await launchWith([{ kind: 'duty', id: 'reserve', reportUtc: startUtc, crewType: 'single', activities: [reserve] }]);
+    const reserve = {
+      kind: 'reserve',
+      startUtc,
+      endUtc: '2027-03-10T15:00:00.000Z',
+      airport: AIRPORTS.GRU,
+    };
+    await launchWith([
+      {
+        kind: 'duty',
+        id: 'reserve',
+        reportUtc: startUtc,
+        crewType: 'single',
+        activities: [reserve],
+      },
+    ]);
     await fillRbac117('1100');
 
     // Table B.1 gives 11 h from 06:00.
@@ -71,13 +84,18 @@ describe('a look-up', () => {
   it.each([
     ['delay', { originalReportUtc: '2027-03-10T09:00:00.000Z' }, {}, '20:30'],
     ['standby', {}, { standbyMin: 450 }, '19:00'],
-  ])('keeps the %s of a stored duty with the same report', async (_, fields, summaryFields, expectedCutoff) => {
-    const summary = { timeZone: 'America/Sao_Paulo', isInternational: false, ...summaryFields };
-    await launchWith([{ ...EVENING_DUTY, reportUtc: '2027-03-10T14:00:00.000Z', summary, ...fields }]);
-    await fillRbac117('1100');
+  ])(
+    'keeps the %s of a stored duty with the same report',
+    async (_, fields, summaryFields, expectedCutoff) => {
+      const summary = { timeZone: 'America/Sao_Paulo', isInternational: false, ...summaryFields };
+      await launchWith([
+        { ...EVENING_DUTY, reportUtc: '2027-03-10T14:00:00.000Z', summary, ...fields },
+      ]);
+      await fillRbac117('1100');
 
-    expect(getHeadline()).toHaveTextContent(expectedCutoff);
-  });
+      expect(getHeadline()).toHaveTextContent(expectedCutoff);
+    },
+  );
 
   it('says on the card when the report falls inside a rest', async () => {
     await launchWith([EVENING_DUTY]);

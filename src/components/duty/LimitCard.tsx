@@ -81,8 +81,8 @@ function CutoffHeadline({ calculation }: { calculation: CutoffCalculation }): Re
     <ResultHeadline
       value={clock.formatDigits(latestCutoffUtc)}
       suffix={suffix}
-      // Beside a suffix, each clock takes a line.
-      caption={suffix ? caption.replace(' · ', '\n') : caption}
+      // A narrow card breaks the line between the clocks, not within one.
+      caption={caption.replace(/(\d) /g, '$1\u00A0')}
     />
   );
 }

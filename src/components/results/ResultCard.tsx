@@ -20,9 +20,15 @@ interface ResultCardProps {
 /** The filled summary card that heads a calculator. */
 export function ResultCard({ label, aside, children }: ResultCardProps): ReactElement {
   return (
-    <View testID="result-card" className="gap-2 rounded-2xl bg-resultCard px-4 pb-4 pt-3.5">
-      <View className="-mb-2 min-h-7 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        {typeof label === 'string' ? <CardLabel>{label}</CardLabel> : label}
+    <View testID="result-card" className="gap-2 rounded-2xl bg-resultCard px-4 pb-4 pt-3">
+      <View className="-mb-2 min-h-8 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        {typeof label === 'string' ? (
+          <View className="min-w-24 flex-1">
+            <CardLabel>{label}</CardLabel>
+          </View>
+        ) : (
+          label
+        )}
         {typeof aside === 'string' ? <CardText variant="bodySmall">{aside}</CardText> : aside}
       </View>
       {children}
@@ -52,12 +58,12 @@ export function ResultHeadline({ value, suffix, caption }: ResultHeadlineProps):
       <CardText testID="result-headline" variant="displayLarge" maxFontSizeMultiplier={1.2}>
         {value}
       </CardText>
-      {suffix ? (
-        <CardText variant="titleLarge" className="pb-2">
-          {suffix}
-        </CardText>
+      {suffix || caption ? (
+        <View className={`min-w-20 flex-1 ${suffix && caption ? 'pb-0' : 'pb-2.5'}`}>
+          {suffix ? <CardText variant="titleLarge">{suffix}</CardText> : null}
+          {caption ? <CardText>{caption}</CardText> : null}
+        </View>
       ) : null}
-      {caption ? <CardText className="min-w-20 flex-1 pb-2.5">{caption}</CardText> : null}
     </View>
   );
 }

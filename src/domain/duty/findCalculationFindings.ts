@@ -1,5 +1,8 @@
+import { checkRoster } from '@/domain/roster/checkRoster';
+import { isOpenDuty } from '@/domain/roster/entries';
 import type { Finding } from '@/domain/roster/results';
 import { previewChange } from '@/domain/rosterForm/previewChange';
+import { sortChecks } from '@/domain/rosterView/checkedEntries';
 import type { RosterEntry } from '@/models/roster';
 import { createCalculatorDuty } from './calculatorDuty';
 import { type DutyQuery, getQueryRegulation } from './toDutyEntry';
@@ -17,10 +20,12 @@ export function findCalculationFindings(
   const isStored = entries.length < storedEntries.length;
   if (!getQueryRegulation(query) && !isStored) return [];
 
-  const isPerformed = entry.summary?.cutoffUtc !== undefined;
-  return previewChange(entries, [entry], query.settings).findings.filter(
-    ({ entryId, ruleCode }) =>
-      // A look-up away from the base says nothing of how the member got there.
-      ruleCode !== 'travelToOtherAirport' && (isPerformed || entryId === entry.id),
-  );
+  const { settings } = query;
+  const findings = isOpenDuty(entry)
+    ? checkRoster([...entries, entry], settings, { fromUtc: entry.reportUtc }).findings.filter(
+        ({ entryId }) => entryId === entry.id,
+      )
+    : previewChange(entries, [entry], settings).findings;
+  // A calculator's duty away from the base says nothing of how the member got there.
+  return sortChecks(findings.filter(({ ruleCode }) => ruleCode !== 'travelToOtherAirport'));
 }

@@ -25,7 +25,9 @@ export function calculateLimitOutcome(
   calculate: (input: DutyInput, entries: readonly RosterEntry[]) => LimitOutcome,
 ): LimitOutcome {
   if ('status' in input) return input;
-  if (roster.status === 'loaded') { return calculate(addStoredStart(input, roster.entries), roster.entries); }
+  if (roster.status === 'loaded') {
+    return calculate(addStoredStart(input, roster.entries), roster.entries);
+  }
   const error = roster.status === 'failed' ? DUTY_ERROR_STRINGS.rosterUnread : null;
   return createPendingOutcome(error, DUTY_FORM_STRINGS.rosterLoading);
 }
