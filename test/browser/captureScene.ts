@@ -1,14 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { scaleText } from './textScale';
 
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   small: { width: 320, height: 568 },
+  largeText: { width: 320, height: 640 },
   tablet: { width: 820, height: 1180 },
 };
 
+const LARGE_TEXT_SCALE = 1.3;
+
 /** SCENE_VIEWPORTS=phone,small captures only those sizes. */
-const VIEWPORT_NAMES = (process.env.SCENE_VIEWPORTS ?? 'tablet,small,phone').split(',');
+const VIEWPORT_NAMES = (process.env.SCENE_VIEWPORTS ?? 'tablet,small,largeText,phone').split(',');
 
 /** Expo's development indicator is not part of the app. */
 const HIDE_DEV_OVERLAY = '.__expo_fast_refresh { display: none !important; }';
@@ -31,6 +35,7 @@ export async function captureScene(
     await page.emulateMedia({ colorScheme });
     for (const viewportName of VIEWPORT_NAMES) {
       await page.setViewportSize(VIEWPORTS[viewportName]);
+      const restoreText = viewportName === 'largeText' ? await enlargeText(page) : undefined;
       if (options.scrollTo) {
         await page
           .getByText(options.scrollTo, { exact: true })
@@ -47,10 +52,17 @@ export async function captureScene(
         path: `screenshots/${viewportName}-${colorScheme}/${name}.png`,
         style: HIDE_DEV_OVERLAY,
       });
+      await restoreText?.();
     }
     await page.setViewportSize(VIEWPORTS.phone);
     expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
   }
+}
+
+/** Waits for the layout of the new width, since a later render would have unscaled text. */
+async function enlargeText(page: Page) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  return scaleText(page, LARGE_TEXT_SCALE);
 }
 
 async function findSeriousViolations(page: Page) {
