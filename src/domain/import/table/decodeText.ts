@@ -6,6 +6,7 @@ const ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'ISO-8859-1'
 /** chardet takes about 0.5 ms a kilobyte, so it reads only around the first non-ASCII byte. */
 const SAMPLE_RADIUS = 1024;
 
+/** On a phone, iconv-lite needs the `buffer` and `string_decoder` packages. */
 export function decodeText(bytes: Uint8Array): string {
   const index = bytes.findIndex((byte) => byte > 0x7f);
   const matches = analyse(

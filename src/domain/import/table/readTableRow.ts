@@ -36,7 +36,7 @@ export interface RowInput extends Pick<RowClock, 'epochDay' | 'previous'> {
 }
 
 /** The activity's code. A roster without such a column has it where a flight has its number. */
-export function getCode(getCell: GetCell): string {
+function getCode(getCell: GetCell): string {
   return (getCell('activity') || getCell('flightNumber')).toUpperCase();
 }
 
