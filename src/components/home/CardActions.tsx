@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppDialog } from '@/components/layouts/AppDialog';
 import { ListRow } from '@/components/lists/ListRow';
 import { AppText } from '@/components/primitives/AppText';
@@ -11,6 +11,9 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 import { TODAY_ACTION_STRINGS } from '@/constants/strings/today';
 import type { DayAction } from '@/hooks/today/useDayActions';
 
+/** Below this width, at the user's font scale, the buttons fit in a line only without icons. */
+const MIN_WIDTH_WITH_ICONS = 385;
+
 interface CardActionsProps {
   primary?: DayAction;
   secondary?: DayAction;
@@ -18,13 +21,13 @@ interface CardActionsProps {
   menu?: readonly (DayAction | false | null | undefined)[];
 }
 
-/** The foot of Home's card. On a narrow screen the primary button takes a line of its own. */
+/** The foot of Home's card. Where the buttons do not fit in a line, the primary one goes on top. */
 export function CardActions({ primary, secondary, menu = [] }: CardActionsProps): ReactElement {
   const menuActions = menu.filter(
     (action) => action !== false && action !== null && action !== undefined,
   );
   return (
-    <View className="mt-1 flex-row flex-wrap items-center gap-2">
+    <View className="mt-1 flex-row flex-wrap-reverse items-center gap-2">
       {menuActions.length > 0 && <ActionMenu actions={menuActions} />}
       {secondary && <CardButton {...secondary} isPrimary={false} />}
       {primary && <CardButton {...primary} isPrimary />}
@@ -34,6 +37,7 @@ export function CardActions({ primary, secondary, menu = [] }: CardActionsProps)
 
 function CardButton(props: DayAction & { isPrimary: boolean }): ReactElement {
   const { label, icon, onPress, isPrimary } = props;
+  const { width, fontScale } = useWindowDimensions();
   const color = isPrimary ? 'onResultBadge' : 'onResultCard';
   return (
     <View
@@ -45,7 +49,7 @@ function CardButton(props: DayAction & { isPrimary: boolean }): ReactElement {
         borderRadius={TOUCH_TARGET_SIZE / 2}
         className="flex-row items-center justify-center gap-1.5 px-3"
       >
-        <Icon name={icon} size={20} color={color} />
+        {width / fontScale >= MIN_WIDTH_WITH_ICONS && <Icon name={icon} size={20} color={color} />}
         <AppText variant="labelLarge" color={color} maxFontSizeMultiplier={1.3}>
           {label}
         </AppText>
