@@ -5,7 +5,9 @@ import { captureScene } from './captureScene';
 async function openTotalsUnderLaw(page: Page) {
   await pressControl(page, 'Totais');
   await pressControl(page, 'Escolher regulamento');
+  await pressControl(page, 'Táxi aéreo e outras');
   await pressControl(page, 'Lei 13.475');
+  await pressControl(page, 'Salvar');
 }
 
 test('lists while loading', async ({ page }) => {
