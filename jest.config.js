@@ -39,6 +39,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each file that loads React Native, which slows garbage collection.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

@@ -7,6 +7,13 @@ import { createStores } from '@/stores/createStores';
 /** The tab navigator and a list's first batch each update on a timer shorter than this. */
 export const TAB_SETTLE_DELAY_MS = 80;
 
+// A timer fires only when flushUpdates or a findBy query advances it, and so always inside act().
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  });
+});
+
 interface LaunchOptions {
   adapters?: FakeAdapters;
   /** Stored before the launch, over the defaults. */
@@ -32,17 +39,15 @@ export async function restartApp(adapters: FakeAdapters) {
   await launchApp({ adapters });
 }
 
-/** Lets pending storage calls settle and render. */
-export async function flushUpdates(delayMs = 0) {
-  await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+/** Advances the fake timers by `delayMs`, and lets pending storage calls settle and render. */
+export async function flushUpdates(delayMs = TAB_SETTLE_DELAY_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(delayMs));
 }
 
 /** Presses the control with this accessibility label. */
 export async function pressControl(label: string | RegExp) {
-  const control = await screen.findByLabelText(label);
-  const isTab = control.props.role === 'tab';
-  fireEvent.press(control);
-  await flushUpdates(isTab ? TAB_SETTLE_DELAY_MS : 0);
+  fireEvent.press(await screen.findByLabelText(label));
+  await flushUpdates();
 }
 
 /** Presses a control that is named by its text, such as a snackbar's action. */
@@ -68,11 +73,11 @@ export async function selectZone(controlLabel: string | RegExp, zoneLabel: strin
 
 /** Replaces a field's text key by key, as on a phone, where each key appends to the masked text. */
 export async function typeInto(label: string, text: string) {
-  const getInput = () => screen.getByLabelText(label);
-  fireEvent(await screen.findByLabelText(label), 'focus');
-  fireEvent.changeText(getInput(), '');
-  for (const key of text) fireEvent.changeText(getInput(), getInput().props.value + key);
-  fireEvent(getInput(), 'blur');
+  const input = await screen.findByLabelText(label);
+  fireEvent(input, 'focus');
+  fireEvent.changeText(input, '');
+  for (const key of text) fireEvent.changeText(input, input.props.value + key);
+  fireEvent(input, 'blur');
   await flushUpdates();
 }
 

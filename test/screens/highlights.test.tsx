@@ -1,11 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import {
-  flushUpdates,
-  pressControl,
-  pressText,
-  restartApp,
-  TAB_SETTLE_DELAY_MS,
-} from '@test/app/appDriver';
+import { flushUpdates, pressControl, pressText, restartApp } from '@test/app/appDriver';
 import {
   getPageView,
   getShownPage,
@@ -74,7 +68,7 @@ describe('highlights list', () => {
     await tapLine(0);
     await pressControl('Próxima página');
     await pressControl('Marcações');
-    await flushUpdates(TAB_SETTLE_DELAY_MS);
+    await flushUpdates();
     return adapters;
   }
 

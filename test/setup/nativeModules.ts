@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import './testRuntime';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -9,6 +9,3 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-
-// A cold Babel transform outlasts the default timeout of findBy queries.
-configure({ asyncUtilTimeout: 15_000 });
