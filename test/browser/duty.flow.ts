@@ -32,7 +32,7 @@ async function swipeLeft(page: Page, rowLabel: RegExp) {
 
 test.beforeEach(({ page }) => openApp(page));
 
-test('check 1: Crew Duty adds 30 min, or 45 min when international', async ({ page }) => {
+test('Crew Duty adds 30 min, or 45 min when international', async ({ page }) => {
   await fillCrewDuty(page);
   await expect(getHeadline(page)).toHaveText('10:40');
 
@@ -41,9 +41,7 @@ test('check 1: Crew Duty adds 30 min, or 45 min when international', async ({ pa
   await expect(getHeadline(page)).toHaveText('10:55');
 });
 
-test('check 2: Air Taxi at 06:00 gives 16:30 by law and 18:30 for the operator', async ({
-  page,
-}) => {
+test('Air Taxi at 06:00 gives 16:30 by law and 18:30 for the operator', async ({ page }) => {
   await fillAirTaxi(page, '0600');
   await expect(getHeadline(page)).toHaveText('16:30');
 
@@ -53,7 +51,7 @@ test('check 2: Air Taxi at 06:00 gives 16:30 by law and 18:30 for the operator',
   await expect(page.getByText('Pela Lei 13.475, o corte é até 16:30 Brasília.')).toBeVisible();
 });
 
-test('check 11: a swipe deletes the saved calculation', async ({ page }) => {
+test('a swipe deletes the saved calculation', async ({ page }) => {
   await fillCrewDuty(page);
   await saveCalculation(page);
   await pressControl(page, 'Voltar');
@@ -64,7 +62,7 @@ test('check 11: a swipe deletes the saved calculation', async ({ page }) => {
   await expect(page.getByText('Nenhum cálculo salvo')).toBeVisible();
 });
 
-test('check 12: postFlightDomesticMin 40 gives 10:50', async ({ page }) => {
+test('Crew Duty adds the post-flight time set in Ajustes', async ({ page }) => {
   await pressControl(page, 'Ajustes');
   await pressControl(page, 'Voo doméstico: 30 min');
   await typeInto(page, 'Minutos', '40');

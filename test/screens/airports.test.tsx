@@ -50,12 +50,20 @@ it('says so when nothing matches', async () => {
   expect(screen.getByText('Nenhum aeródromo encontrado')).toBeOnTheScreen();
 });
 
-it('adds a custom airport that a flight can use after a restart', async () => {
+it('lists a new custom airport without a confirmation', async () => {
+  const adapters = await openAirports();
+  await fillForm('zz02');
+
+  await pressControl('Salvar');
+
+  expect(adapters.confirm).not.toHaveBeenCalled();
+  expect(screen.getByLabelText('ZZ02, Pista do Sítio')).toBeOnTheScreen();
+});
+
+it('lets a flight use a custom airport after a restart', async () => {
   const adapters = await openAirports();
   await fillForm('zz02');
   await pressControl('Salvar');
-  expect(adapters.confirm).not.toHaveBeenCalled();
-  expect(screen.getByLabelText('ZZ02, Pista do Sítio')).toBeOnTheScreen();
 
   await restartApp(adapters);
   await pressControl(/^Tempo de voo/);
@@ -112,19 +120,26 @@ it('stays on an edited form when discarding is declined', async () => {
   expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Pista');
 });
 
-it('overrides a bundled airport, says so, and restores it on delete', async () => {
-  await openAirports();
-  await searchAirports('GRU');
-  await pressControl(/^SBGR, /);
-  await pressControl('Corrigir dados');
-  await typeInto('Nome', 'Cumbica');
-  await pressControl('Salvar');
-  expect(screen.getByText(/Seu cadastro substitui SBGR/)).toBeOnTheScreen();
-  expect(screen.getByText('Cumbica')).toBeOnTheScreen();
+describe('an override of a bundled airport', () => {
+  beforeEach(async () => {
+    await openAirports();
+    await searchAirports('GRU');
+    await pressControl(/^SBGR, /);
+    await pressControl('Corrigir dados');
+    await typeInto('Nome', 'Cumbica');
+    await pressControl('Salvar');
+  });
 
-  await pressControl('Excluir');
+  it('is shown with a notice', () => {
+    expect(screen.getByText(/Seu cadastro substitui SBGR/)).toBeOnTheScreen();
+    expect(screen.getByText('Cumbica')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByLabelText(/^SBGR, São Paulo/)).toBeOnTheScreen();
+  it('restores the bundled airport when deleted', async () => {
+    await pressControl('Excluir');
+
+    expect(screen.getByLabelText(/^SBGR, São Paulo/)).toBeOnTheScreen();
+  });
 });
 
 it('edits a custom airport under the same id', async () => {
@@ -138,15 +153,22 @@ it('edits a custom airport under the same id', async () => {
   expect(getHeadline()).toHaveTextContent('ZZ09');
 });
 
-it('restores a deleted airport on undo', async () => {
-  await openAirports({ adapters: createStoredAdapters() });
-  await pressControl(CUSTOM_ROW);
-  await pressControl('Excluir');
-  expect(screen.queryByLabelText(CUSTOM_ROW)).toBeNull();
+describe('a deleted airport', () => {
+  beforeEach(async () => {
+    await openAirports({ adapters: createStoredAdapters() });
+    await pressControl(CUSTOM_ROW);
+    await pressControl('Excluir');
+  });
 
-  await pressUndo();
+  it('is removed from the list', () => {
+    expect(screen.queryByLabelText(CUSTOM_ROW)).toBeNull();
+  });
 
-  expect(screen.getByLabelText(CUSTOM_ROW)).toBeOnTheScreen();
+  it('is restored on undo', async () => {
+    await pressUndo();
+
+    expect(screen.getByLabelText(CUSTOM_ROW)).toBeOnTheScreen();
+  });
 });
 
 it('keeps a saved flight after its custom airport is deleted', async () => {

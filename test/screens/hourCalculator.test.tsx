@@ -47,16 +47,23 @@ it('reuses a stored result as the current term', async () => {
   expect(getHeadline()).toHaveTextContent('08:08');
 });
 
-it('restores a deleted operation at its index on undo', async () => {
-  await openCalculator(createStoredAdapters());
-  await pressKeys('1+1=');
-  fireEvent(screen.getByLabelText(/^Reusar −01:15/), 'accessibilityAction');
-  await flushUpdates();
-  expect(getListedResults()).toEqual(['00:02', '91:52']);
+describe('a deleted operation', () => {
+  beforeEach(async () => {
+    await openCalculator(createStoredAdapters());
+    await pressKeys('1+1=');
+    fireEvent(screen.getByLabelText(/^Reusar −01:15/), 'accessibilityAction');
+    await flushUpdates();
+  });
 
-  await pressUndo();
+  it('is removed from the list', () => {
+    expect(getListedResults()).toEqual(['00:02', '91:52']);
+  });
 
-  expect(getListedResults()).toEqual(['00:02', '−01:15', '91:52']);
+  it('is restored at its index on undo', async () => {
+    await pressUndo();
+
+    expect(getListedResults()).toEqual(['00:02', '−01:15', '91:52']);
+  });
 });
 
 it.each([
@@ -87,11 +94,19 @@ it('drops the oldest operation beyond 200', async () => {
   ]);
 });
 
+it('does not list an operation whose write failed', async () => {
+  const { storage } = await openCalculator();
+  storage.shouldFail = (method) => method === 'setItem';
+
+  await pressKeys('130+30=');
+
+  expect(getListedResults()).toEqual([]);
+});
+
 it('stores the operation on a second "=" after a failed write', async () => {
   const { storage } = await openCalculator();
   storage.shouldFail = (method) => method === 'setItem';
   await pressKeys('130+30=');
-  expect(getListedResults()).toEqual([]);
   storage.shouldFail = () => false;
 
   await pressKeys('=');

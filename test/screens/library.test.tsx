@@ -81,21 +81,30 @@ describe('import', () => {
     expect(adapters.fileStore.listFileNames()).toEqual(NO_FILES);
   });
 
-  it('shows its progress, and keeps nothing when cancelled', async () => {
-    const adapters = await openLibrary();
-    adapters.pdfTextExtractor.extractText = (_file, { signal, onProgress }) => {
-      onProgress({ fraction: 0.5, pages: { extractedCount: 40, totalCount: 120 } });
-      return new Promise((resolve) => {
-        signal.addEventListener('abort', () => resolve({ ok: false, errorCode: 'cancelled' }));
-      });
-    };
-    await importPdf(adapters, 'MGO.pdf');
-    expect(screen.getByText('Página 40 de 120')).toBeOnTheScreen();
+  describe('in progress', () => {
+    let adapters;
 
-    await pressControl('Cancelar');
+    beforeEach(async () => {
+      adapters = await openLibrary();
+      adapters.pdfTextExtractor.extractText = (_file, { signal, onProgress }) => {
+        onProgress({ fraction: 0.5, pages: { extractedCount: 40, totalCount: 120 } });
+        return new Promise((resolve) => {
+          signal.addEventListener('abort', () => resolve({ ok: false, errorCode: 'cancelled' }));
+        });
+      };
+      await importPdf(adapters, 'MGO.pdf');
+    });
 
-    expect(screen.getByText('Nenhum PDF importado')).toBeOnTheScreen();
-    expect(adapters.fileStore.listFileNames()).toEqual(NO_FILES);
+    it('shows the current page', () => {
+      expect(screen.getByText('Página 40 de 120')).toBeOnTheScreen();
+    });
+
+    it('keeps nothing when cancelled', async () => {
+      await pressControl('Cancelar');
+
+      expect(screen.getByText('Nenhum PDF importado')).toBeOnTheScreen();
+      expect(adapters.fileStore.listFileNames()).toEqual(NO_FILES);
+    });
   });
 
   it.each([

@@ -77,7 +77,7 @@ const WRITES = {
 
 describe.each(Object.entries(WRITES))('%s', (_, [arrange, act, callCount]) => {
   it.each([...Array(callCount).keys()])(
-    'loses nothing when storage call %i fails',
+    'reports the failure of storage call %i, and leaves the stored entries unchanged',
     async (failingIndex) => {
       const adapters = createStoredAdapters();
       const { storage } = adapters;
@@ -89,12 +89,20 @@ describe.each(Object.entries(WRITES))('%s', (_, [arrange, act, callCount]) => {
       await act();
 
       expect(screen.getByText(FAILURE_NOTICE)).toBeOnTheScreen();
-      await restartApp(adapters);
-      await pressControl('Calculadora de horas');
-      expect(screen.getByLabelText(/^Reusar 91:52/)).toBeOnTheScreen();
       expect(storage.entries).toEqual(earlierEntries);
     },
   );
+});
+
+it('lists the earlier operations after a failed write and a restart', async () => {
+  const adapters = await openCalculator(createStoredAdapters());
+  adapters.storage.shouldFail = (method) => method === 'setItem';
+  await pressControl('Limpar');
+
+  await restartApp(adapters);
+  await pressControl('Calculadora de horas');
+
+  expect(screen.getByLabelText(/^Reusar 91:52/)).toBeOnTheScreen();
 });
 
 it('keeps the airport form open with its text after a failed write', async () => {

@@ -144,18 +144,25 @@ describe('UTC entry', () => {
 });
 
 describe('daylight saving in New York', () => {
-  it.each([
+  describe.each([
     ['skipped', '2027-03-14T12:00:00.000Z', '0230', /não existe nesta data/],
     ['repeated', '2027-11-07T12:00:00.000Z', '0130', /ocorre duas vezes/],
-  ])('names the cause of a %s time and offers UTC', async (_, nowUtc, text, expectedMessage) => {
-    await openAirTaxi({ nowUtc, deviceTimeZone: 'America/New_York' });
-    await typeInto('Apresentação', text);
-    expect(screen.getAllByText(expectedMessage)[0]).toBeVisible();
+  ])('a %s time', (_, nowUtc, text, expectedMessage) => {
+    beforeEach(async () => {
+      await openAirTaxi({ nowUtc, deviceTimeZone: 'America/New_York' });
+      await typeInto('Apresentação', text);
+    });
 
-    await pressControl('Digitar em UTC');
+    it('gets a message that names the cause', () => {
+      expect(screen.getAllByText(expectedMessage)[0]).toBeVisible();
+    });
 
-    expect(screen.getByLabelText('Fuso de Apresentação: UTC')).toBeVisible();
-    expect(screen.getByLabelText('Apresentação')).toHaveDisplayValue('');
+    it('can be retyped in UTC', async () => {
+      await pressControl('Digitar em UTC');
+
+      expect(screen.getByLabelText('Fuso de Apresentação: UTC')).toBeVisible();
+      expect(screen.getByLabelText('Apresentação')).toHaveDisplayValue('');
+    });
   });
 });
 

@@ -41,9 +41,14 @@ describe('ExtractorWebView', () => {
     return act(async () => queryWebView().props[propName]({ nativeEvent }));
   }
 
+  it('loads the page under a policy that forbids every request', async () => {
+    await startExtraction();
+
+    expect(queryWebView().props.source.html).toContain("default-src 'none'");
+  });
+
   it('exchanges messages with the page, then unmounts the WebView', async () => {
     const { result } = await startExtraction();
-    expect(queryWebView().props.source.html).toContain("default-src 'none'");
 
     for (const reply of [
       { type: 'ready' },

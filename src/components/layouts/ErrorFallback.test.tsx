@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { getHeadline, launchApp, pressControl } from '@test/app/appDriver';
 import { fillAirTaxi } from '@test/app/forms';
 
-it('recovers from a render error on "Voltar ao início"', async () => {
+beforeEach(async () => {
+  // React logs each error that a boundary catches.
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const adapters = await launchApp();
   const getDeviceTimeZone = jest
@@ -11,10 +12,15 @@ it('recovers from a render error on "Voltar ao início"', async () => {
       throw new Error('Simulated render error');
     });
   await pressControl('Táxi aéreo e executiva');
-  expect(screen.getByText('Algo deu errado')).toBeVisible();
-
   getDeviceTimeZone.mockRestore();
   consoleError.mockRestore();
+});
+
+it('replaces a screen whose render throws', () => {
+  expect(screen.getByText('Algo deu errado')).toBeVisible();
+});
+
+it('recovers from a render error on "Voltar ao início"', async () => {
   await pressControl('Voltar ao início');
   await fillAirTaxi('0600');
 

@@ -47,14 +47,25 @@ it('uses known zone names and none that older phones lack', () => {
   expect(catalog.timeZones).not.toContain('America/Coyhaique');
 });
 
-it('loads the catalog on the first call, not on import', () => {
-  jest.resetModules();
-  const loadCatalog = jest.fn(() => catalog);
-  jest.doMock('@assets/generated/airports/catalog.json', loadCatalog);
+describe('the catalog file', () => {
+  function importService() {
+    jest.resetModules();
+    const loadCatalog = jest.fn(() => catalog);
+    jest.doMock('@assets/generated/airports/catalog.json', loadCatalog);
+    return { loadCatalog, service: require('./getAirportCatalog') };
+  }
 
-  const service = require('./getAirportCatalog');
-  expect(loadCatalog).not.toHaveBeenCalled();
-  service.getAirportCatalog();
+  it('is not loaded on import', () => {
+    const { loadCatalog } = importService();
 
-  expect(loadCatalog).toHaveBeenCalledTimes(1);
+    expect(loadCatalog).not.toHaveBeenCalled();
+  });
+
+  it('is loaded on the first call', () => {
+    const { loadCatalog, service } = importService();
+
+    service.getAirportCatalog();
+
+    expect(loadCatalog).toHaveBeenCalledTimes(1);
+  });
 });
