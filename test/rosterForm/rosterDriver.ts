@@ -30,16 +30,10 @@ export function matchDay(day: number, description = '') {
   return new RegExp(`, ${day} de março, .*${description}`);
 }
 
-/** Presses a control, and waits for the timers of the inputs or the tab that it brings up. */
-export async function pressAndSettle(label: string | RegExp) {
-  await pressControl(label);
-  await flushUpdates(TAB_SETTLE_DELAY_MS);
-}
-
 /** Opens the form of the stored entry on a day of March. */
 export async function editDay(day: number) {
   await pressControl(matchDay(day));
-  await pressAndSettle('Editar');
+  await pressControl('Editar');
 }
 
 /** Types "09:45 BSB 11:30" into the leg at `position`, counted from 1. */
@@ -48,8 +42,6 @@ export async function typeLeg(position: number, line: string) {
   await typeInto(`Saída, Etapa ${position}`, start);
   await typeInto(`Destino, Etapa ${position}`, destination);
   await typeInto(`Corte, Etapa ${position}`, end);
-  // The next leg's inputs show their placeholders on a timer.
-  await flushUpdates(TAB_SETTLE_DELAY_MS);
 }
 
 /** Picks `date` ("2027-04-02") with the date chip of the field `label`. */
@@ -58,4 +50,10 @@ export async function pickDate(label: string, date: string) {
   const epochDay = Date.parse(date) / 86_400_000;
   fireEvent(screen.getByTestId('date-time-picker'), 'pick', { epochDay, minuteOfDay: 0 });
   await flushUpdates();
+}
+
+/** Saves the form, and waits for the tab navigator that a new entry returns to. */
+export async function saveEntry() {
+  await pressControl('Salvar');
+  await flushUpdates(TAB_SETTLE_DELAY_MS);
 }

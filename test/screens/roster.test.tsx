@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getHeadline, getStat, pressControl, pressText } from '@test/app/appDriver';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 import { createSummary } from '@test/roster/entryBuilders';
-import { matchDay, openRoster, pressAndSettle } from '@test/rosterForm/rosterDriver';
+import { matchDay, openRoster } from '@test/rosterForm/rosterDriver';
 import { createMarchDuty, EARLY_DUTY, LONG_DUTY, SAMPLE_MONTH } from '@test/rosterForm/sampleMonth';
 
 describe('the month', () => {
@@ -69,7 +69,7 @@ describe('the month', () => {
   ])('leads from %j to its screen', async (labels, expectedHeading) => {
     await openRoster([]);
 
-    for (const label of labels) await pressAndSettle(label);
+    for (const label of labels) await pressControl(label);
 
     expect(screen.getAllByRole('heading', { name: expectedHeading })[0]).toBeVisible();
   });

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { getHeadline, pressText, restartApp, typeInto } from '@test/app/appDriver';
+import { getHeadline, pressControl, pressText, restartApp, typeInto } from '@test/app/appDriver';
 import {
   editDay,
   matchDay,
   openRoster,
   pickDate,
-  pressAndSettle,
+  saveEntry,
   typeLeg,
 } from '@test/rosterForm/rosterDriver';
 import { EARLY_DUTY, LONG_DUTY, SAMPLE_MONTH } from '@test/rosterForm/sampleMonth';
 
 async function startDuty(day: number, reportTime: string) {
-  await pressAndSettle(matchDay(day));
+  await pressControl(matchDay(day));
   await typeInto('Apresentação', reportTime);
 }
 
@@ -22,7 +22,7 @@ describe('adding', () => {
     await typeLeg(1, '0945 BSB 1130');
     await pickDate('Apresentação', '2027-05-04');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(await screen.findByLabelText(/^4 de maio, GRU · BSB, 09:00 a 12:00/)).toBeVisible();
   });
@@ -32,22 +32,22 @@ describe('adding', () => {
     await startDuty(9, '1200');
     await typeLeg(1, '1245 CGH 1315');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(await screen.findByText('GRU · CGH')).toBeVisible();
   });
 
   it('remembers the clock and the kind of code across a restart', async () => {
     const adapters = await openRoster([]);
-    await pressAndSettle(matchDay(15));
-    await pressAndSettle('Horários em: Hora local');
-    await pressAndSettle('UTC');
+    await pressControl(matchDay(15));
+    await pressControl('Horários em: Hora local');
+    await pressControl('UTC');
     await typeInto('Apresentação', '1200');
     await typeLeg(1, '1245 SBBR 1430');
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     await restartApp(adapters);
-    await pressAndSettle('Escala');
+    await pressControl('Escala');
 
     expect(await screen.findByLabelText(/^15 de março, SBGR · SBBR, 12:00 a 15:00/)).toBeVisible();
   });
@@ -66,7 +66,7 @@ describe('adding', () => {
     await typeLeg(1, '0945 BSB 1130');
     storage.shouldFail = (method) => method === 'setItem';
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(await screen.findByText(/Não foi possível salvar/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Corte, Etapa 1')).toHaveDisplayValue('11:30');
@@ -74,11 +74,11 @@ describe('adding', () => {
 
   it('saves leave over several days', async () => {
     await openRoster([]);
-    await pressAndSettle(matchDay(15));
-    await pressAndSettle('Férias');
+    await pressControl(matchDay(15));
+    await pressControl('Férias');
     await pickDate('Fim', '2027-03-25');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(await screen.findAllByLabelText(/de março, Férias ou licença$/)).toHaveLength(10);
   });
@@ -100,7 +100,7 @@ describe('messages at the field', () => {
 
   it('names an overlap with another entry', async () => {
     await openRoster([LONG_DUTY]);
-    await pressAndSettle('Adicionar à escala');
+    await pressControl('Adicionar à escala');
 
     await typeInto('Apresentação', '1500');
 
@@ -111,7 +111,7 @@ describe('messages at the field', () => {
     await openRoster([]);
     await startDuty(15, '0900');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(screen.getByText('Saída: informe o horário.')).toBeVisible();
   });
@@ -119,18 +119,18 @@ describe('messages at the field', () => {
   it('names the folded option that prevents the save', async () => {
     await openRoster([LONG_DUTY]);
     await editDay(10);
-    await pressAndSettle('Tripulação, interrupção e atraso');
+    await pressControl('Tripulação, interrupção e atraso');
     await typeInto('Início da interrupção', '1550');
-    await pressAndSettle('Tripulação, interrupção e atraso');
+    await pressControl('Tripulação, interrupção e atraso');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(screen.getByText('Confira: fim da interrupção')).toBeVisible();
   });
 
   it('offers UTC for a time that daylight saving skips', async () => {
     await openRoster([]);
-    await pressAndSettle(matchDay(28));
+    await pressControl(matchDay(28));
     await typeInto('Origem, Etapa 1', 'LIS');
 
     await typeInto('Apresentação', '0130');
@@ -155,7 +155,7 @@ describe('editing', () => {
     await editDay(10);
     await typeInto('Corte, Etapa 3', '2140');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(await screen.findByText('excede 0:10')).toBeVisible();
   });
@@ -164,7 +164,7 @@ describe('editing', () => {
     await openRoster([LONG_DUTY]);
     await editDay(10);
     await typeInto('Corte, Etapa 3', '2140');
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     await pressText('Desfazer');
 
@@ -176,28 +176,28 @@ describe('editing', () => {
     await editDay(10);
     await pickDate('Apresentação', '2025-06-04');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(await screen.findByRole('heading', { name: 'Quarta, 4 jun 2025' })).toBeVisible();
   });
 
   it('adds a leg from the last destination', async () => {
     await openRoster([EARLY_DUTY]);
-    await pressAndSettle(matchDay(11));
-    await pressAndSettle('Adicionar etapa');
+    await pressControl(matchDay(11));
+    await pressControl('Adicionar etapa');
     await typeLeg(3, '1600 SDU 1700');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(await screen.findByLabelText(/^GRU a SDU, 16:00 a 17:00/)).toBeVisible();
   });
 
   it('duplicates an entry to the next free day', async () => {
     await openRoster([LONG_DUTY, EARLY_DUTY]);
-    await pressAndSettle(matchDay(10));
-    await pressAndSettle('Duplicar');
+    await pressControl(matchDay(10));
+    await pressControl('Duplicar');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     expect(await screen.findAllByLabelText(/^1[02] de março, GRU · BSB · REC · GRU/)).toHaveLength(
       2,
@@ -207,10 +207,10 @@ describe('editing', () => {
   it('shortens the limit by a delayed report', async () => {
     await openRoster([LONG_DUTY]);
     await editDay(10);
-    await pressAndSettle('Tripulação, interrupção e atraso');
+    await pressControl('Tripulação, interrupção e atraso');
     await typeInto('Apresentação original', '0630');
 
-    await pressAndSettle('Salvar');
+    await saveEntry();
 
     // Table B.1 gives 11 h to three legs from 06:30, which is lower than the 13 h from 09:00.
     expect(getHeadline()).toHaveTextContent('19:30');
@@ -226,8 +226,8 @@ describe('editing', () => {
       await openRoster([LONG_DUTY], { applicableRegulation });
       await editDay(10);
 
-      await pressAndSettle('Tripulação, interrupção e atraso');
-      await pressAndSettle(crewLabel);
+      await pressControl('Tripulação, interrupção e atraso');
+      await pressControl(crewLabel);
 
       expect(screen.getByLabelText(expectedLabel)).toBeVisible();
     },
@@ -240,7 +240,7 @@ describe('leaving', () => {
     confirm.mockResolvedValue(false);
     await startDuty(15, '0900');
 
-    await pressAndSettle('Voltar');
+    await pressControl('Voltar');
 
     expect(screen.getByLabelText('Apresentação')).toHaveDisplayValue('09:00');
   });
@@ -250,7 +250,7 @@ describe('leaving', () => {
     await editDay(10);
     await typeInto('Apresentação', '0900');
 
-    await pressAndSettle('Voltar');
+    await pressControl('Voltar');
 
     expect(confirm).not.toHaveBeenCalled();
   });
