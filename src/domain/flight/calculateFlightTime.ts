@@ -1,6 +1,6 @@
 import { createFailure, createSuccess, type Result } from '@/domain/result';
-import { findSpanError, type SpanErrorCode, toEpochMin } from '@/domain/time/instant';
-import { partitionInterval, sumIntervalMinutes, toPeriod } from '@/domain/time/interval';
+import { findSpanError, type SpanErrorCode } from '@/domain/time/instant';
+import { partitionInterval, sumIntervalMinutes, toPeriod, toSpanInterval } from '@/domain/time/interval';
 import type { FlightInput, FlightOutput } from '@/models/flight';
 import { type AutomaticErrorCode, splitByElevation } from './automaticDayNight';
 import { type ManualErrorCode, splitBySunTimes } from './manualDayNight';
@@ -9,7 +9,7 @@ export type FlightErrorCode = SpanErrorCode | AutomaticErrorCode | ManualErrorCo
 
 /** Returns the total, day and night time of one leg. No setting affects the result. */
 export function calculateFlightTime(input: FlightInput): Result<FlightOutput, FlightErrorCode> {
-  const flight = { fromMin: toEpochMin(input.startUtc), toMin: toEpochMin(input.endUtc) };
+  const flight = toSpanInterval(input);
   const spanError = findSpanError(flight.fromMin, flight.toMin);
   if (spanError) return createFailure(spanError);
 

@@ -1,9 +1,10 @@
+import { getSpanMin } from '@/domain/time/instant';
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { checkRoster } from '@/domain/roster/checkRoster';
 import { getEntryStartMin, getEntryStartUtc, listLegs, sortEntries } from '@/domain/roster/entries';
 import { createLedger } from '@/domain/roster/ledger';
 import type { DutyResult, Finding, RosterResult } from '@/domain/roster/results';
-import { getLengthMin, type Interval, toPeriod } from '@/domain/time/interval';
+import { type Interval, toPeriod } from '@/domain/time/interval';
 import type { RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
 import type { Period } from '@/models/time';
@@ -11,7 +12,7 @@ import type { IncrementalTask } from './incrementalTask';
 import type { ParsedImport } from './parsedImport';
 import { type EntryChange, getEntryInterval } from './plan/entryChange';
 import { getImportPeriod, planImport, type PlanOptions, sortChanges } from './plan/planImport';
-import { createTimeIndex, getOverlapMin, toSpanInterval } from './timeIndex';
+import { createTimeIndex, getOverlapMin } from './timeIndex';
 
 /** The longest limit is over 365 days, counted at the base. */
 const HISTORY_MIN = 367 * MINUTES_PER_DAY;
@@ -72,7 +73,7 @@ function* sumFile(
   for (const entry of entries) {
     for (const leg of entry.kind === 'duty' ? listLegs(entry) : []) {
       totals.legCount++;
-      if (!leg.isPositioning) totals.flightMin += getLengthMin(toSpanInterval(leg));
+      if (!leg.isPositioning) totals.flightMin += getSpanMin(leg);
     }
     yield;
   }

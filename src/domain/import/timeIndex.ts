@@ -1,16 +1,7 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { listDays } from '@/domain/time/calendarRange';
-import { type EpochMin, toEpochMin } from '@/domain/time/instant';
-import type { Interval } from '@/domain/time/interval';
-
-export interface Span {
-  startUtc: string;
-  endUtc: string;
-}
-
-export function toSpanInterval({ startUtc, endUtc }: Span): Interval {
-  return { fromMin: toEpochMin(startUtc), toMin: toEpochMin(endUtc) };
-}
+import type { EpochMin, Span } from '@/domain/time/instant';
+import { type Interval, toSpanInterval } from '@/domain/time/interval';
 
 /** Negative when the intervals are apart: then it is minus the gap between them. */
 export function getOverlapMin(a: Interval, b: Interval): number {

@@ -1,14 +1,9 @@
 import { MINUTES_PER_HOUR, UTC_TIME_ZONE } from '@/constants/time';
 import { listLegs, sortEntries } from '@/domain/roster/entries';
-import { getActivityInterval, getEntryInterval } from '@/domain/savedWork/workIntervals';
+import { getEntryInterval } from '@/domain/savedWork/workIntervals';
 import { createDailyWindow, resolveDailyWindow } from '@/domain/time/dailyWindow';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
-import {
-  clipIntervals,
-  type Interval,
-  partitionInterval,
-  sumIntervalMinutes,
-} from '@/domain/time/interval';
+import { clipIntervals, type Interval, partitionInterval, sumIntervalMinutes, toSpanInterval } from '@/domain/time/interval';
 import type { DutyEntry, Leg, RosterEntry } from '@/models/roster';
 import { hasArrived } from './flownLegs';
 
@@ -79,7 +74,7 @@ export function calculatePayableHours(
 }
 
 function splitByPayNight(legs: readonly Leg[], range: Interval): PayableFlight {
-  const intervals = clipIntervals(legs.map(getActivityInterval), range);
+  const intervals = clipIntervals(legs.map(toSpanInterval), range);
   const nightRawMin = sumIntervalMinutes(
     intervals.flatMap((interval) => resolveDailyWindow(PAY_NIGHT_WINDOW, UTC_TIME_ZONE, interval)),
   );
@@ -96,7 +91,7 @@ function listReserves({ activities }: DutyEntry): Interval[] {
     if (activity.kind !== 'reserve') return [];
     const next = activities[index + 1];
     const endUtc = next?.kind === 'leg' ? next.startUtc : activity.endUtc;
-    return [getActivityInterval({ ...activity, endUtc })];
+    return [toSpanInterval({ ...activity, endUtc })];
   });
 }
 
@@ -114,7 +109,7 @@ function listStandbys(entries: readonly RosterEntry[]): Interval[] {
 
 /** Art. 57: from each on-block to the next off-block of the duty, less a reserve between them. */
 function listGroundTimes(duty: DutyEntry): Interval[] {
-  const legs = listLegs(duty).map(getActivityInterval);
+  const legs = listLegs(duty).map(toSpanInterval);
   const reserves = listReserves(duty);
   return legs.flatMap(({ toMin: fromMin }, index) => {
     const nextLeg = legs[index + 1];

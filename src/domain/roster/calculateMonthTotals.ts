@@ -10,14 +10,8 @@ import {
   parseMonthDays,
   resolveDays,
 } from '@/domain/time/calendarRange';
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
-import {
-  clipIntervals,
-  getLengthMin,
-  type Interval,
-  mergeIntervals,
-  sumIntervalMinutes,
-} from '@/domain/time/interval';
+import { toUtcIso } from '@/domain/time/instant';
+import { clipIntervals, getLengthMin, type Interval, mergeIntervals, sumIntervalMinutes, toSpanInterval } from '@/domain/time/interval';
 import { findDayStartMin } from '@/domain/time/zone';
 import type { PeriodEntry, RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
@@ -66,7 +60,7 @@ export function calculateMonthTotals(
 function listPeriods(entries: readonly RosterEntry[], kind: PeriodEntry['kind']): Interval[] {
   return entries.flatMap((entry) =>
     entry.kind === kind
-      ? [{ fromMin: toEpochMin(entry.startUtc), toMin: toEpochMin(entry.endUtc) }]
+      ? [toSpanInterval(entry)]
       : [],
   );
 }

@@ -1,9 +1,10 @@
+import { toSpanInterval } from '@/domain/time/interval';
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { isPlaceholderAirport } from '@/domain/roster/airports';
 import { getEntryStartMin, listLegs } from '@/domain/roster/entries';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { DutyEntry, Leg } from '@/models/roster';
-import { countSharedMinutes, getActivityInterval, isSameWork } from './workIntervals';
+import { countSharedMinutes, isSameWork } from './workIntervals';
 
 /** A flight on a planned leg's route, at most this far from its time, is that leg. */
 const MAX_LEG_SHIFT_MIN = 3 * MINUTES_PER_HOUR;
@@ -28,19 +29,19 @@ export function addSavedLegs(duty: DutyEntry, savedLegs: readonly Leg[]): DutyEn
 }
 
 function findMatchingLeg(legs: readonly Leg[], savedLeg: Leg): Leg | undefined {
-  const saved = getActivityInterval(savedLeg);
+  const saved = toSpanInterval(savedLeg);
   const getShiftMin = (leg: Leg): number => Math.abs(toEpochMin(leg.startUtc) - saved.fromMin);
   const isSameFlight = (leg: Leg): boolean =>
     leg.origin.icao === savedLeg.origin.icao &&
     leg.destination.icao === savedLeg.destination.icao &&
     (leg.progress === 'arrived'
-      ? countSharedMinutes(getActivityInterval(leg), saved) > 0
+      ? countSharedMinutes(toSpanInterval(leg), saved) > 0
       : getShiftMin(leg) <= MAX_LEG_SHIFT_MIN);
 
   const nearestFirst = [...legs].sort((a, b) => getShiftMin(a) - getShiftMin(b));
   return (
     nearestFirst.find(isSameFlight) ??
-    nearestFirst.find((leg) => isSameWork(getActivityInterval(leg), saved))
+    nearestFirst.find((leg) => isSameWork(toSpanInterval(leg), saved))
   );
 }
 
@@ -65,7 +66,7 @@ function applySavedLeg(leg: Leg, savedLeg: Leg): Leg {
 
 /** Whether `savedLeg` runs from takeoff to landing, inside the block time of `leg`. */
 function isAirTimeWithin(savedLeg: Leg, leg: Leg): boolean {
-  const saved = getActivityInterval(savedLeg);
-  const sharedMin = countSharedMinutes(saved, getActivityInterval(leg));
+  const saved = toSpanInterval(savedLeg);
+  const sharedMin = countSharedMinutes(saved, toSpanInterval(leg));
   return savedLeg.log?.takeoffUtc !== undefined && sharedMin === saved.toMin - saved.fromMin;
 }

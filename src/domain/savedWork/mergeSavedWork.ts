@@ -1,16 +1,11 @@
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { listLegs, sortEntries } from '@/domain/roster/entries';
-import type { Interval } from '@/domain/time/interval';
+import { type Interval, toSpanInterval } from '@/domain/time/interval';
 import type { DutyEntry, Leg, RosterEntry } from '@/models/roster';
 import type { RecordSource, StoredEntry } from '@/models/storedRoster';
 import { addSavedLegs } from './addSavedLegs';
 import { applySavedDuty } from './applySavedDuty';
-import {
-  countSharedMinutes,
-  getActivityInterval,
-  getEntryInterval,
-  isSameWork,
-} from './workIntervals';
+import { countSharedMinutes, getEntryInterval, isSameWork } from './workIntervals';
 
 /** No rule set has a rest this short, so a flight within it continues the duty before. */
 const MAX_GROUND_TIME_MIN = 8 * MINUTES_PER_HOUR;
@@ -102,7 +97,7 @@ function groupFlights(entries: readonly StoredDuty[]): SavedFlight[] {
   const flights: SavedFlight[] = [];
   for (const entry of entries) {
     for (const leg of listLegs(entry)) {
-      const flight = { entry, leg, interval: getActivityInterval(leg), parts: [entry] };
+      const flight = { entry, leg, interval: toSpanInterval(leg), parts: [entry] };
       const last = flights.at(-1);
       if (last && isSameWork(last.interval, flight.interval)) {
         const latest = compareSaveTimes(last.entry, entry) > 0 ? last : flight;

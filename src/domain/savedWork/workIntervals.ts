@@ -1,8 +1,7 @@
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { getEntryEndMin, getEntryStartMin, isOpenDuty } from '@/domain/roster/entries';
-import { toEpochMin } from '@/domain/time/instant';
 import { clipIntervals, type Interval, sumIntervalMinutes } from '@/domain/time/interval';
-import type { Activity, RosterEntry } from '@/models/roster';
+import type { RosterEntry } from '@/models/roster';
 
 /** How long a tracked duty without a cut-off takes in saved work. The next day's is not its own. */
 const OPEN_DUTY_SPAN_MIN = 16 * MINUTES_PER_HOUR;
@@ -14,10 +13,6 @@ export function getEntryInterval(entry: RosterEntry): Interval {
   const fromMin = getEntryStartMin(entry);
   const assumedEndMin = isOpenDuty(entry) ? fromMin + OPEN_DUTY_SPAN_MIN : fromMin;
   return { fromMin, toMin: Math.max(assumedEndMin, getEntryEndMin(entry, NO_POST_FLIGHT)) };
-}
-
-export function getActivityInterval({ startUtc, endUtc }: Activity): Interval {
-  return { fromMin: toEpochMin(startUtc), toMin: toEpochMin(endUtc) };
 }
 
 export function countSharedMinutes(a: Interval, b: Interval): number {

@@ -3,6 +3,12 @@ import { MAX_SPAN_MIN, MS_PER_MINUTE } from '@/constants/time';
 /** Whole minutes since 1970-01-01T00:00Z. All time arithmetic uses this unit. */
 export type EpochMin = number;
 
+/** The stored times of an activity, a period entry or a flight. */
+export interface Span {
+  startUtc: string;
+  endUtc: string;
+}
+
 export type SpanErrorCode = 'endNotAfterStart' | 'spanTooLong';
 
 /** Converts a UTC ISO string or epoch milliseconds, and drops the seconds. */
@@ -14,7 +20,7 @@ export function toUtcIso(epochMin: EpochMin): string {
   return new Date(epochMin * MS_PER_MINUTE).toISOString();
 }
 
-export function getSpanMin({ startUtc, endUtc }: { startUtc: string; endUtc: string }): number {
+export function getSpanMin({ startUtc, endUtc }: Span): number {
   return toEpochMin(endUtc) - toEpochMin(startUtc);
 }
 

@@ -1,5 +1,5 @@
 import type { Period } from '@/models/time';
-import { type EpochMin, toEpochMin, toUtcIso } from './instant';
+import { type EpochMin, toEpochMin, toUtcIso, type Span } from './instant';
 
 /** The half-open range [fromMin, toMin). */
 export interface Interval {
@@ -17,6 +17,10 @@ export function toPeriod(interval: Interval): Period {
 
 export function toInterval(period: Period): Interval {
   return { fromMin: toEpochMin(period.fromUtc), toMin: toEpochMin(period.toUtc) };
+}
+
+export function toSpanInterval({ startUtc, endUtc }: Span): Interval {
+  return { fromMin: toEpochMin(startUtc), toMin: toEpochMin(endUtc) };
 }
 
 export function getLengthMin(interval: Interval): number {

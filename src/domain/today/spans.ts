@@ -1,10 +1,5 @@
-import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { type EpochMin, toEpochMin, toUtcIso, type Span } from '@/domain/time/instant';
 import type { Activity, DutyEntry, Leg } from '@/models/roster';
-
-interface Span {
-  startUtc: string;
-  endUtc: string;
-}
 
 export function getStartMin(span: Span): EpochMin {
   return toEpochMin(span.startUtc);

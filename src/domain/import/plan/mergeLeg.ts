@@ -1,5 +1,5 @@
+import type { Span } from '@/domain/time/instant';
 import type { ImportSource } from '@/domain/import/parsedImport';
-import type { Span } from '@/domain/import/timeIndex';
 import { compactLegLog } from '@/domain/logbook/legLog';
 import { isPlaceholderAirport } from '@/domain/roster/airports';
 import type { Leg } from '@/models/roster';
