@@ -1,7 +1,7 @@
 import { normalizeText } from '@/domain/text/normalizeText';
 import type { Airport } from '@/models/airport';
 
-export const MAX_QUERY_LENGTH = 80;
+const MAX_QUERY_LENGTH = 80;
 
 /** Words that users type but that the bundled names omit. */
 const GENERIC_WORDS = ['aeroporto', 'aerodromo', 'airport', 'internacional', 'international'];

@@ -32,7 +32,7 @@ export function reflowPages(pages: readonly DocumentPage[]): FlowItem[] {
 }
 
 /** Returns the location of each of the item's lines. An image page counts as one line. */
-export function listItemLines(item: FlowItem): LineLocation[] {
+function listItemLines(item: FlowItem): LineLocation[] {
   if (item.type === 'image') return [{ page: item.page.number, lineIndex: 0 }];
   return item.parts.flatMap(({ page, block }) =>
     Array.from({ length: block.endLine - block.startLine }, (_line, index) => ({

@@ -40,7 +40,7 @@ export function formatDutySummary(
 }
 
 /** "7:45 de 9:30", or the figure alone where nothing limits it. */
-export function formatUsage(figureMin: number, limitMin: number | null): string {
+function formatUsage(figureMin: number, limitMin: number | null): string {
   const figure = formatDuration(figureMin);
   return limitMin === null ? figure : STRINGS.formatUsage(figure, formatDuration(limitMin));
 }

@@ -46,7 +46,7 @@ function isBeside(box: LineBox, other: LineBox): boolean {
  * Groups lines that stand side by side and are close in content order. That holds for the cells of
  * a table row and the pieces of one line, but not for the columns of a page.
  */
-export function groupIntoRows(lines: readonly LineBox[]): LineBox[][] {
+function groupIntoRows(lines: readonly LineBox[]): LineBox[][] {
   const rows: LineBox[][] = [];
   for (const box of [...lines].sort((a, b) => a.order - b.order)) {
     const recentRows = rows.slice(-MAX_LOOKBACK_ROW_COUNT);

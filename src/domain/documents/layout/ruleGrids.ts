@@ -1,7 +1,7 @@
 import { type Box, getBoundingBox, getCentreX, getCentreY, getHeight } from './boxes';
 
 /** In points. Rules that are closer than this touch, which also unites a double border. */
-export const RULE_TOLERANCE = 3.5;
+const RULE_TOLERANCE = 3.5;
 
 /** `position` is measured across the rule; `start` and `end` along it. */
 interface Rule {
