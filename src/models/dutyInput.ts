@@ -10,7 +10,6 @@ export const crewTypeSchema = z.enum(['single', 'augmented', 'double']);
 export type CrewType = z.infer<typeof crewTypeSchema>;
 
 export const restClassSchema = z.literal([1, 2, 3]);
-export type RestClass = z.infer<typeof restClassSchema>;
 
 const pilotCountSchema = z.literal([1, 2]);
 
