@@ -11,10 +11,8 @@ import {
 
 /** `block` runs from engine start to cut-off, `air` from takeoff to landing. */
 export const flightBasisSchema = z.enum(['block', 'air']);
-export type FlightBasis = z.infer<typeof flightBasisSchema>;
 
 export const flightModeSchema = z.enum(['auto', 'manual']);
-export type FlightMode = z.infer<typeof flightModeSchema>;
 
 export const flightInputSchema = z.object({
   basis: flightBasisSchema,
