@@ -50,14 +50,12 @@ export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
 /** `local` is the clock of each time's own airport. */
 export const tableClockSchema = z.enum(['local', 'base', 'utc']);
-export type TableClock = z.infer<typeof tableClockSchema>;
 
 export const dateOrderSchema = z.enum(['dayFirst', 'monthFirst']);
 export type DateOrder = z.infer<typeof dateOrderSchema>;
 
 /** A roster replaces the stored plan of its period. A logbook only adds and corrects legs. */
 export const tableContentSchema = z.enum(['roster', 'logbook']);
-export type TableContent = z.infer<typeof tableContentSchema>;
 
 const tableFormatSchema = z.object({
   content: tableContentSchema,
