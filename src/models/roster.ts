@@ -27,7 +27,6 @@ export const groundActivitySchema = spanSchema.extend({
   /** The operator's activity code, such as "CRM". */
   code: z.string().optional(),
 });
-export type GroundActivity = z.infer<typeof groundActivitySchema>;
 
 export const activitySchema = z.discriminatedUnion('kind', [legSchema, groundActivitySchema]);
 export type Activity = z.infer<typeof activitySchema>;
