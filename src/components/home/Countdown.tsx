@@ -1,14 +1,13 @@
+import { NEAR_LIMIT_MIN } from '@/domain/duty/dutyDeadline';
 import type { ReactElement } from 'react';
 import { ResultBadge, ResultHeadline } from '@/components/results/ResultCard';
 import { TODAY_STRINGS as STRINGS } from '@/constants/strings/today';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/constants/time';
+import { MINUTES_PER_DAY } from '@/constants/time';
 import { toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useNowMin } from '@/hooks/time/useNowMin';
 
 // These are the only parts of the card that render again each minute.
-
-const NEAR_LIMIT_MIN = MINUTES_PER_HOUR;
 
 function useMinutesUntil(utc: string): number {
   return toEpochMin(utc) - useNowMin();

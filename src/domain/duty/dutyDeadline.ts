@@ -19,7 +19,8 @@ export interface DutyProgress {
 
 export type LatestDepartureErrorCode = 'legExceedsFlightLimit' | 'legDoesNotFit';
 
-const NEAR_LIMIT_MIN = 60;
+/** A countdown warns when fewer minutes than this remain. */
+export const NEAR_LIMIT_MIN = 60;
 
 export function getDutyProgress(deadline: DutyDeadline, nowMin: EpochMin): DutyProgress {
   const untilReportMin = toEpochMin(deadline.reportUtc) - nowMin;
