@@ -50,10 +50,6 @@ export function isFlightNumber(code: string): boolean {
   return FLIGHT_NUMBER.test(code);
 }
 
-export function isLegKind(kind: ActivityKind): kind is 'leg' | 'positioning' {
-  return kind === 'leg' || kind === 'positioning';
-}
-
 export function isPeriodKind(kind: ActivityKind): kind is 'standby' | 'dayOff' | 'leave' {
   return kind === 'standby' || kind === 'dayOff' || kind === 'leave';
 }

@@ -1,3 +1,4 @@
+import { isLegKind } from '@/domain/roster/isLegKind';
 import { MAX_SPAN_MIN, MINUTES_PER_DAY } from '@/constants/time';
 import { compactLegLog } from '@/domain/logbook/legLog';
 import { type EpochMin, toUtcIso } from '@/domain/time/instant';
@@ -7,7 +8,7 @@ import type { Airport } from '@/models/airport';
 import type { ActivityKind } from '@/models/importFormat';
 import type { LegLog } from '@/models/legLog';
 import type { Activity, PeriodEntry } from '@/models/roster';
-import { isLegKind, isPeriodKind } from './activityCodes';
+import { isPeriodKind } from './activityCodes';
 import { LineError, type LineProblem, type SourceLine } from './lineProblem';
 
 /** A release later than this after a duty's first row is that of a later row, repeated. */

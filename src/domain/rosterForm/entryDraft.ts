@@ -1,3 +1,4 @@
+import { isLegKind } from '@/domain/roster/isLegKind';
 import type { Airport } from '@/models/airport';
 import type { LegLog } from '@/models/legLog';
 import type { Activity, DutyEntry, DutySummary, RosterEntry } from '@/models/roster';
@@ -85,13 +86,9 @@ export interface DraftContext {
   focusedField: DraftField | null;
 }
 
-export function isFlown(kind: ActivityKind): boolean {
-  return kind === 'leg' || kind === 'positioning';
-}
-
 /** Returns an activity's fields in the order in which they are typed. */
 export function listActivityFields({ key, kind }: ActivityDraft): DraftField[] {
-  return isFlown(kind)
+  return isLegKind(kind)
     ? [`${key}.origin`, `${key}.start`, `${key}.destination`, `${key}.end`]
     : [`${key}.origin`, `${key}.start`, `${key}.end`];
 }

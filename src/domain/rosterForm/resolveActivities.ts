@@ -1,7 +1,8 @@
+import { isLegKind } from '@/domain/roster/isLegKind';
 import { type EpochMin, toUtcIso } from '@/domain/time/instant';
 import type { Airport } from '@/models/airport';
 import type { Activity } from '@/models/roster';
-import { type ActivityDraft, type EntryDraft, isFlown } from './entryDraft';
+import type { ActivityDraft, EntryDraft } from './entryDraft';
 import type { FieldResolver } from './fieldResolver';
 import { createTimeOrder } from './timeOrders';
 
@@ -24,13 +25,13 @@ export function resolveActivity(
     isRequired,
     order: createTimeOrder('afterWait', previous.epochMin),
   });
-  const destination = isFlown(kind)
+  const destination = isLegKind(kind)
     ? resolver.readAirport(`${key}.destination`, null, isRequired)
     : origin;
   const endMin = resolver.readTime(`${key}.end`, {
     localTimeZone: (destination ?? origin)?.tz,
     isRequired,
-    order: createTimeOrder(isFlown(kind) ? 'legEnd' : 'workEnd', startMin),
+    order: createTimeOrder(isLegKind(kind) ? 'legEnd' : 'workEnd', startMin),
   });
   const end = { airport: destination, epochMin: endMin };
   if (!origin || !destination || startMin === null || endMin === null) {

@@ -1,15 +1,10 @@
+import { isLegKind } from '@/domain/roster/isLegKind';
 import { getDestination } from '@/domain/roster/entries';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import { toPeriod } from '@/domain/time/interval';
 import type { Activity, DutyEntry } from '@/models/roster';
 import type { Period } from '@/models/time';
-import {
-  type DraftContext,
-  type EntryDraft,
-  hasTypedText,
-  isBlankActivity,
-  isFlown,
-} from './entryDraft';
+import { type DraftContext, type EntryDraft, hasTypedText, isBlankActivity } from './entryDraft';
 import type { FieldResolver } from './fieldResolver';
 import { findFirstAirport, type Position, resolveActivity } from './resolveActivities';
 import { createTimeOrder } from './timeOrders';
@@ -81,7 +76,7 @@ export function resolveDuty(
 
 /** A duty that opens with ground work or reserve may leave the report out: it is that start. */
 function canOmitReport({ summary, activities: [first] }: EntryDraft): boolean {
-  return !summary && first !== undefined && !isFlown(first.kind);
+  return !summary && first !== undefined && !isLegKind(first.kind);
 }
 
 function resolveActivities(

@@ -1,3 +1,4 @@
+import { isLegKind } from '@/domain/roster/isLegKind';
 import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
@@ -12,7 +13,7 @@ import { ACTIVITY_ICONS } from '@/components/roster/activityIcons';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
 import { describeExcessiveDuration } from '@/domain/flight/excessiveDuration';
 import { isPlaceholderAirport } from '@/domain/roster/airports';
-import { ACTIVITY_KINDS, type ActivityDraft, isFlown } from '@/domain/rosterForm/entryDraft';
+import { ACTIVITY_KINDS, type ActivityDraft } from '@/domain/rosterForm/entryDraft';
 import type { OnBlockSuggestion } from '@/domain/rosterForm/suggestions';
 import { getSpanMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
@@ -75,7 +76,7 @@ function ActivityRow(props: ActivityProps): ReactElement {
 
 function listCells({ key, kind }: ActivityDraft, name: string): Cell[] {
   const { legCells, groundCells } = STRINGS;
-  const cells: Cell[] = isFlown(kind)
+  const cells: Cell[] = isLegKind(kind)
     ? [
         { field: `${key}.origin`, label: legCells.origin },
         { field: `${key}.start`, label: legCells.start },
@@ -138,7 +139,7 @@ function SuggestionChip({
 
 function ActivityDetails({ form, activity, resolvedActivity, name }: ActivityProps): ReactElement {
   const { key, kind } = activity;
-  const labels = isFlown(kind) ? STRINGS.legCells : STRINGS.groundCells;
+  const labels = isLegKind(kind) ? STRINGS.legCells : STRINGS.groundCells;
   return (
     <View className="pt-1">
       <SegmentedChoice

@@ -1,0 +1,5 @@
+import type { ActivityKind } from '@/models/importFormat';
+
+export function isLegKind(kind: ActivityKind): kind is 'leg' | 'positioning' {
+  return kind === 'leg' || kind === 'positioning';
+}
