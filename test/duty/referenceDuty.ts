@@ -1,14 +1,8 @@
 // A minute-by-minute reading of the rules. It shares no code with src/ and reads clocks from Intl.
 
+import { toMin } from '@test/roster/reference/clock';
+
 const clockFormats = new Map();
-
-export function toMin(instant) {
-  return Date.parse(instant) / 60_000;
-}
-
-export function toIso(epochMin) {
-  return new Date(epochMin * 60_000).toISOString();
-}
 
 /** Returns the "HH:MM" that `timeZone` shows at `epochMin`. */
 export function readClock(epochMin, timeZone) {
@@ -70,10 +64,10 @@ export function isWithinTableE2(input, settings, cutoffMin, extensionMin) {
   const reportMin = toMin(input.reportUtc);
   const endMin = cutoffMin + getPostFlightMin(input, settings);
   const timeZone = input.usesLocalWocl ? input.timeZone : settings.baseTimeZone;
-  let touchesWocl = false;
-  for (let minute = reportMin; minute <= endMin && !touchesWocl; minute += 1) {
-    touchesWocl = isClockBetween(minute, timeZone, '02:00', '06:01');
+  let overlapsWocl = false;
+  for (let minute = reportMin; minute <= endMin && !overlapsWocl; minute += 1) {
+    overlapsWocl = isClockBetween(minute, timeZone, '02:00', '06:01');
   }
   const [outsideHours, insideHours] = input.isLongDuty ? [15, 12.5] : [14, 11.5];
-  return endMin - reportMin <= (touchesWocl ? insideHours : outsideHours) * 60 + extensionMin;
+  return endMin - reportMin <= (overlapsWocl ? insideHours : outsideHours) * 60 + extensionMin;
 }

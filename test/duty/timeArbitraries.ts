@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { toMin } from './referenceDuty';
+import { toMin } from '@test/roster/reference/clock';
 
 /** Brazil's zones, half-hour offsets, and daylight saving in both hemispheres and at midnight. */
 export const timeZoneArbitrary = fc.constantFrom(

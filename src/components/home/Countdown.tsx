@@ -1,8 +1,8 @@
-import { NEAR_LIMIT_MIN } from '@/domain/duty/dutyDeadline';
 import type { ReactElement } from 'react';
 import { ResultBadge, ResultHeadline } from '@/components/results/ResultCard';
 import { TODAY_STRINGS as STRINGS } from '@/constants/strings/today';
 import { MINUTES_PER_DAY } from '@/constants/time';
+import { NEAR_LIMIT_MIN } from '@/domain/duty/dutyDeadline';
 import { toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useNowMin } from '@/hooks/time/useNowMin';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { BASE_TIME_ZONE, getValue, toBaseUtc } from '@test/duty/dutyFixtures';
-import { toMin } from '@test/duty/referenceDuty';
+import { toMin } from '@test/roster/reference/clock';
 import { calculateCrewRest } from './calculateCrewRest';
 
 const INPUT = {

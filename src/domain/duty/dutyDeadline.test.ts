@@ -1,5 +1,5 @@
 import { toBaseUtc } from '@test/duty/dutyFixtures';
-import { toMin } from '@test/duty/referenceDuty';
+import { toMin } from '@test/roster/reference/clock';
 import { calculateLatestDeparture, getDutyProgress } from './dutyDeadline';
 
 const DEADLINE = {

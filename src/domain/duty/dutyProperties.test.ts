@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { AGREEMENT_SETTINGS, createDutyInput, getValue } from '@test/duty/dutyFixtures';
-import { countReferenceDuty, isWithinTableE2, toIso, toMin } from '@test/duty/referenceDuty';
+import { countReferenceDuty, isWithinTableE2 } from '@test/duty/referenceDuty';
 import { timeZoneArbitrary, zonedInstantArbitrary } from '@test/duty/timeArbitraries';
+import { toIso, toMin } from '@test/roster/reference/clock';
 import { crewDutyOutputSchema, dutyLimitSchema, splitDutyOutputSchema } from '@/models/dutyOutput';
 import { calculateAirTaxiLimit } from './calculateAirTaxiLimit';
 import { calculateAppendixELimit } from './calculateAppendixELimit';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { addMinutes, createDutyInput, toBaseUtc } from '@test/duty/dutyFixtures';
-import { toIso } from '@test/duty/referenceDuty';
 import { timeZoneArbitrary, zonedInstantArbitrary } from '@test/duty/timeArbitraries';
+import { toIso } from '@test/roster/reference/clock';
 import { createRosterArbitrary } from '@test/roster/rosterArbitrary';
 import { createSettings, getLastDuty } from '@test/roster/ruleFixtures';
 import {

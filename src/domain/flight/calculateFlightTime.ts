@@ -1,6 +1,11 @@
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { findSpanError, type SpanErrorCode } from '@/domain/time/instant';
-import { partitionInterval, sumIntervalMinutes, toPeriod, toSpanInterval } from '@/domain/time/interval';
+import {
+  partitionInterval,
+  sumIntervalMinutes,
+  toPeriod,
+  toSpanInterval,
+} from '@/domain/time/interval';
 import type { FlightInput, FlightOutput } from '@/models/flight';
 import { type AutomaticErrorCode, splitByElevation } from './automaticDayNight';
 import { type ManualErrorCode, splitBySunTimes } from './manualDayNight';

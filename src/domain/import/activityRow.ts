@@ -1,6 +1,6 @@
-import { isLegKind } from '@/domain/roster/isLegKind';
 import { MAX_SPAN_MIN, MINUTES_PER_DAY } from '@/constants/time';
 import { compactLegLog } from '@/domain/logbook/legLog';
+import { isLegKind } from '@/domain/roster/isLegKind';
 import { type EpochMin, toUtcIso } from '@/domain/time/instant';
 import { resolveLocalTime } from '@/domain/time/rollover';
 import { isKnownTimeZone, type LocalTime } from '@/domain/time/zone';

@@ -1,9 +1,9 @@
-import { getSpanMin } from '@/domain/time/instant';
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { checkRoster } from '@/domain/roster/checkRoster';
 import { getEntryStartMin, getEntryStartUtc, listLegs, sortEntries } from '@/domain/roster/entries';
 import { createLedger } from '@/domain/roster/ledger';
 import type { DutyResult, Finding, RosterResult } from '@/domain/roster/results';
+import { getSpanMin } from '@/domain/time/instant';
 import { type Interval, toPeriod } from '@/domain/time/interval';
 import type { RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';

@@ -3,7 +3,13 @@ import { listLegs, sortEntries } from '@/domain/roster/entries';
 import { getEntryInterval } from '@/domain/savedWork/workIntervals';
 import { createDailyWindow, resolveDailyWindow } from '@/domain/time/dailyWindow';
 import { type EpochMin, toEpochMin } from '@/domain/time/instant';
-import { clipIntervals, type Interval, partitionInterval, sumIntervalMinutes, toSpanInterval } from '@/domain/time/interval';
+import {
+  clipIntervals,
+  type Interval,
+  partitionInterval,
+  sumIntervalMinutes,
+  toSpanInterval,
+} from '@/domain/time/interval';
 import type { DutyEntry, Leg, RosterEntry } from '@/models/roster';
 import { hasArrived } from './flownLegs';
 

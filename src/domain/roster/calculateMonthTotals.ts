@@ -11,7 +11,14 @@ import {
   resolveDays,
 } from '@/domain/time/calendarRange';
 import { toUtcIso } from '@/domain/time/instant';
-import { clipIntervals, getLengthMin, type Interval, mergeIntervals, sumIntervalMinutes, toSpanInterval } from '@/domain/time/interval';
+import {
+  clipIntervals,
+  getLengthMin,
+  type Interval,
+  mergeIntervals,
+  sumIntervalMinutes,
+  toSpanInterval,
+} from '@/domain/time/interval';
 import { findDayStartMin } from '@/domain/time/zone';
 import type { PeriodEntry, RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
@@ -58,11 +65,7 @@ export function calculateMonthTotals(
 }
 
 function listPeriods(entries: readonly RosterEntry[], kind: PeriodEntry['kind']): Interval[] {
-  return entries.flatMap((entry) =>
-    entry.kind === kind
-      ? [toSpanInterval(entry)]
-      : [],
-  );
+  return entries.flatMap((entry) => (entry.kind === kind ? [toSpanInterval(entry)] : []));
 }
 
 /** Each whole 24 h of `dayOff` counts in the month where it starts. */

@@ -1,5 +1,5 @@
-import { isLegKind } from '@/domain/roster/isLegKind';
 import { getDestination } from '@/domain/roster/entries';
+import { isLegKind } from '@/domain/roster/isLegKind';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import { toPeriod } from '@/domain/time/interval';
 import type { Activity, DutyEntry } from '@/models/roster';

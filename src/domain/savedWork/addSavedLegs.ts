@@ -1,8 +1,8 @@
-import { toSpanInterval } from '@/domain/time/interval';
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import { isPlaceholderAirport } from '@/domain/roster/airports';
 import { getEntryStartMin, listLegs } from '@/domain/roster/entries';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { toSpanInterval } from '@/domain/time/interval';
 import type { DutyEntry, Leg } from '@/models/roster';
 import { countSharedMinutes, isSameWork } from './workIntervals';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { isClockBetween, toMin } from '@test/duty/referenceDuty';
+import { isClockBetween } from '@test/duty/referenceDuty';
 import { zonedInstantArbitrary } from '@test/duty/timeArbitraries';
+import { toMin } from '@test/roster/reference/clock';
 import { isInDailyWindow, resolveDailyWindow } from './dailyWindow';
 import { sumIntervalMinutes } from './interval';
 import { formatClockTime } from './typedTime';

@@ -1,5 +1,5 @@
 import type { Period } from '@/models/time';
-import { type EpochMin, toEpochMin, toUtcIso, type Span } from './instant';
+import { type EpochMin, type Span, toEpochMin, toUtcIso } from './instant';
 
 /** The half-open range [fromMin, toMin). */
 export interface Interval {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { readClock, toMin } from '@test/duty/referenceDuty';
+import { readClock } from '@test/duty/referenceDuty';
 import { zonedInstantArbitrary } from '@test/duty/timeArbitraries';
 import cases from '@test/fixtures/cases/rollover.json';
+import { toMin } from '@test/roster/reference/clock';
 import { findPastDay, findRolloverDay, resolveLocalTime } from './rollover';
 import { formatClockTime, toMinuteOfDay } from './typedTime';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { readClock, toMin } from '@test/duty/referenceDuty';
+import { readClock } from '@test/duty/referenceDuty';
 import { zonedInstantArbitrary } from '@test/duty/timeArbitraries';
+import { toMin } from '@test/roster/reference/clock';
 import { formatClockTime } from './typedTime';
 import {
   countZonesBetween,

@@ -1,7 +1,8 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { createDutyInput } from '@test/duty/dutyFixtures';
-import { readClock, toMin } from '@test/duty/referenceDuty';
+import { readClock } from '@test/duty/referenceDuty';
 import { CAREER_SETTINGS, generateCareer } from '@test/roster/generateCareer';
+import { toMin } from '@test/roster/reference/clock';
 import { toMarchUtc } from '@test/roster/ruleFixtures';
 import { calculateAirTaxiLimit, checkRoster } from '@/domain';
 import { formatClockTime } from './typedTime';

@@ -1,4 +1,4 @@
-import { type EpochMin, toEpochMin, toUtcIso, type Span } from '@/domain/time/instant';
+import { type EpochMin, type Span, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { Activity, DutyEntry, Leg } from '@/models/roster';
 
 export function getStartMin(span: Span): EpochMin {

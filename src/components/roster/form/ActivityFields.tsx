@@ -1,4 +1,3 @@
-import { isLegKind } from '@/domain/roster/isLegKind';
 import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { SegmentedChoice } from '@/components/forms/SegmentedChoice';
@@ -13,6 +12,7 @@ import { ACTIVITY_ICONS } from '@/components/roster/activityIcons';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
 import { describeExcessiveDuration } from '@/domain/flight/excessiveDuration';
 import { isPlaceholderAirport } from '@/domain/roster/airports';
+import { isLegKind } from '@/domain/roster/isLegKind';
 import { ACTIVITY_KINDS, type ActivityDraft } from '@/domain/rosterForm/entryDraft';
 import type { OnBlockSuggestion } from '@/domain/rosterForm/suggestions';
 import { getSpanMin } from '@/domain/time/instant';

@@ -1,9 +1,14 @@
-import { toSpanInterval } from '@/domain/time/interval';
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import type { IncrementalTask } from '@/domain/import/incrementalTask';
-import { type Candidate, createTimeIndex, getOverlapMin, selectMatches } from '@/domain/import/timeIndex';
+import {
+  type Candidate,
+  createTimeIndex,
+  getOverlapMin,
+  selectMatches,
+} from '@/domain/import/timeIndex';
 import { listLegs } from '@/domain/roster/entries';
 import { toEpochMin } from '@/domain/time/instant';
+import { toSpanInterval } from '@/domain/time/interval';
 import type { DutyEntry, Leg, RosterEntry } from '@/models/roster';
 import { hasMemberData, isSameRoute } from './mergeLeg';
 

@@ -1,7 +1,7 @@
-import type { Span } from '@/domain/time/instant';
 import type { ImportSource } from '@/domain/import/parsedImport';
 import { compactLegLog } from '@/domain/logbook/legLog';
 import { isPlaceholderAirport } from '@/domain/roster/airports';
+import type { Span } from '@/domain/time/instant';
 import type { Leg } from '@/models/roster';
 
 /** Whether the member has recorded something on `leg` that no operator's roster holds. */

@@ -1,9 +1,9 @@
-import { toSpanInterval } from '@/domain/time/interval';
 import { SAME_DUTY_GAP_MIN } from '@/domain/import/assembleEntries';
 import type { IncrementalTask } from '@/domain/import/incrementalTask';
 import { createTimeIndex, getOverlapMin, spansOverlap } from '@/domain/import/timeIndex';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { toEpochMin } from '@/domain/time/instant';
+import { toSpanInterval } from '@/domain/time/interval';
 import type { Activity, DutyEntry } from '@/models/roster';
 import {
   compareEntries,

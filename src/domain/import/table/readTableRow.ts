@@ -1,9 +1,14 @@
-import { isLegKind } from '@/domain/roster/isLegKind';
 import { UTC_TIME_ZONE } from '@/constants/time';
 import { describeExcessiveDuration } from '@/domain/flight/excessiveDuration';
-import { type CodeReading, findTableCodeKind, isFlightNumber, isPeriodKind } from '@/domain/import/activityCodes';
+import {
+  type CodeReading,
+  findTableCodeKind,
+  isFlightNumber,
+  isPeriodKind,
+} from '@/domain/import/activityCodes';
 import { type FindAirport, requireAirport, type RowFields } from '@/domain/import/activityRow';
 import { LineError } from '@/domain/import/lineProblem';
+import { isLegKind } from '@/domain/roster/isLegKind';
 import { toUtcIso } from '@/domain/time/instant';
 import { findDayStartMin } from '@/domain/time/zone';
 import type { Airport } from '@/models/airport';
