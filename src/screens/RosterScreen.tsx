@@ -9,20 +9,33 @@ import { MissingSettingsBanner } from '@/components/roster/MissingSettingsBanner
 import { MonthContent } from '@/components/roster/month/MonthContent';
 import { MonthSummaryCard } from '@/components/roster/month/MonthSummaryCard';
 import { RosterActions } from '@/components/roster/month/RosterActions';
+import { UnknownZoneBanner } from '@/components/settings/UnknownZoneBanner';
 import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
 import { LastImportBanner } from '@/components/transfer/LastImportBanner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { ROSTER_STRINGS } from '@/constants/strings/roster';
 import { getFirstEpochDay, getMonthOfDay } from '@/domain/time/calendarMonth';
+import { isKnownTimeZone } from '@/domain/time/zone';
 import { useRosterMonth } from '@/hooks/roster/useRosterMonth';
 import { useRosterToday } from '@/hooks/roster/useRosterToday';
+import { useSettings } from '@/hooks/settings/useSettings';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { TabRoutes } from '@/models/routes';
 
-export function RosterScreen({
-  route,
-  navigation: tabNavigation,
-}: BottomTabScreenProps<TabRoutes, 'Roster'>): ReactElement {
+type RosterScreenProps = BottomTabScreenProps<TabRoutes, 'Roster'>;
+
+/** `checkRoster` needs the base's zone, as does every screen that the month opens. */
+export function RosterScreen(props: RosterScreenProps): ReactElement {
+  const { baseTimeZone } = useSettings();
+  if (isKnownTimeZone(baseTimeZone)) return <MonthScreen {...props} />;
+  return (
+    <Screen title={COMMON_STRINGS.tabs.Roster}>
+      <UnknownZoneBanner />
+    </Screen>
+  );
+}
+
+function MonthScreen({ route, navigation: tabNavigation }: RosterScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const todayEpochDay = useRosterToday();
   const currentMonth = getMonthOfDay(todayEpochDay);

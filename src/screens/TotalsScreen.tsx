@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { EmptyState, LoadingState } from '@/components/layouts/EmptyState';
 import { Screen } from '@/components/layouts/Screen';
-import { Banner } from '@/components/primitives/Banner';
-import { SettingChips } from '@/components/settings/SettingControls';
+import { UnknownZoneBanner } from '@/components/settings/UnknownZoneBanner';
 import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
 import { MonthCard } from '@/components/totals/MonthCard';
 import { MonthTotals } from '@/components/totals/MonthTotals';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
-import { TIME_STRINGS } from '@/constants/strings/time';
 import { PRIOR_HOURS_STRINGS, TOTALS_STRINGS as STRINGS } from '@/constants/strings/totals';
 import { type CalendarMonth, getMonthOfDay } from '@/domain/time/calendarMonth';
 import { useRosterToday } from '@/hooks/roster/useRosterToday';
@@ -63,14 +61,7 @@ function TotalsContent(props: TotalsContentProps): ReactElement {
       />
     );
   }
-  if (state.status === 'unknownTimeZone') {
-    return (
-      <>
-        <Banner tone="error" message={TIME_STRINGS.errors.unknownTimeZone} />
-        <SettingChips names={['baseTimeZone']} />
-      </>
-    );
-  }
+  if (state.status === 'unknownTimeZone') return <UnknownZoneBanner />;
   // The card stays mounted, so its arrows work while a month loads or cannot be read.
   return (
     <>
