@@ -9,9 +9,10 @@ import { COMMON_STRINGS } from '@/constants/strings/common';
 export function HomeScreen(): ReactElement {
   return (
     <Screen title={COMMON_STRINGS.appName} accessory={<HeaderClock />}>
-      <TodayCard />
-      <ProfilePrompt />
-      <CalculatorGrid />
+      <TodayCard>
+        <ProfilePrompt />
+        <CalculatorGrid />
+      </TodayCard>
     </Screen>
   );
 }

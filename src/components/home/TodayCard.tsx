@@ -1,10 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { LoadingState } from '@/components/layouts/EmptyState';
 import { Banner } from '@/components/primitives/Banner';
 import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
 import { TODAY_STRINGS } from '@/constants/strings/today';
 import type { DayState, Today } from '@/domain/today/dayState';
-import { useToday } from '@/hooks/today/useToday';
+import { type TodayView, useToday } from '@/hooks/today/useToday';
 import { EntryCard, GroundCard } from './EntryCards';
 import { FindingAlerts } from './FindingAlerts';
 import { LegCard } from './LegCard';
@@ -13,9 +14,22 @@ import { OpenDutyCard } from './OpenDutyCard';
 import { RestCard } from './RestCard';
 import { UpcomingCard } from './UpcomingCard';
 
-/** The current or next entry of the roster, at the top of Home. */
-export function TodayCard(): ReactElement | null {
+/**
+ * The current or next entry of the roster, above `children`. They wait for the roster too, since a
+ * card that came later would move them during a tap.
+ */
+export function TodayCard({ children }: { children: ReactNode }): ReactElement {
   const view = useToday();
+  if (view.status === 'loading') return <LoadingState />;
+  return (
+    <>
+      <TodayResult view={view} />
+      {children}
+    </>
+  );
+}
+
+function TodayResult({ view }: { view: TodayView }): ReactElement | null {
   if (view.status === 'failed') return <RosterFailureBanner roster={view} />;
   if (view.status === 'unknownTimeZone') {
     return <Banner tone="error" message={TODAY_STRINGS.formatUnknownTimeZone(view.timeZone)} />;
