@@ -8,6 +8,8 @@ export const ROSTER_FORM_STRINGS = {
   date: 'Data',
   clock: 'Horários em',
   clocks: { local: 'Hora local', base: 'Hora da base', utc: 'UTC' },
+  /** Short enough to share a row with the time and its date. */
+  clockChips: { local: 'Local', base: 'Base', utc: 'UTC' },
   clockHints: {
     local: 'A de cada aeródromo, como na escala publicada.',
     base: 'A da base contratual, em qualquer aeródromo.',

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { ChoiceDialog } from '@/components/forms/ChoiceList';
 import { Chip } from '@/components/primitives/Chip';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { type RosterClock, rosterClockSchema } from '@/models/rosterChoices';
 
 interface ClockChipProps {
@@ -12,6 +13,7 @@ interface ClockChipProps {
 
 /** Names the clock of the times beside it, and opens the choice of another. */
 export function ClockChip({ clock, onChange }: ClockChipProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const [isOpen, setIsOpen] = useState(false);
 
   function openDialog(): void {
@@ -22,8 +24,8 @@ export function ClockChip({ clock, onChange }: ClockChipProps): ReactElement {
   return (
     <>
       <Chip
-        icon="earth"
-        label={STRINGS.clocks[clock]}
+        icon={isNarrow ? undefined : 'earth'}
+        label={STRINGS.clockChips[clock]}
         accessibilityLabel={STRINGS.formatClockChip(STRINGS.clocks[clock])}
         onPress={openDialog}
       />

@@ -7,6 +7,7 @@ import { formatRelativeDay, formatShortDay, formatWeekday } from '@/domain/time/
 import { useAdapters } from '@/hooks/appContext';
 import type { FieldForm } from '@/hooks/roster/fieldForm';
 import { useRosterToday } from '@/hooks/roster/useRosterToday';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 interface DateChipProps {
   form: FieldForm;
@@ -21,6 +22,7 @@ interface DateChipProps {
 export function DateChip({ form, field, label, prefix }: DateChipProps): ReactElement {
   const { DateTimePicker } = useAdapters();
   const todayEpochDay = useRosterToday();
+  const isNarrow = useIsNarrowScreen();
   const [isOpen, setIsOpen] = useState(false);
   const epochDay = form.values.times[field]?.epochDay ?? form.values.epochDay;
   const dateText = formatRelativeDay(epochDay, todayEpochDay);
@@ -42,7 +44,7 @@ export function DateChip({ form, field, label, prefix }: DateChipProps): ReactEl
   return (
     <>
       <Chip
-        icon="calendar"
+        icon={isNarrow ? undefined : 'calendar'}
         label={`${prefix ?? formatWeekday(epochDay)} ${formatShortDay(epochDay, todayEpochDay)}`}
         accessibilityLabel={TIME_STRINGS.formatDateChip(label, dateText)}
         onPress={openPicker}

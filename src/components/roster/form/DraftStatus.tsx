@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CardText } from '@/components/results/ResultCard';
+import { CardText, ResultBadge } from '@/components/results/ResultCard';
+import { SEVERITY_STYLES } from '@/components/roster/severityStyles';
 import { FindingCountBadge, MarginBadge } from '@/components/roster/StatusBadges';
 import { ROSTER_STRINGS } from '@/constants/strings/roster';
 import { ROSTER_FORM_STRINGS as STRINGS } from '@/constants/strings/rosterForm';
@@ -40,7 +41,8 @@ function StatusLines({ form }: { form: EntryForm }): ReactElement {
   const duty = isCheckable && preview?.duty?.lastLegFits ? preview.duty : undefined;
   const clock =
     duty && createZoneClock(selectTimeZone(clockSettings, duty.endTimeZone), duty.startUtc);
-  const [finding] = preview?.findings ?? [];
+  const findings = preview?.findings ?? [];
+  const [finding] = findings;
   const marginMin = duty?.marginMin ?? null;
 
   function describeStatus(): string {
@@ -73,7 +75,11 @@ function StatusLines({ form }: { form: EntryForm }): ReactElement {
             ROSTER_STRINGS.entryKinds[draft.kind]
           )}
         </CardText>
-        {finding && <FindingCountBadge findings={preview?.findings ?? []} />}
+        {/* The badge's words would push the cut-off out of a narrow line. */}
+        {finding && isNarrow && (
+          <ResultBadge {...SEVERITY_STYLES[finding.severity]} text={String(findings.length)} />
+        )}
+        {finding && !isNarrow && <FindingCountBadge findings={findings} />}
         {!finding && marginMin !== null && <MarginBadge marginMin={marginMin} />}
       </View>
       <CardText
