@@ -7,11 +7,11 @@ import {
   createLeg,
   createPeriodEntry,
   createThreeLegDuty,
-  toMin,
   toUtc,
 } from '../today/dutyBuilders';
 import { getControl, getHeadline, openApp, pressControl, test, typeInto } from './appFixture';
 import { openAppWith } from './openAppWith';
+import { advanceClockTo } from './todayActions';
 
 function getCard(page: Page) {
   return page.getByTestId('result-card').filter({ visible: true });
@@ -20,12 +20,6 @@ function getCard(page: Page) {
 async function openHomeAt(page: Page, time: string, entries, settings = AIRLINE_SETTINGS) {
   await page.clock.setSystemTime(toUtc(time));
   await openAppWith(page, { entries, settings });
-}
-
-/** Runs the page's clock forward to the first second of `time`, which fires the minute's timer. */
-async function advanceClockTo(page: Page, time: string) {
-  const nowMs = await page.evaluate(() => Date.now());
-  await page.clock.fastForward(toMin(time) * 60_000 - nowMs + 1000);
 }
 
 async function selectAirport(page: Page, label: string, icao: string) {

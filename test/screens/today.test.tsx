@@ -104,7 +104,7 @@ describe('during a duty', () => {
     await pressControl('Atraso de 0:15, para 18:00');
 
     expect(screen.getByTestId('finding-alert')).toHaveTextContent(
-      /Amanhã.*Apresente-se a partir de 11:30/,
+      /Amanhã: faltam 0:30 de repousoApresente-se a partir de 11:30/,
     );
   });
 

@@ -11,6 +11,7 @@ import { RosterFailureBanner } from '@/components/storage/RosterFailureBanner';
 import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { PROFILE_STRINGS } from '@/constants/strings/profile';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
+import { CALCULATOR_ENTRY_ID } from '@/domain/duty/calculatorDuty';
 import { findCalculationFindings } from '@/domain/duty/findCalculationFindings';
 import type { CalculatorOutcome } from '@/hooks/calculatorOutcome';
 import type { DutyForm, DutyFormProps } from '@/hooks/duty/useDutyForm';
@@ -41,7 +42,7 @@ export function DutyScreen(props: DutyScreenProps): ReactElement {
     >
       {children}
       {roster.status === 'failed' && <RosterFailureBanner roster={roster} />}
-      <FindingList checks={findings} />
+      <FindingList checks={findings} entryId={CALCULATOR_ENTRY_ID} />
       {findings.length > 0 && !ruleSet && (
         <MissingSettingsBanner missingSettings={['applicableRegulation']} />
       )}

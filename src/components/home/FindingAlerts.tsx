@@ -7,6 +7,8 @@ import { Touchable } from '@/components/primitives/Touchable';
 import { SEVERITY_STYLES } from '@/components/roster/severityStyles';
 import { TODAY_STRINGS as STRINGS } from '@/constants/strings/today';
 import { getEntryStartUtc } from '@/domain/roster/entries';
+import { isRestCheck } from '@/domain/rosterView/checkedEntries';
+import { formatDuration } from '@/domain/time/typedTime';
 import type { EntryFinding } from '@/domain/today/dayState';
 import { useDescribeCheck } from '@/hooks/roster/useDescribeCheck';
 import { useClockDisplay } from '@/hooks/time/useClockDisplay';
@@ -37,13 +39,22 @@ export function FindingAlerts({ findings }: { findings: readonly EntryFinding[] 
 }
 
 function FindingAlert(props: EntryFinding & { otherCount: number }): ReactElement {
-  const { entry, finding, otherCount } = props;
-  const { title, figureText, fixText } = useDescribeCheck()(finding);
+  const { entry, finding, hasEnded, otherCount } = props;
+  const { title, figureText, fixText, note } = useDescribeCheck()(finding);
   const startUtc = getEntryStartUtc(entry);
   const day = useRelativeDay(startUtc, useClockDisplay(finding.timeZone, startUtc).timeZone);
   const { openEntry } = useEntryActions(entry);
-  const heading = STRINGS.formatFindingTitle(day, title);
-  const details = [figureText, fixText, otherCount > 0 && STRINGS.formatOtherFindings(otherCount)];
+  const isShortRest = isRestCheck(finding);
+  const heading = isShortRest
+    ? STRINGS.formatShortRest(day, formatDuration(Math.abs(finding.excess)))
+    : STRINGS.formatFindingTitle(day, title);
+  const details = [
+    !isShortRest && figureText,
+    !hasEnded && fixText,
+    // A rest that is only a warning may be lawful, and the note says on what condition.
+    isShortRest && finding.severity === 'warning' && note,
+    otherCount > 0 && STRINGS.formatOtherFindings(otherCount),
+  ];
   const lines = details.filter((line) => typeof line === 'string');
   const { tone, icon } = SEVERITY_STYLES[finding.severity];
   useAnnouncement(heading);

@@ -46,7 +46,7 @@ function OnCallCard({ kind, endUtc, call, children }: OnCallCardProps): ReactEle
   return (
     <ResultCard label={STRINGS.calledNow}>
       <CutoffHeadline cutoff={call} result={result} clock={clock} />
-      <CardText variant="bodySmall">{STRINGS.callAssumption}</CardText>
+      <CardText variant="bodySmall">{STRINGS.callAssumptions[kind]}</CardText>
       <ResultStats
         stats={[
           {

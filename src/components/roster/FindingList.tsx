@@ -9,7 +9,7 @@ import { CITATIONS, formatCitation } from '@/constants/citations';
 import { RESULT_STRINGS } from '@/constants/strings/results';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
 import type { RosterCheck } from '@/domain/roster/results';
-import { sortChecks } from '@/domain/rosterView/checkedEntries';
+import { isRestCheck, sortChecks } from '@/domain/rosterView/checkedEntries';
 import { useDescribeCheck } from '@/hooks/roster/useDescribeCheck';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { SEVERITY_STYLES } from './severityStyles';
@@ -18,16 +18,16 @@ const PASSED_STYLE = { tone: 'success', icon: 'check-circle' } as const;
 
 interface FindingListProps {
   checks: readonly RosterCheck[];
-  /** Replaces a check's own title. */
-  getTitle?(check: RosterCheck): string | undefined;
-  /** Names the entry of a check, where the list covers several. */
+  /** The entry that the list is about, where `checks` also has some of later entries. */
+  entryId?: string;
+  /** Names the entry of a check that is not about `entryId`. */
   getContext?(check: RosterCheck): string | undefined;
 }
 
 /** A card of checks: violations first, then warnings, with those that passed folded. */
 export function FindingList({
   checks,
-  getTitle,
+  entryId,
   getContext,
 }: FindingListProps): ReactElement | null {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -39,7 +39,7 @@ export function FindingList({
     <CheckRow
       key={`${check.entryId} ${check.ruleCode}`}
       check={check}
-      title={getTitle?.(check)}
+      isOfLaterEntry={entryId !== undefined && check.entryId !== entryId}
       context={getContext?.(check)}
     />
   );
@@ -70,16 +70,16 @@ export function FindingList({
 
 interface CheckRowProps {
   check: RosterCheck;
-  title?: string;
-  /** Shown before the title. */
+  isOfLaterEntry: boolean;
+  /** Shown before the title of a later entry's check. */
   context?: string;
 }
 
 /** One check: its figure and limit, what would fix it, and a chip that opens its article. */
-function CheckRow({ check, context, ...props }: CheckRowProps): ReactElement {
+function CheckRow(props: CheckRowProps): ReactElement {
+  const { check } = props;
   const navigation = useAppNavigation();
-  const { figureText, fixText, note, ...description } = useDescribeCheck()(check);
-  const title = props.title ?? description.title;
+  const { title, figureText, fixText, note } = useDescribeCheck()(check);
   const { severity, citationId } = check;
   const { tone, icon } = severity ? SEVERITY_STYLES[severity] : PASSED_STYLE;
   return (
@@ -94,7 +94,7 @@ function CheckRow({ check, context, ...props }: CheckRowProps): ReactElement {
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-2 pb-1">
           <View className="flex-1">
-            <AppText variant="labelLarge">{context ? `${context}: ${title}` : title}</AppText>
+            <AppText variant="labelLarge">{formatRowTitle(title, props)}</AppText>
           </View>
           {citationId && (
             <View className="-my-3.5 max-w-[45%]">
@@ -117,4 +117,10 @@ function CheckRow({ check, context, ...props }: CheckRowProps): ReactElement {
       </View>
     </View>
   );
+}
+
+/** The rest before a later entry is the rest after the list's own. */
+function formatRowTitle(title: string, { check, isOfLaterEntry, context }: CheckRowProps): string {
+  if (!isOfLaterEntry) return title;
+  return isRestCheck(check) ? STRINGS.nextRest : `${context ?? STRINGS.laterEntry}: ${title}`;
 }

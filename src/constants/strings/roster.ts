@@ -69,6 +69,7 @@ export const ROSTER_STRINGS = {
   checksTitle: 'Verificações',
   noChecks: 'Nenhuma regra da escala se aplica a esta programação.',
   nextRest: 'Repouso seguinte',
+  laterEntry: 'Mais adiante',
   durationCaption: 'de duração',
   untilCutoff: 'Até o corte',
   dutyEnd: 'Fim da jornada',

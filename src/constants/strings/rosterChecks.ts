@@ -26,6 +26,8 @@ const AFTER_LAST_TAKEOFF = 'Um imprevisto após a última decolagem não impede 
 const EXTENDED = { extended: 'Cabe na extensão do comandante, que precisa ser registrada.' };
 const ASSUMED_END = { assumedEnd: 'Supõe que a jornada em andamento use todo o limite.' };
 const formatReportFrom = ({ time }: CheckValues): string => `Apresente-se a partir de ${time}.`;
+const formatRest = ({ figure, limit, difference }: CheckValues, hasPassed: boolean): string =>
+  hasPassed ? `${figure}; o mínimo é ${limit}` : `${figure} de ${limit}; faltam ${difference}`;
 
 /** The text of each rule of the roster. Its keys are the rule codes. */
 export const CHECK_STRINGS = {
@@ -72,13 +74,15 @@ export const CHECK_STRINGS = {
   },
   minimumRest: {
     title: 'Repouso anterior',
+    formatFigure: formatRest,
     formatFix: formatReportFrom,
     variantNotes: ASSUMED_END,
   },
   reducedRest: {
     title: 'Repouso reduzido',
+    formatFigure: formatRest,
     formatFix: ({ time }) => `Para o repouso completo, apresente-se a partir de ${time}.`,
-    note: 'A escala cumpre as condições da redução. Ela depende do manual do operador e pode exigir acordo coletivo.',
+    note: 'Cabe como repouso reduzido, se o manual do operador o prevê. Pode exigir acordo coletivo.',
   },
   travelToOtherAirport: {
     title: 'Início fora da base',
@@ -110,6 +114,7 @@ export const CHECK_STRINGS = {
   },
   dayOffBeforeRestEnds: {
     title: 'Repouso antes da folga',
+    formatFigure: formatRest,
     formatFix: ({ time }) => `Comece a folga a partir de ${time}.`,
   },
   weeklyDayOff: {

@@ -9,7 +9,10 @@ export const TODAY_STRINGS = {
   doesNotFit: 'Não cabe na jornada',
   outOfLimit: 'fora do limite',
   calledNow: 'Se acionado agora, corte até',
-  callAssumption: 'Para uma etapa nacional; mais etapas podem reduzir.',
+  callAssumptions: {
+    standby: 'Supõe a apresentação abaixo e uma etapa nacional. Fora disso, pode ser mais cedo.',
+    reserve: 'Supõe uma etapa nacional. Fora disso, pode ser mais cedo.',
+  },
   rest: 'Até o fim do repouso',
   hourUnit: 'h',
   wait: 'aguarde',
@@ -72,6 +75,8 @@ export const TODAY_STRINGS = {
   formatAssumedLeg: (route: string, time: string): string =>
     `${route} conta pelo previsto, com corte às ${time}.`,
   formatFindingTitle: (day: string, title: string): string => `${day} · ${title}`,
+  formatShortRest: (day: string, shortfall: string): string =>
+    `${day}: faltam ${shortfall} de repouso`,
   formatOtherFindings: (count: number): string =>
     `E mais ${count === 1 ? '1 alerta' : `${count} alertas`} na Escala.`,
 };

@@ -8,6 +8,8 @@ import type { DutyEntry, RosterEntry } from '@/models/roster';
 import { type AppSettings, isIntegerInRange } from '@/models/settings';
 import { type DutyQuery, toDutyEntry } from './toDutyEntry';
 
+export const CALCULATOR_ENTRY_ID = 'calculator';
+
 export type DutyInputErrorCode =
   'unknownTimeZone' | 'legCountOutOfRange' | 'precedingTimeNotBeforeReport';
 
@@ -51,7 +53,7 @@ export function createCalculatorDuty(
   query: DutyQuery,
   storedEntries: readonly RosterEntry[],
 ): CalculatorDuty {
-  const entry = toDutyEntry(query, 'calculator');
+  const entry = toDutyEntry(query, CALCULATOR_ENTRY_ID);
   const reportMin = getEntryStartMin(entry);
   const entries = storedEntries.filter(
     (stored) => stored.kind !== 'duty' || getEntryStartMin(stored) !== reportMin,

@@ -12,7 +12,7 @@ function describeLast(ruleCode, entries, timeDisplay = 'local', settings = creat
 it('gives a short rest its figures and the earliest report', () => {
   expect(describeLast('minimumRest', SHORT_REST)).toEqual({
     title: 'Repouso anterior',
-    figureText: '6:15 · mínimo de 12:00 · 5:45 a menos',
+    figureText: '6:15 de 12:00; faltam 5:45',
     fixText: 'Apresente-se a partir de 10:45 Brasília.',
     note: null,
   });

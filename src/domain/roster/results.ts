@@ -140,7 +140,7 @@ export interface RosterResult {
 export interface CheckDescription {
   /** "Repouso anterior" */
   title: string;
-  /** "6:15 · mínimo de 12:00 · 5:45 a menos" */
+  /** "6:15 de 12:00; faltam 5:45" */
   figureText: string;
   /** "Apresente-se a partir de 10:45 Brasília." Null when the check passed. */
   fixText: string | null;

@@ -30,6 +30,12 @@ export function formatRelativeDay(epochDay: number, todayEpochDay: number): stri
   return dayName ? `${dayName}, ${dateText}` : dateText;
 }
 
+/** "Ontem", "Hoje" or "Amanhã" where one applies, and otherwise the date: "14 mar". */
+export function formatDayName(epochDay: number, todayEpochDay: number): string {
+  const dayName = TIME_STRINGS.relativeDayNames[epochDay - todayEpochDay];
+  return dayName ?? formatShortDay(epochDay, todayEpochDay);
+}
+
 /** "Março de 2027" */
 export function formatMonth(epochDay: number): string {
   const monthText = formatDay(epochDay, "MMMM 'de' y");

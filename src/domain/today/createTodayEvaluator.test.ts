@@ -14,7 +14,7 @@ import {
 } from '@test/today/dutyBuilders';
 import { evaluateToday, getState } from '@test/today/evaluateToday';
 import { endDuty } from './dutyChanges';
-import { recordOffBlock } from './legChanges';
+import { recordOffBlock, recordOnBlock } from './legChanges';
 
 const NEXT_DUTY = createDuty('03-11 11:00', [createLeg('GRU-CNF', '03-11 11:45', '03-11 13:00')]);
 
@@ -147,6 +147,19 @@ describe('the findings', () => {
 
   it('are empty while the next rest is long enough', () => {
     expect(evaluateToday([duty, NEXT_DUTY], '21:05').findings).toEqual([]);
+  });
+
+  it('leave out the duty limit on the last leg, whose card shows it', () => {
+    expect(evaluateToday([duty], '21:45').findings).toEqual([]);
+  });
+
+  it("put the next duty's before those of the duty that has ended", () => {
+    const lateDuty = recordOnBlock(duty, 2, toMin('21:45'));
+
+    expect(evaluateToday([lateDuty, NEXT_DUTY], '23:00').findings).toMatchObject([
+      { finding: { ruleCode: 'minimumRest' }, hasEnded: false },
+      { finding: { ruleCode: 'dutyLimit' }, hasEnded: true },
+    ]);
   });
 
   it('name the next duty as soon as an unrecorded delay shortens its rest', () => {

@@ -87,6 +87,8 @@ export type DayState = DutyState | UpcomingState | StandbyState | RestState | En
 export interface EntryFinding {
   entry: RosterEntry;
   finding: Finding;
+  /** Whether `entry` is over, so that the finding's fix no longer applies. */
+  hasEnded: boolean;
 }
 
 /** What Home shows. It holds no current time, so it stays equal while nothing else changes. */

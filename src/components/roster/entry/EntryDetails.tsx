@@ -48,10 +48,7 @@ export function EntryDetails({ entry, entries, onDelete }: EntryDetailsProps): R
         <Footnote>{SETTINGS_STRINGS.regulations[regulation]}</Footnote>
       </View>
       {checks.length === 0 && <Footnote>{STRINGS.noChecks}</Footnote>}
-      <FindingList
-        checks={checks}
-        getTitle={({ entryId }) => (entryId === entry.id ? undefined : STRINGS.nextRest)}
-      />
+      <FindingList checks={checks} entryId={entry.id} />
       {checkedDuty && <LimitDetails {...checkedDuty} />}
       <Accordion icon="help-circle-outline" title={STRINGS.notDecidedTitle}>
         {UNDECIDED_RULE_STRINGS.map((rule) => (

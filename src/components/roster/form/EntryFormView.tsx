@@ -53,7 +53,11 @@ export function EntryFormView({ title, params, source }: EntryFormViewProps): Re
       {preview && preview.checks.length > 0 && (
         <>
           <SectionTitle>{ROSTER_STRINGS.checksTitle}</SectionTitle>
-          <FindingList checks={preview.checks} getContext={form.formatOtherEntryDate} />
+          <FindingList
+            checks={preview.checks}
+            entryId={draft.id}
+            getContext={form.formatOtherEntryDate}
+          />
         </>
       )}
     </Screen>
