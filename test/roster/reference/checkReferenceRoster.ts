@@ -7,7 +7,7 @@ import type { AppSettings } from '@/models/settings';
 import { assignAcclimatisation } from './acclimatisation';
 import { getDay, getMonth, HOUR_MIN, toIso, toMin } from './clock';
 import { checkDaysOff } from './daysOff';
-import { checkDutyLimits, getFlightMin } from './dutyLimit';
+import { checkDutyLimits, findLatestCutoffUtc, getFlightMin } from './dutyLimit';
 import { checkEarlyMornings, checkEarlyStarts } from './earlyMornings';
 import { checkRests, findRestEndMin } from './rest';
 import { checkTotals, sumMinutes } from './totals';
@@ -25,9 +25,11 @@ export interface ReferenceResult {
   getMonthTotals(month: string): { flightMin: number; workMin: number };
 }
 
+/** As in `checkRoster`, duties that end before `fromUtc` are history, and get no cut-off. */
 export function checkReferenceRoster(
   entries: readonly RosterEntry[],
   settings: AppSettings,
+  { fromUtc }: { fromUtc?: string } = {},
 ): ReferenceResult {
   const { applicableRegulation: regulation, baseAirport: base } = settings;
   if (!regulation || !base) throw new Error('settings lacks applicableRegulation or baseAirport');
@@ -44,16 +46,18 @@ export function checkReferenceRoster(
   };
   collectWorks(context);
   if (regulation === 'B') assignAcclimatisation(context);
-  const duties = context.duties.map((duty) => {
-    const latestCutoffUtc = checkDutyLimits(context, duty);
+  const duties: ReferenceResult['duties'] = [];
+  for (const duty of context.duties) {
+    const hasLimit = checkDutyLimits(context, duty);
     duty.restEndMin = findRestEndMin(context, duty);
-    return {
+    if (fromUtc && duty.endMin < toMin(fromUtc)) continue;
+    duties.push({
       entryId: duty.id,
       flightMin: getFlightMin(duty),
-      latestCutoffUtc,
+      latestCutoffUtc: hasLimit ? findLatestCutoffUtc(context, duty) : null,
       earliestNextReportUtc: toIso(duty.restEndMin),
-    };
-  });
+    });
+  }
   checkReserves(context);
   checkStandbys(context);
   checkRests(context);

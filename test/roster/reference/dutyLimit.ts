@@ -99,8 +99,8 @@ export function countExtraLandings(
   return rule === 'B' && crewType !== 'single' ? legCount - 3 : 0;
 }
 
-/** Checks the limits of `duty`, completes its fields, and returns its latest cut-off if the leg fits. */
-export function checkDutyLimits(context: Context, duty: Duty): string | null {
+/** Checks the limits of `duty`, completes its fields, and returns whether it has a limit. */
+export function checkDutyLimits(context: Context, duty: Duty): boolean {
   const { crewType, isExtended } = duty.entry;
   const lastLeg = getLimitedLeg(duty);
   duty.hasValidInterruption = hasValidInterruption(context, duty);
@@ -108,13 +108,13 @@ export function checkDutyLimits(context: Context, duty: Duty): string | null {
   const endAsLimited = (): Duty =>
     duty.rule === 'E' && lastLeg ? endDutyAt(context, duty, lastLeg.toMin) : duty;
   duty.isLong = isLongDuty(context, duty, endAsLimited());
-  if (!lastLeg) return null;
+  if (!lastLeg) return false;
 
   const isComplex =
     crewType !== 'single' || duty.airports.some(({ tz }) => countZones(context.base.tz, tz) >= 3);
   if (duty.rule === 'C' && isComplex) {
     context.violations.add(`${duty.id} regulationNotApplicable`);
-    return null;
+    return false;
   }
 
   function reportExcess(ruleCode: string, isWithinExtension: boolean): void {
@@ -137,7 +137,13 @@ export function checkDutyLimits(context: Context, duty: Duty): string | null {
   const landingExcess =
     countExtraLandings(duty.rule, crewType, countOperatedLegs(duty)) - restedLandingCount;
   if (landingExcess > 0) reportExcess('landingLimit', landingExcess === 1);
+  return true;
+}
 
+/** Returns null when the last leg does not fit. */
+export function findLatestCutoffUtc(context: Context, duty: Duty): string | null {
+  const lastLeg = getLimitedLeg(duty);
+  if (!lastLeg) return null;
   let onBlockMin = lastLeg.fromMin;
   // Under E a later on-block can fit again, by leaving the destination's WOCL, so none is skipped.
   for (const stepMin of duty.rule === 'E' ? [1] : [HOUR_MIN, 1]) {
