@@ -3,9 +3,15 @@ import { Banner } from '@/components/primitives/Banner';
 import { INTERRUPTION_STRINGS } from '@/constants/strings/rosterChecks';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { TODAY_STRINGS as STRINGS } from '@/constants/strings/today';
+import { listLegs } from '@/domain/roster/entries';
+import { isAirlineOperation } from '@/domain/rules/ruleSet';
+import { getRuleSet } from '@/domain/rules/ruleSets';
+import { describeCondition } from '@/domain/rules/ruleTexts';
 import type { ZoneClock } from '@/domain/time/clockDisplay';
 import type { DutyForecast } from '@/domain/today/dayState';
 import type { RequiredInterruption } from '@/domain/today/planDeparture';
+import { useSettings } from '@/hooks/settings/useSettings';
+import type { AppSettings } from '@/models/settings';
 import type { Period } from '@/models/time';
 
 interface InterruptionNoteProps {
@@ -17,8 +23,20 @@ interface InterruptionNoteProps {
 
 /** Says whether the headline relies on an interruption, and the accommodation that it needs. */
 export function InterruptionNote(props: InterruptionNoteProps): ReactElement | null {
-  const message = describeInterruption(props);
-  return message ? <Banner tone="info" icon="bed-outline" message={message} /> : null;
+  const settings = useSettings();
+  const description = describeInterruption(props);
+  if (!description) return null;
+  const message = isLocationAssumed(props.state, settings)
+    ? `${description} ${describeCondition('breakAwayFromBase')}`
+    : description;
+  return <Banner tone="info" icon="bed-outline" message={message} />;
+}
+
+/** Without a leg, the roster cannot check that the interruption is away from the base. */
+function isLocationAssumed({ forecast, result }: DutyForecast, settings: AppSettings): boolean {
+  const ruleSet = getRuleSet(result.regulation);
+  const rule = ruleSet.getInterruptionRule(isAirlineOperation(ruleSet, settings));
+  return rule?.needsAwayFromBase === true && listLegs(forecast).length === 0;
 }
 
 export function describeRequiredInterruption(

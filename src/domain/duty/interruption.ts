@@ -41,12 +41,13 @@ export function findInterruptionRejection(
     : null;
 }
 
-/** Returns null where a summary does not say. Its result then states the condition instead. */
+/** Returns null where no leg of a summary says. Its result then states the condition instead. */
 function findAirport(interruption: Interval, duty: Duty): Airport | null {
   const before = duty.activities.filter(({ fromMin }) => fromMin < interruption.fromMin).at(-1);
   if (!duty.entry.summary) return before?.destination ?? duty.startAirport;
-  const isKnown = before?.kind === 'leg' && !isPlaceholderAirport(before.destination);
-  return isKnown ? before.destination : null;
+  const after = duty.activities.find(({ fromMin }) => fromMin >= interruption.fromMin);
+  const airport = before?.kind === 'leg' ? before.destination : after?.origin;
+  return airport && !isPlaceholderAirport(airport) ? airport : null;
 }
 
 /** Returns the part of a valid interruption that is added to the limit, before any cap. */
