@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { TODAY_ACTION_STRINGS, TODAY_STRINGS as STRINGS } from '@/constants/strings/today';
-import { listLegs } from '@/domain/roster/entries';
 import type { ZoneClock } from '@/domain/time/clockDisplay';
 import type { LegState } from '@/domain/today/dayState';
+import { listDroppableLegs } from '@/domain/today/legChanges';
 import { getLeg } from '@/domain/today/spans';
 import { selectInterruptionAction } from '@/hooks/today/selectInterruptionAction';
 import { type DayAction, type DutyActions, useDutyActions } from '@/hooks/today/useDayActions';
@@ -19,6 +19,7 @@ export function LegControls({ state, clock }: { state: LegState; clock: ZoneCloc
   const formatRoute = useFormatRoute();
   const actions = useDutyActions(entry, result, forecast);
   const legActions = actions.createLegActions(currentLeg);
+  const dropActions = useDropActions(state, actions, clock);
   const expectedLeg = getLeg(forecast, currentLeg.legIndex);
   const isInFlight = expectedLeg.progress !== undefined;
   const recordTime = isInFlight ? legActions.recordOnBlock : legActions.recordOffBlock;
@@ -38,7 +39,7 @@ export function LegControls({ state, clock }: { state: LegState; clock: ZoneCloc
           isInterruptionRunning && recordTime,
           !isInFlight && selectInterruptionAction(state, actions),
           actions.addLeg,
-          selectDropAction(state, actions, formatRoute(listLegs(entry).slice(-1))),
+          ...dropActions,
           !isInFlight && { ...actions.endDuty, label: TODAY_ACTION_STRINGS.endDutyEarly },
           actions.copySummary,
           actions.openEntry,
@@ -63,13 +64,14 @@ export function LegControls({ state, clock }: { state: LegState; clock: ZoneCloc
   );
 }
 
-/** Dropping the only remaining leg would erase the wait before it, so that is "Encerrar" instead. */
-function selectDropAction(
-  { entry, currentLeg }: LegState,
-  actions: DutyActions,
-  route: string,
-): DayAction | null {
-  const isOnLastLeg = listLegs(entry).at(-1) === currentLeg.leg;
-  const canDrop = !isOnLastLeg || (entry.summary !== undefined && !currentLeg.leg.progress);
-  return canDrop ? actions.createDropLegAction(route) : null;
+/** A route that is flown twice is told apart by its expected off-block. */
+function useDropActions(state: LegState, actions: DutyActions, clock: ZoneClock): DayAction[] {
+  const formatRoute = useFormatRoute();
+  const legs = listDroppableLegs(state.forecast, state.currentLeg.legIndex);
+  return legs.map(({ leg, legIndex }) => {
+    const route = formatRoute([leg]);
+    const isRepeated = legs.filter((other) => formatRoute([other.leg]) === route).length > 1;
+    const legName = isRepeated ? `${route} ${clock.formatTime(leg.startUtc)}` : route;
+    return actions.createDropLegAction(legIndex, legName);
+  });
 }

@@ -1,6 +1,7 @@
 import { AIRPORTS } from '@test/roster/generatorAirports';
 import {
   createDayTrip,
+  createLeg,
   createOpenDuty,
   createPeriod,
   createSpan,
@@ -13,6 +14,8 @@ import {
   addLeg,
   delayRemainingLegs,
   dropLastLeg,
+  dropLeg,
+  listDroppableLegs,
   recordOffBlock,
   recordOnBlock,
 } from './legChanges';
@@ -170,5 +173,52 @@ describe('dropLastLeg', () => {
     const duty = dropLastLeg(createDayTrip({ interruption: createPeriod('09:30', '14:30') }));
 
     expect(duty.interruption).toBeUndefined();
+  });
+
+  it.each([
+    ['keeps', 'arrived', createPeriod('09:30', '14:30')],
+    ['removes', undefined, undefined],
+  ])('%s the interruption of a tracked duty after a leg that is %s', (_verb, progress, expected) => {
+    const activities = [
+      createLeg('GRU-BSB', '07:30', '09:00', { progress }),
+      createLeg('BSB-GRU', '15:00', '16:30'),
+    ];
+    const interruption = createPeriod('09:30', '14:30');
+
+    const duty = dropLastLeg(createOpenDuty('07:00', { activities, interruption }));
+
+    expect(duty.interruption).toEqual(expected);
+  });
+});
+
+describe('dropLeg', () => {
+  it('keeps the times of the later legs and the published end of duty', () => {
+    const duty = dropLeg(createThreeLegDuty({ releaseUtc: toUtc('21:35') }), 1);
+
+    expect([listTimes(duty), duty.releaseUtc]).toEqual([
+      ['09:45-11:30', '17:45-21:05'],
+      toUtc('21:35'),
+    ]);
+  });
+
+  it.each([
+    [0, createPeriod('15:50', '17:15')],
+    [1, undefined],
+  ])('of index %i leaves an interruption after the second leg as %j', (legIndex, expected) => {
+    const duty = createThreeLegDuty({ interruption: createPeriod('15:50', '17:15') });
+
+    expect(dropLeg(duty, legIndex).interruption).toEqual(expected);
+  });
+});
+
+describe('listDroppableLegs', () => {
+  it('lists every leg after the one in flight', () => {
+    const duty = recordOffBlock(createThreeLegDuty(), 0, toMin('09:45'));
+
+    expect(listDroppableLegs(duty, 0).map(({ legIndex }) => legIndex)).toEqual([1, 2]);
+  });
+
+  it('leaves out the only remaining leg', () => {
+    expect(listDroppableLegs(createThreeLegDuty(), 2)).toEqual([]);
   });
 });

@@ -2,7 +2,7 @@ import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { Airport } from '@/models/airport';
 import type { DutyEntry, Leg } from '@/models/roster';
-import { listRemainingLegs, projectDuty } from './dutyProgress';
+import { type IndexedLeg, listRemainingLegs, projectDuty } from './dutyProgress';
 import { closeInterruption, findActivityAfterInterruption } from './interruptionChanges';
 import { moveOffBlock, moveOnBlock } from './moveLeg';
 import { clipActivities, getEndMin, getLeg, getStartMin, isLeg } from './spans';
@@ -67,10 +67,34 @@ export function dropLastLeg(duty: DutyEntry): DutyEntry {
   const legIndex = duty.activities.map(isLeg).lastIndexOf(true);
   const { releaseUtc, interruption, isInterruptionOpen, ...uninterruptedDuty } = duty;
   const activities = duty.activities.slice(0, legIndex);
-  const isInterruptionKept = duty.summary ?? findActivityAfterInterruption(duty) < legIndex;
+  // A summary's interruption may lead to a leg that is not entered, once every other one is flown.
+  const isOpenEnded = duty.summary && activities.filter(isLeg).every((leg) => leg.progress);
+  const nextIndex = findActivityAfterInterruption(duty);
+  const isInterruptionKept = isOpenEnded || (nextIndex >= 0 && nextIndex < legIndex);
   return isInterruptionKept && interruption
     ? { ...uninterruptedDuty, activities, interruption, isInterruptionOpen }
     : { ...uninterruptedDuty, activities };
+}
+
+/** Removes the leg at `legIndex`, and an interruption at its destination. Later legs keep their times. */
+export function dropLeg(duty: DutyEntry, legIndex: number): DutyEntry {
+  if (!duty.activities.slice(legIndex + 1).some(isLeg)) return dropLastLeg(duty);
+  const { interruption, isInterruptionOpen, ...uninterruptedDuty } = duty;
+  const activities = duty.activities.filter((_activity, index) => index !== legIndex);
+  const isInterruptionKept = findActivityAfterInterruption(duty) !== legIndex + 1;
+  return { ...(isInterruptionKept ? duty : uninterruptedDuty), activities };
+}
+
+/**
+ * Returns the legs from `currentLegIndex` on that have not left. Dropping the only remaining leg
+ * would erase the wait before it, unless the duty has a summary, so such a duty is ended instead.
+ */
+export function listDroppableLegs(duty: DutyEntry, currentLegIndex: number): IndexedLeg[] {
+  const remainingLegs = duty.activities.flatMap((leg, legIndex) =>
+    isLeg(leg) && legIndex >= currentLegIndex ? [{ leg, legIndex }] : [],
+  );
+  if (remainingLegs.length === 1 && !duty.summary) return [];
+  return remainingLegs.filter(({ leg }) => !leg.progress);
 }
 
 function setProgress(duty: DutyEntry, legIndex: number, progress: Leg['progress']): DutyEntry {

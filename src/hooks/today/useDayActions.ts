@@ -13,7 +13,7 @@ import {
 import type { IndexedLeg } from '@/domain/today/dutyProgress';
 import {
   delayRemainingLegs,
-  dropLastLeg,
+  dropLeg,
   recordOffBlock,
   recordOnBlock,
 } from '@/domain/today/legChanges';
@@ -71,7 +71,7 @@ export interface DutyActions extends EntryActions {
   resumeInterruption: DayAction;
   endInterruption: DayAction;
   callFromReserve: DayAction;
-  createDropLegAction(route: string): DayAction;
+  createDropLegAction(legIndex: number, legName: string): DayAction;
   createLegActions(indexedLeg: IndexedLeg): LegActions;
   delayLegs(delayMin: number): Promise<boolean>;
 }
@@ -202,9 +202,9 @@ export function useDutyActions(
     callFromReserve: createAction(STRINGS.call, 'phone-outline', notices.called, (nowMin) =>
       callFromReserve(entry, nowMin, startTimeZone),
     ),
-    createDropLegAction: (route) =>
-      createAction(STRINGS.formatDropLeg(route), 'close', notices.legDropped, () =>
-        dropLastLeg(entry),
+    createDropLegAction: (legIndex, legName) =>
+      createAction(STRINGS.formatDropLeg(legName), 'close', notices.legDropped, () =>
+        dropLeg(entry, legIndex),
       ),
     delayLegs: (delayMin) =>
       saveChange(notices.delay, (nowMin) => delayRemainingLegs(entry, delayMin, nowMin)),
