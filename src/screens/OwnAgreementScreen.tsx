@@ -9,6 +9,7 @@ import { AppButton } from '@/components/primitives/AppButton';
 import { Banner } from '@/components/primitives/Banner';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { OWN_AGREEMENT_STRINGS as STRINGS } from '@/constants/strings/profile';
+import { getRuleLabel } from '@/domain/rules/ruleTexts';
 import { type AgreementFieldName, useOwnAgreementForm } from '@/hooks/settings/useOwnAgreementForm';
 
 export function OwnAgreementScreen(): ReactElement {
@@ -46,7 +47,7 @@ export function OwnAgreementScreen(): ReactElement {
           {renderDurationField('maxGroundTimeByDayMin')}
           {renderDurationField('maxGroundTimeByNightMin')}
         </View>
-        <Footnote>{STRINGS.nightHint}</Footnote>
+        <Footnote>{getRuleLabel('agreementNightHint')}</Footnote>
       </Section>
       <Section title={STRINGS.restGroup}>
         <View className="flex-row">{renderDurationField('restAfterStandbyMin')}</View>
@@ -72,8 +73,8 @@ export function OwnAgreementScreen(): ReactElement {
           onChangeText={(text) => form.setText('maxSingleDayOffCountIn30Days', text)}
         />
         <SwitchRow
-          label={STRINGS.hasNineDaysOff}
-          hint={STRINGS.hasNineDaysOffHint}
+          label={getRuleLabel('agreedDaysOff')}
+          hint={getRuleLabel('agreedDaysOffHint')}
           value={form.hasNineDaysOff}
           onChange={form.setHasNineDaysOff}
         />

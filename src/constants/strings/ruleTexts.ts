@@ -19,6 +19,10 @@ export type RuleFigures = Record<
   | 'breakBelow'
   | 'nightHour'
   | 'preFlight'
+  | 'internationalPostFlight'
+  | 'airlineDayOffCount'
+  | 'agreedDayOffCount'
+  | 'agreementNightWindow'
   | 'groundNightWindow'
   | 'flightNightWindow',
   string
@@ -61,7 +65,7 @@ export const CONDITION_STRINGS = {
     `A lei só dá crédito a interrupções entre ${breakAbove} e ${breakBelow}, exclusive.`,
 } satisfies Record<string, RuleText>;
 
-/** The labels and hints of the calculators that quote a legal figure. */
+/** The labels and hints that quote a legal figure. */
 export const RULE_LABEL_STRINGS = {
   agreementQuestion: ({ agreementThreshold }) =>
     `Há acordo coletivo para jornada acima de ${agreementThreshold}?`,
@@ -75,4 +79,11 @@ export const RULE_LABEL_STRINGS = {
   usesLocalWocl: ({ farZoneCount, localBodyClockAfter }) =>
     `Viagem com ${farZoneCount} ou mais fusos, iniciada há mais de ${localBodyClockAfter}`,
   isDutyAbove16Hours: ({ threeLegDuty }) => `Jornada acima de ${threeLegDuty}`,
+  sgrfMessage: ({ internationalPostFlight }) =>
+    `Menos de ${internationalPostFlight} após o corte em voo internacional só é permitido a operadores com Sistema de Gerenciamento de Risco de Fadiga (art. 35, §\u00A06º).`,
+  agreementNightHint: ({ agreementNightWindow }) =>
+    `A noite vai de ${agreementNightWindow}, na hora da base.`,
+  agreedDaysOff: ({ agreedDayOffCount }) => `Mínimo de ${agreedDayOffCount} folgas por mês`,
+  agreedDaysOffHint: ({ airlineDayOffCount }) =>
+    `Em linha aérea, no lugar de ${airlineDayOffCount} (art. 51).`,
 } satisfies Record<string, RuleText>;

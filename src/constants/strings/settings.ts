@@ -52,8 +52,6 @@ export const SETTINGS_STRINGS = {
   minutesLabel: 'Minutos',
   minutesUnit: 'min',
   sgrfTitle: 'O operador tem SGRF?',
-  sgrfMessage:
-    'Menos de 45 min após o corte em voo internacional só é permitido a operadores com Sistema de Gerenciamento de Risco de Fadiga (art. 35, § 6º).',
   sgrfConfirm: 'Sim, tem SGRF',
 
   nightStart: 'Início',

@@ -8,6 +8,7 @@ import { MINUTES_PER_HOUR } from '@/constants/time';
 import type { DailyWindow } from '@/domain/time/dailyWindow';
 import { formatClockTime, formatDuration } from '@/domain/time/typedTime';
 import type { ConditionCode } from '@/models/dutyOutput';
+import { STATUTORY_POST_FLIGHT_INTL_MIN } from '@/models/settings';
 import { EXTRA_LEG_REST_MIN } from './appendixA';
 import { THREE_LEG_CAP } from './appendixB';
 import { APPENDIX_D_LONG_DUTY } from './appendixD';
@@ -18,6 +19,7 @@ import {
   FLIGHT_NIGHT_WINDOW,
   GROUND_NIGHT_WINDOW,
   LOCAL_BODY_CLOCK_AFTER_MIN,
+  MONTHLY_DAYS_OFF,
   NIGHT_HOUR_MIN,
   PRE_FLIGHT_MIN,
   PRIVATE_ROOM_THRESHOLD_MIN,
@@ -39,6 +41,10 @@ function formatWindow({ startMin, endMin }: DailyWindow): string {
   return TIME_STRINGS.formatPeriod(formatClockTime(startMin), formatClockTime(endMin));
 }
 
+function formatInclusiveWindow({ startMin, endMin }: DailyWindow): string {
+  return formatWindow({ startMin, endMin: endMin - 1 });
+}
+
 const FIGURES: RuleFigures = {
   agreementThreshold: formatHours(COLLECTIVE_AGREEMENT_THRESHOLD_MIN),
   extraLegRest: formatHours(EXTRA_LEG_REST_MIN),
@@ -53,13 +59,17 @@ const FIGURES: RuleFigures = {
   restAfterLongDuty: formatHours(APPENDIX_E_LONG_DUTY.restAfterMin),
   maxLongDutyCount: String(APPENDIX_E_LONG_DUTY.maxCountIn168Hours),
   maxCockpit: formatHours(APPENDIX_E_LARGER_CREW.maxCockpitMin),
-  // The text includes the end of the WOCL, and excludes both bounds of an interruption.
-  woclWindow: formatWindow({ ...WOCL_WINDOW, endMin: WOCL_WINDOW.endMin - 1 }),
+  woclWindow: formatInclusiveWindow(WOCL_WINDOW),
+  // The text excludes both bounds of an interruption.
   breakAbove: formatHours(STATUTORY_INTERRUPTION.lengthRangeMin.min - 1),
   breakBelow: formatHours(STATUTORY_INTERRUPTION.lengthRangeMin.max + 1),
   privateRoomThreshold: formatHours(PRIVATE_ROOM_THRESHOLD_MIN),
   nightHour: `${Math.floor(NIGHT_HOUR_MIN)} min ${(NIGHT_HOUR_MIN % 1) * SECONDS_PER_MINUTE} s`,
   preFlight: `${PRE_FLIGHT_MIN} min`,
+  internationalPostFlight: `${STATUTORY_POST_FLIGHT_INTL_MIN} min`,
+  airlineDayOffCount: String(MONTHLY_DAYS_OFF.airline),
+  agreedDayOffCount: String(MONTHLY_DAYS_OFF.airlineByAgreement),
+  agreementNightWindow: formatInclusiveWindow(GROUND_NIGHT_WINDOW),
   groundNightWindow: formatWindow(GROUND_NIGHT_WINDOW),
   flightNightWindow: formatWindow(FLIGHT_NIGHT_WINDOW),
 };

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { SETTINGS_STRINGS } from '@/constants/strings/settings';
+import { getRuleLabel } from '@/domain/rules/ruleTexts';
 import { useAdapters, useStores } from '@/hooks/appContext';
 import { removeOverriddenChoices } from '@/models/formChoices';
 import { type AppSettings, STATUTORY_POST_FLIGHT_INTL_MIN } from '@/models/settings';
@@ -19,7 +20,8 @@ export function useUpdateSettings(): UpdateSettings {
   const stores = useStores();
   return async (changes) => {
     const needsSgrf = (changes.postFlightIntlMin ?? Infinity) < STATUTORY_POST_FLIGHT_INTL_MIN;
-    const { sgrfTitle: title, sgrfMessage: message, sgrfConfirm: confirmLabel } = SETTINGS_STRINGS;
+    const { sgrfTitle: title, sgrfConfirm: confirmLabel } = SETTINGS_STRINGS;
+    const message = getRuleLabel('sgrfMessage');
     if (needsSgrf && !(await confirm({ title, message, confirmLabel }))) return false;
     const baseZone = changes.baseAirport && {
       baseTimeZone: changes.baseAirport.tz,
