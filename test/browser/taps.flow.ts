@@ -62,3 +62,15 @@ test('the form stays in position while a choice changes the result card', async 
   await expect(getHeadline(page)).toHaveText('18:30');
   expect(await control.boundingBox()).toEqual(boxWithoutResult);
 });
+
+test('a double tap on a choice that adds a field presses nothing else', async ({ page }) => {
+  await pressControl(page, 'RBAC 117 Jornada máx.');
+  await pressControl(page, 'Apêndice B');
+  await typeInto(page, 'Apresentação', '0800');
+  await doubleTap(page, 'Composta');
+
+  await expect(getControl(page, 'Composta')).toBeChecked();
+  await expect(getControl(page, 'Classe 3')).toBeChecked();
+  await expect(getControl(page, 'Voo internacional')).not.toBeChecked();
+  await expect(getControl(page, 'Sobreaviso desde')).toBeHidden();
+});

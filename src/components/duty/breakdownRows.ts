@@ -114,13 +114,13 @@ function createCrewDutyRows({ outputs }: CalculationOf<'duty'>): FigureRow[] {
     createDurationRow(DUTY_RESULT_STRINGS.duty, dutyMin, true),
   ];
   if (!countedDuty) return rows;
-  const { nightRawMin, totalDutyMin } = countedDuty;
+  const { nightRawMin, nightConvertedMin, totalDutyMin } = countedDuty;
+  const supplementMin = nightConvertedMin - nightRawMin;
+  const uncountedMin = dutyMin + supplementMin - totalDutyMin;
   return [
     ...rows,
-    createDurationRow(
-      LABELS.formatNightSupplement(formatDuration(nightRawMin)),
-      totalDutyMin - dutyMin,
-    ),
+    createDurationRow(LABELS.formatNightSupplement(formatDuration(nightRawMin)), supplementMin),
+    ...(uncountedMin > 0 ? [createDurationRow(LABELS.uncountedBreak, -uncountedMin)] : []),
     createDurationRow(DUTY_RESULT_STRINGS.countedDuty, totalDutyMin, true),
   ];
 }

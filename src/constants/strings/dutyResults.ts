@@ -45,6 +45,7 @@ export const DUTY_RESULT_STRINGS = {
     formatNightWork: (duration: string): string => `Trabalho noturno (${duration}), convertido`,
     formatNightSupplement: (duration: string): string =>
       `Acréscimo por ${duration} de trabalho noturno`,
+    uncountedBreak: 'Interrupção da escala, parte não computada',
     postFlight: 'Após o corte',
     postFlightDay: 'Após o corte, diurno',
     untilCutoff: 'Da apresentação ao corte',

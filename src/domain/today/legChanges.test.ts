@@ -178,17 +178,20 @@ describe('dropLastLeg', () => {
   it.each([
     ['keeps', 'arrived', createPeriod('09:30', '14:30')],
     ['removes', undefined, undefined],
-  ])('%s the interruption of a tracked duty after a leg that is %s', (_verb, progress, expected) => {
-    const activities = [
-      createLeg('GRU-BSB', '07:30', '09:00', { progress }),
-      createLeg('BSB-GRU', '15:00', '16:30'),
-    ];
-    const interruption = createPeriod('09:30', '14:30');
+  ])(
+    '%s the interruption of a tracked duty after a leg that is %s',
+    (_verb, progress, expected) => {
+      const activities = [
+        createLeg('GRU-BSB', '07:30', '09:00', { progress }),
+        createLeg('BSB-GRU', '15:00', '16:30'),
+      ];
+      const interruption = createPeriod('09:30', '14:30');
 
-    const duty = dropLastLeg(createOpenDuty('07:00', { activities, interruption }));
+      const duty = dropLastLeg(createOpenDuty('07:00', { activities, interruption }));
 
-    expect(duty.interruption).toEqual(expected);
-  });
+      expect(duty.interruption).toEqual(expected);
+    },
+  );
 });
 
 describe('dropLeg', () => {

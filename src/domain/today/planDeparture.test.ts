@@ -172,16 +172,19 @@ describe('under the law, for a 07:00 report and a last leg of 1:30', () => {
   it.each([
     ['adds nothing for', 'GRU-BSB', '16:00'],
     ['adds half of', 'BSB-GRU', '17:48'],
-  ])('%s the interruption of a tracked duty whose first leg is %s', (_verb, route, expectedTime) => {
-    const duty = createOpenDuty('07:00', {
-      interruption: createPeriod('09:30', '13:30'),
-      activities: [createLeg(route, '15:00', '16:30')],
-    });
+  ])(
+    '%s the interruption of a tracked duty whose first leg is %s',
+    (_verb, route, expectedTime) => {
+      const duty = createOpenDuty('07:00', {
+        interruption: createPeriod('09:30', '13:30'),
+        activities: [createLeg(route, '15:00', '16:30')],
+      });
 
-    const { option } = getPlan([duty], '14:00', AIR_TAXI_SETTINGS);
+      const { option } = getPlan([duty], '14:00', AIR_TAXI_SETTINGS);
 
-    expect(formatTime(option.latestMin)).toBe(expectedTime);
-  });
+      expect(formatTime(option.latestMin)).toBe(expectedTime);
+    },
+  );
 
   it('keeps to an operator profile that is stricter than the law', () => {
     const operatorDutyLimitsMin = { single: 600, augmented: 960, double: 1200 };
