@@ -1,6 +1,7 @@
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 /** The longest duty or flight that a calculator accepts. */
 export const MAX_SPAN_MIN = 48 * MINUTES_PER_HOUR;

@@ -1,7 +1,6 @@
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/constants/time';
+import { MS_PER_DAY } from '@/constants/time';
 import type { DateOrder } from '@/models/importFormat';
 
-const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 const YEAR_RANGE = { min: 1950, max: 2099 };
 /** A two-digit year from this one on is of the 1900s. */
 const CENTURY_PIVOT = 70;

@@ -1,9 +1,8 @@
 import { format } from 'date-fns/format';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { TIME_STRINGS } from '@/constants/strings/time';
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/constants/time';
+import { MS_PER_DAY } from '@/constants/time';
 
-const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 /** Formats a calendar day in Portuguese with a date-fns `pattern`, whatever the device's zone. */
 export function formatDay(epochDay: number, pattern: string): string {

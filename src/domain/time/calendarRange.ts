@@ -1,6 +1,7 @@
+import { getFirstEpochDay, type CalendarMonth } from './calendarMonth';
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { getMonthStartDay } from './calendarDay';
-import { toEpochMin, toUtcIso } from './instant';
+import { toUtcIso } from './instant';
 import type { Interval } from './interval';
 import { findDayStartMin, toLocalTime } from './zone';
 
@@ -25,8 +26,8 @@ export function getMonthDays(epochDay: number): DayRange {
 }
 
 /** Returns the days of a "YYYY-MM" month. */
-export function parseMonthDays(month: string): DayRange {
-  return getMonthDays(toEpochMin(`${month}-01T00:00:00Z`) / MINUTES_PER_DAY);
+export function parseMonthDays(month: CalendarMonth): DayRange {
+  return getMonthDays(getFirstEpochDay(month));
 }
 
 /** Returns the Monday at or before `epochDay`. */
@@ -36,7 +37,7 @@ export function getWeekStartDay(epochDay: number): number {
 
 export function getYearStartDay(epochDay: number): number {
   const yearText = toUtcIso(epochDay * MINUTES_PER_DAY).slice(0, 4);
-  return parseMonthDays(`${yearText}-01`).fromDay;
+  return getFirstEpochDay(`${yearText}-01`);
 }
 
 /** Returns the instants from the start of the first day to the end of the last, in `timeZone`. */
