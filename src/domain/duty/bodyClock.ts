@@ -21,7 +21,7 @@ export function findBodyClockIntervals(
 }
 
 /** A duty that ends at 02:00 is in the WOCL (E117.7(c)(2)), so its last instant counts. */
-export function meetsWocl(duty: Duty, context: DutyContext): boolean {
+export function overlapsWocl(duty: Duty, context: DutyContext): boolean {
   const withLastInstant = { ...duty, toMin: duty.toMin + 1 };
   return findBodyClockIntervals(WOCL_WINDOW, withLastInstant, context).length > 0;
 }

@@ -23,7 +23,7 @@ export interface FreeTimeRequirement {
 
 type ZonedPeriod = Pick<FreePeriod, 'fromMin' | 'toMin' | 'timeZone'>;
 
-export function holdsFreeTime(period: ZonedPeriod, requirement: FreeTimeRequirement): boolean {
+export function containsFreeTime(period: ZonedPeriod, requirement: FreeTimeRequirement): boolean {
   const lengthMin = getLengthMin(period);
   if (lengthMin < requirement.lengthMin) return false;
   if (lengthMin >= AMPLE_FREE_TIME_MIN) return true;
@@ -32,7 +32,7 @@ export function holdsFreeTime(period: ZonedPeriod, requirement: FreeTimeRequirem
 }
 
 /** Whether `period` holds the whole of 22:00 to 08:00, however long daylight saving makes it. */
-export function holdsWholeNight(period: ZonedPeriod): boolean {
+export function containsWholeNight(period: ZonedPeriod): boolean {
   if (getLengthMin(period) >= AMPLE_FREE_TIME_MIN) return true;
   const widened = { ...period, fromMin: period.fromMin - 1, toMin: period.toMin + 1 };
   return listNightParts(widened).some(

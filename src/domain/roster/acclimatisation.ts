@@ -1,5 +1,5 @@
 import type { Duty } from '@/domain/duty/duty';
-import { type FreePeriod, holdsFreeTime } from '@/domain/duty/freePeriod';
+import { type FreePeriod, containsFreeTime } from '@/domain/duty/freePeriod';
 import {
   ADAPTATION_REDUCTION_MIN,
   getAdaptationMin,
@@ -127,6 +127,6 @@ function getStatedState({ entry, reportMin, startAirport }: Duty): Acclimatisati
 function isNearbyNightRest(freePeriod: FreePeriod, timeZone: string): boolean {
   return (
     countZonesBetween(freePeriod.toMin, freePeriod.timeZone, timeZone) < FAR_ZONE_COUNT &&
-    holdsFreeTime(freePeriod, { lengthMin: 0, localNightCount: 1 })
+    containsFreeTime(freePeriod, { lengthMin: 0, localNightCount: 1 })
   );
 }

@@ -1,6 +1,6 @@
 import { findBodyClockIntervals, listBodyClockSpans } from '@/domain/duty/bodyClock';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
-import { type FreePeriod, holdsFreeTime } from '@/domain/duty/freePeriod';
+import { type FreePeriod, containsFreeTime } from '@/domain/duty/freePeriod';
 import { EARLY_MORNING_LIMITS, EARLY_START_WINDOW, ROLLING_WEEK_MIN } from '@/domain/rules/figures';
 import type { EarlyMorningRule } from '@/domain/rules/ruleSet';
 import type { EpochMin } from '@/domain/time/instant';
@@ -66,7 +66,7 @@ export function listCountedEarlyMornings({
 }
 
 export function restartsCount(freePeriod: FreePeriod, rule: EarlyMorningRule): boolean {
-  return holdsFreeTime(freePeriod, {
+  return containsFreeTime(freePeriod, {
     lengthMin: EARLY_MORNING_LIMITS.restartMin,
     localNightCount: rule.restartLocalNightCount,
   });

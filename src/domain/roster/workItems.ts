@@ -1,4 +1,4 @@
-import { meetsWocl } from '@/domain/duty/bodyClock';
+import { overlapsWocl } from '@/domain/duty/bodyClock';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
 import { evaluateDuty } from '@/domain/duty/evaluateDuty';
 import type { FreePeriod } from '@/domain/duty/freePeriod';
@@ -160,7 +160,7 @@ export function createDutyItem(
     series: {
       ...series,
       hasInternationalLeg: series.hasInternationalLeg || duty.isInternational,
-      woclDutyCount: series.woclDutyCount + Number(meetsWocl(duty, context)),
+      woclDutyCount: series.woclDutyCount + Number(overlapsWocl(duty, context)),
     },
     countStartMin: getCountStartMin(ruleSet, freePeriodBefore, neighbours),
     earlyMorning,

@@ -1,4 +1,4 @@
-import { meetsWocl } from '@/domain/duty/bodyClock';
+import { overlapsWocl } from '@/domain/duty/bodyClock';
 import { measureLength } from '@/domain/duty/dutyLength';
 import { toMinutes } from '@/domain/time/duration';
 import { createFatigueStandby, MAX_STANDBY_AND_DUTY_MIN } from './fatigueRules';
@@ -44,7 +44,7 @@ function readTable({ duty, context, aircraftCategory }: TableQuery): TableLimit 
 }
 
 const SHARED = createOnDemandRuleSet('D', ({ duty, context }) =>
-  meetsWocl(duty, context) ? REST_AFTER_NIGHT_MIN : 0,
+  overlapsWocl(duty, context) ? REST_AFTER_NIGHT_MIN : 0,
 );
 
 /** RBAC 117, Appendix D: aeromedical operations. */

@@ -1,6 +1,6 @@
-import { findBodyClockIntervals, meetsWocl } from '@/domain/duty/bodyClock';
+import { findBodyClockIntervals, overlapsWocl } from '@/domain/duty/bodyClock';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
-import { type FreePeriod, holdsFreeTime } from '@/domain/duty/freePeriod';
+import { type FreePeriod, containsFreeTime } from '@/domain/duty/freePeriod';
 import type { WorkItem } from '@/domain/roster/rosterItem';
 import { toMinutes } from '@/domain/time/duration';
 import { getLengthMin } from '@/domain/time/interval';
@@ -49,9 +49,9 @@ function readTable({ duty, context, isLong }: TableQuery): TableLimit {
   const getsLongRow =
     isLong &&
     context.longDutyCountIn168Hours < maxCountIn168Hours &&
-    holdsFreeTime(context.freePeriodBefore, freeTimeBefore);
+    containsFreeTime(context.freePeriodBefore, freeTimeBefore);
   const row = TABLE_E2[getsLongRow ? 'long' : 'standard'];
-  const limit = meetsWocl(duty, context)
+  const limit = overlapsWocl(duty, context)
     ? createTableLimit(row.inWocl, 'tableE2', { conditionCodes: ['woclReducesLimit'] })
     : createTableLimit(row.outsideWocl, 'tableE2');
   return isLong ? addCondition(limit, 'longDuty') : limit;
@@ -60,7 +60,7 @@ function readTable({ duty, context, isLong }: TableQuery): TableLimit {
 /** E117.7(c)(3). */
 function isLongDuty(duty: Duty, context: DutyContext): boolean {
   const [dutyHours, flightHours] =
-    TABLE_E2.standard[meetsWocl(duty, context) ? 'inWocl' : 'outsideWocl'];
+    TABLE_E2.standard[overlapsWocl(duty, context) ? 'inWocl' : 'outsideWocl'];
   return (
     duty.entry.isLongDuty === true ||
     getLengthMin(duty) > toMinutes(dutyHours) ||
@@ -78,7 +78,7 @@ function endsSeries(freePeriod: FreePeriod, previous: WorkItem): boolean {
   const { freeTime, woclDutyThreshold, freeTimeAfterWoclDuties } = APPENDIX_E_SERIES_END;
   const afterRest = { ...freePeriod, fromMin: previous.restEndMin };
   const hasManyWoclDuties = previous.series.woclDutyCount >= woclDutyThreshold;
-  return holdsFreeTime(afterRest, hasManyWoclDuties ? freeTimeAfterWoclDuties : freeTime);
+  return containsFreeTime(afterRest, hasManyWoclDuties ? freeTimeAfterWoclDuties : freeTime);
 }
 
 const SHARED = createOnDemandRuleSet('E', getSingleCrewRestMin);
@@ -98,7 +98,7 @@ export const APPENDIX_E: RuleSet = {
     lengthRangeMin: { ...INTERRUPTION.lengthRangeMin, max: MAX_INTERRUPTION_MIN },
   }),
   localNightRest: {
-    isNeeded: ({ duty, context, isLong }) => isLong && meetsWocl(duty, context),
+    isNeeded: ({ duty, context, isLong }) => isLong && overlapsWocl(duty, context),
     citationId: 'E117.7',
   },
   endsSeries,

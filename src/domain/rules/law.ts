@@ -59,7 +59,7 @@ export function createStatutoryCumulativeLimits(
 }
 
 /** Art. 50: a day off, whether or not the roster names it as one. */
-function holdsDayOff(freePeriod: FreePeriod, previous: WorkItem): boolean {
+function containsDayOff(freePeriod: FreePeriod, previous: WorkItem): boolean {
   const { dayOffBlock, isAtBase, toMin } = freePeriod;
   if (dayOffBlock && getLengthMin(dayOffBlock) >= DAY_OFF_MIN) return true;
   return isAtBase && toMin - previous.restEndMin >= DAY_OFF_MIN;
@@ -109,7 +109,7 @@ export const LAW: RuleSet = {
   ],
   restCitationId: 'art48',
 
-  endsSeries: holdsDayOff,
+  endsSeries: containsDayOff,
   series: { exemptsTimeAway: true, citationId: 'art50' },
   earlyMornings: {
     window: EARLY_MORNING_WINDOW,

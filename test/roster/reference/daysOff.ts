@@ -1,5 +1,5 @@
 import { getDay, getMinuteOfDay, HOUR_MIN, toMin } from './clock';
-import { meetsWocl } from './dutyLength';
+import { overlapsWocl } from './dutyLength';
 import {
   type Context,
   type FreePeriod,
@@ -40,7 +40,7 @@ function startsSeries(context: Context, series: Work[], work: Work): boolean {
   const afterRest: FreePeriod = { ...work.freeBefore, fromMin: previous.restEndMin };
   if (context.regulation === 'E') {
     const woclCount = series.filter(
-      (earlier) => earlier.kind === 'duty' && meetsWocl(context, earlier),
+      (earlier) => earlier.kind === 'duty' && overlapsWocl(context, earlier),
     ).length;
     return hasFreeTime(afterRest, woclCount >= 3 ? 48 : 36, 2);
   }

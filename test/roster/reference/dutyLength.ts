@@ -43,7 +43,7 @@ export function findBodyClockMinute(
   });
 }
 
-export function meetsWocl(context: Context, duty: Duty): boolean {
+export function overlapsWocl(context: Context, duty: Duty): boolean {
   const minutes = listMinutes(duty.startMin, duty.endMin + 1);
   return findBodyClockMinute(context, duty, minutes, 2 * HOUR_MIN, 6 * HOUR_MIN) !== undefined;
 }

@@ -17,7 +17,7 @@ interface EarlyMorning {
   run: Duty[];
 }
 
-function holdsWholeNight(free: FreePeriod): boolean {
+function containsWholeNight(free: FreePeriod): boolean {
   const minutes = listMinutes(free.fromMin, free.toMin + 1);
   const hours = minutes.map((minute) => getMinuteOfDay(minute, free.airport.tz) / HOUR_MIN);
   return hours.includes(22) && hours.includes(8, hours.indexOf(22));
@@ -69,9 +69,9 @@ export function checkEarlyMornings(context: Context): void {
 
     if (isOneOf(regulation, 'D', 'E') && last && run.length === 2) {
       const next = works[workIndex + 1];
-      if (!holdsWholeNight(last.duty.freeBefore))
+      if (!containsWholeNight(last.duty.freeBefore))
         violations.add(`${duty.id} nightOffAroundEarlyMornings`);
-      if (next && !holdsWholeNight(next.freeBefore))
+      if (next && !containsWholeNight(next.freeBefore))
         violations.add(`${next.id} nightOffAroundEarlyMornings`);
     }
   }

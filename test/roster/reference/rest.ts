@@ -1,6 +1,6 @@
 import type { Airport } from '@/models/airport';
 import { countZones, DAY_MIN, HOUR_MIN, listLocalNightEnds } from './clock';
-import { findEarlyMorningMinute, meetsWocl } from './dutyLength';
+import { findEarlyMorningMinute, overlapsWocl } from './dutyLength';
 import { countExtraLandings } from './dutyLimit';
 import { countOperatedLegs } from './tables';
 import { type Context, type Duty, hasFreeTime, isAtBase, isOneOf, type Work } from './work';
@@ -22,7 +22,7 @@ function getBaseRestHours(context: Context, duty: Duty): number {
   const isSingleCrewFlight = duty.entry.crewType === 'single' && duty.legs.length > 0;
   if (rule === 'E' && duty.isLong) return 18;
   if (lengthHours > 12) return 16;
-  if (isSingleCrewFlight && rule === 'D' && meetsWocl(context, duty)) return 15;
+  if (isSingleCrewFlight && rule === 'D' && overlapsWocl(context, duty)) return 15;
   return isSingleCrewFlight && rule === 'E' && findEarlyMorningMinute(context, duty) ? 15 : 12;
 }
 
@@ -47,7 +47,7 @@ export function findRestEndMin(context: Context, duty: Duty): number {
     restHours += 2;
 
   const restEndMin = duty.endMin + Math.round(restHours * HOUR_MIN);
-  if (rule !== 'E' || !duty.isLong || !meetsWocl(context, duty)) return restEndMin;
+  if (rule !== 'E' || !duty.isLong || !overlapsWocl(context, duty)) return restEndMin;
   const [nightEndMin = 0] = listLocalNightEnds(
     duty.endMin,
     duty.endMin + 2 * DAY_MIN,

@@ -48,10 +48,10 @@ export function countOperatedLegs(duty: Duty): number {
 }
 
 /** Table E.2, and E117.13 for other crews. */
-export function getAppendixERow(duty: Duty, isLong: boolean, meetsWocl: boolean): Row {
+export function getAppendixERow(duty: Duty, isLong: boolean, overlapsWocl: boolean): Row {
   if (duty.entry.crewType !== 'single') return toRow([20, Infinity]);
-  if (isLong) return toRow(meetsWocl ? [12.5, 10.5] : [15, Infinity]);
-  return toRow(meetsWocl ? [11.5, 10] : [14, 10.5]);
+  if (isLong) return toRow(overlapsWocl ? [12.5, 10.5] : [15, Infinity]);
+  return toRow(overlapsWocl ? [11.5, 10] : [14, 10.5]);
 }
 
 /** Returns the row of any rule set but Appendix E, for aeroplanes. */

@@ -9,7 +9,7 @@ export const checkMinimumRest: CheckRule = (item, context) => {
   if (item.kind === 'free' || !previous || (previous.kind === 'standby' && previous.isCalled))
     return null;
 
-  const isUncertain = previous.kind === 'duty' && mayYetHaveRest(previous, getReportMin(item));
+  const isUncertain = previous.kind === 'duty' && canStillFitRest(previous, getReportMin(item));
   const outcome = compareToMin({
     ruleCode: 'minimumRest',
     citationId:
@@ -29,7 +29,7 @@ export const checkMinimumRest: CheckRule = (item, context) => {
 };
 
 /** Whether an open duty can still end early enough for the shortest rest before `reportMin`. */
-function mayYetHaveRest(item: DutyItem, reportMin: EpochMin): boolean {
+function canStillFitRest(item: DutyItem, reportMin: EpochMin): boolean {
   const mayBeReduced = item.duty.ruleSet.allowsReducedRest && !item.endsAtBase;
   const shortestRestMin = mayBeReduced
     ? SHORT_REDUCED_REST.rest.lengthMin

@@ -1,4 +1,4 @@
-import { type FreePeriod, holdsWholeNight } from '@/domain/duty/freePeriod';
+import { type FreePeriod, containsWholeNight } from '@/domain/duty/freePeriod';
 import type { EarlyMorning } from '@/domain/roster/earlyMornings';
 import type { WorkItem } from '@/domain/roster/rosterItem';
 import { type CheckOutcome, type CheckRule, compareToMin, selectWorst } from './check';
@@ -11,7 +11,7 @@ export const checkNightOffAroundEarlyMornings: CheckRule = (item) => {
       ruleCode: 'nightOffAroundEarlyMornings',
       citationId: item.ruleSet.earlyMornings.citationId,
       unit: 'count',
-      figure: Number(holdsWholeNight(freePeriod)),
+      figure: Number(containsWholeNight(freePeriod)),
       limit: 1,
       variant,
     });

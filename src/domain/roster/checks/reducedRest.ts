@@ -1,4 +1,4 @@
-import { holdsFreeTime } from '@/domain/duty/freePeriod';
+import { containsFreeTime } from '@/domain/duty/freePeriod';
 import type { DutyItem, WorkItem } from '@/domain/roster/rosterItem';
 import { toMinutes } from '@/domain/time/duration';
 import type { CheckContext } from './check';
@@ -36,9 +36,9 @@ function isShortReducedRest(previous: DutyItem, item: WorkItem): boolean {
   return (
     previous.lengthMin <= maxDutyMin &&
     previous.acclimatisationAtEnd.isKnown &&
-    holdsFreeTime(previous.freePeriodBefore, adjacentFreeTime) &&
-    holdsFreeTime(item.freePeriodBefore, rest) &&
-    holdsFreeTime(item.freePeriodAfter, adjacentFreeTime)
+    containsFreeTime(previous.freePeriodBefore, adjacentFreeTime) &&
+    containsFreeTime(item.freePeriodBefore, rest) &&
+    containsFreeTime(item.freePeriodAfter, adjacentFreeTime)
   );
 }
 
@@ -48,7 +48,7 @@ function isLongReducedRest(previous: DutyItem, item: WorkItem, context: CheckCon
   return (
     acclimatisation.isKnown &&
     !checkDutyLimit(previous, context)?.severity &&
-    holdsFreeTime(item.freePeriodBefore, LONG_REDUCED_REST.rest) &&
-    holdsFreeTime(item.freePeriodAfter, LONG_REDUCED_REST.followingFreeTime)
+    containsFreeTime(item.freePeriodBefore, LONG_REDUCED_REST.rest) &&
+    containsFreeTime(item.freePeriodAfter, LONG_REDUCED_REST.followingFreeTime)
   );
 }
