@@ -9,7 +9,7 @@ const MAX_RULE_THICKNESS = 2.5;
 const MIN_RULE_LENGTH = 3;
 /** A page with more rules is a drawing, and its rules are ignored. */
 const MAX_RULE_COUNT = 5000;
-const MIN_PAGE_IMAGE_SHARE = 0.4;
+const MIN_PAGE_IMAGE_RATIO = 0.4;
 
 const FILL_OPERATORS = [OPS.fill, OPS.eoFill];
 const STROKE_OPERATORS = [
@@ -97,7 +97,7 @@ export function readPageGraphics(
       // Images are not decoded, so their operators are absent. Each one fills the unit square.
       const [a = 0, b = 0, c = 0, d = 0] = matrix;
       hasPageImage ||=
-        Math.abs(a * d - b * c) > MIN_PAGE_IMAGE_SHARE * pageSize.width * pageSize.height;
+        Math.abs(a * d - b * c) > MIN_PAGE_IMAGE_RATIO * pageSize.width * pageSize.height;
     }
     if (rules.length > MAX_RULE_COUNT) return;
     if (operator === OPS.constructPath)

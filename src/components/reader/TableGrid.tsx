@@ -16,7 +16,7 @@ import { RunText } from './RunText';
 
 const LEADING = 1.3;
 /** Row labels stay in view while the table scrolls, unless they take more of it than this. */
-const MAX_LABEL_SHARE = 0.6;
+const MAX_LABEL_WIDTH_RATIO = 0.6;
 
 interface TableGridProps extends Omit<FlowProps, 'textSize'> {
   rows: readonly TableRow[];
@@ -36,7 +36,7 @@ export function TableGrid(props: TableGridProps): ReactElement {
   }));
   const labelSpan = rows.at(-1)?.cells[0]?.columnSpan ?? 1;
   const hasFixedLabels =
-    isScrollable && getSpanWidth(widths, 0, labelSpan) <= MAX_LABEL_SHARE * availableWidth;
+    isScrollable && getSpanWidth(widths, 0, labelSpan) <= MAX_LABEL_WIDTH_RATIO * availableWidth;
   const isLabel = (cell: TableCell): boolean =>
     hasFixedLabels && cell.column + cell.columnSpan <= labelSpan;
 

@@ -15,8 +15,8 @@ import type { ModeProps } from './modeProps';
 import { PageLinkCard } from './PageLinkCard';
 import { ReadFailedState } from './ReadFailedState';
 
-/** A match is shown this share of the view's height down, so that its context is seen too. */
-const MATCH_INSET_SHARE = 0.3;
+/** A match is shown this fraction of the view's height down, so that its context is seen too. */
+const MATCH_INSET_RATIO = 0.3;
 const KEEP_VISIBLE_CONTENT = { minIndexForVisible: 0 };
 
 interface TextFlowProps extends ModeProps {
@@ -34,7 +34,7 @@ export function TextFlow(props: TextFlowProps): ReactElement {
   const shownFocus = useRef(focus);
   const [anchor] = useState(position);
   const isAtMatch = focus.kind === 'match' && position === focus.location;
-  const inset = isAtMatch ? MATCH_INSET_SHARE * size.height : 0;
+  const inset = isAtMatch ? MATCH_INSET_RATIO * size.height : 0;
   const { pages, items, isPositioned, scrollToLocation, handleItemLayout, handleScroll } =
     useTextScroll({
       file,

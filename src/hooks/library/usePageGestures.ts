@@ -18,7 +18,7 @@ import type { AnimatedViewport } from './useAnimatedViewport';
 /** How far from a line a tap may land, in dp. */
 const TAP_TOLERANCE = 12;
 const MAX_TAP_MOVEMENT = 10;
-/** The share of a swipe by which the page follows the finger. */
+/** The fraction of a swipe by which the page follows the finger. */
 const SWIPE_FEEDBACK_RATIO = 0.35;
 
 export interface PageGestureHandlers {

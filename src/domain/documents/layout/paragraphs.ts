@@ -40,7 +40,7 @@ function isBareDivision({ lines }: Paragraph): boolean {
 }
 
 /** Whether the first word of `next` would have fitted at the end of the paragraph's last line. */
-function endsShort(paragraph: Paragraph, next: LineBox): boolean {
+function endsWithShortLine(paragraph: Paragraph, next: LineBox): boolean {
   const { text } = next.line;
   const characterWidth = (next.right - next.left) / text.length;
   const wordLength = (text.split(' ', 1)[0] ?? '').length + FIT_MARGIN_CHARACTER_COUNT;
@@ -65,7 +65,7 @@ function continuesAfterBreak(paragraph: Paragraph, next: LineBox): boolean {
   const last = getLastLine(paragraph);
   const marker = parseMarker(next.line.text);
   if (isBareDivision(paragraph)) return !marker;
-  const isAfterFullLine = !endsShort(paragraph, next);
+  const isAfterFullLine = !endsWithShortLine(paragraph, next);
   if (!marker && LOWER_CASE_START.test(next.line.text)) {
     return isAfterFullLine || !endsSentence(last.line.text);
   }
@@ -89,7 +89,7 @@ function continuesParagraph(paragraph: Paragraph, next: LineBox, lineGap: number
 
   const marker = parseMarker(next.line.text);
   const isAfterSentence = endsSentence(last.line.text);
-  const isAfterShortLine = endsShort(paragraph, next);
+  const isAfterShortLine = endsWithShortLine(paragraph, next);
   if (marker) return !isAfterSentence && !isAfterShortLine && isReference(marker, next);
   if (LOWER_CASE_START.test(next.line.text) && !isAfterSentence) return true;
   if (getSizeRatio(last, next) > (isAfterShortLine ? MAX_SIZE_RATIO : MAX_SIZE_RATIO ** 2))
@@ -145,7 +145,7 @@ export function groupIntoParagraphs(
       group.lines.push(item);
       group.columnRight = columnRight;
     } else {
-      const isContinuation = !group && !!previous && continuesAfterBreak(previous, item);
+      const isContinuation = !group && previous ? continuesAfterBreak(previous, item) : false;
       groups.push({ lines: [item], columnRight, isContinuation });
     }
   }

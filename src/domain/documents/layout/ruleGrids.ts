@@ -39,7 +39,7 @@ function joinRules(pieces: Rule[]): Rule[] {
   return rules;
 }
 
-function reaches(rule: Rule, position: number): boolean {
+function coversPosition(rule: Rule, position: number): boolean {
   return position >= rule.start - RULE_TOLERANCE && position <= rule.end + RULE_TOLERANCE;
 }
 
@@ -59,7 +59,7 @@ export function findRuleGrids(ruleBoxes: readonly Box[]): RuleGrid[] {
   let groups: { horizontal: Rule[]; vertical: Rule[] }[] = [];
   for (const rule of verticalRules) {
     const crossed = horizontalRules.filter(
-      (other) => reaches(other, rule.position) && reaches(rule, other.position),
+      (other) => coversPosition(other, rule.position) && coversPosition(rule, other.position),
     );
     if (crossed.length === 0) continue;
     const touched = groups.filter((group) => crossed.some((one) => group.horizontal.includes(one)));
@@ -92,7 +92,7 @@ function findCuts(rules: Rule[], from: number, to: number, start: number, end: n
   return rules
     .filter((rule) => rule.position > from + 2 * RULE_TOLERANCE)
     .filter((rule) => rule.position < to - 2 * RULE_TOLERANCE)
-    .filter((rule) => reaches(rule, start) && reaches(rule, end))
+    .filter((rule) => coversPosition(rule, start) && coversPosition(rule, end))
     .map((rule) => rule.position)
     .sort((a, b) => a - b);
 }

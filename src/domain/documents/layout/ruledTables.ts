@@ -23,7 +23,7 @@ import {
   splitIntoRows,
 } from './ruleGrids';
 
-/** A full-width cell taller than this share of the page is the body inside a page frame. */
+/** A full-width cell taller than this fraction of the page is the body inside a page frame. */
 const MAX_FULL_WIDTH_CELL_HEIGHT = 0.5;
 const MIN_UNRULED_ROW_COUNT = 3;
 /** In points. Edges that are closer than this leave no room for a cell between them. */
@@ -56,9 +56,10 @@ function findUnruledRowCuts(cells: readonly Region[]): number[] {
       lines.length >= MIN_UNRULED_ROW_COUNT &&
       lines.every(({ line }) => /^[\d\s.,:%()-]+$/.test(line.text)),
   );
+  if (!figures) return [];
   const isAligned = (lines: LineBox[]): boolean =>
-    lines !== figures && !!figures?.every((a) => lines.some((b) => isOnSameBaseline(a, b)));
-  return figures && columns.some(isAligned) ? figures.slice(1).map((box) => box.top) : [];
+    lines !== figures && figures.every((a) => lines.some((b) => isOnSameBaseline(a, b)));
+  return columns.some(isAligned) ? figures.slice(1).map((box) => box.top) : [];
 }
 
 function countPiecesAbreast(lines: readonly LineBox[]): number {
