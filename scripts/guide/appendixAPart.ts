@@ -9,7 +9,7 @@ import {
   createRule,
   formatHours,
   type GuidePart,
-  spellDuration,
+  formatProseDuration,
 } from './guideContent';
 
 export const APPENDIX_A_PART: GuidePart = {
@@ -28,7 +28,7 @@ export const APPENDIX_A_PART: GuidePart = {
     createRule(
       'art31',
       'Pouso extra',
-      `Tripulação simples pode fazer mais um pouso se o repouso anterior for ${spellDuration(EXTRA_LEG_REST_MIN)} maior. Um desvio para a alternativa permite ainda outro.`,
+      `Tripulação simples pode fazer mais um pouso se o repouso anterior for ${formatProseDuration(EXTRA_LEG_REST_MIN)} maior. Um desvio para a alternativa permite ainda outro.`,
     ),
     createRule(
       'tableA1',

@@ -45,16 +45,16 @@ import {
   type GuidePart,
   type GuideRule,
   type GuideTable,
-  spellDuration,
+  formatProseDuration,
 } from './guideContent';
 import { createCumulativeRules } from './sharedRules';
 
 const CELL_LEGEND = 'Em cada célula, a jornada máxima e, abaixo, o tempo máximo de voo.';
-const THREE_LEG_DUTY_TEXT = spellDuration(THREE_LEG_CAP.dutyMin);
-const EXCESS_DUTY_TEXT = `Some ${AIR_TRANSPORT_REST.excessDutyFactor} vezes o tempo em que a jornada passou de ${spellDuration(AIR_TRANSPORT_REST.dutyThresholdMin)}.`;
+const THREE_LEG_DUTY_TEXT = formatProseDuration(THREE_LEG_CAP.dutyMin);
+const EXCESS_DUTY_TEXT = `Some ${AIR_TRANSPORT_REST.excessDutyFactor} vezes o tempo em que a jornada passou de ${formatProseDuration(AIR_TRANSPORT_REST.dutyThresholdMin)}.`;
 const REDUCED_REST_TEXTS = [
-  `Fora da base, após jornada de até ${spellDuration(SHORT_REDUCED_REST.maxDutyMin)}, pode cair para ${spellFreeTime(SHORT_REDUCED_REST.rest)}, entre dois repousos de ${spellFreeTime(SHORT_REDUCED_REST.adjacentFreeTime)}. Um repouso maior pode cair para ${spellFreeTime(LONG_REDUCED_REST.rest)}, se a jornada seguinte for seguida de ${spellFreeTime(LONG_REDUCED_REST.followingFreeTime)}.`,
-  `Noite local são ${spellDuration(LOCAL_NIGHT.minMin)} seguidas ${formatWindow(LOCAL_NIGHT.window)}. ${SINGLE_DAY_OFF_TEXT}`,
+  `Fora da base, após jornada de até ${formatProseDuration(SHORT_REDUCED_REST.maxDutyMin)}, pode cair para ${spellFreeTime(SHORT_REDUCED_REST.rest)}, entre dois repousos de ${spellFreeTime(SHORT_REDUCED_REST.adjacentFreeTime)}. Um repouso maior pode cair para ${spellFreeTime(LONG_REDUCED_REST.rest)}, se a jornada seguinte for seguida de ${spellFreeTime(LONG_REDUCED_REST.followingFreeTime)}.`,
+  `Noite local são ${formatProseDuration(LOCAL_NIGHT.minMin)} seguidas ${formatWindow(LOCAL_NIGHT.window)}. ${SINGLE_DAY_OFF_TEXT}`,
 ];
 const EARLY_MORNING_NOTES = [
   `${FOUR_EARLY_MORNINGS_TEXT} No dia após a segunda seguida, nenhuma jornada com voo começa ${formatClosedWindow(BARRED_START_WINDOW)}.`,
@@ -93,7 +93,7 @@ function createOtherAirportRule({ otherBaseAirportRest, regulation }: RuleSet): 
   return createRule(
     otherBaseAirportRest.citationId,
     'Outro aeroporto da base',
-    `Começar ou terminar em outro aeroporto a até ${BASE_RADIUS_KM} km da base aumenta em ${spellDuration(otherBaseAirportRest.durationMin)} o repouso anterior ou o seguinte.`,
+    `Começar ou terminar em outro aeroporto a até ${BASE_RADIUS_KM} km da base aumenta em ${formatProseDuration(otherBaseAirportRest.durationMin)} o repouso anterior ou o seguinte.`,
   );
 }
 
@@ -121,14 +121,14 @@ export const APPENDIX_B_PART: GuidePart = {
     createRule(
       '117.5',
       'Aclimatação',
-      `A menos de ${FAR_ZONE_COUNT} fusos, o tripulante se aclimata ao novo local. Mais longe, segue aclimatado à origem por ${spellDuration(UNKNOWN_ACCLIMATISATION_AFTER_MIN)} desde a apresentação. Depois, fica em estado desconhecido até este tempo livre:`,
+      `A menos de ${FAR_ZONE_COUNT} fusos, o tripulante se aclimata ao novo local. Mais longe, segue aclimatado à origem por ${formatProseDuration(UNKNOWN_ACCLIMATISATION_AFTER_MIN)} desde a apresentação. Depois, fica em estado desconhecido até este tempo livre:`,
       { header: ['Fusos', 'Para oeste', 'Para leste'], rows: ADAPTATION_ROWS },
-      `Fora da base, cada repouso imediatamente anterior por perto, com noite local, desconta ${spellDuration(ADAPTATION_REDUCTION_MIN)}.`,
+      `Fora da base, cada repouso imediatamente anterior por perto, com noite local, desconta ${formatProseDuration(ADAPTATION_REDUCTION_MIN)}.`,
     ),
     createRule(
       'B117.9',
       'Aclimatação desconhecida',
-      `Tire ${spellDuration(UNKNOWN_ACCLIMATISATION_REDUCTION_MIN)} da jornada e do tempo de voo das tabelas e use a hora do local da última aclimatação. No máximo ${UNKNOWN_ACCLIMATISATION_MAX_DUTY_COUNT} jornadas seguidas nesse estado.`,
+      `Tire ${formatProseDuration(UNKNOWN_ACCLIMATISATION_REDUCTION_MIN)} da jornada e do tempo de voo das tabelas e use a hora do local da última aclimatação. No máximo ${UNKNOWN_ACCLIMATISATION_MAX_DUTY_COUNT} jornadas seguidas nesse estado.`,
     ),
     createInterruptionRule(APPENDIX_B),
     createRule(
@@ -156,7 +156,7 @@ export const APPENDIX_B_PART: GuidePart = {
     createRule(
       'B117.23',
       'Repouso após a jornada',
-      `Aclimatado: ${spellDuration(AIR_TRANSPORT_REST.floorMin)}, mais ${spellDuration(REST_PER_ZONE_MIN)} por fuso cruzado a partir do ${FAR_ZONE_COUNT}º. Aclimatação desconhecida: ${spellDuration(UNKNOWN_ACCLIMATISATION_REST_FLOOR_MIN)}, mais ${spellDuration(REST_PER_ZONE_MIN)} por fuso cruzado. ${EXCESS_DUTY_TEXT}`,
+      `Aclimatado: ${formatProseDuration(AIR_TRANSPORT_REST.floorMin)}, mais ${formatProseDuration(REST_PER_ZONE_MIN)} por fuso cruzado a partir do ${FAR_ZONE_COUNT}º. Aclimatação desconhecida: ${formatProseDuration(UNKNOWN_ACCLIMATISATION_REST_FLOOR_MIN)}, mais ${formatProseDuration(REST_PER_ZONE_MIN)} por fuso cruzado. ${EXCESS_DUTY_TEXT}`,
       ...REDUCED_REST_TEXTS,
     ),
     ...createCumulativeRules(APPENDIX_B, { earlyMornings: EARLY_MORNING_NOTES }),
@@ -186,7 +186,7 @@ export const APPENDIX_C_PART: GuidePart = {
     createRule(
       'C117.23',
       'Repouso após a jornada',
-      `Pelo menos ${spellDuration(AIR_TRANSPORT_REST.floorMin)}. ${EXCESS_DUTY_TEXT}`,
+      `Pelo menos ${formatProseDuration(AIR_TRANSPORT_REST.floorMin)}. ${EXCESS_DUTY_TEXT}`,
       ...REDUCED_REST_TEXTS,
     ),
     ...createCumulativeRules(APPENDIX_C, { earlyMornings: EARLY_MORNING_NOTES }),

@@ -39,11 +39,11 @@ import {
   formatHours,
   formatWindow,
   type GuidePart,
-  spellDuration,
+  formatProseDuration,
 } from './guideContent';
 import { createCumulativeRules, createRestTable, SERIES_TEXT } from './sharedRules';
 
-const WOCL_TEXT = `A WOCL, janela de baixa do alerta, vai ${formatClosedWindow(WOCL_WINDOW)}, na hora da base. Após ${spellDuration(LOCAL_BODY_CLOCK_AFTER_MIN)} de uma viagem que cruza ${FAR_ZONE_COUNT} ou mais fusos, vale a hora local.`;
+const WOCL_TEXT = `A WOCL, janela de baixa do alerta, vai ${formatClosedWindow(WOCL_WINDOW)}, na hora da base. Após ${formatProseDuration(LOCAL_BODY_CLOCK_AFTER_MIN)} de uma viagem que cruza ${FAR_ZONE_COUNT} ou mais fusos, vale a hora local.`;
 const EARLY_MORNING_NOTES = [
   `${FOUR_EARLY_MORNINGS_TEXT} Duas seguidas exigem tempo livre ${formatWindow(LOCAL_NIGHT.window)} antes da primeira e depois da segunda.`,
   `No máximo ${MAX_CONSECUTIVE_EARLY_START_COUNT} jornadas seguidas com início cedo, isto é, com trabalho ${formatClosedWindow(EARLY_START_WINDOW)}.`,
@@ -74,7 +74,7 @@ export const APPENDIX_D_PART: GuidePart = {
     createRule(
       'D117.7',
       'Jornadas mais longas',
-      `Tripulação simples faz até ${APPENDIX_D_LONG_DUTY.maxCountIn168Hours} jornadas de mais de ${spellDuration(APPENDIX_D_LONG_DUTY.thresholdMin)} a cada ${spellDuration(ROLLING_WEEK_MIN)}, nunca seguidas.`,
+      `Tripulação simples faz até ${APPENDIX_D_LONG_DUTY.maxCountIn168Hours} jornadas de mais de ${formatProseDuration(APPENDIX_D_LONG_DUTY.thresholdMin)} a cada ${formatProseDuration(ROLLING_WEEK_MIN)}, nunca seguidas.`,
     ),
     createInterruptionRule(APPENDIX_D),
     createRule(
@@ -86,13 +86,13 @@ export const APPENDIX_D_PART: GuidePart = {
     createExtensionRule(APPENDIX_D),
     createStandbyRule(
       APPENDIX_D,
-      `, ou ${spellDuration(ONE_PILOT_MAX_STANDBY_AND_DUTY_MIN)} com um só piloto`,
+      `, ou ${formatProseDuration(ONE_PILOT_MAX_STANDBY_AND_DUTY_MIN)} com um só piloto`,
     ),
     createRule(
       'D117.23',
       'Repouso após a jornada',
       createRestTable(ON_DEMAND_REST_BANDS),
-      `Tripulação simples que entra na WOCL repousa pelo menos ${spellDuration(REST_AFTER_NIGHT_MIN)}. ${ZONE_REST_TEXT} ${SINGLE_DAY_OFF_TEXT}`,
+      `Tripulação simples que entra na WOCL repousa pelo menos ${formatProseDuration(REST_AFTER_NIGHT_MIN)}. ${ZONE_REST_TEXT} ${SINGLE_DAY_OFF_TEXT}`,
     ),
     ...createCumulativeRules(APPENDIX_D, { earlyMornings: EARLY_MORNING_NOTES }),
   ],
@@ -119,13 +119,13 @@ export const APPENDIX_E_PART: GuidePart = {
     createRule(
       'E117.7',
       'Condições da jornada longa',
-      `Antes, repouso de ${spellFreeTime(APPENDIX_E_LONG_DUTY.freeTimeBefore)}. Depois, ${spellDuration(APPENDIX_E_LONG_DUTY.restAfterMin)}, com uma noite local se a jornada entrou na WOCL. No máximo ${APPENDIX_E_LONG_DUTY.maxCountIn168Hours} a cada ${spellDuration(ROLLING_WEEK_MIN)}.`,
+      `Antes, repouso de ${spellFreeTime(APPENDIX_E_LONG_DUTY.freeTimeBefore)}. Depois, ${formatProseDuration(APPENDIX_E_LONG_DUTY.restAfterMin)}, com uma noite local se a jornada entrou na WOCL. No máximo ${APPENDIX_E_LONG_DUTY.maxCountIn168Hours} a cada ${formatProseDuration(ROLLING_WEEK_MIN)}.`,
     ),
     createInterruptionRule(APPENDIX_E),
     createRule(
       'E117.13',
       'Composta e revezamento',
-      `Jornada de até ${APPENDIX_E_LARGER_CREW.dutyHours} h, com no máximo ${spellDuration(APPENDIX_E_LARGER_CREW.maxCockpitMin)} de cabine de comando por piloto e acomodação de descanso fora dela.`,
+      `Jornada de até ${APPENDIX_E_LARGER_CREW.dutyHours} h, com no máximo ${formatProseDuration(APPENDIX_E_LARGER_CREW.maxCockpitMin)} de cabine de comando por piloto e acomodação de descanso fora dela.`,
     ),
     createDelayRule(APPENDIX_E),
     createExtensionRule(APPENDIX_E),
@@ -134,8 +134,8 @@ export const APPENDIX_E_PART: GuidePart = {
       'E117.23',
       'Repouso após a jornada',
       createRestTable(ON_DEMAND_REST_BANDS),
-      `Tripulação simples repousa pelo menos ${spellDuration(REST_AFTER_NIGHT_MIN)} após trabalhar na madrugada e ${spellDuration(APPENDIX_E_LONG_DUTY.restAfterMin)} após jornada longa. ${ZONE_REST_TEXT} ${SINGLE_DAY_OFF_TEXT}`,
-      `${SERIES_TEXT} Após o último repouso vêm mais ${spellFreeTime(APPENDIX_E_SERIES_END.freeTime)}, ou ${spellDuration(APPENDIX_E_SERIES_END.freeTimeAfterWoclDuties.lengthMin)} se ${APPENDIX_E_SERIES_END.woclDutyThreshold} ou mais jornadas entraram na WOCL.`,
+      `Tripulação simples repousa pelo menos ${formatProseDuration(REST_AFTER_NIGHT_MIN)} após trabalhar na madrugada e ${formatProseDuration(APPENDIX_E_LONG_DUTY.restAfterMin)} após jornada longa. ${ZONE_REST_TEXT} ${SINGLE_DAY_OFF_TEXT}`,
+      `${SERIES_TEXT} Após o último repouso vêm mais ${spellFreeTime(APPENDIX_E_SERIES_END.freeTime)}, ou ${formatProseDuration(APPENDIX_E_SERIES_END.freeTimeAfterWoclDuties.lengthMin)} se ${APPENDIX_E_SERIES_END.woclDutyThreshold} ou mais jornadas entraram na WOCL.`,
     ),
     ...createCumulativeRules(APPENDIX_E, { earlyMornings: EARLY_MORNING_NOTES }),
   ],

@@ -13,7 +13,7 @@ import {
 } from '@/domain/rules/figures';
 import { hasInput, type RuleSet } from '@/domain/rules/ruleSet';
 import { formatClockTime } from '@/domain/time/typedTime';
-import { createRule, formatWindow, type GuideRule, spellDuration } from './guideContent';
+import { createRule, formatWindow, type GuideRule, formatProseDuration } from './guideContent';
 
 // The sections that Appendices B to E have in common.
 
@@ -24,8 +24,8 @@ export const FOUR_EARLY_MORNINGS_TEXT = `Com ${EARLY_MORNING_LIMITS.maxCountIn16
 export function spellFreeTime({ lengthMin, localNightCount }: FreeTimeRequirement): string {
   const nightText = localNightCount === 1 ? 'uma noite local' : `${localNightCount} noites locais`;
   return localNightCount > 0
-    ? `${spellDuration(lengthMin)} com ${nightText}`
-    : spellDuration(lengthMin);
+    ? `${formatProseDuration(lengthMin)} com ${nightText}`
+    : formatProseDuration(lengthMin);
 }
 
 export function createInterruptionRule(ruleSet: RuleSet): GuideRule {
@@ -36,11 +36,11 @@ export function createInterruptionRule(ruleSet: RuleSet): GuideRule {
   return createRule(
     rule.citationId,
     'Jornada interrompida',
-    `Tripulação simples${usesAcclimatisation ? ' aclimatada' : ''} ganha metade de uma interrupção de mais de ${spellDuration(lengthRangeMin.min - 1)} e até ${spellDuration(lengthRangeMin.max)}. A jornada não passa de ${spellDuration(caps.maxDutyMin)} e termina até ${spellDuration(caps.maxRemainingMin)} após a interrupção.`,
-    `Abaixo de ${spellDuration(PRIVATE_ROOM_THRESHOLD_MIN)}, basta acomodação de reserva, e nenhum minuto pode ser ${formatWindow(EARLY_MORNING_WINDOW)}, na hora ${usesAcclimatisation ? 'aclimatada' : 'local'}. A partir daí, exige acomodação de repouso.`,
+    `Tripulação simples${usesAcclimatisation ? ' aclimatada' : ''} ganha metade de uma interrupção de mais de ${formatProseDuration(lengthRangeMin.min - 1)} e até ${formatProseDuration(lengthRangeMin.max)}. A jornada não passa de ${formatProseDuration(caps.maxDutyMin)} e termina até ${formatProseDuration(caps.maxRemainingMin)} após a interrupção.`,
+    `Abaixo de ${formatProseDuration(PRIVATE_ROOM_THRESHOLD_MIN)}, basta acomodação de reserva, e nenhum minuto pode ser ${formatWindow(EARLY_MORNING_WINDOW)}, na hora ${usesAcclimatisation ? 'aclimatada' : 'local'}. A partir daí, exige acomodação de repouso.`,
     ...(airlineCaps
       ? [
-          `Na linha aérea: só fora da base, até ${spellDuration(airlineCaps.maxDutyMin)} de jornada, uma a cada ${spellDuration(ROLLING_WEEK_MIN)} e sem repouso reduzido antes ou depois.`,
+          `Na linha aérea: só fora da base, até ${formatProseDuration(airlineCaps.maxDutyMin)} de jornada, uma a cada ${formatProseDuration(ROLLING_WEEK_MIN)} e sem repouso reduzido antes ou depois.`,
         ]
       : []),
   );
@@ -52,10 +52,10 @@ export function createDelayRule({ delay, regulation }: RuleSet): GuideRule {
   return createRule(
     delay.citationId,
     'Atraso da apresentação',
-    `Avisado a tempo, o atraso conta como sobreaviso. A jornada começa na nova apresentação ou ${spellDuration(maxPostponementMin)} após a original, o que vier antes.`,
+    `Avisado a tempo, o atraso conta como sobreaviso. A jornada começa na nova apresentação ou ${formatProseDuration(maxPostponementMin)} após a original, o que vier antes.`,
     ...(Number.isFinite(freshDutyMin)
       ? [
-          `Vale o menor limite entre o do horário original e o desse início. Acima de ${spellDuration(countsAsStandbyAboveMin)}, o atraso entra nos sobreavisos do mês. A partir de ${spellDuration(freshDutyMin)}, é repouso, e a jornada é nova.`,
+          `Vale o menor limite entre o do horário original e o desse início. Acima de ${formatProseDuration(countsAsStandbyAboveMin)}, o atraso entra nos sobreavisos do mês. A partir de ${formatProseDuration(freshDutyMin)}, é repouso, e a jornada é nova.`,
         ]
       : []),
   );
@@ -66,10 +66,10 @@ export function createStandbyRule(ruleSet: RuleSet, singleCrewNote = ''): GuideR
   return createRule(
     citationId,
     'Sobreaviso',
-    `Sem acionamento, o repouso seguinte é de ${spellDuration(restAfterUncalledMin)}. Com acionamento, sobreaviso e jornada de tripulação simples somam no máximo ${spellDuration(MAX_STANDBY_AND_DUTY_MIN)}${singleCrewNote}.`,
+    `Sem acionamento, o repouso seguinte é de ${formatProseDuration(restAfterUncalledMin)}. Com acionamento, sobreaviso e jornada de tripulação simples somam no máximo ${formatProseDuration(MAX_STANDBY_AND_DUTY_MIN)}${singleCrewNote}.`,
     ...(hasInput(ruleSet, 'standby', 'augmented')
       ? [
-          `Composta e revezamento perdem da jornada o que o sobreaviso passar de ${spellDuration(LARGER_CREW_FREE_STANDBY_MIN)}.`,
+          `Composta e revezamento perdem da jornada o que o sobreaviso passar de ${formatProseDuration(LARGER_CREW_FREE_STANDBY_MIN)}.`,
         ]
       : []),
   );
@@ -81,11 +81,11 @@ export function createExtensionRule(ruleSet: RuleSet): GuideRule {
   const largerText =
     larger.dutyMin === single.dutyMin
       ? ''
-      : ` Com composta ou de revezamento, em até ${spellDuration(larger.dutyMin)} e ${spellDuration(larger.flightMin)}.`;
+      : ` Com composta ou de revezamento, em até ${formatProseDuration(larger.dutyMin)} e ${formatProseDuration(larger.flightMin)}.`;
   return createRule(
     single.citationId,
     'Extensão pelo comandante',
-    `Em circunstância imprevista, com a tripulação apta e sem passar dos limites acumulados, o piloto em comando pode estender a jornada em até ${spellDuration(single.dutyMin)} e o voo em até ${spellDuration(single.flightMin)}.${largerText}`,
+    `Em circunstância imprevista, com a tripulação apta e sem passar dos limites acumulados, o piloto em comando pode estender a jornada em até ${formatProseDuration(single.dutyMin)} e o voo em até ${formatProseDuration(single.flightMin)}.${largerText}`,
     'Um imprevisto após a última decolagem não impede concluir o voo.',
   );
 }

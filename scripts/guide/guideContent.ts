@@ -42,7 +42,7 @@ export function createRule(
 }
 
 /** Formats a duration for running text: "45 min", "12 h" or "1 h 30 min". */
-export function spellDuration(durationMin: number): string {
+export function formatProseDuration(durationMin: number): string {
   const hours = Math.floor(durationMin / MINUTES_PER_HOUR);
   const minutes = durationMin % MINUTES_PER_HOUR;
   const parts = [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`];

@@ -21,12 +21,12 @@ import {
   formatHours,
   formatWindow,
   type GuidePart,
-  spellDuration,
+  formatProseDuration,
 } from './guideContent';
 import { NIGHT_HOUR_TEXT, ROSTER_RULES } from './rosterRules';
 import { createCumulativeRules, createRestTable } from './sharedRules';
 
-const PRIVATE_ROOM_TEXT = spellDuration(PRIVATE_ROOM_THRESHOLD_MIN);
+const PRIVATE_ROOM_TEXT = formatProseDuration(PRIVATE_ROOM_THRESHOLD_MIN);
 
 export const LAW_PART: GuidePart = {
   title: 'Lei do Aeronauta',
@@ -50,8 +50,8 @@ export const LAW_PART: GuidePart = {
     createRule(
       'art35',
       'Início e fim da jornada',
-      `A jornada começa na apresentação, pelo menos ${spellDuration(PRE_FLIGHT_MIN)} antes do voo. Termina ${spellDuration(POST_FLIGHT_RANGE_MIN.min)} após o último corte dos motores em voo doméstico e ${spellDuration(STATUTORY_POST_FLIGHT_INTL_MIN)} em voo internacional.`,
-      `Só um operador com SGRF pode mudar esses tempos após o corte, nunca para menos de ${spellDuration(POST_FLIGHT_RANGE_MIN.min)}.`,
+      `A jornada começa na apresentação, pelo menos ${formatProseDuration(PRE_FLIGHT_MIN)} antes do voo. Termina ${formatProseDuration(POST_FLIGHT_RANGE_MIN.min)} após o último corte dos motores em voo doméstico e ${formatProseDuration(STATUTORY_POST_FLIGHT_INTL_MIN)} em voo internacional.`,
+      `Só um operador com SGRF pode mudar esses tempos após o corte, nunca para menos de ${formatProseDuration(POST_FLIGHT_RANGE_MIN.min)}.`,
     ),
     createRule(
       'art39',
@@ -63,21 +63,21 @@ export const LAW_PART: GuidePart = {
     createRule(
       'art38',
       'Interrupção de jornada',
-      `Vale para tripulação simples, fora da base, exceto em instrução de voo. Uma interrupção de mais de ${spellDuration(STATUTORY_INTERRUPTION.lengthRangeMin.min - 1)} e menos de ${spellDuration(STATUTORY_INTERRUPTION.lengthRangeMin.max + 1)} aumenta a jornada em até ${(1 - STATUTORY_INTERRUPTION.creditRatio) * 100}% da sua duração.`,
+      `Vale para tripulação simples, fora da base, exceto em instrução de voo. Uma interrupção de mais de ${formatProseDuration(STATUTORY_INTERRUPTION.lengthRangeMin.min - 1)} e menos de ${formatProseDuration(STATUTORY_INTERRUPTION.lengthRangeMin.max + 1)} aumenta a jornada em até ${(1 - STATUTORY_INTERRUPTION.creditRatio) * 100}% da sua duração.`,
       `Abaixo de ${PRIVATE_ROOM_TEXT}, exige local de descanso separado do público, com controle de luz e temperatura. Acima, quarto individual com banheiro. A lei não trata de ${PRIVATE_ROOM_TEXT} exatas; o Calço aceita e pede o quarto.`,
       'O comandante registra e assina a interrupção no diário de bordo.',
     ),
     createRule(
       'art40',
       'Ampliação pelo comandante',
-      `Só o comandante decide, em até ${spellDuration(LAW.getExtension('single').dutyMin)}, e só nestes casos: falta de acomodação na escala; espera muito longa fora da base por meteorologia ou manutenção não programada; catástrofe ou problema de infraestrutura que não seja falha da empresa.`,
+      `Só o comandante decide, em até ${formatProseDuration(LAW.getExtension('single').dutyMin)}, e só nestes casos: falta de acomodação na escala; espera muito longa fora da base por meteorologia ou manutenção não programada; catástrofe ou problema de infraestrutura que não seja falha da empresa.`,
       'A ampliação deve ser comunicada ao empregador, e a hora noturna também se aplica a ela.',
     ),
     createRule('art48', 'Repouso após a jornada', createRestTable(STATUTORY_REST_BANDS)),
     createRule(
       'art49',
       'Repouso após cruzar fusos',
-      `Quem cruza ${FAR_ZONE_COUNT} ou mais fusos em um dos sentidos da viagem ganha, na base, mais ${spellDuration(REST_PER_ZONE_MIN)} de repouso por fuso cruzado.`,
+      `Quem cruza ${FAR_ZONE_COUNT} ou mais fusos em um dos sentidos da viagem ganha, na base, mais ${formatProseDuration(REST_PER_ZONE_MIN)} de repouso por fuso cruzado.`,
     ),
     ...createCumulativeRules(LAW, {
       work: [
@@ -94,7 +94,7 @@ export const LAW_PART: GuidePart = {
     createRule(
       'art19',
       'Gerenciamento da fadiga',
-      `A ANAC pode alterar os limites da lei, e faz isso nos apêndices do RBAC 117. Jornada de tripulação simples acima de ${spellDuration(COLLECTIVE_AGREEMENT_THRESHOLD_MIN)} depende de convenção ou acordo coletivo.`,
+      `A ANAC pode alterar os limites da lei, e faz isso nos apêndices do RBAC 117. Jornada de tripulação simples acima de ${formatProseDuration(COLLECTIVE_AGREEMENT_THRESHOLD_MIN)} depende de convenção ou acordo coletivo.`,
     ),
   ],
 };

@@ -13,7 +13,7 @@ import {
 } from '@/domain/rules/figures';
 import { LAW } from '@/domain/rules/law';
 import { formatClockTime } from '@/domain/time/typedTime';
-import { createRule, formatWindow, type GuideRule, spellDuration } from './guideContent';
+import { createRule, formatWindow, type GuideRule, formatProseDuration } from './guideContent';
 import { SERIES_TEXT } from './sharedRules';
 
 export const NIGHT_HOUR_TEXT = `${Math.floor(NIGHT_HOUR_MIN)} min ${(NIGHT_HOUR_MIN % 1) * 60} s`;
@@ -23,22 +23,22 @@ export const ROSTER_RULES: GuideRule[] = [
   createRule(
     'art25',
     'Aeroporto longe da base',
-    `A mais de ${BASE_RADIUS_KM} km da base, o deslocamento até o início do voo conta como jornada, e terminar ali a viagem aumenta o repouso em ${spellDuration(TRIP_ENDED_AWAY_REST_MIN)}.`,
+    `A mais de ${BASE_RADIUS_KM} km da base, o deslocamento até o início do voo conta como jornada, e terminar ali a viagem aumenta o repouso em ${formatProseDuration(TRIP_ENDED_AWAY_REST_MIN)}.`,
   ),
   createRule(
     'art43',
     'Sobreaviso',
-    `Dura de ${spellDuration(STANDBY_LENGTH.minMin)} a ${spellDuration(STANDBY_LENGTH.maxMin)}. Sem acionamento, é seguido de ${spellDuration(LAW.standby.restAfterUncalledMin)} de repouso. Na linha aérea, no máximo ${AIRLINE_MAX_MONTHLY_STANDBY_COUNT} por mês. É pago a 1/${STANDBY_WORK_DIVISOR} da hora de voo.`,
+    `Dura de ${formatProseDuration(STANDBY_LENGTH.minMin)} a ${formatProseDuration(STANDBY_LENGTH.maxMin)}. Sem acionamento, é seguido de ${formatProseDuration(LAW.standby.restAfterUncalledMin)} de repouso. Na linha aérea, no máximo ${AIRLINE_MAX_MONTHLY_STANDBY_COUNT} por mês. É pago a 1/${STANDBY_WORK_DIVISOR} da hora de voo.`,
   ),
   createRule(
     'art44',
     'Reserva',
-    `Dura de ${spellDuration(RESERVE_LENGTH.minMin)} a ${spellDuration(RESERVE_LENGTH.airlineMaxMin)} na linha aérea, e até ${spellDuration(RESERVE_LENGTH.otherMaxMin)} nos demais serviços. É paga como hora de voo. Com acionamento, a jornada conta desde o início da reserva.`,
+    `Dura de ${formatProseDuration(RESERVE_LENGTH.minMin)} a ${formatProseDuration(RESERVE_LENGTH.airlineMaxMin)} na linha aérea, e até ${formatProseDuration(RESERVE_LENGTH.otherMaxMin)} nos demais serviços. É paga como hora de voo. Com acionamento, a jornada conta desde o início da reserva.`,
   ),
   createRule(
     'art50',
     'Folga periódica',
-    `A folga tem pelo menos ${spellDuration(DAY_OFF_MIN)}, na base. ${SERIES_TEXT}`,
+    `A folga tem pelo menos ${formatProseDuration(DAY_OFF_MIN)}, na base. ${SERIES_TEXT}`,
   ),
   createRule(
     'art51',

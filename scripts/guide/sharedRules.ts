@@ -16,7 +16,7 @@ import {
   formatWindow,
   type GuideRule,
   type GuideTable,
-  spellDuration,
+  formatProseDuration,
 } from './guideContent';
 
 const CATEGORY_LABELS: Record<AircraftCategory, string> = {
@@ -35,7 +35,7 @@ const BODY_CLOCK_TEXTS: Record<RuleSet['bodyClock'], string> = {
   localOnLongTrip: 'no mesmo fuso da WOCL',
 };
 
-export const SERIES_TEXT = `As jornadas e seus repousos cabem em ${spellDuration(SERIES_LENGTH.maxMin)} desde a primeira apresentação. Após voo internacional de longo curso, o prazo pode crescer ${spellDuration(SERIES_LENGTH.internationalExtraMin)}, com folgas adicionais no mês.`;
+export const SERIES_TEXT = `As jornadas e seus repousos cabem em ${formatProseDuration(SERIES_LENGTH.maxMin)} desde a primeira apresentação. Após voo internacional de longo curso, o prazo pode crescer ${formatProseDuration(SERIES_LENGTH.internationalExtraMin)}, com folgas adicionais no mês.`;
 
 export function createRestTable(bands: readonly RestBand[]): GuideTable {
   const rows = bands.map(({ maxDutyHours, restHours }, bandIndex) => {
@@ -68,7 +68,7 @@ function createCumulativeFlightRule(ruleSet: RuleSet): GuideRule {
     header: ['Aeronave', ...limits.map(({ period }) => formatPeriod(period))],
     rows: categories.map((category) => [
       CATEGORY_LABELS[category],
-      ...limits.map(({ maxHours }) => spellDuration(toMinutes(maxHours[category]))),
+      ...limits.map(({ maxHours }) => formatProseDuration(toMinutes(maxHours[category]))),
     ]),
   };
   const notes = variesByCategory ? ['Quem voa mais de um tipo segue o menor limite.'] : [];
@@ -79,7 +79,7 @@ function createCumulativeWorkRule(ruleSet: RuleSet, notes: string[]): GuideRule 
   const limits = selectLimits(ruleSet, 'work');
   const rows = limits.map(({ period, maxHours }) => [
     formatPeriod(period),
-    spellDuration(toMinutes(maxHours.jet)),
+    formatProseDuration(toMinutes(maxHours.jet)),
   ]);
   return createRule(
     limits[0].citationId,
@@ -98,8 +98,8 @@ function createEarlyMorningRule({ earlyMornings, bodyClock }: RuleSet, notes: st
   return createRule(
     citationId,
     'Madrugadas',
-    `No máximo ${maxConsecutiveCount} seguidas e ${maxCountIn168Hours} em ${spellDuration(ROLLING_WEEK_MIN)}. Conta qualquer jornada com trabalho ${formatWindow(EARLY_MORNING_WINDOW)}, ${BODY_CLOCK_TEXTS[bodyClock]}. Mais uma seguida só vale como extra, de volta à base.`,
-    `A contagem recomeça após ${spellDuration(restartMin)} livres${restartCondition}.`,
+    `No máximo ${maxConsecutiveCount} seguidas e ${maxCountIn168Hours} em ${formatProseDuration(ROLLING_WEEK_MIN)}. Conta qualquer jornada com trabalho ${formatWindow(EARLY_MORNING_WINDOW)}, ${BODY_CLOCK_TEXTS[bodyClock]}. Mais uma seguida só vale como extra, de volta à base.`,
+    `A contagem recomeça após ${formatProseDuration(restartMin)} livres${restartCondition}.`,
     ...notes,
   );
 }
