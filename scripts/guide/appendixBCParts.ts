@@ -35,7 +35,7 @@ import {
   createStandbyRule,
   FOUR_EARLY_MORNINGS_TEXT,
   SINGLE_DAY_OFF_TEXT,
-  spellFreeTime,
+  formatFreeTime,
 } from './fatigueRules';
 import {
   createRule,
@@ -53,7 +53,7 @@ const CELL_LEGEND = 'Em cada célula, a jornada máxima e, abaixo, o tempo máxi
 const THREE_LEG_DUTY_TEXT = formatProseDuration(THREE_LEG_CAP.dutyMin);
 const EXCESS_DUTY_TEXT = `Some ${AIR_TRANSPORT_REST.excessDutyFactor} vezes o tempo em que a jornada passou de ${formatProseDuration(AIR_TRANSPORT_REST.dutyThresholdMin)}.`;
 const REDUCED_REST_TEXTS = [
-  `Fora da base, após jornada de até ${formatProseDuration(SHORT_REDUCED_REST.maxDutyMin)}, pode cair para ${spellFreeTime(SHORT_REDUCED_REST.rest)}, entre dois repousos de ${spellFreeTime(SHORT_REDUCED_REST.adjacentFreeTime)}. Um repouso maior pode cair para ${spellFreeTime(LONG_REDUCED_REST.rest)}, se a jornada seguinte for seguida de ${spellFreeTime(LONG_REDUCED_REST.followingFreeTime)}.`,
+  `Fora da base, após jornada de até ${formatProseDuration(SHORT_REDUCED_REST.maxDutyMin)}, pode cair para ${formatFreeTime(SHORT_REDUCED_REST.rest)}, entre dois repousos de ${formatFreeTime(SHORT_REDUCED_REST.adjacentFreeTime)}. Um repouso maior pode cair para ${formatFreeTime(LONG_REDUCED_REST.rest)}, se a jornada seguinte for seguida de ${formatFreeTime(LONG_REDUCED_REST.followingFreeTime)}.`,
   `Noite local são ${formatProseDuration(LOCAL_NIGHT.minMin)} seguidas ${formatWindow(LOCAL_NIGHT.window)}. ${SINGLE_DAY_OFF_TEXT}`,
 ];
 const EARLY_MORNING_NOTES = [

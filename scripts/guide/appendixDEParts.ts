@@ -30,7 +30,7 @@ import {
   createStandbyRule,
   FOUR_EARLY_MORNINGS_TEXT,
   SINGLE_DAY_OFF_TEXT,
-  spellFreeTime,
+  formatFreeTime,
 } from './fatigueRules';
 import {
   createCrewRows,
@@ -119,7 +119,7 @@ export const APPENDIX_E_PART: GuidePart = {
     createRule(
       'E117.7',
       'Condições da jornada longa',
-      `Antes, repouso de ${spellFreeTime(APPENDIX_E_LONG_DUTY.freeTimeBefore)}. Depois, ${formatProseDuration(APPENDIX_E_LONG_DUTY.restAfterMin)}, com uma noite local se a jornada entrou na WOCL. No máximo ${APPENDIX_E_LONG_DUTY.maxCountIn168Hours} a cada ${formatProseDuration(ROLLING_WEEK_MIN)}.`,
+      `Antes, repouso de ${formatFreeTime(APPENDIX_E_LONG_DUTY.freeTimeBefore)}. Depois, ${formatProseDuration(APPENDIX_E_LONG_DUTY.restAfterMin)}, com uma noite local se a jornada entrou na WOCL. No máximo ${APPENDIX_E_LONG_DUTY.maxCountIn168Hours} a cada ${formatProseDuration(ROLLING_WEEK_MIN)}.`,
     ),
     createInterruptionRule(APPENDIX_E),
     createRule(
@@ -135,7 +135,7 @@ export const APPENDIX_E_PART: GuidePart = {
       'Repouso após a jornada',
       createRestTable(ON_DEMAND_REST_BANDS),
       `Tripulação simples repousa pelo menos ${formatProseDuration(REST_AFTER_NIGHT_MIN)} após trabalhar na madrugada e ${formatProseDuration(APPENDIX_E_LONG_DUTY.restAfterMin)} após jornada longa. ${ZONE_REST_TEXT} ${SINGLE_DAY_OFF_TEXT}`,
-      `${SERIES_TEXT} Após o último repouso vêm mais ${spellFreeTime(APPENDIX_E_SERIES_END.freeTime)}, ou ${formatProseDuration(APPENDIX_E_SERIES_END.freeTimeAfterWoclDuties.lengthMin)} se ${APPENDIX_E_SERIES_END.woclDutyThreshold} ou mais jornadas entraram na WOCL.`,
+      `${SERIES_TEXT} Após o último repouso vêm mais ${formatFreeTime(APPENDIX_E_SERIES_END.freeTime)}, ou ${formatProseDuration(APPENDIX_E_SERIES_END.freeTimeAfterWoclDuties.lengthMin)} se ${APPENDIX_E_SERIES_END.woclDutyThreshold} ou mais jornadas entraram na WOCL.`,
     ),
     ...createCumulativeRules(APPENDIX_E, { earlyMornings: EARLY_MORNING_NOTES }),
   ],

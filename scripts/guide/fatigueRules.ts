@@ -21,7 +21,7 @@ export const SINGLE_DAY_OFF_TEXT = `Após uma só folga, a jornada começa a par
 
 export const FOUR_EARLY_MORNINGS_TEXT = `Com ${EARLY_MORNING_LIMITS.maxCountIn168Hours} no período, cabe só mais ${MAX_OTHER_WORK_COUNT_WITH_FOUR_EARLY_MORNINGS} voo, reserva ou sobreaviso.`;
 
-export function spellFreeTime({ lengthMin, localNightCount }: FreeTimeRequirement): string {
+export function formatFreeTime({ lengthMin, localNightCount }: FreeTimeRequirement): string {
   const nightText = localNightCount === 1 ? 'uma noite local' : `${localNightCount} noites locais`;
   return localNightCount > 0
     ? `${formatProseDuration(lengthMin)} com ${nightText}`
