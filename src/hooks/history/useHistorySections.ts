@@ -42,13 +42,13 @@ export function useHistorySections(
   return useMemo(() => {
     const latestFirst = records
       .filter((record) => filter === 'all' || FILTER_BY_KIND[record.kind] === filter)
-      .map((record) => dateRecord(record, timeDisplay))
+      .map((record) => toDatedRecord(record, timeDisplay))
       .sort(compareLatestFirst);
     return groupByMonth(latestFirst);
   }, [records, filter, timeDisplay]);
 }
 
-function dateRecord(
+function toDatedRecord(
   record: CalculationRecord,
   timeDisplay: AppSettings['timeDisplay'],
 ): DatedRecord {
