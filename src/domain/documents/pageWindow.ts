@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/sumValues';
 import { type FlowItem, getLocationOffset } from './reflow';
 
 /** In heights of the view: pages are added when less text than this is left on one side. */
@@ -26,7 +27,7 @@ export function extendWindow(
 ): PageWindow {
   const { firstPage, lastPage } = window;
   const { items, heights, offset, viewportHeight } = metrics;
-  const totalHeight = heights.reduce((sum, height) => sum + height, 0);
+  const totalHeight = sumValues(heights);
   const isDistant = (page: number): boolean =>
     lastPage - firstPage >= MIN_RETAINED_PAGE_COUNT &&
     Math.abs(getLocationOffset(items, heights, { page, lineIndex: 0 }) - offset) >

@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/sumValues';
 import type { TableBlock } from '@/models/documentText';
 import type { PageBlock } from './passage';
 
@@ -19,15 +20,12 @@ function measureWord(word: string): number {
   return narrowCount * narrow + regularCount * regular + wideCount * wide;
 }
 
-const sum = (values: readonly number[]): number =>
-  values.reduce((total, value) => total + value, 0);
-
 export function getSpanWidth(
   widths: readonly number[],
   column: number,
   columnSpan: number,
 ): number {
-  return sum(widths.slice(column, column + columnSpan));
+  return sumValues(widths.slice(column, column + columnSpan));
 }
 
 type TableMetrics = Record<'fontSize' | 'padding' | 'availableWidth', number>;
@@ -72,8 +70,8 @@ export function getColumnWidths(
   const preferredWidths = measureColumns(parts, metrics, MAX_FIGURE_LENGTH);
   const minimumWidths = measureColumns(parts, metrics, 0);
   const fitsOnlyWrapped =
-    sum(preferredWidths) > availableWidth && sum(minimumWidths) <= availableWidth;
+    sumValues(preferredWidths) > availableWidth && sumValues(minimumWidths) <= availableWidth;
   const widths = fitsOnlyWrapped ? minimumWidths : preferredWidths;
-  const extraWidth = Math.max(0, availableWidth - sum(widths)) / widths.length;
+  const extraWidth = Math.max(0, availableWidth - sumValues(widths)) / widths.length;
   return widths.map((width) => width + extraWidth);
 }

@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/sumValues';
 import type { CitationId } from '@/constants/citations';
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { AIRLINE_WEEKEND_START, DAY_OFF_MIN, MONTHLY_DAYS_OFF } from '@/domain/rules/figures';
@@ -52,7 +53,7 @@ export function calculateMonthTotals(
   return {
     flightMin: ledger.countMinutes('flight', days),
     workMin: ledger.countMinutes('work', days),
-    dayOffCount: daysOff.reduce((count, dayOff) => count + countDaysStartingIn(range, dayOff), 0),
+    dayOffCount: sumValues(daysOff.map((dayOff) => countDaysStartingIn(range, dayOff))),
     minDayOffCount: getMinDayOffCount(
       isAirline,
       settings,

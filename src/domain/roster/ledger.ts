@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/sumValues';
 import { type TimedActivity, toTimedActivity } from '@/domain/duty/duty';
 import type { CumulativeLimit, LimitPeriod } from '@/domain/rules/cumulativeLimits';
 import { STANDBY_WORK_DIVISOR } from '@/domain/rules/figures';
@@ -109,9 +110,9 @@ export function combineCounters(counterSets: readonly Counters[], settings: AppS
   }
 
   function countRange(measure: Measure, range: Interval): number {
-    if (measure === 'flight') return sum(flightCounters.map(([, count]) => count(range)));
+    if (measure === 'flight') return sumValues(flightCounters.map(([, count]) => count(range)));
     const count = (name: 'duty' | 'night' | 'standby'): number =>
-      sum(counterSets.map((counters) => counters[name](range)));
+      sumValues(counterSets.map((counters) => counters[name](range)));
     const nightMin = count('night');
     const workMin =
       count('duty') -
@@ -124,8 +125,8 @@ export function combineCounters(counterSets: readonly Counters[], settings: AppS
 
   /** A month's prior work would swamp a week's limit, so only the month's limit counts it. */
   function sumPriorMin({ measure, period }: CumulativeLimit, months: typeof priorMonths): number {
-    if (measure === 'flight') return sum(months.map(({ flightMin }) => flightMin ?? 0));
-    return period.unit === 'month' ? sum(months.map(({ workMin }) => workMin ?? 0)) : 0;
+    if (measure === 'flight') return sumValues(months.map(({ flightMin }) => flightMin ?? 0));
+    return period.unit === 'month' ? sumValues(months.map(({ workMin }) => workMin ?? 0)) : 0;
   }
 
   return {
@@ -172,6 +173,3 @@ function getPeriodStartDay(period: LimitPeriod, toDay: number): number {
   }
 }
 
-function sum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}

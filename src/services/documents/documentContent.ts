@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/sumValues';
 import { getUpgradedTextFileName } from '@/domain/documents/documentFiles';
 import type { SearchPage } from '@/domain/documents/searchText';
 import {
@@ -67,11 +68,8 @@ export function createDocumentContent({
     const cachedPages = searchCache.get(documentId)?.pages;
     if (cachedPages) return cachedPages;
     const pages = await file.loadSearchPages();
-    const length = pages.reduce((sum, page) => sum + page.text.length, 0);
-    const totalLength = [...searchCache.values()].reduce(
-      (sum, entry) => sum + entry.length,
-      length,
-    );
+    const length = sumValues(pages.map((page) => page.text.length));
+    const totalLength = length + sumValues([...searchCache.values()].map((entry) => entry.length));
     if (totalLength <= MAX_CACHED_SEARCH_LENGTH) searchCache.set(documentId, { pages, length });
     return pages;
   }

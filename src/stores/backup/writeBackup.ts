@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/sumValues';
 import { listDocumentFileNames } from '@/domain/documents/documentFiles';
 import type { ImportedDocument } from '@/models/document';
 import type { Adapters } from '@/services/adapters';
@@ -50,7 +51,7 @@ export async function writeBackup(
     ...listStoreBatchReaders(storage, keys),
     ...listRosterBatchReaders(database, Object.keys(await database.loadIndex()).sort()),
   ];
-  const documentByteCount = documents.reduce((sum, { byteCount }) => sum + byteCount, 0);
+  const documentByteCount = sumValues(documents.map(({ byteCount }) => byteCount));
   if (documentByteCount > MAX_BACKUP_BYTE_COUNT) throw new BackupError('tooLarge');
   const addProgress = createProgressCounter(
     batchReaders.length * DATA_ENTRY_WORK_COUNT + documentByteCount,

@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/sumValues';
 import { MAX_HIGHLIGHTED_LINE_COUNT } from '@/constants/documents';
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
 import {
@@ -47,7 +48,7 @@ export function createHighlightActions(
 
   function addHighlights(current: Highlight[], added: readonly Highlight[]): Highlight[] {
     const merged = mergeHighlights(current, added);
-    const lineCount = merged.reduce((count, { rects }) => count + Math.max(1, rects.length), 0);
+    const lineCount = sumValues(merged.map(({ rects }) => Math.max(1, rects.length)));
     if (lineCount <= MAX_HIGHLIGHTED_LINE_COUNT) return merged;
     showNotice({ message: LIBRARY_STRINGS.tooManyHighlights });
     return current;

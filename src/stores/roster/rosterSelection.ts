@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/sumValues';
 import { getEntryEndMin, getEntryStartMin, type PostFlightSettings } from '@/domain/roster/entries';
 import { mergeSavedWork } from '@/domain/savedWork/mergeSavedWork';
 import { addMonths, type CalendarMonth, getUtcMonth } from '@/domain/time/calendarMonth';
@@ -55,10 +56,7 @@ export function findLoadProblem(
   if (unreadMonths.length === 0) return null;
   return {
     unreadMonths,
-    unreadEntryCount: unreadMonths.reduce(
-      (sum, month) => sum + (index?.[month]?.entryCount ?? 0),
-      0,
-    ),
+    unreadEntryCount: sumValues(unreadMonths.map((month) => index?.[month]?.entryCount ?? 0)),
     isDamaged: unreadMonths.some((month) => failures[month] === 'damaged'),
   };
 }

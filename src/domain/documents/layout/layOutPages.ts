@@ -1,3 +1,4 @@
+import { sumValues } from '@/domain/sumValues';
 import { getHeadingTrail } from '@/domain/documents/outline';
 import type {
   DocumentPage,
@@ -24,7 +25,7 @@ function assessText(
   lines: readonly TextLine[],
 ): Pick<DocumentPage, 'hasBodyText' | 'isImage'> {
   const hasBodyText = lines.some(({ rect }) => rect.y < SCANNER_FOOTER_TOP);
-  const wordCount = lines.reduce((count, line) => count + line.wordEdges.length / 2, 0);
+  const wordCount = sumValues(lines.map((line) => line.wordEdges.length / 2));
   const isImage = !hasBodyText || (hasPageImage && wordCount <= MAX_IMAGE_PAGE_WORD_COUNT);
   return { hasBodyText, isImage };
 }
