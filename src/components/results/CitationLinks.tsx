@@ -1,15 +1,10 @@
+import { CitationChip } from './CitationChip';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/primitives/AppText';
-import { Chip, ChipRow } from '@/components/primitives/Chip';
-import {
-  type CitationId,
-  CITATIONS,
-  CITED_DOCUMENT_NAMES,
-  formatCitation,
-} from '@/constants/citations';
+import { ChipRow } from '@/components/primitives/Chip';
+import { type CitationId, CITATIONS, CITED_DOCUMENT_NAMES } from '@/constants/citations';
 import { RESULT_STRINGS } from '@/constants/strings/results';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 /** One line per cited document, with a chip that opens each section in the reader. */
 export function CitationLinks({
@@ -17,7 +12,6 @@ export function CitationLinks({
 }: {
   citationIds: readonly CitationId[];
 }): ReactElement {
-  const navigation = useAppNavigation();
   const documentIds = new Set(citationIds.map((citationId) => CITATIONS[citationId].documentId));
   return (
     <View className="-mb-2 mt-1">
@@ -30,13 +24,7 @@ export function CitationLinks({
             {citationIds
               .filter((citationId) => CITATIONS[citationId].documentId === documentId)
               .map((citationId) => (
-                <Chip
-                  key={citationId}
-                  isLink
-                  label={CITATIONS[citationId].section}
-                  accessibilityLabel={RESULT_STRINGS.formatReadCitation(formatCitation(citationId))}
-                  onPress={() => navigation.navigate('Reader', { citationId })}
-                />
+                <CitationChip key={citationId} citationId={citationId} />
               ))}
           </ChipRow>
         </View>

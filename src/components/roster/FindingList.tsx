@@ -1,17 +1,14 @@
+import { CitationChip } from '@/components/results/CitationChip';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Footnote } from '@/components/layouts/Section';
 import { AppText } from '@/components/primitives/AppText';
-import { Chip } from '@/components/primitives/Chip';
 import { Icon } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
-import { CITATIONS, formatCitation } from '@/constants/citations';
-import { RESULT_STRINGS } from '@/constants/strings/results';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
 import type { RosterCheck } from '@/domain/roster/results';
 import { isRestCheck, sortChecks } from '@/domain/rosterView/checkedEntries';
 import { useDescribeCheck } from '@/hooks/roster/useDescribeCheck';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { SEVERITY_STYLES } from './severityStyles';
 
 const PASSED_STYLE = { tone: 'success', icon: 'check-circle' } as const;
@@ -78,7 +75,6 @@ interface CheckRowProps {
 /** One check: its figure and limit, what would fix it, and a chip that opens its article. */
 function CheckRow(props: CheckRowProps): ReactElement {
   const { check } = props;
-  const navigation = useAppNavigation();
   const { title, figureText, fixText, note } = useDescribeCheck()(check);
   const { severity, citationId } = check;
   const { tone, icon } = severity ? SEVERITY_STYLES[severity] : PASSED_STYLE;
@@ -98,12 +94,7 @@ function CheckRow(props: CheckRowProps): ReactElement {
           </View>
           {citationId && (
             <View className="-my-3.5 max-w-[45%]">
-              <Chip
-                isLink
-                label={CITATIONS[citationId].section}
-                accessibilityLabel={RESULT_STRINGS.formatReadCitation(formatCitation(citationId))}
-                onPress={() => navigation.navigate('Reader', { citationId })}
-              />
+              <CitationChip citationId={citationId} />
             </View>
           )}
         </View>
