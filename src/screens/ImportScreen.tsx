@@ -1,11 +1,8 @@
+import { NoteSection } from '@/components/layouts/NoteSection';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
-import { FieldLabel } from '@/components/forms/FieldLabel';
 import { Screen } from '@/components/layouts/Screen';
-import { Section } from '@/components/layouts/Section';
 import { AppButton } from '@/components/primitives/AppButton';
 import { Banner } from '@/components/primitives/Banner';
-import { IconCircle } from '@/components/primitives/Icon';
 import { ProgressCard } from '@/components/results/ProgressCard';
 import { CardText, ResultCard } from '@/components/results/ResultCard';
 import { LastImportBanner } from '@/components/transfer/LastImportBanner';
@@ -53,14 +50,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
       )}
       {error && <Banner tone="error" message={error} />}
       <LastImportBanner />
-      <Section title={STRINGS.formatsTitle}>
-        {FORMATS.map(({ icon, title, text }) => (
-          <View key={title} className="flex-row items-center gap-3">
-            <IconCircle name={icon} size={36} />
-            <FieldLabel label={title} hint={text} />
-          </View>
-        ))}
-      </Section>
+      <NoteSection title={STRINGS.formatsTitle} notes={FORMATS} />
     </Screen>
   );
 }

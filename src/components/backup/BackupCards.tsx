@@ -1,8 +1,5 @@
+import { NoteSection } from '@/components/layouts/NoteSection';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { FieldLabel } from '@/components/forms/FieldLabel';
-import { Section } from '@/components/layouts/Section';
-import { IconCircle } from '@/components/primitives/Icon';
 import { CardText, ResultCard, ResultHeadline } from '@/components/results/ResultCard';
 import { BACKUP_STRINGS as STRINGS } from '@/constants/strings/backup';
 import { TIME_STRINGS } from '@/constants/strings/time';
@@ -30,13 +27,6 @@ export function LastBackupCard(): ReactElement {
 
 export function BackupNotes(): ReactElement {
   return (
-    <Section>
-      {NOTES.map(({ icon, title, text }) => (
-        <View key={title} className="flex-row items-center gap-3">
-          <IconCircle name={icon} size={36} />
-          <FieldLabel label={title} hint={text} />
-        </View>
-      ))}
-    </Section>
+    <NoteSection notes={NOTES} />
   );
 }
