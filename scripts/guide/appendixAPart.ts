@@ -8,8 +8,8 @@ import {
   createCrewRows,
   createRule,
   formatHours,
-  type GuidePart,
   formatProseDuration,
+  type GuidePart,
 } from './guideContent';
 
 export const APPENDIX_A_PART: GuidePart = {

@@ -33,19 +33,19 @@ import {
   createExtensionRule,
   createInterruptionRule,
   createStandbyRule,
+  formatFreeTime,
   FOUR_EARLY_MORNINGS_TEXT,
   SINGLE_DAY_OFF_TEXT,
-  formatFreeTime,
 } from './fatigueRules';
 import {
   createRule,
   formatClosedWindow,
   formatLimitCell,
+  formatProseDuration,
   formatWindow,
   type GuidePart,
   type GuideRule,
   type GuideTable,
-  formatProseDuration,
 } from './guideContent';
 import { createCumulativeRules } from './sharedRules';
 

@@ -28,18 +28,18 @@ import {
   createExtensionRule,
   createInterruptionRule,
   createStandbyRule,
+  formatFreeTime,
   FOUR_EARLY_MORNINGS_TEXT,
   SINGLE_DAY_OFF_TEXT,
-  formatFreeTime,
 } from './fatigueRules';
 import {
   createCrewRows,
   createRule,
   formatClosedWindow,
   formatHours,
+  formatProseDuration,
   formatWindow,
   type GuidePart,
-  formatProseDuration,
 } from './guideContent';
 import { createCumulativeRules, createRestTable, SERIES_TEXT } from './sharedRules';
 

@@ -13,7 +13,7 @@ import {
 } from '@/domain/rules/figures';
 import { hasInput, type RuleSet } from '@/domain/rules/ruleSet';
 import { formatClockTime } from '@/domain/time/typedTime';
-import { createRule, formatWindow, type GuideRule, formatProseDuration } from './guideContent';
+import { createRule, formatProseDuration, formatWindow, type GuideRule } from './guideContent';
 
 // The sections that Appendices B to E have in common.
 

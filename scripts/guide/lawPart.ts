@@ -19,9 +19,9 @@ import {
   createCrewRows,
   createRule,
   formatHours,
+  formatProseDuration,
   formatWindow,
   type GuidePart,
-  formatProseDuration,
 } from './guideContent';
 import { NIGHT_HOUR_TEXT, ROSTER_RULES } from './rosterRules';
 import { createCumulativeRules, createRestTable } from './sharedRules';

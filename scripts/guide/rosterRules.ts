@@ -13,7 +13,7 @@ import {
 } from '@/domain/rules/figures';
 import { LAW } from '@/domain/rules/law';
 import { formatClockTime } from '@/domain/time/typedTime';
-import { createRule, formatWindow, type GuideRule, formatProseDuration } from './guideContent';
+import { createRule, formatProseDuration, formatWindow, type GuideRule } from './guideContent';
 import { SERIES_TEXT } from './sharedRules';
 
 export const NIGHT_HOUR_TEXT = `${Math.floor(NIGHT_HOUR_MIN)} min ${(NIGHT_HOUR_MIN % 1) * 60} s`;

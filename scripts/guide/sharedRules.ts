@@ -13,10 +13,10 @@ import { type AircraftCategory, aircraftCategorySchema } from '@/models/settings
 import {
   createRule,
   formatHours,
+  formatProseDuration,
   formatWindow,
   type GuideRule,
   type GuideTable,
-  formatProseDuration,
 } from './guideContent';
 
 const CATEGORY_LABELS: Record<AircraftCategory, string> = {

@@ -1,5 +1,5 @@
-import { NoteSection } from '@/components/layouts/NoteSection';
 import { type ReactElement, useEffect } from 'react';
+import { NoteSection } from '@/components/layouts/NoteSection';
 import { Screen } from '@/components/layouts/Screen';
 import { AppButton } from '@/components/primitives/AppButton';
 import { Banner } from '@/components/primitives/Banner';

@@ -1,5 +1,5 @@
-import { NoteSection } from '@/components/layouts/NoteSection';
 import type { ReactElement } from 'react';
+import { NoteSection } from '@/components/layouts/NoteSection';
 import { CardText, ResultCard, ResultHeadline } from '@/components/results/ResultCard';
 import { BACKUP_STRINGS as STRINGS } from '@/constants/strings/backup';
 import { TIME_STRINGS } from '@/constants/strings/time';
@@ -26,7 +26,5 @@ export function LastBackupCard(): ReactElement {
 }
 
 export function BackupNotes(): ReactElement {
-  return (
-    <NoteSection notes={NOTES} />
-  );
+  return <NoteSection notes={NOTES} />;
 }

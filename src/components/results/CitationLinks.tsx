@@ -1,10 +1,10 @@
-import { CitationChip } from './CitationChip';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/primitives/AppText';
 import { ChipRow } from '@/components/primitives/Chip';
 import { type CitationId, CITATIONS, CITED_DOCUMENT_NAMES } from '@/constants/citations';
 import { RESULT_STRINGS } from '@/constants/strings/results';
+import { CitationChip } from './CitationChip';
 
 /** One line per cited document, with a chip that opens each section in the reader. */
 export function CitationLinks({

@@ -1,10 +1,10 @@
-import { CitationChip } from '@/components/results/CitationChip';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Footnote } from '@/components/layouts/Section';
 import { AppText } from '@/components/primitives/AppText';
 import { Icon } from '@/components/primitives/Icon';
 import { Touchable } from '@/components/primitives/Touchable';
+import { CitationChip } from '@/components/results/CitationChip';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
 import type { RosterCheck } from '@/domain/roster/results';
 import { isRestCheck, sortChecks } from '@/domain/rosterView/checkedEntries';

@@ -5,7 +5,6 @@ export const ROSTER_FORM_STRINGS = {
   editTitle: 'Editar',
   duplicateTitle: 'Duplicar',
   kind: 'Tipo de programação',
-  date: 'Data',
   clock: 'Horários em',
   clocks: { local: 'Hora local', base: 'Hora da base', utc: 'UTC' },
   /** Short enough to share a row with the time and its date. */

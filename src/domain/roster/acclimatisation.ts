@@ -1,5 +1,5 @@
 import type { Duty } from '@/domain/duty/duty';
-import { type FreePeriod, containsFreeTime } from '@/domain/duty/freePeriod';
+import { containsFreeTime, type FreePeriod } from '@/domain/duty/freePeriod';
 import {
   ADAPTATION_REDUCTION_MIN,
   getAdaptationMin,

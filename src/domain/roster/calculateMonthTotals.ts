@@ -1,9 +1,9 @@
-import { sumValues } from '@/domain/sumValues';
 import type { CitationId } from '@/constants/citations';
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { AIRLINE_WEEKEND_START, DAY_OFF_MIN, MONTHLY_DAYS_OFF } from '@/domain/rules/figures';
 import { isAirlineOperation } from '@/domain/rules/ruleSet';
 import { getRosterRuleSet } from '@/domain/rules/ruleSets';
+import { sumValues } from '@/domain/sumValues';
 import {
   type DayRange,
   getWeekStartDay,

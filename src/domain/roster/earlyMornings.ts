@@ -1,6 +1,6 @@
 import { findBodyClockIntervals, listBodyClockSpans } from '@/domain/duty/bodyClock';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
-import { type FreePeriod, containsFreeTime } from '@/domain/duty/freePeriod';
+import { containsFreeTime, type FreePeriod } from '@/domain/duty/freePeriod';
 import { EARLY_MORNING_LIMITS, EARLY_START_WINDOW, ROLLING_WEEK_MIN } from '@/domain/rules/figures';
 import type { EarlyMorningRule } from '@/domain/rules/ruleSet';
 import type { EpochMin } from '@/domain/time/instant';

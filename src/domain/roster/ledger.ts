@@ -1,8 +1,8 @@
-import { sumValues } from '@/domain/sumValues';
 import { type TimedActivity, toTimedActivity } from '@/domain/duty/duty';
 import type { CumulativeLimit, LimitPeriod } from '@/domain/rules/cumulativeLimits';
 import { STANDBY_WORK_DIVISOR } from '@/domain/rules/figures';
 import { toConvertedNightMin } from '@/domain/rules/statutoryNight';
+import { sumValues } from '@/domain/sumValues';
 import { getMonthStartDay } from '@/domain/time/calendarDay';
 import {
   type DayRange,
@@ -172,4 +172,3 @@ function getPeriodStartDay(period: LimitPeriod, toDay: number): number {
       return getYearStartDay(toDay);
   }
 }
-

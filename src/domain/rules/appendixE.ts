@@ -1,6 +1,6 @@
 import { findBodyClockIntervals, overlapsWocl } from '@/domain/duty/bodyClock';
 import type { Duty, DutyContext } from '@/domain/duty/duty';
-import { type FreePeriod, containsFreeTime } from '@/domain/duty/freePeriod';
+import { containsFreeTime, type FreePeriod } from '@/domain/duty/freePeriod';
 import type { WorkItem } from '@/domain/roster/rosterItem';
 import { toMinutes } from '@/domain/time/duration';
 import { getLengthMin } from '@/domain/time/interval';

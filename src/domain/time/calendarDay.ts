@@ -3,7 +3,6 @@ import { ptBR } from 'date-fns/locale/pt-BR';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { MS_PER_DAY } from '@/constants/time';
 
-
 /** Formats a calendar day in Portuguese with a date-fns `pattern`, whatever the device's zone. */
 export function formatDay(epochDay: number, pattern: string): string {
   const utcDate = new Date(epochDay * MS_PER_DAY);

@@ -1,6 +1,6 @@
-import { getFirstEpochDay, type CalendarMonth } from './calendarMonth';
 import { MINUTES_PER_DAY } from '@/constants/time';
 import { getMonthStartDay } from './calendarDay';
+import { type CalendarMonth, getFirstEpochDay } from './calendarMonth';
 import { toUtcIso } from './instant';
 import type { Interval } from './interval';
 import { findDayStartMin, toLocalTime } from './zone';

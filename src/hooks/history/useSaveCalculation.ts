@@ -17,8 +17,6 @@ export interface SavePlan {
 export interface SaveState {
   /** Whether the inputs and outputs equal those last saved from this screen. */
   isSaved: boolean;
-  /** What this screen saved last. */
-  lastSave: SavedRecord | null;
   /** Resolves to null unless the record is stored. A call during a save is ignored. */
   saveCalculation(replacedRecord?: CalculationRecord): Promise<SavedRecord | null>;
 }
@@ -51,7 +49,7 @@ export function useSaveCalculation(calculation: Calculation | null, title?: stri
 
   const isSaved =
     calculation !== null && lastSave !== null && hasSameFigures(calculation, lastSave.record);
-  return { isSaved, lastSave, saveCalculation };
+  return { isSaved, saveCalculation };
 }
 
 function hasSameFigures(a: Calculation, b: Calculation): boolean {

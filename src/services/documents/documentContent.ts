@@ -1,4 +1,3 @@
-import { sumValues } from '@/domain/sumValues';
 import { getUpgradedTextFileName } from '@/domain/documents/documentFiles';
 import type { SearchPage } from '@/domain/documents/searchText';
 import {
@@ -7,6 +6,7 @@ import {
   type ReadRange,
   type TextFile,
 } from '@/domain/documents/textFile';
+import { sumValues } from '@/domain/sumValues';
 import type { LibraryDocument } from '@/models/document';
 import type { DocumentAdapters } from './documentAdapters';
 import { upgradeTextContent, VERSION_1_PREFIX } from './textFileUpgrade';

@@ -1,5 +1,5 @@
-import { sumValues } from '@/domain/sumValues';
 import { listDocumentFileNames } from '@/domain/documents/documentFiles';
+import { sumValues } from '@/domain/sumValues';
 import type { ImportedDocument } from '@/models/document';
 import type { Adapters } from '@/services/adapters';
 import { BackupError } from '@/services/backup/backupError';

@@ -1,4 +1,3 @@
-import { sumValues } from '@/domain/sumValues';
 import { MAX_HIGHLIGHTED_LINE_COUNT } from '@/constants/documents';
 import { LIBRARY_STRINGS } from '@/constants/strings/library';
 import {
@@ -10,6 +9,7 @@ import {
   sortHighlights,
 } from '@/domain/documents/highlights';
 import type { TextFile } from '@/domain/documents/textFile';
+import { sumValues } from '@/domain/sumValues';
 import type { Highlight, HighlightColor } from '@/models/highlight';
 import { createTimestamp } from '@/services/clock';
 import { createId } from '@/services/createId';

@@ -1,6 +1,6 @@
-import { sumValues } from '@/domain/sumValues';
 import { getEntryEndMin, getEntryStartMin, type PostFlightSettings } from '@/domain/roster/entries';
 import { mergeSavedWork } from '@/domain/savedWork/mergeSavedWork';
+import { sumValues } from '@/domain/sumValues';
 import { addMonths, type CalendarMonth, getUtcMonth } from '@/domain/time/calendarMonth';
 import { toEpochMin } from '@/domain/time/instant';
 import type { RosterEntry } from '@/models/roster';

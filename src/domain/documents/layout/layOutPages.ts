@@ -1,5 +1,5 @@
-import { sumValues } from '@/domain/sumValues';
 import { getHeadingTrail } from '@/domain/documents/outline';
+import { sumValues } from '@/domain/sumValues';
 import type {
   DocumentPage,
   ExtractedPage,

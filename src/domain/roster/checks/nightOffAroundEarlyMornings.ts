@@ -1,4 +1,4 @@
-import { type FreePeriod, containsWholeNight } from '@/domain/duty/freePeriod';
+import { containsWholeNight, type FreePeriod } from '@/domain/duty/freePeriod';
 import type { EarlyMorning } from '@/domain/roster/earlyMornings';
 import type { WorkItem } from '@/domain/roster/rosterItem';
 import { type CheckOutcome, type CheckRule, compareToMin, selectWorst } from './check';
