@@ -51,6 +51,7 @@ export const dutySummarySchema = z.object({
   tripStartUtc: utcInstantSchema.optional(),
   usesLocalWocl: z.boolean().optional(),
   zonesCrossed: z.int().nonnegative().optional(),
+  startsAtBase: z.boolean().optional(),
   endsAtBase: z.boolean().optional(),
   /** The standby from which the member was called. */
   standbyMin: minutesSchema.optional(),

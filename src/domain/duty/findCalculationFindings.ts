@@ -5,6 +5,7 @@ import { previewChange } from '@/domain/rosterForm/previewChange';
 import { sortChecks } from '@/domain/rosterView/checkedEntries';
 import type { RosterEntry } from '@/models/roster';
 import { createCalculatorDuty } from './calculatorDuty';
+import { markLayoverStart } from './markLayoverStart';
 import { type DutyQuery, getQueryRegulation } from './toDutyEntry';
 
 /**
@@ -15,12 +16,13 @@ export function findCalculationFindings(
   query: DutyQuery,
   storedEntries: readonly RosterEntry[],
 ): Finding[] {
-  const { entry, entries } = createCalculatorDuty(query, storedEntries);
+  const { entry: typedEntry, entries } = createCalculatorDuty(query, storedEntries);
   // Without a regulation the roster assumes the strictest, which matters only once the duty is in it.
   const isStored = entries.length < storedEntries.length;
   if (!getQueryRegulation(query) && !isStored) return [];
 
   const { settings } = query;
+  const entry = markLayoverStart(typedEntry, storedEntries, settings);
   const findings = isOpenDuty(entry)
     ? checkRoster([...entries, entry], settings, { fromUtc: entry.reportUtc }).findings.filter(
         ({ entryId }) => entryId === entry.id,

@@ -15,7 +15,9 @@ export interface Trip {
 }
 
 export function isDutyStartAtBase(duty: Duty, settings: AppSettings): boolean {
-  return isAtBase(duty.startAirport, settings, duty.fromMin);
+  const { startAirport, entry } = duty;
+  const stated = isPlaceholderAirport(startAirport) ? entry.summary?.startsAtBase : undefined;
+  return stated ?? isAtBase(startAirport, settings, duty.fromMin);
 }
 
 export function isDutyEndAtBase(duty: Duty, settings: AppSettings): boolean {
