@@ -92,6 +92,14 @@ describe('the month', () => {
 });
 
 describe("an entry's screen", () => {
+  it('warns that its figures use an off-block that has passed', async () => {
+    await openRoster([createMarchDuty(10, '15:00', 'GRU 16:00 SDU 17:00')]);
+
+    await pressControl(matchDay(10));
+
+    expect(screen.getByText(/^Falta registrar a saída/)).toBeVisible();
+  });
+
   it('shows the cut-off, the margin and the fix of the rest that follows', async () => {
     await openRoster([LONG_DUTY, EARLY_DUTY]);
 

@@ -77,6 +77,8 @@ export const ROSTER_STRINGS = {
   nextReport: 'Reapresentação a partir de',
   atLimit: 'no limite',
   lastLegDoesNotFit: 'A última etapa não cabe na jornada.',
+  overdueOffBlock: 'Falta registrar a saída. Os valores contam a prevista, que já passou.',
+  overdueOnBlock: 'Falta registrar o corte. Os valores contam o previsto, que já passou.',
   departed: 'em voo',
   notDecidedTitle: 'O que a escala não decide',
   limitDetailsTitle: 'Limite e repouso',

@@ -34,6 +34,11 @@ export function listRemainingLegs(duty: DutyEntry, nowMin: EpochMin): IndexedLeg
   return remainingLegs;
 }
 
+/** Whether the next expected time of a remaining `leg` has passed without a record. */
+export function isLegOverdue(leg: Leg, nowMin: EpochMin): boolean {
+  return (leg.progress ? getEndMin(leg) : getStartMin(leg)) < nowMin;
+}
+
 /** Returns the leg before the remaining ones, when its times were assumed instead of recorded. */
 export function findAssumedLeg(duty: DutyEntry, nowMin: EpochMin): IndexedLeg | null {
   const [currentLeg] = listRemainingLegs(duty, nowMin);

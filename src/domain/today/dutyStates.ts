@@ -4,12 +4,12 @@ import { type EpochMin, toEpochMin } from '@/domain/time/instant';
 import type { DutyEntry } from '@/models/roster';
 import type { CallForecast, DutyForecast, DutyState, UpcomingState } from './dayState';
 import { callFromReserve } from './dutyChanges';
-import { findAssumedLeg, listRemainingLegs, projectDuty } from './dutyProgress';
+import { findAssumedLeg, isLegOverdue, listRemainingLegs, projectDuty } from './dutyProgress';
 import { findLatestCutoff, type LatestCutoff } from './findLatestCutoff';
 import { isInterruptionPending, isInterruptionRunning } from './interruptionChanges';
 import { closeAtLastLeg, createLimitChecker, setCutoff } from './limitChecker';
 import { planDeparture } from './planDeparture';
-import { getEndMin, getStartMin } from './spans';
+import { getEndMin } from './spans';
 
 /** Returns the state of a duty that has started and has not finished at `nowMin`. */
 export function getDutyState(
@@ -29,7 +29,7 @@ export function getDutyState(
       ...dutyForecast,
       phase: 'leg',
       currentLeg,
-      isOverdue: (leg.progress ? getEndMin(leg) : getStartMin(leg)) < nowMin,
+      isOverdue: isLegOverdue(leg, nowMin),
       departure: nextLeg ? planDeparture(forecast, nextLeg.legIndex, nowMin, checkLimits) : null,
       assumedLeg: findAssumedLeg(entry, nowMin),
     };

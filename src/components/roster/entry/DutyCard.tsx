@@ -13,6 +13,7 @@ import { formatClockCaption } from '@/domain/time/clockDisplay';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useRosterClockDisplay } from '@/hooks/roster/useRosterChoices';
 import type { DutyEntry } from '@/models/roster';
+import { OverdueLegNote } from './OverdueLegNote';
 
 /** A duty's latest cut-off and margin, or its end where it has no limit. */
 export function DutyCard({ entry, duty }: { entry: DutyEntry; duty: DutyResult }): ReactElement {
@@ -57,6 +58,7 @@ export function DutyCard({ entry, duty }: { entry: DutyEntry; duty: DutyResult }
           />
         </>
       )}
+      <OverdueLegNote entry={entry} />
       {duty.interruption && <InterruptionNote {...duty.interruption} />}
       <ResultStats stats={stats} />
     </ResultCard>
