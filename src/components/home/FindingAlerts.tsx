@@ -18,11 +18,12 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const MAX_ALERT_COUNT = 2;
 
-/** The first finding of each of the nearest entries. Each opens its entry, which lists them all. */
+/** One finding of each of the nearest entries. Each opens its entry, which lists them all. */
 export function FindingAlerts({ findings }: { findings: readonly EntryFinding[] }): ReactElement {
   const shownFindings = findings
     .filter(({ entry }, index) => entry.id !== findings[index - 1]?.entry.id)
-    .slice(0, MAX_ALERT_COUNT);
+    .slice(0, MAX_ALERT_COUNT)
+    .map((first) => findRestViolation(findings, first.entry.id) ?? first);
   return (
     <>
       {shownFindings.map((entryFinding, index) => (
@@ -35,6 +36,20 @@ export function FindingAlerts({ findings }: { findings: readonly EntryFinding[] 
         />
       ))}
     </>
+  );
+}
+
+/** A short rest decides when to report, so it comes before the entry's other findings. */
+function findRestViolation(
+  findings: readonly EntryFinding[],
+  entryId: string,
+): EntryFinding | undefined {
+  return findings.find(
+    ({ finding, hasEnded }) =>
+      finding.entryId === entryId &&
+      finding.severity === 'violation' &&
+      isRestCheck(finding) &&
+      !hasEnded,
   );
 }
 

@@ -30,7 +30,5 @@ it('requires the usual 12 h of rest at a layover', () => {
 });
 
 it('requires 2 h more when the next stored duty starts at the base', () => {
-  expect(findFindingsAt('03-11 11:00', 'GRU-BSB')).toMatchObject([
-    { limit: 14 * 60 },
-  ]);
+  expect(findFindingsAt('03-11 11:00', 'GRU-BSB')).toMatchObject([{ limit: 14 * 60 }]);
 });
