@@ -18,6 +18,7 @@ export const HISTORY_STRINGS = {
   formatUnreadCount: (count: number): string =>
     `${COMMON_STRINGS.formatCount(count, 'cálculo não pôde ser lido', 'cálculos não puderam ser lidos')}. Nada foi apagado.`,
   deleted: 'Cálculo excluído',
+  deletedWithWork: 'Excluído também da Escala',
   duplicate: 'Duplicar',
   recordTitle: 'Cálculo salvo',
   missingTitle: 'Este cálculo foi excluído',

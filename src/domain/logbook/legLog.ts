@@ -1,4 +1,3 @@
-import type { FlightInput, FlightOutput } from '@/models/flight';
 import type { LegLog } from '@/models/legLog';
 
 /** Returns the fields that hold for another flight of the same leg: no time, count or remark. */
@@ -12,14 +11,4 @@ export function copyLegLog(log: LegLog | undefined): LegLog | undefined {
 export function compactLegLog(log: LegLog): LegLog | undefined {
   const fields = Object.entries(log).filter(([, value]) => value !== undefined);
   return fields.length > 0 ? Object.fromEntries(fields) : undefined;
-}
-
-/**
- * Returns the log of a flight saved from Flight Time. It keeps the night time that the user saw.
- * It has no `aircraftCategory`, because Flight Time asks for none: the setting applies.
- */
-export function createFlightLegLog(flight: { inputs: FlightInput; outputs: FlightOutput }): LegLog {
-  const { basis, startUtc, endUtc } = flight.inputs;
-  const { nightMin } = flight.outputs;
-  return basis === 'air' ? { nightMin, takeoffUtc: startUtc, landingUtc: endUtc } : { nightMin };
 }

@@ -1,12 +1,14 @@
 import { UTC_TIME_ZONE } from '@/constants/time';
 import { toDutyEntry } from '@/domain/duty/toDutyEntry';
-import { createFlightLegLog } from '@/domain/logbook/legLog';
+import { computeLegNight } from '@/domain/logbook/legTimes';
 import { createPlaceholderAirport } from '@/domain/roster/airports';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { CalculationRecord } from '@/models/calculationRecord';
 import type { DutyEntry, Leg } from '@/models/roster';
 import type { StoredEntry } from '@/models/storedRoster';
+
+type FlightRecord = Extract<CalculationRecord, { kind: 'flight' }>;
 
 /** Returns the roster's copy of a record of work done, or null for a look-up. */
 export function toStoredEntry(record: CalculationRecord): StoredEntry | null {
@@ -22,8 +24,8 @@ export function toStoredEntry(record: CalculationRecord): StoredEntry | null {
 }
 
 /** The shortest duty that the flight can have been part of. */
-function toFlightDuty(record: Extract<CalculationRecord, { kind: 'flight' }>): DutyEntry {
-  const { startUtc, endUtc, timeZone, origin, destination } = record.inputs;
+function toFlightDuty(record: FlightRecord): DutyEntry {
+  const { basis, startUtc, endUtc, timeZone, origin, destination } = record.inputs;
   // Times typed in UTC say nothing of where the flight was.
   const enteredZone = timeZone === UTC_TIME_ZONE ? record.settings.baseTimeZone : timeZone;
   const unknownAirport = createPlaceholderAirport((origin ?? destination)?.tz ?? enteredZone);
@@ -36,8 +38,19 @@ function toFlightDuty(record: Extract<CalculationRecord, { kind: 'flight' }>): D
     destination: destination ?? unknownAirport,
     isPositioning: false,
     ...(isFlown && { progress: 'arrived' }),
-    log: createFlightLegLog(record),
+    ...(basis === 'air' && { log: { takeoffUtc: startUtc, landingUtc: endUtc } }),
   };
   const reportUtc = toUtcIso(toEpochMin(startUtc) - PRE_FLIGHT_MIN);
-  return { kind: 'duty', id: record.id, reportUtc, crewType: 'single', activities: [leg] };
+  const activities = [addNightOverride(leg, record)];
+  return { kind: 'duty', id: record.id, reportUtc, crewType: 'single', activities };
+}
+
+/**
+ * Sets `log.nightMin` only if the logbook would compute another figure than `record` shows.
+ * Without it, night time follows a later correction of the leg's times.
+ */
+function addNightOverride(leg: Leg, { inputs, outputs, settings }: FlightRecord): Leg {
+  const { nightMin } = outputs;
+  const isComputed = inputs.mode === 'auto' && computeLegNight(leg, settings).nightMin === nightMin;
+  return isComputed ? leg : { ...leg, log: { ...leg.log, nightMin } };
 }

@@ -23,9 +23,11 @@ export function useRecordActions(): RecordActions {
       duplicateRecord: (record) => openCalculator(navigation, record),
       renameRecord: (record, title) => history.getState().save({ ...record, title }),
       async deleteRecord(record) {
-        const undo = await historyActions.deleteRecord(record);
-        if (undo) offerUndo(HISTORY_STRINGS.deleted, undo);
-        return undo !== null;
+        const deletion = await historyActions.deleteRecord(record);
+        if (!deletion) return false;
+        const { undo, hasRemovedWork } = deletion;
+        offerUndo(hasRemovedWork ? HISTORY_STRINGS.deletedWithWork : HISTORY_STRINGS.deleted, undo);
+        return true;
       },
     }),
     [navigation, offerUndo, history, historyActions],

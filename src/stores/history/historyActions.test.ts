@@ -90,6 +90,10 @@ describe('deleting a record', () => {
     expect(await listEntries()).toEqual([['duty', 0]]);
   });
 
+  it('reports that the roster lost its work', async () => {
+    expect(await historyActions.deleteRecord(FLIGHT)).toMatchObject({ hasRemovedWork: true });
+  });
+
   it('leaves the flights of a duty in the roster', async () => {
     await historyActions.deleteRecord(DUTY);
 
@@ -97,7 +101,7 @@ describe('deleting a record', () => {
   });
 
   it('is undone in the roster too', async () => {
-    const undo = await historyActions.deleteRecord(FLIGHT);
+    const { undo } = await historyActions.deleteRecord(FLIGHT);
     await undo();
 
     expect(await listEntries()).toEqual([['duty', 1]]);
@@ -135,6 +139,12 @@ describe('after a change in Escala', () => {
     expect(await listEntries()).toEqual([['duty', 1]]);
   });
 
+  it('reports no removed work when an edited record is deleted', async () => {
+    await writeRoster({ save: [{ ...entry, crewType: 'augmented' }] });
+
+    expect(await historyActions.deleteRecord(FLIGHT)).toMatchObject({ hasRemovedWork: false });
+  });
+
   it('keeps the records of a deleted entry, which no longer count', async () => {
     await writeRoster({ remove: [toEntryReference(entry)] });
 
@@ -143,7 +153,7 @@ describe('after a change in Escala', () => {
 
   it('does not bring a deleted entry back with the undo of its record', async () => {
     await writeRoster({ remove: [toEntryReference(entry)] });
-    const undo = await historyActions.deleteRecord(FLIGHT);
+    const { undo } = await historyActions.deleteRecord(FLIGHT);
     await undo();
 
     expect(await listEntries()).toEqual([]);

@@ -17,6 +17,12 @@ export interface SavedRecord {
   entry: RosterEntryReference | null;
 }
 
+export interface DeletedRecord {
+  undo: UndoChange;
+  /** Whether the roster lost the record's work too. */
+  hasRemovedWork: boolean;
+}
+
 /**
  * Writes a record together with its copy in the roster. The copy is added first and removed last,
  * so a kill between the two writes never leaves saved work out of the totals.
@@ -28,7 +34,7 @@ export interface HistoryActions {
     record: CalculationRecord,
     replacedRecord?: CalculationRecord,
   ): Promise<SavedRecord | null>;
-  deleteRecord(record: CalculationRecord): Promise<UndoChange | null>;
+  deleteRecord(record: CalculationRecord): Promise<DeletedRecord | null>;
 }
 
 interface HistorySources {
@@ -59,14 +65,17 @@ export function createHistoryActions(
     }));
   }
 
-  async function deleteRecord(record: CalculationRecord): Promise<UndoChange | null> {
+  async function deleteRecord(record: CalculationRecord): Promise<DeletedRecord | null> {
     if (!(await remove(record.id))) return null;
     const inverse = await reportCommit(removeCopy(record));
     if (!inverse) {
       await save(record);
       return null;
     }
-    return async () => (await reportCommit(database.commit(inverse))) !== null && save(record);
+    return {
+      undo: async () => (await reportCommit(database.commit(inverse))) !== null && save(record),
+      hasRemovedWork: inverse.save.length > 0,
+    };
   }
 
   function findHoldingEntry(copy: StoredEntry): RosterEntryReference | null {
