@@ -62,6 +62,20 @@ export function createCollectionStore<Item extends CollectionItem>(
     return failures;
   }
 
+  /** Returns `restoredItems` less those whose natural key is stored under another id. */
+  async function omitDuplicates(restoredItems: readonly Item[]): Promise<readonly Item[]> {
+    const { getNaturalKey } = definition;
+    if (!getNaturalKey || restoredItems.length === 0) return restoredItems;
+    const restoredKeys = new Set(restoredItems.map(({ id }) => keyPrefix + id));
+    const otherKeys = (await listKeys(storage, keyPrefix)).filter((key) => !restoredKeys.has(key));
+    const naturalKeys = new Set<string>();
+    for (const [key, outcome] of await readEntries(storage, otherKeys, definition)) {
+      if (outcome.status === 'unreadable') throw new Error(`Key "${key}" is unreadable`);
+      if (outcome.status === 'loaded') naturalKeys.add(getNaturalKey(outcome.value));
+    }
+    return restoredItems.filter((item) => !naturalKeys.has(getNaturalKey(item)));
+  }
+
   async function restoreBatch(items: readonly Item[]): Promise<void> {
     const restoredByKey = new Map(items.map((item) => [keyPrefix + item.id, item]));
     const outcomes = await readEntries(storage, [...restoredByKey.keys()], definition);
@@ -124,7 +138,7 @@ export function createCollectionStore<Item extends CollectionItem>(
 
       async addRestored(items) {
         try {
-          for (const batch of splitIntoBatches(items, KEY_BATCH_SIZE)) {
+          for (const batch of splitIntoBatches(await omitDuplicates(items), KEY_BATCH_SIZE)) {
             await enqueueTask(() => restoreBatch(batch));
           }
         } finally {

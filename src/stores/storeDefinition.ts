@@ -37,6 +37,8 @@ export interface CollectionDefinition<Item extends CollectionItem>
   extends StoredFormat<Item>, BackupPolicy<Item> {
   kind: 'collection';
   keyPrefix: string;
+  /** Identifies an item entered on two phones under two ids. A restore then keeps the stored one. */
+  getNaturalKey?(item: Item): string;
 }
 
 export type StoreDefinition = ValueDefinition<unknown> | CollectionDefinition<CollectionItem>;

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
+import { createStoredTexts } from '../fakes/createStoredTexts';
 import { createDuty, createLeg, toUtc } from '../logbook/legFixtures';
 import { DECEMBER_DUTY, LOGGED_DUTY, UNLOGGED_DUTY } from '../logbook/sampleLogbook';
+import { CAREER_SETTINGS } from '../roster/generateCareer';
 import { AIRPORTS } from '../roster/generatorAirports';
 import { pressControl, test, typeInto } from './appFixture';
 import { captureScene } from './captureScene';
+import { openAppWith, openAppWithTexts } from './openAppWith';
 import { openRosterWith } from './rosterActions';
 
 const NIGHT_LEG = /^9 de março, BSB a GRU/;
@@ -56,6 +59,33 @@ test('Diário, empty', async ({ page }) => {
   await pressControl(page, 'Voltar');
   await pressControl(page, 'Carreira');
   await captureScene(page, 'career-empty');
+});
+
+test('Diário, loading', async ({ page }) => {
+  // A read of a roster month never completes.
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      return String(key).startsWith('roster:') ? ({} as IDBRequest) : get.call(this, key);
+    };
+  });
+  await openAppWith(page, { settings: CAREER_SETTINGS, entries: ENTRIES });
+  await pressControl(page, 'Escala');
+  await pressControl(page, 'Diário');
+  await captureScene(page, 'logbook-loading');
+});
+
+test('Diário, a damaged month', async ({ page }) => {
+  const texts = await createStoredTexts({ settings: CAREER_SETTINGS, entries: ENTRIES });
+  await openAppWithTexts(
+    page,
+    texts.map(([key, text]) => [key, key.startsWith('roster:2027-03') ? '{' : text]),
+  );
+  await pressControl(page, 'Escala');
+  await pressControl(page, 'Diário');
+  await captureScene(page, 'logbook-damaged');
+  await pressControl(page, 'Carreira');
+  await captureScene(page, 'career-damaged');
 });
 
 test('Diário, month and leg', async ({ page }) => {

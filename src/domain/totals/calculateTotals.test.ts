@@ -56,6 +56,12 @@ describe('the hours of the month', () => {
     expect(getTotals([duty]).flight.performedMin).toBe(120);
   });
 
+  it('count the night of a leg in the month of its off-block, as the logbook does', () => {
+    const duty = createDuty('02-28 23:30', [createLeg('GRU-REC', '03-01 00:10', '03-01 03:10')]);
+
+    expect(getTotals([duty]).nightFlightMin).toBe(180);
+  });
+
   it('count the duties whose flight time is unknown', () => {
     expect(
       getTotals([createOpenDuty('09:00'), createFlightDay('03-08')]).incompleteFlightCount,

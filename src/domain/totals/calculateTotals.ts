@@ -8,6 +8,7 @@ import { getRosterRuleSet } from '@/domain/rules/ruleSets';
 import type { CalendarMonth } from '@/domain/time/calendarMonth';
 import { type DayRange, listDays, parseMonthDays, resolveDays } from '@/domain/time/calendarRange';
 import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
+import type { Interval } from '@/domain/time/interval';
 import { toLocalTime } from '@/domain/time/zone';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
@@ -101,7 +102,7 @@ export function calculateTotals(
       };
     }),
     earlyMornings,
-    nightFlightMin: sumNightFlightMin(duties, settings, nowMin),
+    nightFlightMin: sumNightFlightMin(entries, { fromMin, toMin }, settings, nowMin),
     incompleteFlightCount: duties.filter(hasUnknownBlockTime).length,
   };
 }
@@ -116,12 +117,15 @@ function countHours(ledger: Ledger, measure: Measure, days: DayRange, nowMin: Ep
 }
 
 function sumNightFlightMin(
-  duties: readonly DutyEntry[],
+  entries: readonly RosterEntry[],
+  { fromMin, toMin }: Interval,
   settings: AppSettings,
   nowMin: EpochMin,
 ): number {
-  return duties
+  return entries
+    .filter((entry) => entry.kind === 'duty')
     .flatMap(listLegs)
+    .filter((leg) => toEpochMin(leg.startUtc) >= fromMin && toEpochMin(leg.startUtc) < toMin)
     .filter((leg) => !leg.isPositioning && toEpochMin(leg.endUtc) <= nowMin)
     .reduce((totalMin, leg) => totalMin + getLegTimes(leg, settings).nightMin, 0);
 }

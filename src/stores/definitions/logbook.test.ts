@@ -1,4 +1,5 @@
 import { createDuty, createLeg, toUtc } from '@test/logbook/legFixtures';
+import { AIRPORTS } from '@test/roster/generatorAirports';
 import { createBackupFile, readAllData, restoreBackupFile } from '@test/storage/backupDriver';
 import { createTestApp } from '@test/storage/createTestApp';
 import { legLogSchema } from '@/models/legLog';
@@ -47,4 +48,18 @@ it("restores every logbook field and store from a backup, beside the phone's own
     rememberedAircraft: [{ aircraftType: 'BE58' }, AIRCRAFT],
     aircraftClasses: { BE58: 'MLTE', C208: 'MNTE' },
   });
+});
+
+it.each([
+  ['an opening balance of the same type and role', 'openingBalances', BALANCE, {}, ['new']],
+  ['a balance of another role', 'openingBalances', BALANCE, { role: 'copilot' }, ['new', 'old']],
+  ['an airport of the same code', 'customAirports', { ...AIRPORTS.GRU, custom: true }, {}, ['new']],
+])('counts once what was typed on both phones: %s', async (_, name, item, changes, expectedIds) => {
+  const [oldPhone, newPhone] = [createTestApp(), createTestApp()];
+  await oldPhone.stores[name].getState().save({ ...item, id: 'old' });
+  await newPhone.stores[name].getState().save({ ...item, ...changes, id: 'new' });
+
+  await restoreBackupFile(newPhone, await createBackupFile(oldPhone));
+
+  expect((await readAllData(newPhone.adapters))[name].map(({ id }) => id)).toEqual(expectedIds);
 });

@@ -12,7 +12,12 @@ import { flightChoicesV1Schema } from '@/models/version1/flightChoices';
 import { defineCollection, defineValue } from '@/stores/storeDefinition';
 
 export const LOGBOOK_DEFINITIONS = {
-  customAirports: defineCollection({ keyPrefix: 'airport:', version: 1, schema: airportSchema }),
+  customAirports: defineCollection({
+    keyPrefix: 'airport:',
+    version: 1,
+    schema: airportSchema,
+    getNaturalKey: ({ icao }) => icao,
+  }),
   /** Newest first. */
   recentAirportCodes: defineValue({
     key: 'recentAirportCodes',
@@ -47,6 +52,7 @@ export const LOGBOOK_DEFINITIONS = {
     keyPrefix: 'openingBalance:',
     version: 1,
     schema: openingBalanceSchema,
+    getNaturalKey: ({ aircraftType = '', role = '' }) => `${role} ${aircraftType}`,
   }),
   /** Null once `migrateFlightChoices` has moved it. */
   flightChoicesV1: defineValue({
