@@ -69,3 +69,32 @@ it('retries only the changes that were not reverted', async () => {
 
   expect(events).toEqual(['restore b', 'restore a', 'restore a']);
 });
+
+describe('suspendNotice', () => {
+  it('dismisses a plain message', () => {
+    store.getState().showNotice({ message: 'Salvo' });
+
+    store.getState().suspendNotice();
+
+    expect(store.getState().notice).toBeNull();
+  });
+
+  it('hides an undo without expiring it', () => {
+    offerUndo('a');
+
+    store.getState().suspendNotice();
+
+    expect([store.getState(), events]).toMatchObject([
+      { isSuspended: true, notice: { message: 'Excluído' } },
+      [],
+    ]);
+  });
+
+  it('does not hide a later notice', () => {
+    store.getState().suspendNotice();
+
+    store.getState().showNotice({ message: 'Falhou' });
+
+    expect(store.getState().isSuspended).toBe(false);
+  });
+});

@@ -19,11 +19,16 @@ export interface NoticeState {
   /** Counts the notices shown, so that each one restarts the snackbar's timer. */
   noticeCount: number;
   notice: Notice | null;
+  /** Whether `notice` waits for a dialog to close. */
+  isSuspended: boolean;
   /** For each `SnackbarAnchor` in view, its distance in dp from the top of the window. */
   anchorYs: Record<string, number>;
   setAnchorY(anchorId: string, y: number | null): void;
   showNotice(notice: Notice): void;
   dismissNotice(notice: Notice): void;
+  /** Dismisses a plain message, and hides one with an action until `resumeNotice` or a new notice. */
+  suspendNotice(): void;
+  resumeNotice(): void;
   /**
    * Shows `message` with "Desfazer", which reverts every change offered since the snackbar was last
    * hidden, newest first. `onExpire` runs if the snackbar hides with the change still in force.
@@ -37,7 +42,7 @@ export function createNoticeStore(): StoreApi<NoticeState> {
 
   return createStore<NoticeState>((set, get) => {
     function showNotice(notice: Notice): void {
-      set(({ noticeCount }) => ({ notice, noticeCount: noticeCount + 1 }));
+      set(({ noticeCount }) => ({ notice, noticeCount: noticeCount + 1, isSuspended: false }));
     }
 
     function showUndoNotice(): void {
@@ -66,8 +71,16 @@ export function createNoticeStore(): StoreApi<NoticeState> {
     return {
       noticeCount: 0,
       notice: null,
+      isSuspended: false,
       anchorYs: {},
       showNotice,
+      resumeNotice: () => set({ isSuspended: false }),
+
+      suspendNotice() {
+        const { notice, dismissNotice } = get();
+        if (notice && !notice.action) dismissNotice(notice);
+        set({ isSuspended: true });
+      },
 
       setAnchorY(anchorId, y) {
         const { [anchorId]: previousY, ...otherYs } = get().anchorYs;

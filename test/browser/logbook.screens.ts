@@ -27,6 +27,8 @@ test('Flight Time, warning and saved record', async ({ page }) => {
   await enterLeg(page, '1900', '0730', ['SBGR', 'EDDF']);
   await captureScene(page, 'flight-warning');
   await pressControl(page, 'Salvar');
+  await page.getByRole('button', { name: 'Salvar como prevista' }).click();
+  await getControl(page, 'Salvo').waitFor();
   await pressControl(page, 'Voltar');
   await pressControl(page, 'Histórico');
   await pressControl(page, /^SBGR . EDDF/);

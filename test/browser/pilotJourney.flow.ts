@@ -5,7 +5,7 @@ import { getControl, getHeadline, openApp, pressControl, test, typeInto } from '
 import { makeBackup, openBackupScreen, pickBackupFile } from './backupActions';
 import { commitImport, getReview, openMenuItem, pickFile, saveExport } from './importActions';
 import { getModeSegment, importAndOpen, openDocument } from './libraryActions';
-import { chooseAirport, enterLeg, fillAirportForm, searchAirports } from './logbookActions';
+import { enterLeg, fillAirportForm, searchAirports } from './logbookActions';
 
 /** Windows-1252, in UTC. February has 3:20, all at night, and March 2:49, all by day. */
 const LOGBOOK_CSV = Buffer.from(

@@ -73,6 +73,11 @@ export function FlightCard({
         value={formatDuration(totalMin)}
         caption={formatDecimalLabel(totalMin, settings.decimalPlaces)}
       />
+      {durationWarning && (
+        <View className="mb-2">
+          <Banner tone="warning" message={durationWarning} />
+        </View>
+      )}
       {route && (
         <SunCurve
           elevationsDeg={route.sunElevationsDeg}
@@ -91,7 +96,6 @@ export function FlightCard({
         {...labelTransitions(transitions, endLabel)}
       />
       <ResultStats stats={stats} />
-      {durationWarning && <Banner tone="warning" message={durationWarning} />}
       {route?.isTimeBelowEstimate && (
         <Banner tone="warning" message={FLIGHT_STRINGS.timeBelowEstimate} />
       )}

@@ -38,7 +38,8 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps): Reac
             </AppText>
             <AppText variant="titleLarge">{value}</AppText>
           </View>
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          {/* When both do not fit on a line, the note stays under its value. */}
+          <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2">
             <AppText variant="bodySmall" color="onSurfaceVariant" className="shrink">
               {description}
             </AppText>

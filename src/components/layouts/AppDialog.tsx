@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppButton } from '@/components/primitives/AppButton';
 import { AppText } from '@/components/primitives/AppText';
 import { COMMON_STRINGS } from '@/constants/strings/common';
+import { useStores } from '@/hooks/appContext';
 import { useColors } from '@/hooks/useColors';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { KEYBOARD_TOOLBAR_HEIGHT } from './AppKeyboardToolbar';
@@ -36,6 +37,13 @@ export function AppDialog(props: AppDialogProps): ReactElement {
 export function DialogWindow(props: AppDialogProps): ReactElement {
   const { title, onDismiss, action, isDismissable, children } = props;
   const { dismissLabel = COMMON_STRINGS.cancel } = props;
+  const { notices } = useStores();
+  // An earlier snackbar could cover the dialog's buttons.
+  useEffect(() => {
+    const { suspendNotice, resumeNotice } = notices.getState();
+    suspendNotice();
+    return resumeNotice;
+  }, [notices]);
   const colors = useColors();
   const keyboardHeight = useKeyboardHeight();
   const windowSize = useWindowDimensions();

@@ -16,17 +16,19 @@ const WRAPPER_STYLE = {
 const SNACKBAR_STYLE = { borderRadius: 8, marginHorizontal: 16 };
 
 export function AppSnackbar(): ReactElement | null {
-  const { notice, noticeCount, anchorYs, dismissNotice } = useStore(useStores().notices);
+  const { notice, noticeCount, isSuspended, anchorYs, dismissNotice } = useStore(
+    useStores().notices,
+  );
   const keyboardHeight = useKeyboardHeight();
   const insets = useSafeAreaInsets();
-  if (!notice) return null;
+  if (!notice || isSuspended) return null;
 
   const keyboardOffset = keyboardHeight > 0 ? keyboardHeight + KEYBOARD_TOOLBAR_HEIGHT : 0;
   const bottom = Math.max(insets.bottom, keyboardOffset);
   const anchorY = Math.min(...Object.values(anchorYs));
   const maxHeight = Number.isFinite(anchorY) ? anchorY : undefined;
   return (
-    // A new Portal is the topmost, so the notice also shows over an open dialog.
+    // A new Portal is the topmost, so a notice raised by an open dialog shows over it.
     <Portal key={noticeCount}>
       {/* Reaches from the top of the window to the first obstacle, and lets touches pass. */}
       <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, { bottom, maxHeight }]}>

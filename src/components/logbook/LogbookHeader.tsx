@@ -33,6 +33,7 @@ export function LogbookHeader({ month, totals, onMonthChange }: LogbookHeaderPro
   const { crewRole } = useSettings();
   const { clock } = useRosterChoices();
   const [, updateChoices] = useRememberedChoices('roster');
+  const hasLegs = totals !== null && totals.legCount > 0;
   return (
     <View className="gap-1">
       <ResultCard label={<MonthSwitcher month={month} onChange={onMonthChange} />}>
@@ -40,7 +41,7 @@ export function LogbookHeader({ month, totals, onMonthChange }: LogbookHeaderPro
           value={totals ? formatDuration(totals.blockMin) : LEG_LOG_STRINGS.noFigure}
           caption={totals ? STRINGS.formatBlockCaption(totals.legCount) : undefined}
         />
-        {totals && <TotalStats totals={totals} />}
+        {hasLegs && <TotalStats totals={totals} />}
       </ResultCard>
       <View className="-mb-1">
         <ChipRow>
@@ -57,7 +58,12 @@ export function LogbookHeader({ month, totals, onMonthChange }: LogbookHeaderPro
             label={PAYABLE_STRINGS.shortTitle}
             onPress={() => navigation.navigate('PayableHours', { month })}
           />
-          <ClockChip clock={clock} onChange={(nextClock) => updateChoices({ clock: nextClock })} />
+          {hasLegs && (
+            <ClockChip
+              clock={clock}
+              onChange={(nextClock) => updateChoices({ clock: nextClock })}
+            />
+          )}
         </ChipRow>
       </View>
     </View>

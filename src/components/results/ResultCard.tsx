@@ -4,6 +4,9 @@ import { AppText, type AppTextProps } from '@/components/primitives/AppText';
 import { type Tone, TONE_STYLES } from '@/components/primitives/Banner';
 import { Icon, type IconName } from '@/components/primitives/Icon';
 
+/** A longer headline, such as a career's "12467:15", fills a 320 dp card without enlarged text. */
+const MAX_SCALABLE_HEADLINE_LENGTH = '000:00'.length;
+
 /** Text on the result card. */
 export function CardText(props: AppTextProps): ReactElement {
   return <AppText variant="bodyMedium" {...props} color="onResultCard" />;
@@ -55,7 +58,11 @@ interface ResultHeadlineProps {
 export function ResultHeadline({ value, suffix, caption }: ResultHeadlineProps): ReactElement {
   return (
     <View aria-live="polite" className="flex-row flex-wrap items-end gap-x-2">
-      <CardText testID="result-headline" variant="displayLarge" maxFontSizeMultiplier={1.2}>
+      <CardText
+        testID="result-headline"
+        variant="displayLarge"
+        maxFontSizeMultiplier={value.length > MAX_SCALABLE_HEADLINE_LENGTH ? 1 : 1.2}
+      >
         {value}
       </CardText>
       {suffix || caption ? (

@@ -21,7 +21,7 @@ export const LOGBOOK_STRINGS = {
   formatPartialAir: (duration: string, airLegCount: number, legCount: number): string =>
     `${duration} no ar em ${airLegCount} de ${legCount}`,
   formatAirCoverage: (airLegCount: number): string =>
-    `No ar: só de ${formatCount(airLegCount, 'etapa', 'etapas')} com decolagem e pouso.`,
+    `No ar: só de ${formatCount(airLegCount, 'etapa', 'etapas')}.`,
   formatNight: (duration: string): string => `${duration} noturno`,
   formatIfr: (duration: string): string => `${duration} IFR`,
 };
