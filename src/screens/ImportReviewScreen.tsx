@@ -25,7 +25,7 @@ export function ImportReviewScreen({
   const [keepsMissing, setKeepsMissing] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function commit({ rows, parsed }: ReviewedImport): Promise<void> {
+  async function saveReviewedRows({ rows, parsed }: ReviewedImport): Promise<void> {
     setIsSaving(true);
     if (!(await commitDraft(rows))) return setIsSaving(false);
     if (!navigation.isFocused()) return;
@@ -49,7 +49,7 @@ export function ImportReviewScreen({
         draft={draft}
         keepsMissing={keepsMissing}
         onKeepsMissingChange={setKeepsMissing}
-        onCommit={commit}
+        onCommit={saveReviewedRows}
       />
     )
   );

@@ -19,7 +19,7 @@ const FIELD_NAMES = ['workMin', 'flightMin'] as const;
 
 /** The hours that the roster does not hold, which the cumulative limits need. */
 export function PriorHoursScreen(): ReactElement {
-  const { inputs, hasSaveFailed, fillEmptyWithZero, save } = usePriorHoursForm();
+  const { inputs, hasSaveFailed, fillEmptyWithZero, saveHours } = usePriorHoursForm();
   const hasError = hasSaveFailed && inputs.some(({ error }) => error);
   return (
     <Screen
@@ -41,7 +41,7 @@ export function PriorHoursScreen(): ReactElement {
             isFlexible
             icon="content-save-outline"
             label={COMMON_STRINGS.save}
-            onPress={save}
+            onPress={saveHours}
           />
         </>
       }

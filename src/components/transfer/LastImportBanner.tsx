@@ -19,7 +19,7 @@ export function LastImportBanner({
   if (!lastImport || (isDismissable && lastImport.isAcknowledged)) return null;
   const { changeCount, hasLaterChanges } = lastImport;
 
-  async function undo(): Promise<void> {
+  async function pressUndo(): Promise<void> {
     if (hasLaterChanges() && !(await confirm({ ...STRINGS.confirmUndo, isDestructive: true })))
       return;
     if (await undoLastImport()) showNotice({ message: STRINGS.undone });
@@ -27,7 +27,7 @@ export function LastImportBanner({
 
   return (
     <Banner tone="success" message={STRINGS.formatImported(changeCount)}>
-      <AppButton mode="text" color="success" label={COMMON_STRINGS.undo} onPress={undo} />
+      <AppButton mode="text" color="success" label={COMMON_STRINGS.undo} onPress={pressUndo} />
       {isDismissable && (
         <AppButton
           mode="text"

@@ -68,7 +68,7 @@ export function useBackupTask(): BackupTask {
       : { tone: 'success', message: STRINGS.formatSaved(fileName) };
   }
 
-  async function restore(signal: AbortSignal): Promise<BackupOutcome | null> {
+  async function restoreBackup(signal: AbortSignal): Promise<BackupOutcome | null> {
     let kind: ProgressStep['kind'] = 'checking';
     const onProgress = (fraction: number): void => setStep({ kind, fraction });
     const review: RestoreOptions['review'] = (content, isAppEmpty) =>
@@ -91,7 +91,7 @@ export function useBackupTask(): BackupTask {
   return {
     step,
     backUp: () => runTask(backUp),
-    restore: () => runTask(restore),
+    restore: () => runTask(restoreBackup),
     cancel: () => controllerRef.current?.abort(),
   };
 }

@@ -32,7 +32,7 @@ export interface PriorHoursForm {
   /** Whether a save was refused, after which every error shows. */
   hasSaveFailed: boolean;
   fillEmptyWithZero(): void;
-  save(): Promise<void>;
+  saveHours(): Promise<void>;
 }
 
 export function usePriorHoursForm(): PriorHoursForm {
@@ -79,7 +79,7 @@ export function usePriorHoursForm(): PriorHoursForm {
     };
   });
 
-  async function save(): Promise<void> {
+  async function saveHours(): Promise<void> {
     let { priorHours } = settings;
     for (const input of inputs) {
       const value = parsePriorMinutes(input.text, input.month);
@@ -96,6 +96,6 @@ export function usePriorHoursForm(): PriorHoursForm {
     inputs,
     hasSaveFailed,
     fillEmptyWithZero: () => setTexts(texts.map((text) => text.trim() || formatDuration(0))),
-    save,
+    saveHours,
   };
 }
