@@ -6,6 +6,7 @@ import { isKnownTimeZone } from '@/domain/time/zone';
 import { type DutyInput, LEG_COUNT_RANGE } from '@/models/dutyInput';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 import { type AppSettings, isIntegerInRange } from '@/models/settings';
+import { addStoredWork, findJoinedDuty } from './addStoredWork';
 import { type DutyQuery, toDutyEntry } from './toDutyEntry';
 
 export const CALCULATOR_ENTRY_ID = 'calculator';
@@ -48,17 +49,26 @@ export function findInputError(
   return isOutOfOrder ? 'precedingTimeNotBeforeReport' : null;
 }
 
-/** A stored duty with the same report is this duty, so it is left out. */
+/**
+ * A stored duty with the same report is this duty, so it is left out. So is the one that saving a
+ * performed duty would join, which gives it its legs and its interruption.
+ */
 export function createCalculatorDuty(
   query: DutyQuery,
   storedEntries: readonly RosterEntry[],
 ): CalculatorDuty {
   const entry = toDutyEntry(query, CALCULATOR_ENTRY_ID);
   const reportMin = getEntryStartMin(entry);
+  const joinedDuty = findJoinedDuty(entry, storedEntries);
   const entries = storedEntries.filter(
-    (stored) => stored.kind !== 'duty' || getEntryStartMin(stored) !== reportMin,
+    (stored) =>
+      stored !== joinedDuty && (stored.kind !== 'duty' || getEntryStartMin(stored) !== reportMin),
   );
-  return { entry, settings: query.settings, entries };
+  return {
+    entry: joinedDuty ? addStoredWork(entry, joinedDuty) : entry,
+    settings: query.settings,
+    entries,
+  };
 }
 
 /** Evaluates the duty as the roster would. `changes` replace fields of its entry. */
