@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FieldLabel } from '@/components/forms/FieldLabel';
 import { Footnote, Section } from '@/components/layouts/Section';
 import { AppText } from '@/components/primitives/AppText';
 import { Banner } from '@/components/primitives/Banner';
@@ -68,12 +67,12 @@ function RestSlots({ calculation }: CrewRestDetailsProps): ReactElement {
   return (
     <Section title={CREW_REST_STRINGS.slotsTitle}>
       {calculation.outputs.slots.map((slot, slotIndex) => (
-        <View key={slot.fromUtc} accessible className="flex-row items-center gap-2">
-          <FieldLabel
-            label={CREW_REST_STRINGS.formatSlotName(slotIndex + 1)}
-            hint={CREW_REST_STRINGS.formatMemberCount(slot.memberCount)}
-          />
-          <View className="max-w-[70%] items-end gap-0.5">
+        <View key={slot.fromUtc} accessible className="flex-row flex-wrap items-center gap-x-2">
+          <View className="grow">
+            <AppText>{CREW_REST_STRINGS.formatSlotName(slotIndex + 1)}</AppText>
+            <Footnote>{CREW_REST_STRINGS.formatMemberCount(slot.memberCount)}</Footnote>
+          </View>
+          <View className="ml-auto shrink items-end gap-0.5">
             <View className="rounded-lg bg-primaryContainer px-2.5 py-1">
               <AppText variant="titleSmall" color="onPrimaryContainer">
                 {clock.formatPeriod(slot)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Footnote } from '@/components/layouts/Section';
 import { AppText } from '@/components/primitives/AppText';
 import { IconAction } from '@/components/primitives/IconAction';
 import { COMMON_STRINGS } from '@/constants/strings/common';
@@ -16,8 +17,8 @@ interface StepperProps {
 
 export function Stepper({ label, value, range, onChange, hint }: StepperProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
-      <FieldLabel label={label} hint={hint} />
+    <View className="flex-row flex-wrap items-center gap-x-3">
+      <FieldLabel label={label} />
       <View className="flex-row items-center rounded-3xl border border-outline">
         <IconAction
           isRepeatable
@@ -37,6 +38,11 @@ export function Stepper({ label, value, range, onChange, hint }: StepperProps): 
           onPress={() => onChange(value + 1)}
         />
       </View>
+      {hint && (
+        <View className="w-full">
+          <Footnote>{hint}</Footnote>
+        </View>
+      )}
     </View>
   );
 }

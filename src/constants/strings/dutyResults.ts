@@ -64,7 +64,7 @@ export const DUTY_RESULT_STRINGS = {
 
   departureTitle: 'Última saída',
   trackLegsHint: 'Ao acompanhar, você vê a última saída de cada etapa.',
-  trackLegs: 'Acompanhar com as etapas',
+  trackLegs: 'Acompanhar etapas',
   lastLegBlock: 'Duração da última etapa',
   lastLegBlockHint: 'Para uma etapa só, calço a calço.',
   departBy: 'Sair até',
