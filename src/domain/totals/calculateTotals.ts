@@ -66,7 +66,7 @@ export function calculateTotals(
   const isCovered = createCoverageTest(entries, settings, today);
   const source = { ledger, isCovered, monthDays, today, nowMin };
 
-  function totalMeasure(measure: Measure): MeasureTotals {
+  function calculateMeasureTotals(measure: Measure): MeasureTotals {
     const limits = getRosterRuleSet(settings).cumulativeLimits.filter(
       (limit) => limit.measure === measure,
     );
@@ -77,8 +77,8 @@ export function calculateTotals(
     };
   }
 
-  const flight = totalMeasure('flight');
-  const work = totalMeasure('work');
+  const flight = calculateMeasureTotals('flight');
+  const work = calculateMeasureTotals('work');
   const earlyMornings = countEarlyMornings(checkRoster(entries, settings, options), monthDays);
   const duties = entries
     .filter((entry) => entry.kind === 'duty')
