@@ -1,3 +1,4 @@
+import { INTERRUPTION_STRINGS } from '@/constants/strings/limitSteps';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/primitives/Banner';
 import { CardText, ResultCard, ResultHeadline, ResultStats } from '@/components/results/ResultCard';
@@ -5,7 +6,6 @@ import { RosterTimeline } from '@/components/roster/RosterTimeline';
 import { MarginBadge } from '@/components/roster/StatusBadges';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
-import { INTERRUPTION_STRINGS } from '@/constants/strings/rosterChecks';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { listLegs } from '@/domain/roster/entries';
 import type { DutyResult, InterruptionResult } from '@/domain/roster/results';

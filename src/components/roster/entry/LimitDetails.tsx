@@ -1,3 +1,4 @@
+import { LIMIT_STEP_STRINGS, REST_PART_STRINGS } from '@/constants/strings/limitSteps';
 import type { ReactElement } from 'react';
 import { Accordion } from '@/components/layouts/Accordion';
 import { Footnote, SectionTitle } from '@/components/layouts/Section';
@@ -5,7 +6,6 @@ import { CitationLinks } from '@/components/results/CitationLinks';
 import { type FigureRow, FigureRows } from '@/components/results/FigureRows';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
-import { LIMIT_STEP_STRINGS, REST_PART_STRINGS } from '@/constants/strings/rosterChecks';
 import type { DutyResult } from '@/domain/roster/results';
 import { describeCondition } from '@/domain/rules/ruleTexts';
 import { formatDuration } from '@/domain/time/typedTime';
