@@ -1,18 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getStat, launchApp, pressControl, restartApp, typeInto } from '@test/app/appDriver';
-import {
-  AIR_TAXI_SETTINGS,
-  AIRLINE_SETTINGS,
-  createDuty,
-  createLeg,
-  createThreeLegDuty,
-} from '@test/today/dutyBuilders';
+import { AIR_TAXI_SETTINGS, AIRLINE_SETTINGS, createThreeLegDuty, createFlightDay } from '@test/today/dutyBuilders';
 import { createAdaptersWith, launchWithRoster } from '@test/today/launchWithRoster';
-
-/** A duty of 9 h with 8 h of flight. */
-function createFlightDay(day: string) {
-  return createDuty(`${day} 08:00`, [createLeg('GRU-MAO', `${day} 08:30`, `${day} 16:30`)]);
-}
 
 async function openTotals() {
   await pressControl('Histórico');

@@ -67,6 +67,11 @@ export function createThreeLegDuty(fields = {}) {
   return createDuty('09:00', legs, fields);
 }
 
+/** A duty of 9 h with 8 h of flight, on a day such as "03-10". */
+export function createFlightDay(day: string) {
+  return createDuty(`${day} 08:00`, [createLeg('GRU-MAO', `${day} 08:30`, `${day} 16:30`)]);
+}
+
 /** An air taxi's day trip, whose crew waits in Brasília. */
 export function createDayTrip(fields = {}) {
   const legs = [

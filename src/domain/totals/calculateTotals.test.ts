@@ -1,23 +1,9 @@
-import {
-  AIR_TAXI_SETTINGS,
-  AIRLINE_SETTINGS,
-  createDuty,
-  createLeg,
-  createOpenDuty,
-  createPeriodEntry,
-  createThreeLegDuty,
-  toMin,
-} from '@test/today/dutyBuilders';
+import { AIR_TAXI_SETTINGS, AIRLINE_SETTINGS, createDuty, createLeg, createOpenDuty, createPeriodEntry, createThreeLegDuty, toMin, createFlightDay } from '@test/today/dutyBuilders';
 import { formatDay } from '@/domain/time/calendarDay';
 import { calculateTotals } from './calculateTotals';
 
 function getTotals(entries, settings = AIRLINE_SETTINGS, now = '16:29', month = '2027-03') {
   return calculateTotals(entries, settings, month, toMin(now));
-}
-
-/** A duty of 9 h with 8 h of flight, on a day such as "03-10". */
-function createFlightDay(day: string) {
-  return createDuty(`${day} 08:00`, [createLeg('GRU-MAO', `${day} 08:30`, `${day} 16:30`)]);
 }
 
 function createEarlyDuty(day: string, report: string, departure: string) {
