@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { getStat, launchApp, pressControl, restartApp, typeInto } from '@test/app/appDriver';
-import { AIR_TAXI_SETTINGS, AIRLINE_SETTINGS, createThreeLegDuty, createFlightDay } from '@test/today/dutyBuilders';
+import {
+  AIR_TAXI_SETTINGS,
+  AIRLINE_SETTINGS,
+  createFlightDay,
+  createThreeLegDuty,
+} from '@test/today/dutyBuilders';
 import { createAdaptersWith, launchWithRoster } from '@test/today/launchWithRoster';
 
 async function openTotals() {

@@ -1,10 +1,10 @@
-import { INTERRUPTION_STRINGS } from '@/constants/strings/limitSteps';
 import type { ReactElement } from 'react';
 import { AppButton } from '@/components/primitives/AppButton';
 import { Banner, type Tone } from '@/components/primitives/Banner';
 import { CardSlot } from '@/components/results/ResultCard';
 import { COMMON_STRINGS } from '@/constants/strings/common';
 import { DUTY_RESULT_STRINGS as STRINGS } from '@/constants/strings/dutyResults';
+import { INTERRUPTION_STRINGS } from '@/constants/strings/limitSteps';
 import { isImplausibleDuty } from '@/domain/duty/isImplausibleDuty';
 import type { CheckDescription, Finding } from '@/domain/roster/results';
 import { describeCondition, getRuleLabel } from '@/domain/rules/ruleTexts';

@@ -1,10 +1,10 @@
-import { REST_PART_STRINGS } from '@/constants/strings/limitSteps';
 import type { ReactElement, ReactNode } from 'react';
 import { Accordion } from '@/components/layouts/Accordion';
 import { Footnote } from '@/components/layouts/Section';
 import { CitationLinks } from '@/components/results/CitationLinks';
 import { type FigureRow, FigureRows } from '@/components/results/FigureRows';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
+import { REST_PART_STRINGS } from '@/constants/strings/limitSteps';
 import { formatDuration } from '@/domain/time/typedTime';
 import { useClockDisplay } from '@/hooks/time/useClockDisplay';
 import type { DutyCalculation } from '@/models/calculationRecord';

@@ -1,7 +1,7 @@
-import { LIMIT_STEP_STRINGS } from '@/constants/strings/limitSteps';
 import type { FigureRow } from '@/components/results/FigureRows';
 import { DUTY_FORM_STRINGS } from '@/constants/strings/duty';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
+import { LIMIT_STEP_STRINGS } from '@/constants/strings/limitSteps';
 import { getSplitDutyFigures } from '@/domain/duty/splitDutyFigures';
 import type { ClockDisplay } from '@/domain/time/clockDisplay';
 import { formatDuration } from '@/domain/time/typedTime';

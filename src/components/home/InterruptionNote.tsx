@@ -1,6 +1,6 @@
-import { INTERRUPTION_STRINGS } from '@/constants/strings/limitSteps';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/primitives/Banner';
+import { INTERRUPTION_STRINGS } from '@/constants/strings/limitSteps';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { TODAY_STRINGS as STRINGS } from '@/constants/strings/today';
 import { listLegs } from '@/domain/roster/entries';

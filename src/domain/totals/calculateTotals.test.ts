@@ -1,4 +1,14 @@
-import { AIR_TAXI_SETTINGS, AIRLINE_SETTINGS, createDuty, createLeg, createOpenDuty, createPeriodEntry, createThreeLegDuty, toMin, createFlightDay } from '@test/today/dutyBuilders';
+import {
+  AIR_TAXI_SETTINGS,
+  AIRLINE_SETTINGS,
+  createDuty,
+  createFlightDay,
+  createLeg,
+  createOpenDuty,
+  createPeriodEntry,
+  createThreeLegDuty,
+  toMin,
+} from '@test/today/dutyBuilders';
 import { formatDay } from '@/domain/time/calendarDay';
 import { calculateTotals } from './calculateTotals';
 

@@ -1,10 +1,10 @@
-import { INTERRUPTION_STRINGS } from '@/constants/strings/limitSteps';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/primitives/Banner';
 import { CardText, ResultCard, ResultHeadline, ResultStats } from '@/components/results/ResultCard';
 import { RosterTimeline } from '@/components/roster/RosterTimeline';
 import { MarginBadge } from '@/components/roster/StatusBadges';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
+import { INTERRUPTION_STRINGS } from '@/constants/strings/limitSteps';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
 import { TIME_STRINGS } from '@/constants/strings/time';
 import { listLegs } from '@/domain/roster/entries';

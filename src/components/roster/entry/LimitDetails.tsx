@@ -1,10 +1,10 @@
-import { LIMIT_STEP_STRINGS, REST_PART_STRINGS } from '@/constants/strings/limitSteps';
 import type { ReactElement } from 'react';
 import { Accordion } from '@/components/layouts/Accordion';
 import { Footnote, SectionTitle } from '@/components/layouts/Section';
 import { CitationLinks } from '@/components/results/CitationLinks';
 import { type FigureRow, FigureRows } from '@/components/results/FigureRows';
 import { DUTY_RESULT_STRINGS } from '@/constants/strings/dutyResults';
+import { LIMIT_STEP_STRINGS, REST_PART_STRINGS } from '@/constants/strings/limitSteps';
 import { ROSTER_STRINGS as STRINGS } from '@/constants/strings/roster';
 import type { DutyResult } from '@/domain/roster/results';
 import { describeCondition } from '@/domain/rules/ruleTexts';
