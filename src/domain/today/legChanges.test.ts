@@ -74,6 +74,17 @@ describe('recordOnBlock', () => {
     expect(listTimes(duty)[0]).toBe('09:45-09:46');
   });
 
+  it.each([
+    ['11:30', '12:40'],
+    ['11:40', '12:50'],
+  ])('after an early off-block and an on-block at %s, has the next leg at %s', (onBlock, next) => {
+    const departedDuty = recordOffBlock(createThreeLegDuty(), 0, toMin('09:30'));
+
+    const { activities } = recordOnBlock(departedDuty, 0, toMin(onBlock));
+
+    expect(activities[1].startUtc).toBe(toUtc(next));
+  });
+
   it('keeps the first planned times after a delay and both actual times', () => {
     const delayedDuty = delayRemainingLegs(createThreeLegDuty(), 30, toMin('09:10'));
     const departedDuty = recordOffBlock(delayedDuty, 0, toMin('10:20'));

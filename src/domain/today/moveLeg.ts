@@ -45,7 +45,11 @@ function replaceLegTimes(
 ): DutyEntry {
   const leg = getLeg(duty, legIndex);
   const laterActivities = duty.activities.slice(legIndex + 1);
-  const shiftMin = Math.max(endMin - getEndMin(leg), -getDelayMin(laterActivities[0] ?? leg));
+  const changeMin = endMin - getEndMin(leg);
+  const shiftMin =
+    changeMin > 0
+      ? Math.max(0, changeMin - getSlackMin(leg, laterActivities[0]))
+      : Math.max(changeMin, -getDelayMin(laterActivities[0] ?? leg));
   const movedDuty: DutyEntry = {
     ...duty,
     activities: [
@@ -62,6 +66,12 @@ function replaceLegTimes(
     };
   }
   return movedDuty;
+}
+
+/** Returns the time that an early off-block added to the turnaround before an unmoved `next`. */
+function getSlackMin(leg: Leg, next: Activity | undefined): number {
+  if (!leg.progress || !leg.planned || (next && isLeg(next) && next.planned)) return 0;
+  return Math.max(0, getEndMin(leg.planned) - getEndMin(leg));
 }
 
 function getDelayMin(activity: Activity): number {
