@@ -15,6 +15,18 @@ describe('the month', () => {
     expect(screen.getByLabelText(matchDay(11, 'Voo, GRU, Fora do limite'))).toBeVisible();
   });
 
+  it.each([
+    ['2027-03-06', 'Com folga em sábado e domingo'],
+    ['2027-03-02', 'Sem folga em sábado e domingo'],
+  ])('says whether two days off from %s cover a weekend', async (date, expectedText) => {
+    const startUtc = `${date}T03:00:00.000Z`;
+    const endUtc = new Date(Date.parse(startUtc) + 48 * 3_600_000).toISOString();
+
+    await openRoster([{ kind: 'dayOff', id: 'daysOff', startUtc, endUtc }]);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
   it('unfolds the rows before today', async () => {
     await openRoster(SAMPLE_MONTH);
 

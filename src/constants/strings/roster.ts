@@ -48,6 +48,8 @@ export const ROSTER_STRINGS = {
   noFindings: 'Sem alertas',
   measures: { flight: 'Voo', work: 'Trabalho' },
   daysOff: 'Folgas',
+  weekendOff: 'Com folga em sábado e domingo',
+  noWeekendOff: 'Sem folga em sábado e domingo',
   addByTyping: 'Digitar',
   emptyTitle: 'Nada neste mês',
   emptyMessage: 'Importe a escala ou toque em um dia. O Calço confere jornadas, repousos e folgas.',

@@ -18,6 +18,7 @@ export interface MonthSummary {
   limitFigures: LimitFigure[];
   dayOffCount: number;
   minDayOffCount: number;
+  hasWeekendOff: boolean;
 }
 
 /**
@@ -46,7 +47,11 @@ export function summarizeMonth(
   const flightLimits = cumulativeLimits.filter(({ measure }) => measure === 'flight');
   const workLimits = cumulativeLimits.filter(({ measure }) => measure === 'work');
   const monthlyWorkLimits = workLimits.filter(({ period }) => period.unit === 'month');
-  const { dayOffCount, minDayOffCount } = calculateMonthTotals(entries, settings, month);
+  const { dayOffCount, minDayOffCount, hasWeekendOff } = calculateMonthTotals(
+    entries,
+    settings,
+    month,
+  );
   return {
     limitFigures: [
       ...findFullestPeriod(flightLimits),
@@ -54,5 +59,6 @@ export function summarizeMonth(
     ],
     dayOffCount,
     minDayOffCount,
+    hasWeekendOff,
   };
 }

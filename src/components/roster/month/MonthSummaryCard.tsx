@@ -53,6 +53,11 @@ export function MonthSummaryCard({
           <GaugeView key={gauge.label} {...gauge} />
         ))}
       </View>
+      {checkedMonth && checkedMonth.summary.dayOffCount > 0 && (
+        <CardText variant="bodySmall">
+          {checkedMonth.summary.hasWeekendOff ? STRINGS.weekendOff : STRINGS.noWeekendOff}
+        </CardText>
+      )}
     </ResultCard>
   );
 }
