@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppDialog } from '@/components/layouts/AppDialog';
+import { SnackbarAnchor } from '@/components/layouts/SnackbarAnchor';
 import { ListRow } from '@/components/lists/ListRow';
 import { AppText } from '@/components/primitives/AppText';
 import { Icon } from '@/components/primitives/Icon';
@@ -27,11 +28,14 @@ export function CardActions({ primary, secondary, menu = [] }: CardActionsProps)
     (action) => action !== false && action !== null && action !== undefined,
   );
   return (
-    <View className="mt-1 flex-row flex-wrap-reverse items-center gap-2">
-      {menuActions.length > 0 && <ActionMenu actions={menuActions} />}
-      {secondary && <CardButton {...secondary} isPrimary={false} />}
-      {primary && <CardButton {...primary} isPrimary />}
-    </View>
+    <>
+      <SnackbarAnchor isInScrollView />
+      <View className="-mt-1 flex-row flex-wrap-reverse items-center gap-2">
+        {menuActions.length > 0 && <ActionMenu actions={menuActions} />}
+        {secondary && <CardButton {...secondary} isPrimary={false} />}
+        {primary && <CardButton {...primary} isPrimary />}
+      </View>
+    </>
   );
 }
 

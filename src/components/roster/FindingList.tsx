@@ -93,7 +93,7 @@ function CheckRow(props: CheckRowProps): ReactElement {
             <AppText variant="labelLarge">{formatRowTitle(title, props)}</AppText>
           </View>
           {citationId && (
-            <View className="-my-3.5 max-w-[45%]">
+            <View className="-my-3.5 max-w-[55%]">
               <CitationChip citationId={citationId} />
             </View>
           )}

@@ -65,6 +65,7 @@ export const ROSTER_FORM_STRINGS = {
     period: 'Informe o início e o fim.',
     summary: 'Informe a apresentação para ver o corte.',
     cutoff: 'Corte até',
+    cutoffShort: 'Até',
     unfinished: 'Complete ou corrija os campos para ver o corte.',
   },
   formatClockChip: (clock: string): string => `Horários em: ${clock}`,

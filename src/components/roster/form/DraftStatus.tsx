@@ -68,7 +68,7 @@ function StatusLines({ form }: { form: EntryForm }): ReactElement {
         >
           {duty?.latestCutoffUtc && clock ? (
             <>
-              {`${STRINGS.status.cutoff} ${clock.formatTime(duty.latestCutoffUtc)} `}
+              {`${isNarrow ? STRINGS.status.cutoffShort : STRINGS.status.cutoff} ${clock.formatTime(duty.latestCutoffUtc)} `}
               {!isNarrow && <CardText variant="bodySmall">{clock.zoneLabel}</CardText>}
             </>
           ) : (
