@@ -28,7 +28,7 @@ export function PriorHoursScreen(): ReactElement {
         <>
           {hasError && (
             <View className="w-full">
-              <Banner tone="error" message={STRINGS.notSaved} />
+              <Banner tone="error" message={COMMON_STRINGS.fixErrors} />
             </View>
           )}
           <AppButton

@@ -154,4 +154,12 @@ describe('the own agreement', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
+
+  it('says why it does not save, since the field in error may be out of view', async () => {
+    await typeInto('Repouso extra', '100');
+
+    await pressControl('Salvar');
+
+    expect(screen.getByText('Corrija os campos marcados.')).toBeOnTheScreen();
+  });
 });

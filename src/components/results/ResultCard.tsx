@@ -26,7 +26,7 @@ export function ResultCard({ label, aside, children }: ResultCardProps): ReactEl
     <View testID="result-card" className="gap-2 rounded-2xl bg-resultCard px-4 pb-4 pt-3">
       <View className="-mb-2 min-h-8 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         {typeof label === 'string' ? (
-          <View className="min-w-24 flex-1">
+          <View className="min-w-28 flex-1">
             <CardLabel>{label}</CardLabel>
           </View>
         ) : (

@@ -21,6 +21,7 @@ export const COMMON_STRINGS = {
   nameLabel: 'Nome',
   readFailed: 'Parte dos dados salvos não pôde ser lida. Nada foi apagado.',
   writeFailed: 'Não foi possível salvar. Confira o espaço livre e tente de novo.',
+  fixErrors: 'Corrija os campos marcados.',
   undoFailed: 'Não foi possível desfazer.',
   loadFailedTitle: 'Não foi possível ler os dados',
   loadFailedMessage: 'Nada foi apagado. Tente de novo.',

@@ -42,7 +42,6 @@ export const LEG_LOG_STRINGS = {
   useComputed: 'Voltar ao calculado',
   nightUnknown: 'Sem os aeródromos, não há como calcular.',
   remarks: 'Observações',
-  fixErrors: 'Corrija os campos marcados.',
   errors: {
     ...ROSTER_FORM_STRINGS.errors,
     ambiguousTime: 'Digite horas e minutos, como 0930.',

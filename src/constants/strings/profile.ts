@@ -24,10 +24,10 @@ export const PROFILE_STRINGS = {
 
 export const OWN_AGREEMENT_STRINGS = {
   title: 'Acordo coletivo',
-  rowHint: 'Regras do seu acordo, como avisos na Escala',
+  rowHint: 'Avisos na Escala',
   off: 'Desligado',
   formatRuleCount: (count: number): string => (count === 1 ? '1 regra' : `${count} regras`),
-  introduction: 'Preencha só o que o seu acordo prevê. A Escala mostra cada regra como aviso.',
+  introduction: 'Cada regra preenchida vira um aviso na Escala.',
   groundGroup: 'Tempo máximo em solo entre etapas',
   restGroup: 'Repouso',
   longDutyGroup: 'Repouso extra após jornada longa',

@@ -44,8 +44,7 @@ export const SETTINGS_STRINGS = {
   },
   operatorProfile: 'Valores do operador',
   operatorProfileHint: 'Jornada, período noturno e interrupção',
-  operatorProfileNotice:
-    'Estes valores só valem com o perfil Operador, em Táxi aéreo e Interrupção. Eles podem passar dos limites da Lei 13.475; o resultado avisa quando isso acontece.',
+  operatorProfileNotice: 'Valem só na opção Operador. O resultado avisa se passarem da Lei 13.475.',
 
   postFlightDomesticMin: 'Voo doméstico',
   postFlightIntlMin: 'Voo internacional',

@@ -59,7 +59,6 @@ export const PRIOR_HOURS_STRINGS = {
   introduction: 'Digite só as horas que não estão na sua Escala. Elas se somam às dela.',
   sections: { workMin: 'Trabalho neste mês', flightMin: 'Voo por mês' },
   fillWithZero: 'Zerar vazios',
-  notSaved: 'Corrija os campos marcados para salvar.',
   saved: 'Horas anteriores salvas',
   errors: {
     ambiguous: 'Digite horas e minutos, como 4500 para 45:00.',

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { AIRPORT_STRINGS } from '@/constants/strings/airports';
+import { COMMON_STRINGS } from '@/constants/strings/common';
 import {
   type AirportDraft,
   type AirportErrorCode,
@@ -69,7 +70,8 @@ export function useAirportForm(airport?: Airport, newAirport?: NewAirport): Airp
     },
     async submitForm() {
       setValidatedFields(Object.keys(draft));
-      if (!parsed.airport || !(await save({ ...parsed.airport, id }))) return;
+      if (!parsed.airport) return showNotice({ message: COMMON_STRINGS.fixErrors });
+      if (!(await save({ ...parsed.airport, id }))) return;
       showNotice({ message: AIRPORT_STRINGS.saved });
       allowLeave();
       if (navigation.isFocused()) navigation.goBack();

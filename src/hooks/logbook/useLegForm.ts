@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { COMMON_STRINGS } from '@/constants/strings/common';
 import { LEG_LOG_STRINGS } from '@/constants/strings/legLog';
 import { getAircraft } from '@/domain/logbook/aircraft';
 import {
@@ -124,7 +125,7 @@ export function useLegForm({ leg, bounds, previousAircraft }: LegFormOptions): L
       const finalTimes = resolveLegTimes(timeDrafts, leg, clockSettings, null);
       const parsed = parseLegDraft(leg, finalTimes, log, bounds ?? NO_BOUNDS);
       if (!parsed.leg || Object.keys(parsed.errors).length > 0) {
-        showNotice({ message: LEG_LOG_STRINGS.fixErrors });
+        showNotice({ message: COMMON_STRINGS.fixErrors });
         return false;
       }
       if (!(await store(parsed.leg))) return false;

@@ -6,6 +6,7 @@ import { TIME_STRINGS } from '@/constants/strings/time';
 import { MAX_SPAN_MIN } from '@/constants/time';
 import { parseInteger } from '@/domain/text/parseInteger';
 import { formatDuration, isAmbiguousTime, parseDuration } from '@/domain/time/typedTime';
+import { useShowNotice } from '@/hooks/useShowNotice';
 import type { OwnAgreement } from '@/models/ownAgreement';
 import { isIntegerInRange, type NumberRange } from '@/models/settings';
 import { useSettings } from './useSettings';
@@ -38,11 +39,14 @@ export function useOwnAgreementForm(): OwnAgreementForm {
   const hasChanges =
     JSON.stringify(texts) !== JSON.stringify(formatTexts(ownAgreement)) ||
     hasNineDaysOff !== (ownAgreement.hasNineDaysOff ?? false);
+  const showNotice = useShowNotice();
   const saveAndLeave = useSettingsForm(hasChanges);
 
   async function saveAgreement(): Promise<void> {
     setIsSubmitted(true);
-    if (FIELD_NAMES.some((name) => findError(texts, name))) return;
+    if (FIELD_NAMES.some((name) => findError(texts, name))) {
+      return showNotice({ message: COMMON_STRINGS.fixErrors });
+    }
     await saveAndLeave({
       ownAgreement: { ...parseTexts(texts), hasNineDaysOff: hasNineDaysOff || undefined },
     });
