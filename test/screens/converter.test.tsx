@@ -22,14 +22,15 @@ it.each([
   expect(getHeadline()).toHaveTextContent(expected);
 });
 
-it('never rewrites the decimal field while it is typed in', () => {
-  for (const text of [',', ',0', ',01', '1.', '1.500']) {
+it.each([',', ',0', ',01', '1.', '1.500'])(
+  'leaves %j in the decimal field as it is typed',
+  (text) => {
     fireEvent.changeText(screen.getByLabelText(DECIMAL), text);
 
     expect(screen.getByLabelText(DECIMAL)).toHaveDisplayValue(text);
     expect(screen.queryByRole('alert')).toBeNull();
-  }
-});
+  },
+);
 
 it.each([
   [DURATION, '10000:00', DECIMAL, /até 9999:59/],

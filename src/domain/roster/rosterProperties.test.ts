@@ -59,6 +59,7 @@ it("reads no date in the device's zone", () => {
 });
 
 it('keeps an on-block at latestCutoffUtc within the limit, and one a minute later beyond it', () => {
+  expect.hasAssertions();
   fc.assert(
     fc.property(rosterArbitrary, ({ entries, settings }) => {
       const duties = checkRoster(entries, settings).duties.filter(
