@@ -5,7 +5,7 @@ import type { AppSettings } from '@/models/settings';
 import { createStores } from '@/stores/createStores';
 
 /** The tab navigator and a list's first batch each update on a timer shorter than this. */
-export const TAB_SETTLE_DELAY_MS = 80;
+const SETTLE_DELAY_MS = 80;
 
 // A timer fires only when flushUpdates or a findBy query advances it, and so always inside act().
 beforeEach(() => {
@@ -40,7 +40,7 @@ export async function restartApp(adapters: FakeAdapters) {
 }
 
 /** Advances the fake timers by `delayMs`, and lets pending storage calls settle and render. */
-export async function flushUpdates(delayMs = TAB_SETTLE_DELAY_MS) {
+export async function flushUpdates(delayMs = SETTLE_DELAY_MS) {
   await act(() => jest.advanceTimersByTimeAsync(delayMs));
 }
 
