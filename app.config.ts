@@ -45,7 +45,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: {
@@ -56,7 +56,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
