@@ -1,3 +1,4 @@
+import { shiftUtc } from '@/domain/time/instant';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { InputDialog } from '@/components/forms/InputDialog';
@@ -9,7 +10,6 @@ import { TODAY_ACTION_STRINGS as STRINGS } from '@/constants/strings/today';
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import type { ZoneClock } from '@/domain/time/clockDisplay';
 import { formatDuration, isAmbiguousTime, parseDuration } from '@/domain/time/typedTime';
-import { shiftUtc } from '@/domain/today/spans';
 
 const DELAY_OPTIONS_MIN = [15, 30, 45, 60, 90, 120];
 const MAX_DELAY_MIN = 12 * MINUTES_PER_HOUR;

@@ -1,4 +1,4 @@
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { toEpochMin, shiftUtc } from '@/domain/time/instant';
 import type { DutyInput } from '@/models/dutyInput';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 
@@ -16,7 +16,7 @@ export function addStoredStart(input: DutyInput, entries: readonly RosterEntry[]
   const { reportUtc, originalReportUtc, summary } = storedDuty;
   const standbyEndUtc = originalReportUtc ?? reportUtc;
   const standby = summary?.standbyMin
-    ? { fromUtc: toUtcIso(toEpochMin(standbyEndUtc) - summary.standbyMin), toUtc: standbyEndUtc }
+    ? { fromUtc: shiftUtc(standbyEndUtc, -summary.standbyMin), toUtc: standbyEndUtc }
     : undefined;
   const reserveStartUtc = toEpochMin(reportUtc) < reportMin ? reportUtc : undefined;
   return {

@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '@/constants/time';
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { shiftUtc } from '@/domain/time/instant';
 import type { ActivityDraft, EntryDraft } from './entryDraft';
 
 /** Returns `draft` on another date. The times that the form does not show move with it. */
@@ -10,21 +10,20 @@ export function moveDraft(draft: EntryDraft, epochDay: number): EntryDraft {
 }
 
 function shiftActivity(activity: ActivityDraft, shiftMin: number): ActivityDraft {
-  const shiftUtc = (utc: string): string => toUtcIso(toEpochMin(utc) + shiftMin);
   const shiftedActivity = { ...activity };
   const { log, source } = activity;
   if (log) {
     shiftedActivity.log = {
       ...log,
-      takeoffUtc: log.takeoffUtc && shiftUtc(log.takeoffUtc),
-      landingUtc: log.landingUtc && shiftUtc(log.landingUtc),
+      takeoffUtc: log.takeoffUtc && shiftUtc(log.takeoffUtc, shiftMin),
+      landingUtc: log.landingUtc && shiftUtc(log.landingUtc, shiftMin),
     };
   }
   if (source?.kind === 'leg' && source.planned) {
     const { startUtc, endUtc } = source.planned;
     shiftedActivity.source = {
       ...source,
-      planned: { startUtc: shiftUtc(startUtc), endUtc: shiftUtc(endUtc) },
+      planned: { startUtc: shiftUtc(startUtc, shiftMin), endUtc: shiftUtc(endUtc, shiftMin) },
     };
   }
   return shiftedActivity;

@@ -20,6 +20,10 @@ export function toUtcIso(epochMin: EpochMin): string {
   return new Date(epochMin * MS_PER_MINUTE).toISOString();
 }
 
+export function shiftUtc(utc: string, shiftMin: number): string {
+  return toUtcIso(toEpochMin(utc) + shiftMin);
+}
+
 export function getSpanMin({ startUtc, endUtc }: Span): number {
   return toEpochMin(endUtc) - toEpochMin(startUtc);
 }

@@ -1,10 +1,9 @@
 import { MAX_SPAN_MIN } from '@/constants/time';
 import { checkRoster } from '@/domain/roster/checkRoster';
 import type { DutyResult } from '@/domain/roster/results';
-import { toEpochMin } from '@/domain/time/instant';
+import { toEpochMin, shiftUtc } from '@/domain/time/instant';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
-import { shiftUtc } from './spans';
 
 /** Returns the duties of `entries` that share a minute with `duty`. An open duty uses its whole limit. */
 export function listOverlappedDuties(

@@ -1,12 +1,12 @@
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
-import { type EpochMin, toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { type EpochMin, toEpochMin, toUtcIso, shiftUtc } from '@/domain/time/instant';
 import type { Activity, DutyEntry, Leg } from '@/models/roster';
 import {
   findActivityAfterInterruption,
   isInterruptionPending,
   setInterruptionEnd,
 } from './interruptionChanges';
-import { clipActivities, getEndMin, getLeg, getStartMin, isLeg, shiftUtc } from './spans';
+import { clipActivities, getEndMin, getLeg, getStartMin, isLeg } from './spans';
 
 /**
  * Moves the off-block of the leg at `legIndex` to `startMin`, and keeps its block time. An

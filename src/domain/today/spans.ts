@@ -9,10 +9,6 @@ export function getEndMin(span: Span): EpochMin {
   return toEpochMin(span.endUtc);
 }
 
-export function shiftUtc(utc: string, shiftMin: number): string {
-  return toUtcIso(toEpochMin(utc) + shiftMin);
-}
-
 export function isLeg(activity: Activity): activity is Leg {
   return activity.kind === 'leg';
 }

@@ -2,7 +2,7 @@ import type { ImportSource } from '@/domain/import/parsedImport';
 import { spansOverlap } from '@/domain/import/timeIndex';
 import { listLegs } from '@/domain/roster/entries';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { toEpochMin, shiftUtc } from '@/domain/time/instant';
 import type { Activity, DutyEntry, Leg } from '@/models/roster';
 
 /** Returns `duty` with `activities`, less any of its times that they contradict. */
@@ -13,7 +13,7 @@ export function replaceActivities(duty: DutyEntry, activities: readonly Activity
   const result = { ...duty, activities: sorted };
   if (first && toEpochMin(first.startUtc) < toEpochMin(duty.reportUtc)) {
     const preFlightMin = first.kind === 'leg' ? PRE_FLIGHT_MIN : 0;
-    result.reportUtc = toUtcIso(toEpochMin(first.startUtc) - preFlightMin);
+    result.reportUtc = shiftUtc(first.startUtc, -preFlightMin);
     result.originalReportUtc = undefined;
   }
   const hasNewEnd = last && last.endUtc !== duty.activities.at(-1)?.endUtc;
