@@ -1,4 +1,3 @@
-import { shiftUtc } from '@/domain/time/instant';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { InputDialog } from '@/components/forms/InputDialog';
@@ -9,6 +8,7 @@ import { Touchable } from '@/components/primitives/Touchable';
 import { TODAY_ACTION_STRINGS as STRINGS } from '@/constants/strings/today';
 import { MINUTES_PER_HOUR } from '@/constants/time';
 import type { ZoneClock } from '@/domain/time/clockDisplay';
+import { shiftUtc } from '@/domain/time/instant';
 import { formatDuration, isAmbiguousTime, parseDuration } from '@/domain/time/typedTime';
 
 const DELAY_OPTIONS_MIN = [15, 30, 45, 60, 90, 120];

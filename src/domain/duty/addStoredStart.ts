@@ -1,4 +1,4 @@
-import { toEpochMin, shiftUtc } from '@/domain/time/instant';
+import { shiftUtc, toEpochMin } from '@/domain/time/instant';
 import type { DutyInput } from '@/models/dutyInput';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 

@@ -3,7 +3,7 @@ import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { IN_FLIGHT_REST_MINIMUMS, THREE_LEG_CAP } from '@/domain/rules/appendixB';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
 import { getRegulationOrLaw } from '@/domain/rules/ruleSets';
-import { toEpochMin, toUtcIso, shiftUtc } from '@/domain/time/instant';
+import { shiftUtc, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import { toPeriod } from '@/domain/time/interval';
 import { CREW_COUNT_RANGE, type CrewRestInput } from '@/models/dutyInput';
 import type { CrewRestOutput } from '@/models/dutyOutput';

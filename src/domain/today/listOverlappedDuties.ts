@@ -1,7 +1,7 @@
 import { MAX_SPAN_MIN } from '@/constants/time';
 import { checkRoster } from '@/domain/roster/checkRoster';
 import type { DutyResult } from '@/domain/roster/results';
-import { toEpochMin, shiftUtc } from '@/domain/time/instant';
+import { shiftUtc, toEpochMin } from '@/domain/time/instant';
 import type { DutyEntry, RosterEntry } from '@/models/roster';
 import type { AppSettings } from '@/models/settings';
 

@@ -1,5 +1,5 @@
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
-import { type EpochMin, toEpochMin, toUtcIso, shiftUtc } from '@/domain/time/instant';
+import { type EpochMin, shiftUtc, toEpochMin, toUtcIso } from '@/domain/time/instant';
 import type { Activity, DutyEntry, Leg } from '@/models/roster';
 import {
   findActivityAfterInterruption,

@@ -5,7 +5,7 @@ import { MAX_SPAN_MIN, MINUTES_PER_HOUR } from '@/constants/time';
 import { type DutyQuery, toDutyEntry } from '@/domain/duty/toDutyEntry';
 import { getEntryStartUtc } from '@/domain/roster/entries';
 import { createClockDisplay } from '@/domain/time/clockDisplay';
-import { toEpochMin, shiftUtc } from '@/domain/time/instant';
+import { shiftUtc, toEpochMin } from '@/domain/time/instant';
 import { formatDuration } from '@/domain/time/typedTime';
 import { listOverlappedDuties } from '@/domain/today/listOverlappedDuties';
 import { useAdapters, useStores } from '@/hooks/appContext';

@@ -2,7 +2,7 @@ import type { ImportSource } from '@/domain/import/parsedImport';
 import { spansOverlap } from '@/domain/import/timeIndex';
 import { listLegs } from '@/domain/roster/entries';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
-import { toEpochMin, shiftUtc } from '@/domain/time/instant';
+import { shiftUtc, toEpochMin } from '@/domain/time/instant';
 import type { Activity, DutyEntry, Leg } from '@/models/roster';
 
 /** Returns `duty` with `activities`, less any of its times that they contradict. */
