@@ -16,6 +16,7 @@ import {
   pressKeys,
   pressUndo,
 } from '@test/logbook/logbookDriver';
+import { createTestApp } from '@test/storage/createTestApp';
 
 const CUSTOM_ROW = 'ZZ01, Fazenda Três Ipês';
 const FAILURE_NOTICE = /^Não foi possível (salvar|desfazer)/;
@@ -31,6 +32,16 @@ async function openCustomAirport(adapters) {
 async function deleteOperation() {
   fireEvent(screen.getByLabelText(/^Reusar −01:15/), 'accessibilityAction');
   await flushUpdates();
+}
+
+/** Reads the roster through its index, because a failed commit can leave an unindexed shard. */
+async function readStoredData(adapters) {
+  return {
+    rosterEntries: await createTestApp(adapters).readEntries(),
+    otherEntries: new Map(
+      [...adapters.storage.entries].filter(([key]) => !key.startsWith('roster:')),
+    ),
+  };
 }
 
 /** Each write: the steps that lead up to it, the action, and the storage calls that it makes. */
@@ -78,12 +89,12 @@ const WRITES = {
 describe.each(Object.entries(WRITES))('%s', (_, [arrange, act, callCount]) => {
   describe.each([...Array(callCount).keys()])('when storage call %i fails', (failingIndex) => {
     let adapters;
-    let earlierEntries;
+    let earlierData;
 
     beforeEach(async () => {
       adapters = createStoredAdapters();
       await arrange(adapters);
-      earlierEntries = new Map(adapters.storage.entries);
+      earlierData = await readStoredData(adapters);
       let callIndex = 0;
       adapters.storage.shouldFail = () => callIndex++ === failingIndex;
       await act();
@@ -98,7 +109,7 @@ describe.each(Object.entries(WRITES))('%s', (_, [arrange, act, callCount]) => {
       await pressControl('Calculadora de horas');
 
       expect(screen.getByLabelText(/^Reusar 91:52/)).toBeOnTheScreen();
-      expect(adapters.storage.entries).toEqual(earlierEntries);
+      expect(await readStoredData(adapters)).toEqual(earlierData);
     });
   });
 });
