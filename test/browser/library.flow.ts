@@ -158,6 +158,7 @@ test('a citation opens its heading, and back returns to the filled-in form', asy
   await pressControl(page, 'Táxi aéreo e executiva');
   await typeInto(page, 'Apresentação', '1000');
 
+  await pressControl(page, 'Regras aplicadas');
   await getControl(page, /Lei 13\.475, art\. 37/)
     .first()
     .click();
