@@ -172,4 +172,13 @@ test('an air taxi captain waits for a late client at a farm strip', async ({ pag
     await expect.soft(getControl(page, /^10 de março, GYN · ZZ01 · GYN, .*10:51/)).toBeVisible();
     await expectTotals(page);
   });
+
+  await test.step('is warned of the travel to Goiânia once the profile has another base', async () => {
+    await pressControl(page, 'Ajustes');
+    await pressControl(page, /^Seu perfil/);
+    await chooseAirport(page, 'Base contratual', 'SBGR');
+    await pressControl(page, 'Salvar');
+    await pressControl(page, 'Escala');
+    await expect.soft(getControl(page, /^10 de março, .*Início fora da base/)).toBeVisible();
+  });
 });
