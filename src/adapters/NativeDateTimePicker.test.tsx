@@ -2,6 +2,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { MD3DarkTheme, PaperProvider } from 'react-native-paper';
 import { datePickerModule, timePickerModule } from '@test/native/androidPickerModules';
+import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+import { AppContext } from '@/hooks/appContext';
+import { createStores } from '@/stores/createStores';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 
 /** 2018-11-04. São Paulo's clocks skipped from 00:00 to 01:00 on that day. */
@@ -53,7 +56,9 @@ function createProps(overrides = {}) {
 
 async function renderPicker(overrides = {}) {
   const props = createProps(overrides);
-  const wrapper = ({ children }) => <PaperProvider theme={MD3DarkTheme}>{children}</PaperProvider>;
+  const adapters = createFakeAdapters();
+  const context = { adapters, stores: createStores(adapters) };
+  const wrapper = ({ children }) => <AppContext value={context}><PaperProvider theme={MD3DarkTheme}>{children}</PaperProvider></AppContext>;
   render(<NativeDateTimePicker {...props} />, { wrapper });
   await act(async () => undefined);
   return props;
