@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Size } from '@/domain/documents/viewport';
 import { useTextSize } from '@/hooks/library/useTextSize';
 import type { ModeProps } from './modeProps';
@@ -10,6 +10,7 @@ export function TextMode(props: ModeProps): ReactElement {
   const [textSize] = useTextSize();
   const [size, setSize] = useState<Size | null>(null);
   const [jumpCount, setJumpCount] = useState(0);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View
@@ -22,7 +23,7 @@ export function TextMode(props: ModeProps): ReactElement {
     >
       {size && (
         <TextFlow
-          key={`${jumpCount}:${size.width}:${textSize}`}
+          key={`${jumpCount}:${size.width}:${textSize * fontScale}`}
           {...props}
           size={size}
           textSize={textSize}
