@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { MD3DarkTheme, PaperProvider } from 'react-native-paper';
-import { datePickerModule, timePickerModule } from '@test/native/androidPickerModules';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+import { datePickerModule, timePickerModule } from '@test/native/androidPickerModules';
 import { AppContext } from '@/hooks/appContext';
 import { createStores } from '@/stores/createStores';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -58,7 +58,11 @@ async function renderPicker(overrides = {}) {
   const props = createProps(overrides);
   const adapters = createFakeAdapters();
   const context = { adapters, stores: createStores(adapters) };
-  const wrapper = ({ children }) => <AppContext value={context}><PaperProvider theme={MD3DarkTheme}>{children}</PaperProvider></AppContext>;
+  const wrapper = ({ children }) => (
+    <AppContext value={context}>
+      <PaperProvider theme={MD3DarkTheme}>{children}</PaperProvider>
+    </AppContext>
+  );
   render(<NativeDateTimePicker {...props} />, { wrapper });
   await act(async () => undefined);
   return props;
