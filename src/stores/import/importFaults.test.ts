@@ -8,21 +8,28 @@ import { parseRosterReport } from '@/domain/import/report/parseRosterReport';
 import { getReviewPeriod, reviewImport } from '@/domain/import/reviewImport';
 import { readImportText } from '@/services/import/readImportText';
 import { readRosterPeriod } from '@/stores/roster/rosterSelection';
+import { createFixedLinesExtractor } from '../../../dev/documents/fixedLinesExtractor';
 
 const STORED_ENTRIES = parseRosterReport(readSample('published.txt'), findAirport).entries;
 
+const FLOWN_TEXT = readSample('flown.txt');
+/** The extractor gives the flown sample's lines for any PDF. */
+const FILE_CONTENTS = { 'escala.txt': FLOWN_TEXT, 'escala.pdf': '%PDF-1.7' };
+
 async function createAdapters() {
-  const adapters = createDataAdapters();
+  const pdfTextExtractor = createFixedLinesExtractor([FLOWN_TEXT.trim().split('\n')]);
+  const adapters = { ...createDataAdapters(), pdfTextExtractor };
   await storeRoster(adapters.storage, STORED_ENTRIES);
   return adapters;
 }
 
 /** Imports the flown sample, which adds, changes and removes entries in two months. */
-async function importFlownRoster(app) {
+async function importFlownRoster(app, fileName = 'escala.txt') {
   const { adapters, stores } = app;
-  adapters.fileTransfer.queueFile('escala.txt', readSample('flown.txt'));
+  adapters.fileTransfer.queueFile(fileName, FILE_CONTENTS[fileName]);
   const file = await adapters.fileTransfer.pickFile([]);
   const text = await readImportText(adapters, file, { signal: new AbortController().signal });
+  if (!text.ok) return false;
   await stores.importFormats.getState().load();
   const input = runToCompletion(
     identifyInput(text.value, stores.importFormats.getState().value),
@@ -45,29 +52,29 @@ async function importFlownRoster(app) {
 }
 
 /** Runs the import with `shouldFail` asked about each storage and file call, then restarts. */
-async function runWithFaults(shouldFail: (callIndex: number) => boolean) {
+async function runWithFaults(fileName: string, shouldFail: (callIndex: number) => boolean) {
   const adapters = await createAdapters();
   const calls = [];
   const recordCall = (call) => shouldFail(calls.push(call) - 1);
   adapters.fileTransfer.shouldFail = recordCall;
   const app = createTestApp(injectFault(adapters, recordCall));
-  const isImported = await importFlownRoster(app).catch((error) => {
+  const isImported = await importFlownRoster(app, fileName).catch((error) => {
     if (!error.message.startsWith('Injected fault')) throw error;
     return false;
   });
   return { calls, isImported, entries: await createTestApp(adapters).readEntries() };
 }
 
-describe('an import', () => {
+describe.each(Object.keys(FILE_CONTENTS))('an import of %s', (fileName) => {
   it.each([
     ['each call fails in turn', (index, failedIndex) => index === failedIndex],
     ['the app is killed at each call in turn', (index, failedIndex) => index >= failedIndex],
   ])('stores all or nothing, and says which, when %s', async (_name, isFailing) => {
-    const { calls, entries: importedEntries } = await runWithFaults(() => false);
+    const { calls, entries: importedEntries } = await runWithFaults(fileName, () => false);
     const outcomes = [];
 
     for (const failedIndex of calls.keys()) {
-      outcomes.push(await runWithFaults((index) => isFailing(index, failedIndex)));
+      outcomes.push(await runWithFaults(fileName, (index) => isFailing(index, failedIndex)));
     }
 
     expect(calls).toEqual(
@@ -85,7 +92,9 @@ describe('an import', () => {
       outcomes.map(({ isImported }) => (isImported ? importedEntries : STORED_ENTRIES)),
     );
   });
+});
 
+describe('an import', () => {
   it('is undone exactly', async () => {
     const app = createTestApp(await createAdapters());
     await importFlownRoster(app);
