@@ -3,7 +3,7 @@ import { toDutyEntry } from '@/domain/duty/toDutyEntry';
 import { computeLegNight } from '@/domain/logbook/legTimes';
 import { createPlaceholderAirport } from '@/domain/roster/airports';
 import { PRE_FLIGHT_MIN } from '@/domain/rules/figures';
-import { toEpochMin, toUtcIso } from '@/domain/time/instant';
+import { shiftUtc, toEpochMin } from '@/domain/time/instant';
 import type { CalculationRecord } from '@/models/calculationRecord';
 import type { DutyEntry, Leg } from '@/models/roster';
 import type { StoredEntry } from '@/models/storedRoster';
@@ -40,7 +40,7 @@ function toFlightDuty(record: FlightRecord): DutyEntry {
     ...(isFlown && { progress: 'arrived' }),
     ...(basis === 'air' && { log: { takeoffUtc: startUtc, landingUtc: endUtc } }),
   };
-  const reportUtc = toUtcIso(toEpochMin(startUtc) - PRE_FLIGHT_MIN);
+  const reportUtc = shiftUtc(startUtc, -PRE_FLIGHT_MIN);
   const activities = [addNightOverride(leg, record)];
   return { kind: 'duty', id: record.id, reportUtc, crewType: 'single', activities };
 }
